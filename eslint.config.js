@@ -1,0 +1,94 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+
+const APP = 'apps/mobile';
+
+const noServer = {
+  regex: '^@sprout/server|(^|/)server/(src|tests)(/|$)',
+  message: 'Only tests may import the server.',
+};
+const noApp = {
+  regex: '^@sprout/mobile|(^|/)mobile/src(/|$)|^(react|expo)($|[-/])',
+  message: 'Nothing outside the app imports the app or its frameworks.',
+};
+const noNode = { regex: '^node:', message: 'This code also runs on phones, without Node.' };
+const noTestCode = { regex: '(^|/)tests/', message: 'Shipped code never imports test code.' };
+const noDirectData = {
+  regex: '^axios$|(^|/)services/api(/|$)',
+  allowTypeImports: true,
+  message: 'Screens and components reach data through hooks.',
+};
+
+const COLOUR = '/(^|[^\\w&])#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl)a?\\(/i';
+
+/** A later block replaces an earlier block's list, so each one names all that it forbids. */
+const forbidImports = (files, patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [noTestCode, ...patterns] }] },
+});
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/coverage/', '**/.expo/', 'data/', `${APP}/{android,ios}/`]),
+  expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '{@/**,@sprout/**}', group: 'internal' }],
+          pathGroupsExcludedImportTypes: ['builtin'],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'react/function-component-definition': [
+        'error',
+        { namedComponents: 'arrow-function', unnamedComponents: 'arrow-function' },
+      ],
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+      'react-hooks/exhaustive-deps': 'error',
+      // The compiler checks these, and without parsing every dependency a second time.
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/ban-ts-comment': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: [`${APP}/*.js`],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['{apps,packages}/*/src/**'],
+    rules: { 'no-console': ['error', { allow: ['warn', 'error'] }] },
+  },
+
+  forbidImports(['packages/core/src/**'], [noServer, noApp, noNode]),
+  forbidImports(['apps/server/src/**'], [noApp]),
+  forbidImports([`${APP}/src/**`, `${APP}/{App.tsx,index.ts}`], [noServer, noNode]),
+  forbidImports([`${APP}/src/{screens,components}/**/*.tsx`], [noServer, noNode, noDirectData]),
+
+  {
+    files: [`${APP}/src/**`, `${APP}/App.tsx`],
+    ignores: [`${APP}/src/**/theme/**`, `${APP}/src/**/theme.*`],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Literal[value=${COLOUR}], TemplateElement[value.raw=${COLOUR}]`,
+          message: 'Take colours from the theme.',
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,34 @@
+import { defineConfig } from 'vitest/config';
+
+const SERVER_TESTS = 'apps/server/tests/**/*.test.ts';
+
+export default defineConfig({
+  test: {
+    // No test measures time, so these only have to catch a hang, even on a busy machine.
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    setupFiles: ['./vitest.setup.ts'],
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['packages/core/tests/**/*.test.ts', SERVER_TESTS] },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'postgres',
+          include: process.env.TEST_DATABASE_URL ? [SERVER_TESTS] : [],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['e2e/**/*.test.ts'],
+          globalSetup: ['./e2e/support/global-setup.ts'],
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+    ],
+  },
+});
