@@ -26,21 +26,24 @@ export function buildWeb() {
 /** Bundles the server with `core` into dist/, leaving the runtime dependencies outside. */
 export function buildServer() {
   const inputs = [...SHARED_INPUTS, 'package.json', 'apps/server'];
-  return buildIfStale({ label: 'Building the server', inputs, output: 'dist/sprout.js' }, async () => {
-    const { build } = await import('esbuild');
-    const manifest = JSON.parse(await readFile(path.join(ROOT, 'package.json'), 'utf8'));
-    await build({
-      absWorkingDir: ROOT,
-      entryPoints: {
-        sprout: 'apps/server/src/cli/main.ts',
-        'job-worker': 'apps/server/src/files/job-worker.ts',
-      },
-      outdir: 'dist',
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      target: 'node20',
-      external: Object.keys(manifest.dependencies),
-    });
-  });
+  return buildIfStale(
+    { label: 'Building the server', inputs, output: 'dist/sprout.js' },
+    async () => {
+      const { build } = await import('esbuild');
+      const manifest = JSON.parse(await readFile(path.join(ROOT, 'package.json'), 'utf8'));
+      await build({
+        absWorkingDir: ROOT,
+        entryPoints: {
+          sprout: 'apps/server/src/cli/main.ts',
+          'job-worker': 'apps/server/src/files/job-worker.ts',
+        },
+        outdir: 'dist',
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        external: Object.keys(manifest.dependencies),
+      });
+    }
+  );
 }

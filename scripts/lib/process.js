@@ -24,7 +24,9 @@ export async function run(command, args, options = {}) {
   const child = spawn(command, args, { cwd: ROOT, stdio: 'inherit', ...options, env });
   const [code, signal] = await once(child, 'exit');
   if (code !== 0) {
-    throw new ScriptError(`Failed (${signal ?? `exit code ${code}`}): ${command} ${args.join(' ')}`);
+    throw new ScriptError(
+      `Failed (${signal ?? `exit code ${code}`}): ${command} ${args.join(' ')}`
+    );
   }
 }
 
