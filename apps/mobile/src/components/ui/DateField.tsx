@@ -1,0 +1,69 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format, parseISO } from 'date-fns';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+
+import { Button } from './Button';
+import { FieldButton } from './FieldButton';
+import type { FieldTexts } from './FieldFrame';
+import { Sheet } from './Sheet';
+
+/** Every date here is a calendar date, `YYYY-MM-DD`; an empty value is none. */
+export interface DateFieldProps extends FieldTexts {
+  value: string | null | undefined;
+  onChange: (date: string) => void;
+  min?: string;
+  max?: string;
+}
+
+export const DateField = ({ value, onChange, min, max, ...texts }: DateFieldProps) => {
+  const [spun, setSpun] = useState<Date>();
+  const limits = {
+    minimumDate: min ? parseISO(min) : undefined,
+    maximumDate: max ? parseISO(max) : undefined,
+  };
+
+  const choose = (date: Date) => {
+    setSpun(undefined);
+    onChange(format(date, 'yyyy-MM-dd'));
+  };
+
+  const open = () => {
+    const start = value || max || min;
+    const date = start ? parseISO(start) : new Date();
+    if (Platform.OS === 'ios') setSpun(date);
+    else
+      DateTimePickerAndroid.open({
+        value: date,
+        ...limits,
+        onValueChange: (_, day) => choose(day),
+      });
+  };
+
+  return (
+    <>
+      <FieldButton
+        {...texts}
+        value={value ? format(parseISO(value), 'd MMMM yyyy') : undefined}
+        placeholder="Choose a date"
+        icon="calendar-outline"
+        onPress={open}
+      />
+      {spun && (
+        <Sheet
+          visible
+          title={texts.label}
+          onClose={() => setSpun(undefined)}
+          footer={<Button title="Done" onPress={() => choose(spun)} />}
+        >
+          <DateTimePicker
+            value={spun}
+            display="spinner"
+            {...limits}
+            onValueChange={(_, day) => setSpun(day)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};

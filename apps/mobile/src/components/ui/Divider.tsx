@@ -1,0 +1,3 @@
+import { View } from 'react-native';
+
+export const Divider = () => <View className="h-px bg-line" />;

@@ -1,0 +1,29 @@
+import { Pressable } from 'react-native';
+
+import { FieldFrame, type FieldTexts } from './FieldFrame';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface FieldButtonProps extends FieldTexts {
+  value: string | undefined;
+  placeholder: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** Looks like a field, and opens a picker. */
+export const FieldButton = ({ value, placeholder, icon, onPress, ...texts }: FieldButtonProps) => (
+  <FieldFrame {...texts}>
+    <Pressable
+      role="button"
+      aria-label={`${texts.label}: ${value ?? placeholder}`}
+      onPress={onPress}
+      className="min-h-12 flex-1 flex-row items-center gap-2 rounded-xl px-3.5 py-2 active:opacity-60"
+    >
+      <Text color={value ? 'ink' : 'muted'} className="flex-1">
+        {value ?? placeholder}
+      </Text>
+      <Icon name={icon} size={18} />
+    </Pressable>
+  </FieldFrame>
+);

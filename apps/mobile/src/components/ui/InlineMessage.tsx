@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type Tone, TONES } from '@/config/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle',
+  action: 'information-circle',
+  low: 'alert-circle',
+  mid: 'warning',
+  high: 'checkmark-circle',
+};
+
+interface InlineMessageProps {
+  /** With no text, nothing is drawn. */
+  text: string | null | undefined;
+  tone?: Tone;
+  icon?: IconName;
+  /** A compact plain button. */
+  action?: ReactNode;
+}
+
+export const InlineMessage = ({
+  text,
+  tone = 'low',
+  icon = ICONS[tone],
+  action,
+}: InlineMessageProps) =>
+  text ? (
+    <View
+      role={tone === 'low' ? 'alert' : 'status'}
+      className={`flex-row items-center gap-2 rounded-lg px-2.5 ${TONES[tone].tint}`}
+    >
+      <Icon name={icon} size={17} color={TONES[tone].ink} />
+      <Text variant="caption" color={TONES[tone].ink} className="flex-1 py-2.5">
+        {text}
+      </Text>
+      {action}
+    </View>
+  ) : null;

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Avatar } from './Avatar';
+import { Icon, type IconName } from './Icon';
+import { RowText } from './RowText';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  subtitleLines?: number;
+  /** Drawn in a tinted circle. */
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Part of the row, such as a badge or a figure. */
+  trailing?: ReactNode;
+  /** Buttons of their own beside the row; they take the chevron's place. */
+  actions?: ReactNode;
+  danger?: boolean;
+  onPress?: () => void;
+}
+
+const LAYOUT = 'min-h-14 flex-1 flex-row items-center gap-2.5 py-2.5';
+
+export const ListRow = ({
+  title,
+  subtitle,
+  subtitleLines,
+  icon,
+  leading,
+  trailing,
+  actions,
+  danger = false,
+  onPress,
+}: ListRowProps) => {
+  const content = (
+    <>
+      {icon ? <Avatar icon={icon} tone={danger ? 'low' : 'action'} /> : leading}
+      <RowText {...{ title, subtitle, subtitleLines }} color={danger ? 'low' : 'ink'} />
+      {trailing}
+    </>
+  );
+
+  return (
+    <View className="flex-row items-center">
+      {onPress ? (
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          className={`${LAYOUT} active:opacity-60`}
+        >
+          {content}
+          {!actions && !danger && <Icon name="chevron-forward" size={18} />}
+        </Pressable>
+      ) : (
+        <View className={LAYOUT}>{content}</View>
+      )}
+      {actions && <View className="-mr-2 flex-row items-center">{actions}</View>}
+    </View>
+  );
+};

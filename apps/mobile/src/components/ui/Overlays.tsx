@@ -1,0 +1,24 @@
+import { useEffect, useId } from 'react';
+
+import { addOverlayHost, useOverlays } from '@/store/overlays';
+
+import { ConfirmDialog } from './ConfirmDialog';
+import { ToastBar } from './ToastBar';
+
+/**
+ * Draws the open question and toast. The app has one and so has each sheet, and only the topmost
+ * draws: iOS presents a modal only from inside the one that is already showing.
+ */
+export const Overlays = () => {
+  const id = useId();
+  const { hosts, question, toast } = useOverlays();
+  useEffect(() => addOverlayHost(id), [id]);
+  if (hosts.at(-1) !== id) return null;
+
+  return (
+    <>
+      {toast && <ToastBar toast={toast} />}
+      {question && <ConfirmDialog question={question} />}
+    </>
+  );
+};

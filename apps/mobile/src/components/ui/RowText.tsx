@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+import { Text, type TextColor } from './Text';
+
+interface RowTextProps {
+  title: string;
+  subtitle?: string;
+  color?: TextColor;
+  /** Cuts the subtitle to this many lines. */
+  subtitleLines?: number;
+}
+
+export const RowText = ({ title, subtitle, color, subtitleLines }: RowTextProps) => (
+  <View className="min-w-0 flex-1">
+    <Text variant="strong" color={color}>
+      {title}
+    </Text>
+    {!!subtitle && (
+      <Text variant="caption" numberOfLines={subtitleLines}>
+        {subtitle}
+      </Text>
+    )}
+  </View>
+);
