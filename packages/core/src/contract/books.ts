@@ -1,0 +1,92 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { reportSchema } from './assessments';
+import {
+  byId,
+  childPage,
+  idField,
+  listOf,
+  maybeStr,
+  nameField,
+  newIdField,
+  noteField,
+  nothing,
+  pageOf,
+  str,
+} from './fields';
+import { observationSchema } from './observations';
+import { get, patch, post, remove } from './operation';
+
+const pageKind = z.enum(['report', 'observation']);
+
+export const growthBookSchema = z.object({
+  id: str,
+  childId: str,
+  authorId: str,
+  title: str,
+  message: str,
+  items: z.array(z.object({ kind: pageKind, refId: str, removed: z.boolean() })),
+  status: z.enum(['draft', 'published']),
+  publishedAt: maybeStr,
+  createdAt: str,
+});
+export type GrowthBook = z.infer<typeof growthBookSchema>;
+
+const items = listOf(z.object({ kind: pageKind, refId: idField }), LIMITS.bookPages, 'pages');
+
+export const bookOperations = {
+  createGrowthBook: post(
+    '/growth-books',
+    'Start a growth book',
+    z.object({
+      id: newIdField,
+      childId: idField,
+      title: nameField,
+      message: noteField.default(''),
+      items: items.default([]),
+    }),
+    growthBookSchema
+  ),
+  listGrowthBooks: get(
+    '/growth-books',
+    'A child’s books, newest first; with `reportId`, those that hold that report',
+    childPage.extend({ reportId: idField.optional() }),
+    pageOf(growthBookSchema)
+  ),
+  getGrowthBook: get('/growth-books/:id', 'A growth book', byId, growthBookSchema),
+  getGrowthBookContent: get(
+    '/growth-books/:id/content',
+    'A book with the records on its pages',
+    byId,
+    z.object({
+      book: growthBookSchema,
+      childName: str,
+      reports: z.array(reportSchema),
+      observations: z.array(observationSchema),
+    })
+  ),
+  updateGrowthBook: patch(
+    '/growth-books/:id',
+    'Edit a growth book',
+    byId.extend({
+      title: nameField.optional(),
+      message: noteField.optional(),
+      items: items.optional(),
+    }),
+    growthBookSchema
+  ),
+  publishGrowthBook: post(
+    '/growth-books/:id/publish',
+    'Show a book to the family',
+    byId,
+    growthBookSchema
+  ),
+  unpublishGrowthBook: post(
+    '/growth-books/:id/unpublish',
+    'Hide a book from the family',
+    byId,
+    growthBookSchema
+  ),
+  deleteGrowthBook: remove('/growth-books/:id', 'Discard a draft book', byId, nothing),
+};

@@ -1,0 +1,176 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  ageBandField,
+  byId,
+  download,
+  fileField,
+  idField,
+  kindergartenPage,
+  listOf,
+  maybeStr,
+  nameField,
+  newIdField,
+  noteField,
+  num,
+  pageOf,
+  requiredText,
+  sheetFormatField,
+  str,
+  strings,
+  versionField,
+  wholeNumber,
+} from './fields';
+import { get, patch, post } from './operation';
+
+export const templateKindField = z.enum(['inspection', 'selfcheck']);
+export type TemplateKind = z.infer<typeof templateKindField>;
+
+const indicatorSchema = z.object({ id: str, text: str, guidance: str.optional() });
+const qualityItemSchema = indicatorSchema.extend({ maxScore: num });
+const domainSchema = z.object({ id: str, name: str, indicators: z.array(indicatorSchema) });
+const dimensionSchema = z.object({ id: str, name: str, items: z.array(qualityItemSchema) });
+export type Indicator = z.infer<typeof indicatorSchema>;
+export type QualityItem = z.infer<typeof qualityItemSchema>;
+export type Domain = z.infer<typeof domainSchema>;
+export type Dimension = z.infer<typeof dimensionSchema>;
+
+const formSchema = z.object({
+  id: str,
+  kindergartenId: str,
+  name: str,
+  description: maybeStr,
+  version: num,
+  archived: z.boolean(),
+});
+
+export const frameworkSchema = formSchema.extend({
+  ageBand: ageBandField.nullable(),
+  /** What the scores 1 to 5 mean. */
+  levels: strings,
+  domains: z.array(domainSchema),
+});
+export type Framework = z.infer<typeof frameworkSchema>;
+
+export const qualityTemplateSchema = formSchema.extend({
+  kind: templateKindField,
+  dimensions: z.array(dimensionSchema),
+});
+export type QualityTemplate = z.infer<typeof qualityTemplateSchema>;
+
+const indicatorInput = z.object({
+  id: idField.optional(),
+  text: requiredText(LIMITS.note),
+  guidance: noteField.nullish(),
+});
+const qualityItemInput = indicatorInput.extend({ maxScore: wholeNumber(1, LIMITS.maxScore) });
+const groupInput = z.object({ id: idField.optional(), name: nameField });
+
+const atLeastOne = <S extends z.ZodType>(item: S, max: number, what: string): z.ZodArray<S> =>
+  listOf(item, max, what).min(1, 'Add at least one');
+
+const domainsInput = atLeastOne(
+  groupInput.extend({ indicators: atLeastOne(indicatorInput, LIMITS.formItems, 'indicators') }),
+  LIMITS.formGroups,
+  'domains'
+);
+const dimensionsInput = atLeastOne(
+  groupInput.extend({ items: atLeastOne(qualityItemInput, LIMITS.formItems, 'items') }),
+  LIMITS.formGroups,
+  'dimensions'
+);
+
+const formFields = z.object({ name: nameField, description: noteField.nullish() });
+const frameworkFields = formFields.extend({
+  ageBand: ageBandField.nullish(),
+  levels: z.array(nameField).length(5, 'Name all five levels').optional(),
+  domains: domainsInput,
+});
+const templateFields = formFields.extend({ kind: templateKindField, dimensions: dimensionsInput });
+
+const created = { id: newIdField, kindergartenId: idField };
+const updated = { id: idField, archived: z.boolean().optional() };
+const listed = kindergartenPage.extend({ archived: z.boolean().optional() });
+const versioned = byId.extend({ version: versionField.optional() });
+const exported = versioned.extend({ format: sheetFormatField });
+const imported = z.object({ file: fileField });
+const importLimit = { uploadBytes: LIMITS.importBytes };
+
+export const formOperations = {
+  createFramework: post(
+    '/frameworks',
+    'Add a framework',
+    frameworkFields.extend(created),
+    frameworkSchema
+  ),
+  listFrameworks: get(
+    '/frameworks',
+    'Frameworks, archived ones included unless `archived` is false',
+    listed,
+    pageOf(frameworkSchema)
+  ),
+  getFramework: get(
+    '/frameworks/:id',
+    'A framework, or an earlier version',
+    versioned,
+    frameworkSchema
+  ),
+  updateFramework: patch(
+    '/frameworks/:id',
+    'Edit a framework, which makes a version, or archive it',
+    frameworkFields.partial().extend(updated),
+    frameworkSchema
+  ),
+  importFramework: post(
+    '/frameworks/import',
+    'Read a CSV or XLSX file as a preview',
+    imported,
+    z.object({ domains: z.array(domainSchema) }),
+    importLimit
+  ),
+  exportFramework: get(
+    '/frameworks/:id/export',
+    'A framework as a file that can be imported',
+    exported,
+    download
+  ),
+
+  createQualityTemplate: post(
+    '/quality-templates',
+    'Add a template',
+    templateFields.extend(created),
+    qualityTemplateSchema
+  ),
+  listQualityTemplates: get(
+    '/quality-templates',
+    'Templates, archived ones included unless `archived` is false',
+    listed,
+    pageOf(qualityTemplateSchema)
+  ),
+  getQualityTemplate: get(
+    '/quality-templates/:id',
+    'A template, or an earlier version',
+    versioned,
+    qualityTemplateSchema
+  ),
+  updateQualityTemplate: patch(
+    '/quality-templates/:id',
+    'Edit a template, which makes a version, or archive it',
+    templateFields.partial().extend(updated),
+    qualityTemplateSchema
+  ),
+  importQualityTemplate: post(
+    '/quality-templates/import',
+    'Read a CSV or XLSX file as a preview',
+    imported,
+    z.object({ dimensions: z.array(dimensionSchema) }),
+    importLimit
+  ),
+  exportQualityTemplate: get(
+    '/quality-templates/:id/export',
+    'A template as a file that can be imported',
+    exported,
+    download
+  ),
+};

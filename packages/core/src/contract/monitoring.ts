@@ -1,0 +1,141 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  byId,
+  dateField,
+  download,
+  idField,
+  kindergartenPage,
+  listOf,
+  maybeNum,
+  maybeStr,
+  newIdField,
+  num,
+  pageOf,
+  sheetFormatField,
+  str,
+  strings,
+} from './fields';
+import { templateKindField } from './forms';
+import { get, patch, post } from './operation';
+import { qualityRecordSchema } from './quality';
+
+const repeatField = z.enum(['none', 'weekly', 'monthly']);
+export type Repeat = z.infer<typeof repeatField>;
+
+const pauseField = z
+  .object({ from: dateField, to: dateField })
+  .refine(pause => pause.from <= pause.to, { path: ['to'], error: 'Must not be before the start' });
+
+export const assignmentSchema = z.object({
+  id: str,
+  kindergartenId: str,
+  templateId: str,
+  templateName: str,
+  classIds: strings,
+  firstDueOn: str,
+  repeat: repeatField,
+  endsOn: maybeStr,
+  pauses: z.array(z.object({ from: str, to: str })),
+  /** Null once no more checks will fall due. */
+  nextDueOn: maybeStr,
+});
+export type SelfCheckAssignment = z.infer<typeof assignmentSchema>;
+
+const punctualitySchema = z.object({
+  classId: str,
+  className: str,
+  onTime: num,
+  late: num,
+  missing: num,
+  excused: num,
+});
+export type Punctuality = z.infer<typeof punctualitySchema>;
+
+const named = z.object({ id: str, name: str });
+
+export const qualityDashboardSchema = z.object({
+  cells: z.array(
+    z.object({ templateId: str, classId: str, dimensionId: str, percent: num, records: num })
+  ),
+  /** The longest overdue first; `overdueCount` counts those past the first page too. */
+  overdue: z.array(qualityRecordSchema),
+  overdueCount: num,
+  actionItems: z.object({ open: num, late: num }),
+  classes: z.array(named),
+  /** The templates in view, each with its own figures, since templates are never averaged together. */
+  templates: z.array(
+    named.extend({
+      kind: templateKindField,
+      dimensions: z.array(named),
+      average: maybeNum,
+      records: num,
+      unvisitedClassIds: strings,
+      /** By `YYYY-MM`, for the kindergarten or for `trendClassId`. */
+      trend: z.array(z.object({ month: str, percent: num, records: num })),
+      weakestItems: z.array(z.object({ itemId: str, text: str, percent: num, lowClasses: num })),
+      /** Against the matching template of the other kind, per class. */
+      comparison: z.array(z.object({ classId: str, selfcheck: num, inspection: num })),
+    })
+  ),
+});
+export type QualityDashboard = z.infer<typeof qualityDashboardSchema>;
+
+const period = z.object({
+  kindergartenId: idField,
+  from: dateField.optional(),
+  to: dateField.optional(),
+});
+const dashboardInput = period.extend({ templateId: idField.optional() });
+
+export const monitoringOperations = {
+  createAssignment: post(
+    '/selfcheck-assignments',
+    'Assign a self-check to classes',
+    z.object({
+      id: newIdField,
+      templateId: idField,
+      classIds: listOf(idField, LIMITS.page, 'classes').min(1, 'Choose a class'),
+      firstDueOn: dateField,
+      repeat: repeatField,
+      endsOn: dateField.nullish(),
+    }),
+    assignmentSchema
+  ),
+  listAssignments: get(
+    '/selfcheck-assignments',
+    'Assignments, newest first',
+    kindergartenPage,
+    pageOf(assignmentSchema)
+  ),
+  getAssignment: get('/selfcheck-assignments/:id', 'An assignment', byId, assignmentSchema),
+  updateAssignment: patch(
+    '/selfcheck-assignments/:id',
+    'End or pause an assignment',
+    byId.extend({
+      endsOn: dateField.nullish(),
+      pauses: listOf(pauseField, LIMITS.page, 'pauses').optional(),
+    }),
+    assignmentSchema
+  ),
+  getPunctuality: get(
+    '/selfcheck-summary',
+    'Scheduled checks per class, by due date',
+    period,
+    z.object({ classes: z.array(punctualitySchema) })
+  ),
+
+  getQualityDashboard: get(
+    '/quality-dashboard',
+    'Scores by class and dimension, and what needs attention',
+    dashboardInput.extend({ trendClassId: idField.optional() }),
+    qualityDashboardSchema
+  ),
+  exportQualityDashboard: get(
+    '/quality-dashboard/export',
+    'The records behind the dashboard',
+    dashboardInput.extend({ format: sheetFormatField }),
+    download
+  ),
+};

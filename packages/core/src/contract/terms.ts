@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+import {
+  byId,
+  dateField,
+  idField,
+  kindergartenPage,
+  maybeStr,
+  nameField,
+  newIdField,
+  nothing,
+  pageOf,
+  str,
+} from './fields';
+import { get, patch, post, remove } from './operation';
+
+export const termSchema = z.object({
+  id: str,
+  kindergartenId: str,
+  name: str,
+  startsOn: str,
+  endsOn: maybeStr,
+});
+export type Term = z.infer<typeof termSchema>;
+
+const termFields = z.object({ name: nameField, startsOn: dateField, endsOn: dateField.nullish() });
+
+export const termOperations = {
+  createTerm: post(
+    '/terms',
+    'Add a term',
+    termFields.extend({ id: newIdField, kindergartenId: idField }),
+    termSchema
+  ),
+  listTerms: get('/terms', 'Terms, oldest first', kindergartenPage, pageOf(termSchema)),
+  getTerm: get('/terms/:id', 'A term', byId, termSchema),
+  updateTerm: patch(
+    '/terms/:id',
+    'Rename or move a term',
+    termFields.partial().extend({ id: idField }),
+    termSchema
+  ),
+  deleteTerm: remove('/terms/:id', 'Delete an unused term', byId, nothing),
+};
