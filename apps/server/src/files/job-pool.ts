@@ -1,0 +1,40 @@
+import { availableParallelism } from 'node:os';
+
+import { Piscina } from 'piscina';
+
+import { ApiError } from '@sprout/core';
+
+import type { JobReply, JobTask } from './job-worker';
+import type { JobInput, JobName, JobOutput, Jobs } from './jobs';
+
+const WORKER_FILE = import.meta.url.endsWith('.ts') ? 'job-worker-source.js' : 'job-worker.js';
+
+function startPool(idleMs: number): Piscina<JobTask, JobReply> {
+  return new Piscina({
+    filename: new URL(WORKER_FILE, import.meta.url).href,
+    minThreads: 0,
+    // Two at least, so that a photo need not wait behind a whole class's PDF.
+    maxThreads: Math.max(2, Math.min(4, availableParallelism() - 1)),
+    idleTimeout: idleMs,
+    niceIncrement: 10,
+    // A job that runs away ends its own thread, not the server.
+    resourceLimits: { maxOldGenerationSizeMb: 384 },
+  });
+}
+
+/** Runs jobs on low-priority threads, which start on first use and end after `idleMs` of rest. */
+export function pooledJobs(idleMs = 60_000): Jobs {
+  let pool: Piscina<JobTask, JobReply> | undefined;
+  return {
+    async run<Name extends JobName>(name: Name, input: JobInput<Name>) {
+      pool ??= startPool(idleMs);
+      const reply = await pool.run({ name, input });
+      if ('output' in reply) return reply.output as JobOutput<Name>;
+      const { code, message, details } = reply.refusal;
+      throw new ApiError(code, message, details);
+    },
+    async close() {
+      await pool?.close();
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export { type Bar, drawBars, drawFacts, type Fact } from './blocks';
+export { ink, page, type TextStyle, textStyles } from './look';
+export { drawPhotos } from './photos';
+export { drawTable, type StyledText, type TableCell, type TableColumn } from './table';
+export { type PartLabels, PdfWriter } from './writer';
