@@ -1,7 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+
+import { calendarDay, longDay } from '@/utils/dates';
 
 import { Button } from './Button';
 import { FieldButton } from './FieldButton';
@@ -25,7 +27,7 @@ export const DateField = ({ value, onChange, min, max, ...texts }: DateFieldProp
 
   const choose = (date: Date) => {
     setSpun(undefined);
-    onChange(format(date, 'yyyy-MM-dd'));
+    onChange(calendarDay(date));
   };
 
   const open = () => {
@@ -44,7 +46,7 @@ export const DateField = ({ value, onChange, min, max, ...texts }: DateFieldProp
     <>
       <FieldButton
         {...texts}
-        value={value ? format(parseISO(value), 'd MMMM yyyy') : undefined}
+        value={value ? longDay(value) : undefined}
         placeholder="Choose a date"
         icon="calendar-outline"
         onPress={open}

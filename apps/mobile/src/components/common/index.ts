@@ -1,0 +1,6 @@
+export { EmptyState, type EmptyStateProps } from './EmptyState';
+export { LoadingRows } from './LoadingRows';
+export { NoAccess } from './NoAccess';
+export { PagedList } from './PagedList';
+export { type QueryState, QueryView } from './QueryView';
+export { Screen } from './Screen';

@@ -1,0 +1,70 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { Role } from '@sprout/core';
+import { useEffect } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+
+import { usePalette } from '@/config/theme';
+
+import { ADDRESSES, STACK_NAMES } from './addresses';
+import { RoleTabs } from './RoleTabs';
+import { ROUTES } from './routes';
+import { RouteScreen } from './RouteScreen';
+import { loadAllScreens } from './screenCode';
+import type { RouteName, StackName, StackParams } from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const SIGNED_OUT: StackName[] = ['SignIn', 'Register'];
+const MEMBER = STACK_NAMES.filter(name => !SIGNED_OUT.includes(name));
+
+interface AppNavigationProps {
+  signedIn: boolean;
+  /** The active membership, absent until one is joined, created or picked. */
+  membership?: { id: string; role: Role } | null;
+}
+
+export const AppNavigation = ({ signedIn, membership }: AppNavigationProps) => {
+  const { action, page, card, ink, line } = usePalette();
+  const dark = useColorScheme() === 'dark';
+  const colors = {
+    ...DefaultTheme.colors,
+    primary: action,
+    background: page,
+    card,
+    text: ink,
+    border: line,
+  };
+  const entry: StackName[] = signedIn ? ['JoinOrCreate'] : SIGNED_OUT;
+
+  useEffect(() => {
+    if (signedIn && Platform.OS === 'web') void loadAllScreens();
+  }, [signedIn]);
+
+  return (
+    <NavigationContainer
+      linking={ADDRESSES}
+      theme={{ ...DefaultTheme, dark, colors }}
+      documentTitle={{
+        formatter: (_, route) =>
+          route && route.name in ROUTES
+            ? `${ROUTES[route.name as RouteName].title} · Sprout`
+            : 'Sprout',
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {/* A change of membership drops every open screen, so none shows the last one's data. */}
+        <Stack.Group navigationKey={membership?.id ?? 'none'}>
+          {membership && (
+            <Stack.Screen name="Tabs">{() => <RoleTabs role={membership.role} />}</Stack.Screen>
+          )}
+          {(membership ? MEMBER : entry).map(name => (
+            <Stack.Screen key={name} name={name}>
+              {props => <RouteScreen {...props} role={membership?.role} />}
+            </Stack.Screen>
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

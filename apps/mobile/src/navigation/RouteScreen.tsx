@@ -1,0 +1,30 @@
+import type { Role } from '@sprout/core';
+
+import { NoAccess, Screen } from '@/components/common';
+import { CrashBoundary } from '@/components/common/CrashBoundary';
+
+import { LazyScreen } from './LazyScreen';
+import { ROUTES } from './routes';
+import type { RouteName } from './types';
+
+interface RouteScreenProps {
+  role: Role | undefined;
+  route: { name: RouteName };
+  navigation: unknown;
+}
+
+/** What every route renders: its role check, its error boundary, then its own screen. */
+export const RouteScreen = ({ role, ...props }: RouteScreenProps) => {
+  const { title, roles } = ROUTES[props.route.name];
+  const allowed = !roles || (role !== undefined && roles.includes(role));
+
+  return allowed ? (
+    <CrashBoundary title={title}>
+      <LazyScreen name={props.route.name} screenProps={props} />
+    </CrashBoundary>
+  ) : (
+    <Screen title={title}>
+      <NoAccess />
+    </Screen>
+  );
+};

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const JoinOrCreateScreen = () => <Screen title="Join or create">{null}</Screen>;

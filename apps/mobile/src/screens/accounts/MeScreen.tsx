@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const MeScreen = () => <Screen title="Me">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const RegisterScreen = () => <Screen title="Register">{null}</Screen>;

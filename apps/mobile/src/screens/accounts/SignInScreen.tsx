@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const SignInScreen = () => <Screen title="Sign in">{null}</Screen>;

@@ -1,0 +1,5 @@
+interface ChildBooksProps {
+  childId: string;
+}
+
+export const ChildBooks = (_props: ChildBooksProps) => null;

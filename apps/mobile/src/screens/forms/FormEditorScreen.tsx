@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const FormEditorScreen = () => <Screen title="Editor">{null}</Screen>;

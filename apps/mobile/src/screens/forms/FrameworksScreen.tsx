@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const FrameworksScreen = () => <Screen title="Frameworks">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const TermsScreen = () => <Screen title="Terms">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const MessagesScreen = () => <Screen title="Messages">{null}</Screen>;

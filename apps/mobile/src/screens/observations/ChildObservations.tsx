@@ -1,0 +1,5 @@
+interface ChildObservationsProps {
+  childId: string;
+}
+
+export const ChildObservations = (_props: ChildObservationsProps) => null;

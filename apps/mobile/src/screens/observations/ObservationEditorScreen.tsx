@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ObservationEditorScreen = () => <Screen title="Observation">{null}</Screen>;

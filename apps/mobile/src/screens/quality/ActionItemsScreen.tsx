@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ActionItemsScreen = () => <Screen title="Action items">{null}</Screen>;

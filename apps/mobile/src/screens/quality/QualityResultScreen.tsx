@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const QualityResultScreen = () => <Screen title="Result">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const QualityScreen = () => <Screen title="Quality">{null}</Screen>;

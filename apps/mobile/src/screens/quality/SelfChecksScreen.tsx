@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const SelfChecksScreen = () => <Screen title="Self-checks">{null}</Screen>;

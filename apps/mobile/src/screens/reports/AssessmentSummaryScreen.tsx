@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const AssessmentSummaryScreen = () => <Screen title="Assessment summary">{null}</Screen>;

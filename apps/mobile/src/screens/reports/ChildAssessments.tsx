@@ -1,0 +1,5 @@
+interface ChildAssessmentsProps {
+  childId: string;
+}
+
+export const ChildAssessments = (_props: ChildAssessmentsProps) => null;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const GrowthScreen = () => <Screen title="Growth">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ReportScreen = () => <Screen title="Report">{null}</Screen>;

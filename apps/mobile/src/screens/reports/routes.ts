@@ -1,0 +1,26 @@
+import type { FeatureRoutes } from '@/navigation/types';
+
+export interface ReportParams {
+  Growth: undefined;
+  Report: { reportId: string };
+  AssessmentSummary: { classId?: string; frameworkId?: string; term?: string } | undefined;
+}
+
+export const reportRoutes: FeatureRoutes<ReportParams> = {
+  Growth: {
+    path: 'growth',
+    title: 'Growth',
+    load: async () => (await import('./GrowthScreen')).GrowthScreen,
+  },
+  Report: {
+    path: 'reports/:reportId',
+    title: 'Report',
+    load: async () => (await import('./ReportScreen')).ReportScreen,
+  },
+  AssessmentSummary: {
+    path: 'assessment-summary',
+    title: 'Assessment summary',
+    roles: ['principal', 'teacher'],
+    load: async () => (await import('./AssessmentSummaryScreen')).AssessmentSummaryScreen,
+  },
+};

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ResourcesScreen = () => <Screen title="Resources">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ChildEditorScreen = () => <Screen title="Child">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ChildrenScreen = () => <Screen title="Children">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ClassDetailScreen = () => <Screen title="Class">{null}</Screen>;

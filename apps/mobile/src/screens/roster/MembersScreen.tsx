@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const MembersScreen = () => <Screen title="Members">{null}</Screen>;

@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const ClassAssessmentsScreen = () => <Screen title="Assessments">{null}</Screen>;

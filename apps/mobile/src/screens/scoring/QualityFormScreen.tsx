@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const QualityFormScreen = () => <Screen title="Checklist">{null}</Screen>;

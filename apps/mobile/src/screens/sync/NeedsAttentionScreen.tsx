@@ -1,0 +1,3 @@
+import { Screen } from '@/components/common';
+
+export const NeedsAttentionScreen = () => <Screen title="Needs attention">{null}</Screen>;

@@ -1,0 +1,28 @@
+import { ageOn, daysBetween } from '@sprout/core';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+// These take a calendar date, which reads the same everywhere, or an instant, which is shown in the device's time zone.
+
+/** "26 Nov", with the year when it is not this one. */
+export const shortDay = (date: string): string => {
+  const day = parseISO(date);
+  return format(day, day.getFullYear() === new Date().getFullYear() ? 'd MMM' : 'd MMM yyyy');
+};
+
+/** "12 November 2026". */
+export const longDay = (date: string): string => format(parseISO(date), 'd MMMM yyyy');
+
+/** A moment's day on this device, as `YYYY-MM-DD`. */
+export const calendarDay = (moment: Date): string => format(moment, 'yyyy-MM-dd');
+
+/** "Today", "Yesterday" or "26 Nov". */
+export const recentDay = (date: string): string =>
+  ['Today', 'Yesterday'][daysBetween(calendarDay(parseISO(date)), calendarDay(new Date()))] ??
+  shortDay(date);
+
+/** "4 y 7 m" on a calendar date. */
+export const ageText = (birthDate: string, on: string): string => {
+  const { years, months } = ageOn(birthDate, on);
+  return `${years} y ${months} m`;
+};
