@@ -13,11 +13,17 @@ import type { z } from 'zod';
 
 import { failureText } from '@/utils/failure';
 
+/** What `useApiWrite`'s `run` answers. */
+type Outcome = { ok: true } | { ok: false; error: unknown };
+
 interface SubmitForm<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   control: UseFormReturn<Input, unknown, Output>['control'];
-  /** Validates, then runs `save`. A failure keeps what was typed. */
-  submit: (save: (values: Output) => Promise<unknown>) => Promise<void>;
+  /** Validates, runs `save`, then `onSaved`. A failure, thrown or answered, keeps what was typed. */
+  submit: (
+    save: (values: Output) => Promise<Outcome | void>,
+    onSaved?: (values: Output) => void
+  ) => Promise<void>;
   saving: boolean;
   dirty: boolean;
   /** A failed save that no field explains, for an `InlineMessage`. */
@@ -40,11 +46,15 @@ export const useSubmitForm = <Input extends FieldValues, Output extends FieldVal
     if (own.length === 0 || own.length < fields.length) setFailure(failureText(error));
   };
 
-  const submit: SubmitForm<Input, Output>['submit'] = async save => {
+  const submit: SubmitForm<Input, Output>['submit'] = async (save, onSaved) => {
     // Return on the keyboard can ask again while the button is busy.
     if (isSubmitting) return;
     setFailure(undefined);
-    await form.handleSubmit(values => save(values).catch(show))();
+    await form.handleSubmit(async values => {
+      const outcome = await save(values).catch((error: unknown) => ({ ok: false, error }));
+      if (outcome && 'error' in outcome) show(outcome.error);
+      else onSaved?.(values);
+    })();
   };
 
   return { form, control: form.control, submit, saving: isSubmitting, dirty: isDirty, failure };
