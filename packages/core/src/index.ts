@@ -21,6 +21,7 @@ export * from './rules/calendar';
 export * from './rules/deletion';
 export * from './rules/entries';
 export * from './rules/figures';
+export * from './rules/forms';
 export * from './rules/login';
 export * from './rules/scoring';
 export * from './rules/terms';

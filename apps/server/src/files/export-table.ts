@@ -26,6 +26,9 @@ export interface TableExport {
 
 const COLUMN_WIDTH = { least: 10, most: 60 };
 
+/** Excel writes what XML cannot hold as `_x0007_`, so text that looks like that is escaped too. */
+const NEEDS_ESCAPE = /_(?=x[\da-f]{4}_)|(?![\t\n])[\p{Cc}\uFFFD-\uFFFF]/giu;
+
 function csvText(cell: Cell): string {
   if (cell === null) return '';
   if (typeof cell === 'string') return guardFormula(cell);
@@ -34,8 +37,11 @@ function csvText(cell: Cell): string {
 }
 
 function excelText(text: string): { value: string; type: StringConstructor; format: string } {
-  // Excel reads `_x0041_` as "A" unless its underscore is escaped in the same notation.
-  return { value: text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_'), type: String, format: '@' };
+  const value = text.replace(
+    NEEDS_ESCAPE,
+    char => `_x${char.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`
+  );
+  return { value, type: String, format: '@' };
 }
 
 function excelCell(cell: Cell): ExcelCell {

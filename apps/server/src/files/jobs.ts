@@ -6,6 +6,7 @@
 const jobTable = {
   cleanPhoto: async () => (await import('./clean-photo')).cleanPhoto,
   exportTable: async () => (await import('./export-table')).exportTable,
+  readForm: async () => (await import('../forms/import/read-form')).readForm,
 };
 
 export type JobName = keyof typeof jobTable;

@@ -59,38 +59,77 @@ export const qualityTemplateSchema = formSchema.extend({
 });
 export type QualityTemplate = z.infer<typeof qualityTemplateSchema>;
 
+/** The rule for each field of a form, which the editor and the importer apply too. */
+export const formRules = {
+  name: nameField,
+  description: noteField,
+  text: requiredText(LIMITS.note),
+  guidance: noteField,
+  maxScore: wholeNumber(1, LIMITS.maxScore),
+};
+
 const indicatorInput = z.object({
   id: idField.optional(),
-  text: requiredText(LIMITS.note),
-  guidance: noteField.nullish(),
+  text: formRules.text,
+  guidance: formRules.guidance.nullish(),
 });
-const qualityItemInput = indicatorInput.extend({ maxScore: wholeNumber(1, LIMITS.maxScore) });
-const groupInput = z.object({ id: idField.optional(), name: nameField });
+const qualityItemInput = indicatorInput.extend({ maxScore: formRules.maxScore });
+const groupInput = z.object({ id: idField.optional(), name: formRules.name });
 
 const atLeastOne = <S extends z.ZodType>(item: S, max: number, what: string): z.ZodArray<S> =>
   listOf(item, max, what).min(1, 'Add at least one');
+
+interface Part {
+  id?: string | undefined;
+}
+
+/** The rules that span a whole form: its size, and that no id is used twice. */
+const wholeForm =
+  <Key extends 'indicators' | 'items'>(key: Key) =>
+  (groups: (Part & Record<Key, Part[]>)[], context: z.RefinementCtx): void => {
+    const claim = (taken: Set<string>, { id }: Part, path: PropertyKey[]): void => {
+      if (id === undefined) return;
+      if (taken.has(id))
+        context.addIssue({ code: 'custom', path, message: 'Already used in this form' });
+      taken.add(id);
+    };
+    const groupIds = new Set<string>();
+    const itemIds = new Set<string>();
+    groups.forEach((group, at) => {
+      claim(groupIds, group, [at, 'id']);
+      group[key].forEach((item, index) => claim(itemIds, item, [at, key, index, 'id']));
+    });
+    if (groups.flatMap(group => group[key]).length > LIMITS.formItems) {
+      context.addIssue(`At most ${LIMITS.formItems} ${key} in all`);
+    }
+  };
 
 const domainsInput = atLeastOne(
   groupInput.extend({ indicators: atLeastOne(indicatorInput, LIMITS.formItems, 'indicators') }),
   LIMITS.formGroups,
   'domains'
-);
+).superRefine(wholeForm('indicators'));
 const dimensionsInput = atLeastOne(
   groupInput.extend({ items: atLeastOne(qualityItemInput, LIMITS.formItems, 'items') }),
   LIMITS.formGroups,
   'dimensions'
-);
+).superRefine(wholeForm('items'));
 
-const formFields = z.object({ name: nameField, description: noteField.nullish() });
+const formFields = z.object({ name: formRules.name, description: formRules.description.nullish() });
 const frameworkFields = formFields.extend({
   ageBand: ageBandField.nullish(),
-  levels: z.array(nameField).length(5, 'Name all five levels').optional(),
+  levels: z.array(formRules.name).length(5, 'Name all five levels').optional(),
   domains: domainsInput,
 });
 const templateFields = formFields.extend({ kind: templateKindField, dimensions: dimensionsInput });
 
 const created = { id: newIdField, kindergartenId: idField };
-const updated = { id: idField, archived: z.boolean().optional() };
+const updated = {
+  id: idField,
+  archived: z.boolean().optional(),
+  /** The version that the edit started from. If there is a later one, the answer is 409. */
+  versionWas: versionField.optional(),
+};
 const listed = kindergartenPage.extend({ archived: z.boolean().optional() });
 const versioned = byId.extend({ version: versionField.optional() });
 const exported = versioned.extend({ format: sheetFormatField });

@@ -1,0 +1,71 @@
+import { CsvError, parse } from 'csv-parse/sync';
+
+import { HEADER_SEARCH_ROWS, isHeader } from './columns';
+import { badFile, badLines, MOST_COLUMNS, MOST_ROWS, type Row } from './table';
+import { unguardFormula } from '../../files/formula-guard';
+
+const SEPARATORS = [',', ';', '\t'];
+const UTF16_BY_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
+
+const hasContent = (line: string): boolean => /[^\s,;]/.test(line);
+
+const notText = (): Error =>
+  badFile(
+    'This file is neither UTF-8 text nor an XLSX workbook. Save it as “CSV UTF-8” or “Excel Workbook (.xlsx)” and try again.'
+  );
+
+function decode(bytes: Uint8Array): string {
+  const encoding = UTF16_BY_MARK[Buffer.from(bytes.subarray(0, 2)).toString('hex')] ?? 'utf-8';
+  let text: string;
+  try {
+    text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    throw notText();
+  }
+  if (text.includes('\0')) throw notText();
+  return text;
+}
+
+/** Throws if a row spans these lines only because a quotation mark was left open. */
+function assertClosed(lines: string[], delimiter: string): void {
+  parse(lines.join('\n'), { delimiter, trim: true });
+}
+
+function splitRows(source: string[], delimiter: string): Row[] {
+  const rows: Row[] = [];
+  let line = 1;
+  try {
+    parse(source.join('\n'), {
+      delimiter,
+      record_delimiter: '\n',
+      relax_column_count: true,
+      ltrim: true,
+      // A quotation mark inside a plain cell is text, as in: 12" ruler.
+      relax_quotes: true,
+      on_record: (cells, { lines }) => {
+        if (lines > line) assertClosed(source.slice(line - 1, lines), delimiter);
+        rows.push({ line, cells: cells.map(cell => unguardFormula(cell).trim()) });
+        line = lines + 1;
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw badLines([{ line, message: 'A quotation mark opens here and is not closed' }]);
+  }
+  return rows.filter(row => row.cells.some(Boolean));
+}
+
+/** The rows of a text file, split by whichever separator shows a header. */
+export function readText(bytes: Uint8Array): Row[] {
+  const lines = decode(bytes).split(/\r\n|\r|\n/);
+  // Spreadsheets save thousands of rows of bare separators after the last real one.
+  lines.length = lines.findLastIndex(hasContent) + 1;
+  if (lines.length > MOST_ROWS) throw badFile(`A file may have at most ${MOST_ROWS} lines.`);
+
+  const top = lines.filter(hasContent).slice(0, HEADER_SEARCH_ROWS);
+  const delimiter = SEPARATORS.find(separator =>
+    top.some(line => isHeader(line.split(separator, MOST_COLUMNS)))
+  );
+  return splitRows(lines, delimiter ?? ',');
+}

@@ -1,0 +1,96 @@
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/node';
+
+import { ApiError, LIMITS } from '@sprout/core';
+
+import { findHeader } from './columns';
+import { showingValues } from './shown-values';
+import { badFile, MOST_COLUMNS, MOST_ROWS, type Row } from './table';
+
+/** Deflate packs at most about 1,000 to 1, so one slice unpacks to 4 MB at worst. */
+const SLICE_BYTES = 4096;
+const MOST_PARTS = 1000;
+/** The reader fills in every empty cell up to a sheet's last row and column. */
+const MOST_CELLS = MOST_ROWS * MOST_COLUMNS * 4;
+
+export const isZip = (bytes: Uint8Array): boolean =>
+  Buffer.from(bytes.subarray(0, 4)).toString('hex') === '504b0304';
+
+/** The XML parts by path. Bytes are counted as they unpack, since a stated size may be false. */
+function unpack(bytes: Uint8Array): Map<string, string> {
+  const parts = new Map<string, string>();
+  let count = 0;
+  let unpacked = 0;
+  const unzip = new Unzip(file => {
+    if (++count > MOST_PARTS) throw badFile(`A workbook may have at most ${MOST_PARTS} parts.`);
+    const chunks: Uint8Array[] = [];
+    file.ondata = (error, chunk, final) => {
+      if (error) throw error;
+      unpacked += chunk.length;
+      if (unpacked > LIMITS.importUnpackedBytes) {
+        const limit = LIMITS.importUnpackedBytes / 2 ** 20;
+        throw new ApiError('too_large', `A workbook may unpack to at most ${limit} MB.`);
+      }
+      if (!/\.(xml|rels)$/.test(file.name)) return;
+      chunks.push(chunk);
+      if (final) parts.set(file.name, Buffer.concat(chunks).toString());
+    };
+    file.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    unzip.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
+  }
+  return parts;
+}
+
+const columnNumber = (letters: string): number =>
+  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
+
+/** The cells from A1 to a sheet's last row and last filled column. */
+function areaOf(sheet: string): number {
+  let rows = 0;
+  let columns = 1;
+  for (const [tag, letters = '', row] of sheet.matchAll(/\sr=["']([A-Z]*)(\d+)["'][^<>]{0,200}/g)) {
+    rows = Math.max(rows, Number(row));
+    if (!tag.endsWith('/')) columns = Math.max(columns, columnNumber(letters));
+  }
+  return rows * columns;
+}
+
+async function readSheets(bytes: Uint8Array): Promise<Row[][]> {
+  const parts = unpack(bytes);
+  const show = showingValues(parts.get('xl/workbook.xml') ?? '', parts.get('xl/styles.xml') ?? '');
+  const sheetParts = [...parts].filter(([, xml]) => xml.includes('sheetData'));
+  if (sheetParts.reduce((sum, [, xml]) => sum + areaOf(xml), 0) > MOST_CELLS) {
+    throw badFile(
+      `A sheet may have at most ${MOST_ROWS} rows and ${MOST_COLUMNS} columns. Copy the list into a new workbook.`
+    );
+  }
+  for (const [path, xml] of sheetParts) parts.set(path, show(xml));
+
+  const files = Object.fromEntries([...parts].map(([path, xml]) => [path, Buffer.from(xml)]));
+  const sheets = await readExcelFile(Buffer.from(zipSync(files, { level: 0 })));
+  return sheets.map(({ data }) =>
+    data.flatMap((values, index) => {
+      if (values.every(value => value === null)) return [];
+      const cells = values.map(value =>
+        typeof value === 'boolean' ? String(value).toUpperCase() : String(value ?? '')
+      );
+      return [{ line: index + 1, cells }];
+    })
+  );
+}
+
+/** The rows of the first sheet that has a header. */
+export async function readWorkbook(bytes: Uint8Array): Promise<Row[]> {
+  const sheets = await readSheets(bytes).catch((error: unknown) => {
+    if (error instanceof ApiError) throw error;
+    throw badFile(
+      'This file is damaged, or is not an XLSX workbook. Save it again as .xlsx or CSV.'
+    );
+  });
+  const rows = sheets.find(findHeader) ?? sheets[0] ?? [];
+  if (rows.length > MOST_ROWS) throw badFile(`A sheet may have at most ${MOST_ROWS} rows.`);
+  return rows;
+}

@@ -1,0 +1,36 @@
+import type { Domain, Indicator } from '../contract/forms';
+
+/** Frameworks and quality templates are the same kind of thing: groups of items to score. */
+export type FormKind = 'framework' | 'template';
+
+/** An indicator, or with `maxScore` a template's item. */
+export type FormItem = Indicator & { maxScore?: number };
+
+/** A domain or a dimension. */
+export interface FormGroup {
+  id: string;
+  name: string;
+  items: FormItem[];
+}
+
+/** What each kind of form calls its parts. */
+export const FORM_WORDS = {
+  framework: { form: 'framework', group: 'domain', item: 'indicator' },
+  template: { form: 'checklist', group: 'dimension', item: 'item' },
+} as const;
+
+export const DEFAULT_LEVELS = [
+  'Not seen yet',
+  'With much help',
+  'With a little help',
+  'Mostly alone',
+  'Confidently',
+];
+
+export const domainsAsGroups = <Item, Group>(
+  domains: (Group & { indicators: Item[] })[]
+): (Omit<Group, 'indicators'> & { items: Item[] })[] =>
+  domains.map(({ indicators, ...domain }) => ({ ...domain, items: indicators }));
+
+export const groupsAsDomains = (groups: FormGroup[]): Domain[] =>
+  groups.map(({ id, name, items }) => ({ id, name, indicators: items }));
