@@ -1,0 +1,72 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { checkAccount } from '@/services/account';
+import { api, asApiError, call } from '@/services/api';
+import { isFinal } from '@/services/api/errors';
+import { withUploadedPhotos } from '@/services/photos/upload';
+import { refreshQueries } from '@/services/sync/query-client';
+import { newId } from '@/utils/ids';
+import type { ApiError, InputOf, OperationName, OutputOf } from '@sprout/core';
+
+interface WriteOptions {
+  /** react-hook-form's `setError`, whatever its field names. */
+  setError?: (field: never, error: { type: string; message: string }) => void;
+  /** The reads to reload afterwards; all of them unless given. */
+  refresh?: readonly OperationName[];
+}
+
+export type WriteOutcome<Data> = { ok: true; data: Data } | { ok: false; error: ApiError };
+
+export interface ApiWrite<N extends OperationName> {
+  run: (input: InputOf<N>) => Promise<WriteOutcome<OutputOf<N>>>;
+  busy: boolean;
+  error: ApiError | null;
+  message: string | null;
+  fieldErrors: Record<string, string>;
+  reset: () => void;
+}
+
+/** A write that needs a connection. Trying the same input again can never store it twice. */
+export function useApiWrite<N extends OperationName>(
+  name: N,
+  { setError, refresh }: WriteOptions = {}
+): ApiWrite<N> {
+  const [running, setRunning] = useState(0);
+  const [error, showError] = useState<ApiError | null>(null);
+  const unansweredKeys = useRef(new Map<string, string>());
+
+  const run = async (input: InputOf<N>): Promise<WriteOutcome<OutputOf<N>>> => {
+    const keys = unansweredKeys.current;
+    const request = JSON.stringify([name, input]);
+    const idempotencyKey = keys.get(request) ?? newId();
+    keys.set(request, idempotencyKey);
+    setRunning(count => count + 1);
+    showError(null);
+    try {
+      const data = await call(api, name, await withUploadedPhotos(input), { idempotencyKey });
+      keys.delete(request);
+      void refreshQueries(refresh);
+      return { ok: true, data };
+    } catch (thrown) {
+      const failure = asApiError(thrown);
+      if (isFinal(failure)) keys.delete(request);
+      if (failure.code === 'no_access') checkAccount();
+      for (const [field, message] of Object.entries(failure.details?.fields ?? {})) {
+        setError?.(field as never, { type: 'server', message });
+      }
+      showError(failure);
+      return { ok: false, error: failure };
+    } finally {
+      setRunning(count => count - 1);
+    }
+  };
+
+  return {
+    run,
+    busy: running > 0,
+    error,
+    message: error?.message ?? null,
+    fieldErrors: error?.details?.fields ?? {},
+    reset: useCallback(() => showError(null), []),
+  };
+}

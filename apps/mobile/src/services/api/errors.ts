@@ -1,0 +1,56 @@
+import { ApiError, ERROR_STATUS, type ErrorCode, type ErrorDetails } from '@sprout/core';
+
+const SENTENCES: Record<ErrorCode, string> = {
+  unreachable: 'Can’t reach the server. Check your connection and try again.',
+  bad_input: 'The server did not accept that.',
+  unauthenticated: 'Please sign in again.',
+  no_access: 'No access',
+  not_found: 'That no longer exists.',
+  timeout: 'The server took too long to answer. Try again.',
+  wrong_state: 'That has changed in the meantime. Refresh and try again.',
+  invite_invalid: 'Invite invalid',
+  too_large: 'That is too large to send.',
+  incomplete: 'Something is still missing.',
+  too_many: 'Too many tries. Wait a little and try again.',
+  server_error: 'Something went wrong on the server. Try again.',
+};
+
+const CODES = Object.keys(ERROR_STATUS) as ErrorCode[];
+const GATEWAY_STATUSES = [502, 504];
+
+export const failure = (code: ErrorCode): ApiError => new ApiError(code, SENTENCES[code]);
+
+export const foreignAnswer = (): ApiError =>
+  new ApiError(
+    'unreachable',
+    'The answer did not come from a Sprout server that this app understands. Check your connection and the server’s address.'
+  );
+
+export interface ErrorBody {
+  message: string;
+  details?: ErrorDetails;
+}
+
+/**
+ * `body` is null where something in between answered, such as a proxy or a Wi-Fi sign-in page.
+ * Its 401 must not end the session, nor its 404 refuse a draft; only its size limit counts.
+ */
+export function errorOfAnswer(status: number, body: ErrorBody | null): ApiError {
+  if (GATEWAY_STATUSES.includes(status)) return failure('unreachable');
+  if (status >= 500) return failure('server_error');
+  const code = CODES.find(known => ERROR_STATUS[known] === status) ?? 'bad_input';
+  if (body) return new ApiError(code, body.message, body.details);
+  return ['too_large', 'too_many', 'timeout'].includes(code) ? failure(code) : foreignAnswer();
+}
+
+export const asApiError = (thrown: unknown): ApiError =>
+  thrown instanceof ApiError
+    ? thrown
+    : new ApiError('server_error', 'Something went wrong. Try again.');
+
+export const gotNoAnswer = ({ code }: ApiError): boolean =>
+  code === 'unreachable' || code === 'timeout';
+
+/** The same request would be refused again. */
+export const isFinal = ({ status }: ApiError): boolean =>
+  status >= 400 && status < 500 && ![401, 408, 429].includes(status);

@@ -1,0 +1,57 @@
+import { parseServerAddress } from '@/config/server';
+import { confirm } from '@/store/overlays';
+import { useQueueSummary } from '@/store/queue';
+import { changeSession, endSession, useSession } from '@/store/session';
+import { countOf } from '@/utils/wording';
+import type { InputOf } from '@sprout/core';
+
+import { accountApi, soleMembershipId } from './account';
+
+export { refreshMe } from './account';
+
+export async function signIn(input: InputOf<'login'>): Promise<void> {
+  const { token } = await accountApi(null).login(input);
+  const me = await accountApi(token).getMe({});
+  await changeSession({ token, ...me, activeId: soleMembershipId(me.memberships) });
+}
+
+export async function register(input: InputOf<'register'>): Promise<void> {
+  const { token, user } = await accountApi(null).register(input);
+  await changeSession({ token, user, memberships: [], activeId: null });
+}
+
+/** Asks first if anything is unsent, and answers whether the user went ahead. */
+export async function signOut(): Promise<boolean> {
+  const { waiting, attention, storageFailed } = useQueueSummary.getState();
+  const unsent = waiting + attention;
+  const goAhead =
+    unsent === 0 ||
+    (await confirm({
+      title: `${countOf(unsent, 'draft')} not sent yet`,
+      message: storageFailed
+        ? 'This device could not store your latest changes. If you sign out now, they may be lost.'
+        : 'Unsent work stays on this device, hidden from other users, until you sign in here again.',
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+      danger: true,
+    }));
+  if (!goAhead) return false;
+
+  // Signing out works with no signal too: the token is then gone from the device, and expires.
+  accountApi(useSession.getState().token)
+    .logout({})
+    .catch(() => undefined);
+  await endSession();
+  return true;
+}
+
+export const activate = (membershipId: string | null): void =>
+  void changeSession({ activeId: membershipId });
+
+/** For Sign in, so that a token is never sent to a server other than its own. */
+export function setServer(address: string): void {
+  const server = parseServerAddress(address);
+  if (server === useSession.getState().server) return;
+  void endSession();
+  void changeSession({ server });
+}

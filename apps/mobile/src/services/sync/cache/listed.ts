@@ -1,0 +1,46 @@
+import type { InfiniteData, Query } from '@tanstack/react-query';
+
+import type { HomeSummary, OperationName, OutputOf, Page } from '@sprout/core';
+
+import { cachedQueries } from '../query-client';
+import { keyOf } from './keys';
+
+interface Identified {
+  id: string;
+  version?: number;
+}
+
+/** The cached answers in which one record can be found before it has been asked for by itself. */
+const SOURCES: Partial<Record<OperationName, OperationName[]>> = {
+  getChild: ['listChildren', 'getClassSheet'],
+  getClass: ['listClasses'],
+  getFramework: ['listFrameworks'],
+  getQualityTemplate: ['listQualityTemplates'],
+  getQualityRecord: ['listQualityRecords', 'getHome'],
+};
+
+function recordsIn(query: Query): Identified[] {
+  const [, name, shape] = keyOf(query);
+  const { data } = query.state;
+  if (data === undefined) return [];
+  if (name === 'getHome') return (data as HomeSummary).quality.records;
+  if (name === 'getClassSheet') return (data as OutputOf<typeof name>).rows.map(row => row.child);
+  if (shape === 'all') return data as Identified[];
+  if (shape === 'one') return (data as Page<Identified>).items;
+  return (data as InfiniteData<Page<Identified>>).pages.flatMap(page => page.items);
+}
+
+/** The record that an operation would answer, from the newest cached list that holds it. */
+export function findListed<N extends OperationName>(
+  scope: string,
+  name: N,
+  input: object
+): OutputOf<N> | undefined {
+  const { id, version } = input as Partial<Identified>;
+  return (SOURCES[name] ?? [])
+    .flatMap(source => cachedQueries(scope, source))
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(recordsIn)
+    .find(record => record.id === id && (version === undefined || record.version === version)) as
+    OutputOf<N> | undefined;
+}

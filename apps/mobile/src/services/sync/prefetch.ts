@@ -1,0 +1,81 @@
+import { useConnection } from '@/store/connection';
+import { activeMembershipOf, type SessionState, todayOf, useSession } from '@/store/session';
+import {
+  currentTerm,
+  type Framework,
+  type InputOf,
+  type OperationName,
+  type OutputOf,
+  type SchoolClass,
+} from '@sprout/core';
+
+import { scopeOf } from './cache/keys';
+import {
+  type ItemOf,
+  type ListName,
+  oneQuery,
+  type QueryRecipe,
+  wholeListQuery,
+} from './cache/queries';
+import { queryClient } from './query-client';
+
+/** A signal that comes and goes does not fetch everything each time. */
+const FRESH_MS = 5 * 60_000;
+
+/** Undefined for what could not be fetched: the next reconnect tries again. */
+async function fetchAhead<Data>(recipe: QueryRecipe<Data>): Promise<Data | undefined> {
+  const { queryKey, queryFn } = recipe;
+  if (useConnection.getState().offline || queryKey[0] !== scopeOf(useSession.getState())) return;
+  return queryClient.query({ queryKey, queryFn, staleTime: FRESH_MS }).catch(() => undefined);
+}
+
+const suits = (framework: Framework, { ageBand }: SchoolClass): boolean =>
+  framework.ageBand === null || framework.ageBand === ageBand;
+
+/** Fetches what a day with no signal needs, one class at a time so that screens come first. */
+export async function prefetchForOffline(session: SessionState): Promise<void> {
+  const membership = activeMembershipOf(session);
+  if (!membership) return;
+  const one = <N extends OperationName>(
+    name: N,
+    input: InputOf<N>
+  ): Promise<OutputOf<N> | undefined> => fetchAhead(oneQuery(session, name, input));
+  const all = async <N extends ListName>(name: N, input: InputOf<N>): Promise<ItemOf<N>[]> =>
+    (await fetchAhead(wholeListQuery(session, name, input))) ?? [];
+
+  const here = { kindergartenId: membership.kindergartenId };
+  const [home, classes] = await Promise.all([one('getHome', here), all('listClasses', here)]);
+  if (membership.role === 'parent') return void (await all('listChildren', here));
+
+  const [terms, frameworks, templates, drafts] = await Promise.all([
+    all('listTerms', here),
+    all('listFrameworks', here),
+    all('listQualityTemplates', here),
+    all('listQualityRecords', { ...here, status: 'draft' }),
+  ]);
+  for (const { templateId: id, templateVersion: version } of drafts) {
+    const listed = templates.some(template => template.id === id && template.version === version);
+    if (!listed) await one('getQualityTemplate', { id, version });
+  }
+
+  const term = currentTerm(terms, todayOf(session))?.name;
+  for (const group of classes.filter(({ archived }) => !archived)) {
+    await Promise.all([
+      all('listChildren', { classId: group.id }),
+      one('getLastVisits', { id: group.id }),
+    ]);
+    const inUse = home?.assessments.find(task => task.classId === group.id)?.frameworkId;
+    for (const framework of frameworks) {
+      const likely = membership.role === 'teacher' || suits(framework, group);
+      if (term === undefined || (framework.id !== inUse && (framework.archived || !likely)))
+        continue;
+      const sheet = await one('getClassSheet', { id: group.id, frameworkId: framework.id, term });
+      const versions = new Set(sheet?.rows.map(row => row.assessment?.frameworkVersion));
+      for (const version of versions) {
+        if (version && version !== framework.version) {
+          await one('getFramework', { id: framework.id, version });
+        }
+      }
+    }
+  }
+}
