@@ -1,4 +1,4 @@
-import type { Domain, Indicator } from '../contract/forms';
+import type { Dimension, Domain, Indicator } from '../contract/forms';
 
 /** Frameworks and quality templates are the same kind of thing: groups of items to score. */
 export type FormKind = 'framework' | 'template';
@@ -19,6 +19,12 @@ export const FORM_WORDS = {
   template: { form: 'checklist', group: 'dimension', item: 'item' },
 } as const;
 
+/** The header row of an export, and the one that an import is told to use. */
+export const FORM_COLUMNS: Record<FormKind, string[]> = {
+  framework: ['Domain', 'Indicator', 'Guidance'],
+  template: ['Dimension', 'Item', 'Max score', 'Guidance'],
+};
+
 export const DEFAULT_LEVELS = [
   'Not seen yet',
   'With much help',
@@ -34,3 +40,12 @@ export const domainsAsGroups = <Item, Group>(
 
 export const groupsAsDomains = (groups: FormGroup[]): Domain[] =>
   groups.map(({ id, name, items }) => ({ id, name, indicators: items }));
+
+/** Only a template's groups have what this needs: a maximum on every item. */
+export const groupsAsDimensions = (groups: FormGroup[]): Dimension[] => groups as Dimension[];
+
+export const groupsOf = (form: { domains: Domain[] } | { dimensions: Dimension[] }): FormGroup[] =>
+  'domains' in form ? domainsAsGroups(form.domains) : form.dimensions;
+
+export const itemCountOf = (groups: FormGroup[]): number =>
+  groups.reduce((count, group) => count + group.items.length, 0);

@@ -1,3 +1,37 @@
-import { Screen } from '@/components/common';
+import { useState } from 'react';
 
-export const FormEditorScreen = () => <Screen title="Editor">{null}</Screen>;
+import { QueryView, Screen } from '@/components/common';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import type { RouteProps } from '@/navigation/types';
+import { isRefusal } from '@/utils/failure';
+import { FORM_WORDS, templateKindField } from '@sprout/core';
+
+import { FormEditor } from './editor/FormEditor';
+import { type AnyForm, FORM_OPERATIONS } from './kinds';
+
+export const FormEditorScreen = ({ route: { params } }: RouteProps<'FormEditor'>) => {
+  const kind = params.kind === 'framework' ? 'framework' : 'template';
+  const sourceId = params.id ?? params.copyOf;
+  const query = useApiQuery(FORM_OPERATIONS[kind].get, sourceId ? { id: sourceId } : null);
+  const title = `${params.id ? 'Edit' : 'New'} ${FORM_WORDS[kind].form}`;
+
+  // Editing starts from the server's latest, and no later refresh may disturb it.
+  const [source, setSource] = useState<AnyForm>();
+  if (!source && query.data && !query.isFetching && !isRefusal(query.error)) setSource(query.data);
+
+  if (sourceId && !source) {
+    return (
+      <Screen title={title}>
+        <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <FormEditor
+      {...{ kind, title }}
+      {...(params.id ? { stored: source } : { original: source })}
+      templateKind={templateKindField.safeParse(params.templateKind).data}
+      importFirst={params.start === 'import'}
+    />
+  );
+};

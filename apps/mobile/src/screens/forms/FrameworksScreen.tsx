@@ -1,3 +1,16 @@
 import { Screen } from '@/components/common';
+import { Text } from '@/components/ui';
 
-export const FrameworksScreen = () => <Screen title="Frameworks">{null}</Screen>;
+import { FormLibrary } from './FormLibrary';
+
+const SECTIONS = [{ title: 'In use', holds: () => true }];
+
+export const FrameworksScreen = () => (
+  <Screen title="Frameworks">
+    <Text color="muted">
+      A framework lists what teachers look for when they assess a child. One with an age band is
+      offered first in classes of that band.
+    </Text>
+    <FormLibrary kind="framework" sections={SECTIONS} />
+  </Screen>
+);

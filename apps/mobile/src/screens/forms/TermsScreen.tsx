@@ -1,3 +1,69 @@
-import { Screen } from '@/components/common';
+import { useState } from 'react';
 
-export const TermsScreen = () => <Screen title="Terms">{null}</Screen>;
+import { QueryView, Screen } from '@/components/common';
+import { Badge, Button, InlineMessage, ListRow, RowGroup, Text } from '@/components/ui';
+import { useWholeList } from '@/hooks/useApiList';
+import { useToday } from '@/hooks/useToday';
+import { useMembership } from '@/store/session';
+import { longDay } from '@/utils/dates';
+import { currentTerm, hasEnded, lastDayOf, type Term } from '@sprout/core';
+
+import { TermSheet } from './TermSheet';
+
+const spanText = (terms: Term[], term: Term): string => {
+  const lastDay = lastDayOf(terms, term);
+  return lastDay
+    ? `${longDay(term.startsOn)} – ${longDay(lastDay)}`
+    : `From ${longDay(term.startsOn)}`;
+};
+
+export const TermsScreen = () => {
+  const { kindergartenId } = useMembership();
+  const today = useToday();
+  const query = useWholeList('listTerms', { kindergartenId });
+  const [open, setOpen] = useState<{ term?: Term }>();
+  const terms = query.data ?? [];
+  const current = currentTerm(terms, today);
+  const last = terms.at(-1);
+
+  const badge = (term: Term) => {
+    if (term.startsOn > today) return <Badge text="Upcoming" />;
+    return (
+      term === current && !hasEnded(terms, term, today) && <Badge text="Current" tone="action" />
+    );
+  };
+
+  return (
+    <Screen
+      title="Terms"
+      onRefresh={query.refetch}
+      footer={query.data && <Button title="Add term" icon="add" onPress={() => setOpen({})} />}
+    >
+      <Text color="muted">
+        Children are assessed once a term, and charts follow the order of the start dates.
+      </Text>
+      {last && hasEnded(terms, last, today) && (
+        <InlineMessage tone="mid" text={`${last.name} has ended. Add the next term.`} />
+      )}
+      <QueryView
+        query={query}
+        empty={{ icon: 'calendar-outline', title: 'No terms yet', message: 'Add the current one.' }}
+      >
+        {() => (
+          <RowGroup>
+            {[...terms].reverse().map(term => (
+              <ListRow
+                key={term.id}
+                title={term.name}
+                subtitle={spanText(terms, term)}
+                trailing={badge(term)}
+                onPress={() => setOpen({ term })}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+      {open && <TermSheet term={open.term} previous={last} onClose={() => setOpen(undefined)} />}
+    </Screen>
+  );
+};

@@ -1,9 +1,18 @@
 import type { FeatureRoutes } from '@/navigation/types';
+import type { FormKind, TemplateKind } from '@sprout/core';
 
 export interface FormParams {
   Frameworks: undefined;
   Terms: undefined;
-  FormEditor: { kind: 'framework' | 'template'; id?: string; copyOf?: string };
+  FormEditor: {
+    kind: FormKind;
+    id?: string;
+    copyOf?: string;
+    /** What a new or copied template starts as. */
+    templateKind?: TemplateKind;
+    /** Opens on the file import. */
+    start?: 'import';
+  };
 }
 
 export const formRoutes: FeatureRoutes<FormParams> = {

@@ -1,4 +1,4 @@
-import { type ApiError, foldText, FORM_WORDS, type FormKind } from '@sprout/core';
+import { type ApiError, foldText, FORM_COLUMNS, FORM_WORDS, type FormKind } from '@sprout/core';
 
 import { badLines, MOST_COLUMNS, type Row } from './table';
 
@@ -37,18 +37,12 @@ export function isHeader(cells: string[]): boolean {
 export const findHeader = (rows: Row[]): Row | undefined =>
   rows.slice(0, HEADER_SEARCH_ROWS).find(row => isHeader(row.cells));
 
-/** The header row of an export, which is also what an import is told to use. */
-export const standardHeader = (kind: FormKind): string[] =>
-  kind === 'template'
-    ? ['Dimension', 'Item', 'Max score', 'Guidance']
-    : ['Domain', 'Indicator', 'Guidance'];
-
 export function readHeader(rows: Row[], kind: FormKind): Header {
   const row = findHeader(rows);
   const refusal = (message: string): ApiError =>
     badLines([{ line: (row ?? rows[0])?.line ?? 1, message }]);
   if (!row) {
-    const needed = standardHeader(kind).slice(0, -1).join(', ');
+    const needed = FORM_COLUMNS[kind].slice(0, -1).join(', ');
     throw refusal(
       `No header row was found. A ${FORM_WORDS[kind].form} needs the columns ${needed}`
     );

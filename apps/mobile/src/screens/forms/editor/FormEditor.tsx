@@ -1,0 +1,120 @@
+import { useMemo, useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { Screen } from '@/components/common';
+import { Button, InlineMessage, Titled } from '@/components/ui';
+import { dotted } from '@/utils/wording';
+import { FORM_WORDS, type FormGroup, itemCountOf, LIMITS } from '@sprout/core';
+
+import { DetailsFields } from './DetailsFields';
+import { GroupSheet } from './GroupSheet';
+import { ImportSheet } from './ImportSheet';
+import { ItemSheet } from './ItemSheet';
+import { OutlineActions } from './OutlineActions';
+import { type OpenSheet, OutlineLine } from './OutlineLine';
+import { outlineLines } from './outlineLines';
+import { type EditorStart, useFormEditor } from './useFormEditor';
+import { sizeText, TEMPLATE_KINDS } from '../kinds';
+
+interface FormEditorProps extends EditorStart {
+  title: string;
+  importFirst: boolean;
+}
+
+/** The one editor of frameworks and quality templates. */
+export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) => {
+  const { kind, stored } = start;
+  const [sheet, setSheet] = useState<OpenSheet | null>(importFirst ? { type: 'import' } : null);
+  const [reordering, setReordering] = useState(false);
+  const { details, groups, setGroups, save, saving, problem } = useFormEditor(
+    start,
+    sheet !== null
+  );
+  const lines = useMemo(() => outlineLines(groups), [groups]);
+  const full = itemCountOf(groups) >= LIMITS.formItems;
+  const onClose = () => setSheet(null);
+  const sheetProps = { kind, groups, onChange: setGroups, onClose };
+
+  const takeImport = (imported: FormGroup[], fileName: string) => {
+    setGroups(imported);
+    if (details.getValues('name') === '') {
+      details.setValue('name', fileName.replace(/\.\w+$/, ''), { shouldValidate: true });
+    }
+    onClose();
+  };
+
+  const header = (
+    <View className="gap-3 pb-2">
+      {stored && (
+        <InlineMessage
+          tone="action"
+          text={`Saving makes version ${stored.version + 1}. Existing ${kind === 'framework' ? 'assessments' : 'records'} and drafts keep the version that they were started on.`}
+        />
+      )}
+      <DetailsFields kind={kind} form={details} isNew={!stored} />
+      <Titled title={groups.length > 0 ? sizeText(kind, groups) : `${FORM_WORDS[kind].group}s`} />
+    </View>
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={
+        stored &&
+        dotted(
+          'kind' in stored && TEMPLATE_KINDS[stored.kind].label,
+          `Version ${stored.version}`,
+          stored.archived && 'Archived'
+        )
+      }
+      scroll={false}
+      action={
+        itemCountOf(groups) > 1 && (
+          <Button
+            title={reordering ? 'Done' : 'Reorder'}
+            label={reordering ? 'Done reordering' : 'Reorder'}
+            variant="plain"
+            compact
+            onPress={() => setReordering(!reordering)}
+          />
+        )
+      }
+      footer={
+        <>
+          <InlineMessage text={problem} />
+          <Button title="Save" loading={saving} onPress={() => void save()} />
+        </>
+      }
+    >
+      <FlatList
+        data={lines}
+        renderItem={({ item: { key, ...line } }) => (
+          <OutlineLine
+            key={key}
+            {...line}
+            {...{ kind, reordering, full, setGroups }}
+            onOpen={setSheet}
+          />
+        )}
+        initialNumToRender={20}
+        windowSize={9}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerClassName="px-4 pb-6 pt-1"
+        ListHeaderComponent={header}
+        ListFooterComponent={
+          reordering ? null : <OutlineActions {...{ kind, groups }} onOpen={setSheet} />
+        }
+      />
+      {sheet?.type === 'group' && (
+        <GroupSheet {...sheetProps} group={groups.find(group => group.id === sheet.groupId)} />
+      )}
+      {sheet?.type === 'item' && (
+        <ItemSheet {...sheetProps} groupId={sheet.groupId} item={sheet.item} />
+      )}
+      {sheet?.type === 'import' && (
+        <ImportSheet {...{ kind, onClose }} current={groups} onUse={takeImport} />
+      )}
+    </Screen>
+  );
+};

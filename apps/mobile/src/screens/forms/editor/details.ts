@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import {
+  ageBandField,
+  DEFAULT_LEVELS,
+  formRules,
+  LIMITS,
+  type TemplateKind,
+  templateKindField,
+} from '@sprout/core';
+
+import { type AnyForm, TEMPLATE_KINDS } from '../kinds';
+
+/** Everything about a form except its outline. Each kind uses its own share of these. */
+export const detailsSchema = z.object({
+  name: formRules.name,
+  description: formRules.description,
+  kind: templateKindField,
+  ageBand: ageBandField.nullable(),
+  levels: z.array(formRules.name),
+});
+export type Details = z.infer<typeof detailsSchema>;
+
+const BLANK: Details = {
+  name: '',
+  description: '',
+  kind: 'inspection',
+  ageBand: null,
+  levels: DEFAULT_LEVELS,
+};
+
+export const detailsOf = (form: AnyForm): Details => ({
+  ...BLANK,
+  name: form.name,
+  description: form.description ?? '',
+  ...('kind' in form ? { kind: form.kind } : { ageBand: form.ageBand, levels: form.levels }),
+});
+
+/** The details of a form that is not stored yet: a blank one, or a copy of `source`. */
+export function newDetails(source: AnyForm | undefined, templateKind?: TemplateKind): Details {
+  const details = source ? detailsOf(source) : BLANK;
+  const suffix = ` (${templateKind ? TEMPLATE_KINDS[templateKind].label.toLowerCase() : 'copy'})`;
+  const stem = [...details.name].slice(0, LIMITS.name - suffix.length).join('');
+  return { ...details, name: source ? stem + suffix : '', kind: templateKind ?? details.kind };
+}
