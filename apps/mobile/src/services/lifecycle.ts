@@ -1,15 +1,23 @@
 import { useConnection } from '@/store/connection';
 import { accountOf, loadSession, type SessionState, useSession } from '@/store/session';
+import { DAY_MS } from '@sprout/core';
 
 import { checkAccount } from './account';
+import { clearCopies } from './files/copies';
 import { clearCache, dropDisowned, keepCacheStored, restoreCache } from './sync/cache/persistence';
 import { watchConnection } from './sync/connection';
 import { prefetchForOffline } from './sync/prefetch';
 import { queryClient } from './sync/query-client';
+import { closeQueue, openQueue, sweepPhotos } from './sync/running-queue';
+
+/** What a session leaves on the device is its unsent drafts and their photos, and nothing else. */
+const clearTraces = (): Promise<unknown> =>
+  Promise.allSettled([clearCache(), clearCopies(), sweepPhotos(Date.now())]);
 
 function onSessionChange(session: SessionState, before: SessionState): void {
   if (accountOf(session) !== accountOf(before)) {
-    if (before.user) void clearCache();
+    void openQueue(session);
+    if (before.user) void clearTraces();
   } else if (session.memberships !== before.memberships) {
     dropDisowned(session);
   }
@@ -35,16 +43,20 @@ export function startServices(onReady: () => void): () => void {
   const start = async (): Promise<void> => {
     await loadSession();
     await restoreCache();
+    if (stops) await openQueue(useSession.getState());
     if (!stops) return;
     queryClient.mount();
     stops.push(
       () => queryClient.unmount(),
+      closeQueue,
       keepCacheStored(),
       useSession.subscribe(onSessionChange),
       watchConnection(onReconnect)
     );
     onReady();
     catchUp();
+    // A younger photo may belong to a form that is open in another tab.
+    await sweepPhotos(Date.now() - DAY_MS).catch(console.warn);
   };
   void start();
 
@@ -56,6 +68,7 @@ export function startServices(onReady: () => void): () => void {
 
 /** Forgets all that is held in memory, as closing the app does. What is on the device stays. */
 export async function resetServices(): Promise<void> {
+  closeQueue();
   queryClient.clear();
   useSession.setState(useSession.getInitialState());
   useConnection.setState(useConnection.getInitialState());

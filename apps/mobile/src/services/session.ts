@@ -22,8 +22,7 @@ export async function register(input: InputOf<'register'>): Promise<void> {
 
 /** Asks first if anything is unsent, and answers whether the user went ahead. */
 export async function signOut(): Promise<boolean> {
-  const { waiting, attention, storageFailed } = useQueueSummary.getState();
-  const unsent = waiting + attention;
+  const { unsent, storageFailed } = useQueueSummary.getState();
   const goAhead =
     unsent === 0 ||
     (await confirm({

@@ -1,12 +1,16 @@
 import { create } from 'zustand';
 
 export interface QueueSummary {
+  /** Every draft that holds something that the server does not. */
+  unsent: number;
+  /** Those that wait for a connection or a retry. One that is simply on its way does not count. */
   waiting: number;
   attention: number;
   storageFailed: boolean;
 }
 
 export const useQueueSummary = create<QueueSummary>(() => ({
+  unsent: 0,
   waiting: 0,
   attention: 0,
   storageFailed: false,

@@ -48,9 +48,6 @@ export const asApiError = (thrown: unknown): ApiError =>
     ? thrown
     : new ApiError('server_error', 'Something went wrong. Try again.');
 
-export const gotNoAnswer = ({ code }: ApiError): boolean =>
-  code === 'unreachable' || code === 'timeout';
-
 /** The same request would be refused again. */
 export const isFinal = ({ status }: ApiError): boolean =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);

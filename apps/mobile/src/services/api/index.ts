@@ -1,5 +1,6 @@
 import { setOffline } from '@/store/connection';
 import { activeMembershipOf, endSession, type SessionState, useSession } from '@/store/session';
+import { isUnreachable } from '@/utils/failure';
 import {
   type Api,
   apiOver,
@@ -9,7 +10,7 @@ import {
   type OutputOf,
 } from '@sprout/core';
 
-import { asApiError, gotNoAnswer } from './errors';
+import { asApiError } from './errors';
 import { type Credentials, httpApi } from './http';
 
 export { asApiError } from './errors';
@@ -42,7 +43,7 @@ export const apiFor = (credentials: () => Credentials): Api =>
       return answer;
     } catch (thrown) {
       const error = asApiError(thrown);
-      setOffline(gotNoAnswer(error));
+      setOffline(isUnreachable(error));
       const current = used.token !== null && used.token === useSession.getState().token;
       if (error.code === 'unauthenticated' && current) void endSession();
       throw error;

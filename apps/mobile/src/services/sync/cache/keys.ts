@@ -28,8 +28,10 @@ declare module '@tanstack/react-query' {
 }
 
 /** A cached answer belongs to one user, server, kindergarten and role. */
-export const scopeFor = (session: SessionState, membership: Membership | null): string =>
-  [accountOf(session), membership?.kindergartenId, membership?.role].join(' ');
+export const scopeFor = (
+  session: SessionState,
+  membership: Pick<Membership, 'kindergartenId' | 'role'> | null
+): string => [accountOf(session), membership?.kindergartenId, membership?.role].join(' ');
 
 export const scopeOf = (session: SessionState): string =>
   scopeFor(session, activeMembershipOf(session));

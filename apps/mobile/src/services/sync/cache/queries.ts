@@ -3,6 +3,7 @@ import { hashKey, type InfiniteData, type UseInfiniteQueryOptions } from '@tanst
 import { checkAccount } from '@/services/account';
 import { apiFor, asApiError, call, credentialsOf } from '@/services/api';
 import type { SessionState } from '@/store/session';
+import { isRefusal } from '@/utils/failure';
 import {
   type ApiError,
   type InputOf,
@@ -37,9 +38,6 @@ export function markOvertaken(key: CacheKey): void {
   const hash = hashKey(key);
   overtaken.set(hash, (overtaken.get(hash) ?? 0) + 1);
 }
-
-const isGone = (error: ApiError | null | undefined): boolean =>
-  error?.code === 'no_access' || error?.code === 'not_found';
 
 function subjectOf(input: object | null): string | undefined {
   const { id, childId, threadId, classId } = input as Partial<Record<string, string>>;
@@ -77,7 +75,7 @@ async function read<N extends OperationName>(
     } catch (thrown) {
       const error = asApiError(thrown);
       if (writes !== overtaken.get(hash)) continue;
-      if (isGone(error)) forgetRefused(key, error);
+      if (isRefusal(error)) forgetRefused(key, error);
       throw error;
     }
   }

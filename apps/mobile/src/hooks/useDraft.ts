@@ -1,0 +1,58 @@
+import { useSyncExternalStore } from 'react';
+
+import {
+  type DraftStatus,
+  type DraftView,
+  onViewChange,
+  ownDrafts,
+  viewOf,
+} from '@/services/sync/draft-views';
+import { draftKey, type DraftTarget, needsAttention } from '@/services/sync/queue/draft';
+import { EMPTY_ENTRY, type Entries, type Entry } from '@sprout/core';
+
+import { useQueueValue } from './useQueueValue';
+
+export type { DraftStatus, DraftView };
+
+export interface LocalDraft {
+  key: string;
+  target: DraftTarget;
+  submitQueued: boolean;
+  needsAttention: boolean;
+}
+
+export const readEntries = (target: DraftTarget): Entries => viewOf(target).entries;
+
+export const readStatus = (target: DraftTarget): DraftStatus => viewOf(target).status;
+
+/** A figure over several records, such as how many children have a score. */
+export const useDraftValue = <T>(
+  targets: readonly DraftTarget[],
+  derive: (views: DraftView[]) => T
+): T => useQueueValue(() => derive(targets.map(viewOf)));
+
+export const useEntries = (target: DraftTarget): Entries =>
+  useSyncExternalStore(onViewChange, () => readEntries(target));
+
+/** Renders again only when this line changes. */
+export const useEntry = (target: DraftTarget, lineId: string): Entry =>
+  useSyncExternalStore(onViewChange, () => readEntries(target).get(lineId) ?? EMPTY_ENTRY);
+
+export const useComment = (target: DraftTarget): string =>
+  useSyncExternalStore(onViewChange, () => viewOf(target).comment);
+
+export const useDraftStatus = (target: DraftTarget): DraftStatus =>
+  useSyncExternalStore(onViewChange, () => readStatus(target));
+
+const localDrafts = (): LocalDraft[] =>
+  ownDrafts()
+    .filter(draft => draft.kind === 'scored')
+    .map(draft => ({
+      key: draftKey(draft.target),
+      target: draft.target,
+      submitQueued: draft.finished,
+      needsAttention: needsAttention(draft),
+    }));
+
+/** The active membership's scored drafts that are not yet wholly on the server. */
+export const useLocalDrafts = (): LocalDraft[] => useQueueValue(localDrafts);

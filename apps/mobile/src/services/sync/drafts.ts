@@ -1,0 +1,126 @@
+import { api, asApiError } from '@/services/api';
+import { activeMembershipOf, todayOf, useSession } from '@/store/session';
+import { EMPTY_ENTRY, type Entry } from '@sprout/core';
+
+import { scopeOf } from './cache/keys';
+import { viewOf } from './draft-views';
+import { refreshQueries } from './query-client';
+import { editFor } from './queue/changes';
+import {
+  type Changes,
+  type Conflict,
+  type Draft,
+  type DraftChange,
+  draftKey,
+  type DraftTarget,
+  type ObservationContent,
+  type ObservationTarget,
+  type Origin,
+} from './queue/draft';
+import {
+  discarded,
+  edited,
+  observed,
+  retried,
+  saved,
+  type ScoredStart,
+  settled,
+  submitted,
+  withdrawn,
+} from './queue/user-steps';
+import { runningQueue } from './running-queue';
+import { putAssessment } from './server-copy';
+
+// What screens do to drafts. Each action shows at once, and is stored before anything is sent.
+
+/** Taps within this time share a request. */
+const LINGER_MS = 600;
+
+const today = (): string => todayOf(useSession.getState());
+
+function originNow(): Origin | null {
+  const membership = activeMembershipOf(useSession.getState());
+  if (!membership) return null;
+  return {
+    kindergartenId: membership.kindergartenId,
+    role: membership.role,
+    createdAt: Date.now(),
+  };
+}
+
+/** Answers whether the device has stored the change. */
+async function apply(target: Draft['target'], change: DraftChange): Promise<boolean> {
+  const queue = runningQueue();
+  const key = draftKey(target);
+  const stored = queue?.store.change(key, change) ?? false;
+  queue?.sender.hurry(key);
+  return stored;
+}
+
+function startOf(target: DraftTarget): ScoredStart | null {
+  const origin = originNow();
+  return origin && { target, origin, serverId: viewOf(target).record?.id ?? null };
+}
+
+function edit(target: DraftTarget, changes: Changes): void {
+  const queue = runningQueue();
+  const start = startOf(target);
+  if (!queue || !start) return;
+  queue.sender.linger(draftKey(target), LINGER_MS);
+  void queue.store.change(draftKey(target), edited(start, changes));
+}
+
+export function editEntry(target: DraftTarget, lineId: string, wanted: Partial<Entry>): void {
+  const change = editFor(lineId, viewOf(target).entries.get(lineId) ?? EMPTY_ENTRY, wanted);
+  if (change) edit(target, { edits: [change] });
+}
+
+export function editComment(target: DraftTarget, to: string): void {
+  const was = viewOf(target).comment;
+  if (to !== was) edit(target, { edits: [], comment: { to, was } });
+}
+
+export function submitDraft(target: DraftTarget): void {
+  const start = startOf(target);
+  if (start) void apply(target, submitted(start, today()));
+}
+
+export const withdrawSubmit = (target: DraftTarget): void => void apply(target, withdrawn);
+
+export const settleConflict = (
+  target: DraftTarget,
+  conflict: Conflict,
+  keep: 'mine' | 'theirs'
+): void => void apply(target, settled(conflict, keep));
+
+export const retryDraft = (target: Draft['target']): void => void apply(target, retried(today()));
+
+/** Drops what is unsent, and leaves alone what the server has. */
+export const discardUnsent = (target: Draft['target']): Promise<boolean> =>
+  apply(target, discarded);
+
+/** Discards the whole draft. Once the server has part of it, that needs a connection. */
+export async function discardDraft(target: DraftTarget): Promise<void> {
+  const { record, draft } = viewOf(target);
+  const id = record?.id ?? draft?.serverId;
+  if (id) {
+    const remove = target.kind === 'assessment' ? api.deleteAssessment : api.deleteQualityRecord;
+    await remove({ id }).catch((error: unknown) => {
+      if (asApiError(error).code !== 'not_found') throw error;
+    });
+  }
+  if (target.kind === 'assessment') putAssessment(scopeOf(useSession.getState()), target, null);
+  await discardUnsent(target);
+  void refreshQueries();
+}
+
+export function editObservation(
+  target: ObservationTarget,
+  part: Partial<ObservationContent>
+): void {
+  const origin = originNow();
+  if (origin) void apply(target, observed({ target, origin, today: today() }, part));
+}
+
+export const saveObservation = (target: ObservationTarget): Promise<boolean> =>
+  apply(target, saved);

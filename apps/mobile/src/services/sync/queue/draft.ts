@@ -1,0 +1,145 @@
+import { z } from 'zod';
+
+import { roleField } from '@sprout/core';
+
+import { parseStored } from '../../../utils/stored-text';
+
+/** Raise this with any change to the schemas below, and convert older drafts in `decodeDraft`. */
+export const QUEUE_FORMAT = 1;
+
+const text = z.string();
+const texts = z.array(text).readonly();
+
+const onForm = { classId: text, version: z.number(), label: text };
+const targetSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('assessment'),
+    childId: text,
+    frameworkId: text,
+    term: text,
+    ...onForm,
+  }),
+  z.object({ kind: z.literal('quality'), recordId: text, templateId: text, ...onForm }),
+]);
+
+/** The record that a scored draft belongs to. `version` is its form's, and `label` names it. */
+export type DraftTarget = z.infer<typeof targetSchema>;
+export type AssessmentTarget = Extract<DraftTarget, { kind: 'assessment' }>;
+export type QualityTarget = Extract<DraftTarget, { kind: 'quality' }>;
+
+const observationTargetSchema = z.object({
+  kind: z.literal('observation'),
+  id: text,
+  childId: text,
+  label: text,
+});
+export type ObservationTarget = z.infer<typeof observationTargetSchema>;
+
+const entryParts = z
+  .object({
+    mark: z.union([z.number(), z.literal('notApplicable'), z.null()]),
+    note: text,
+    photoUrls: texts,
+  })
+  .partial();
+
+const changesSchema = z.object({
+  /** One per line. For photos, `to` lists those added and `was` those removed. */
+  edits: z.array(z.object({ id: text, to: entryParts, was: entryParts })),
+  comment: z.object({ to: text, was: text }).optional(),
+});
+export type Changes = z.infer<typeof changesSchema>;
+
+const value = z.union([z.number(), text, z.null()]);
+const conflictSchema = z.object({
+  /** The line, or null for the comment. */
+  id: text.nullable(),
+  field: z.enum(['score', 'note', 'comment']),
+  reason: z.enum(['changed', 'unknown']),
+  stored: value,
+  sent: value,
+});
+export type Conflict = z.infer<typeof conflictSchema>;
+
+const refusalSchema = z.object({
+  code: text,
+  message: text,
+  /** Set when it was this photo that could not be sent. */
+  photo: text.optional(),
+});
+export type Refusal = z.infer<typeof refusalSchema>;
+
+const originSchema = z.object({ kindergartenId: text, role: roleField, createdAt: z.number() });
+
+/** The membership under which a draft was begun, and so is sent. */
+export type Origin = z.infer<typeof originSchema>;
+
+const shared = {
+  ...originSchema.shape,
+  /** Submit, or an observation's Save, has been tapped. */
+  finished: z.boolean(),
+  refusal: refusalSchema.nullable(),
+};
+
+const scoredDraftSchema = z.object({
+  kind: z.literal('scored'),
+  target: targetSchema,
+  ...shared,
+  /** Null until the record is known to exist on the server. */
+  serverId: text.nullable(),
+  /** The request that may have reached the server. It never changes, and is repeated with `key`. */
+  frozen: z
+    .object({ key: text, step: z.enum(['create', 'update', 'submit']), changes: changesSchema })
+    .nullable(),
+  /** Later taps, which no request has carried yet. */
+  pending: changesSchema,
+  conflicts: z.array(conflictSchema),
+  completedOn: text.nullable(),
+});
+export type ScoredDraft = z.infer<typeof scoredDraftSchema>;
+
+const observationContentSchema = z.object({
+  text,
+  observedOn: text,
+  photoUrls: z.array(text),
+  indicatorIds: z.array(text),
+});
+export type ObservationContent = z.infer<typeof observationContentSchema>;
+
+const observationDraftSchema = z.object({
+  kind: z.literal('observation'),
+  target: observationTargetSchema,
+  ...shared,
+  frozen: z.object({ key: text }).nullable(),
+  content: observationContentSchema,
+});
+export type ObservationDraft = z.infer<typeof observationDraftSchema>;
+
+export type Draft = ScoredDraft | ObservationDraft;
+
+/** A pure step from one state of a record's draft to the next. Null is no draft. */
+export type DraftChange = (draft: Draft | null) => Draft | null;
+
+const storedSchema = z.object({
+  format: z.literal(QUEUE_FORMAT),
+  draft: z.discriminatedUnion('kind', [scoredDraftSchema, observationDraftSchema]),
+});
+
+export const encodeDraft = (draft: Draft): string =>
+  JSON.stringify({ format: QUEUE_FORMAT, draft });
+
+/** Null for a text that this version of the app cannot read. */
+export const decodeDraft = (stored: string): Draft | null =>
+  parseStored(storedSchema, stored)?.draft ?? null;
+
+export function draftKey(target: Draft['target']): string {
+  if (target.kind === 'observation') return `observation/${target.id}`;
+  if (target.kind === 'quality') return `quality/${target.recordId}`;
+  return `assessment/${target.childId}/${target.frameworkId}/${target.term}`;
+}
+
+export const needsAttention = (draft: Draft): boolean =>
+  draft.refusal !== null || (draft.kind === 'scored' && draft.conflicts.length > 0);
+
+export const isSendable = (draft: Draft): boolean =>
+  !needsAttention(draft) && (draft.kind === 'scored' || draft.finished);

@@ -1,0 +1,97 @@
+import {
+  type Api,
+  ApiError,
+  type Assessment,
+  assessmentEditOf,
+  type CallOptions,
+  qualityEditOf,
+  type QualityRecord,
+  type Report,
+  type ScoreConflict,
+} from '@sprout/core';
+
+import type { AssessmentTarget, Conflict, Draft, QualityTarget, ScoredDraft } from './draft';
+import type { Acceptance } from './sending-steps';
+
+/** What the server now holds, for the cache. */
+export interface Answered {
+  assessment?: Assessment;
+  report?: Report;
+  record?: QualityRecord;
+}
+
+export type Answer = Acceptance & Answered;
+
+type Frozen = NonNullable<ScoredDraft['frozen']>;
+
+const conflictOf = ({ indicatorId, itemId, ...rest }: ScoreConflict): Conflict => ({
+  id: indicatorId ?? itemId ?? null,
+  ...rest,
+});
+
+/** A repeated request is answered with nothing if its record has since been deleted. */
+function existing<Saved>(saved: Saved | undefined): Saved {
+  if (saved === undefined) throw new ApiError('not_found', 'Somebody has discarded this draft.');
+  return saved;
+}
+
+async function sendAssessment(
+  api: Api,
+  { serverId }: ScoredDraft,
+  { childId, frameworkId, term, version }: AssessmentTarget,
+  { key, step, changes }: Frozen
+): Promise<Answer> {
+  const options: CallOptions = { idempotencyKey: key };
+  const id = serverId ?? key;
+  if (step === 'submit') {
+    return { serverId: id, conflicts: [], report: await api.submitAssessment({ id }, options) };
+  }
+  const edits = {
+    id,
+    scores: changes.edits.map(assessmentEditOf),
+    comment: changes.comment?.to,
+    commentWas: changes.comment?.was,
+  };
+  const place = { childId, frameworkId, term, frameworkVersion: version };
+  const { conflicts, ...assessment } = existing(
+    await (step === 'create'
+      ? api.createAssessment({ ...edits, ...place }, options)
+      : api.updateAssessment(edits, options))
+  );
+  return { serverId: assessment.id, conflicts: conflicts.map(conflictOf), assessment };
+}
+
+async function sendQuality(
+  api: Api,
+  { completedOn }: ScoredDraft,
+  { recordId: id, templateId, classId, version: templateVersion }: QualityTarget,
+  { key, step, changes }: Frozen
+): Promise<Answer> {
+  const options: CallOptions = { idempotencyKey: key };
+  if (step === 'submit') {
+    const input = { id, completedOn: completedOn ?? undefined };
+    const { record } = existing(await api.submitQualityRecord(input, options));
+    return { serverId: id, conflicts: [], record };
+  }
+  const scores = changes.edits.map(qualityEditOf);
+  const { conflicts, ...record } = existing(
+    await (step === 'create'
+      ? api.createQualityRecord({ id, templateId, classId, templateVersion }, options)
+      : api.updateQualityRecord({ id, templateVersion, scores }, options))
+  );
+  return { serverId: id, conflicts: conflicts.map(conflictOf), record };
+}
+
+/** Sends a draft's frozen request. */
+export async function sendFrozen(api: Api, draft: Draft): Promise<Answer> {
+  if (!draft.frozen) throw new Error('Only a frozen request is sent');
+  if (draft.kind === 'observation') {
+    const { id, childId } = draft.target;
+    const options = { idempotencyKey: draft.frozen.key };
+    await api.createObservation({ id, childId, ...draft.content }, options);
+    return { serverId: id, conflicts: [] };
+  }
+  return draft.target.kind === 'assessment'
+    ? sendAssessment(api, draft, draft.target, draft.frozen)
+    : sendQuality(api, draft, draft.target, draft.frozen);
+}

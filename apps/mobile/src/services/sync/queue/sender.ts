@@ -1,0 +1,158 @@
+import type { ApiError } from '@sprout/core';
+
+import { type Draft, draftKey, isSendable } from './draft';
+import { localPhotosOf } from './draft-photos';
+import type { DraftStore } from './draft-store';
+import type { Receipt, SendingPorts } from './ports';
+import { type Answered, sendFrozen } from './requests';
+import { accepted, frozenUnder, photoRefused, photoUploaded, refused } from './sending-steps';
+import { asApiError, isFinal } from '../../api/errors';
+import { localIdOf } from '../../photos/local-photo';
+import { sendPhoto } from '../../photos/send-photo';
+
+const FIRST_RETRY_MS = 1000;
+const LAST_RETRY_MS = 60_000;
+
+/** Uploads have no time limit, so they go beside the other requests and not ahead of them. */
+type Lane = 'uploads' | 'requests';
+
+const nextPhotoOf = (draft: Draft): string | undefined =>
+  draft.frozen ? undefined : localPhotosOf(draft)[0];
+
+const laneOf = (draft: Draft): Lane => (nextPhotoOf(draft) ? 'uploads' : 'requests');
+
+/** Sends drafts oldest first, a request at a time. One that must wait holds back no other. */
+export class Sender {
+  private readonly busy = new Map<Lane, { key: string }>();
+  private readonly notBefore = new Map<string, number>();
+  private readonly failures = new Map<string, number>();
+  private readonly unsubscribe: () => void;
+  private cancelTimer: (() => void) | null = null;
+  private stopped = false;
+
+  constructor(
+    private readonly store: DraftStore,
+    private readonly ports: SendingPorts
+  ) {
+    this.unsubscribe = store.subscribe(() => this.proceed());
+  }
+
+  /** Leaves a draft alone for a while, so that the next taps share its request. */
+  linger(key: string, ms: number): void {
+    const now = this.ports.clock.now();
+    if ((this.notBefore.get(key) ?? 0) <= now) this.notBefore.set(key, now + ms);
+  }
+
+  hurry(key: string): void {
+    this.notBefore.delete(key);
+    this.proceed();
+  }
+
+  /** For a connection that has come back. An upload begun before may never be answered. */
+  wake(): void {
+    this.notBefore.clear();
+    this.busy.delete('uploads');
+    this.proceed();
+  }
+
+  /** The draft's latest try failed, and it waits for the next. */
+  isDelayed(key: string): boolean {
+    return this.failures.has(key);
+  }
+
+  stop(): void {
+    this.stopped = true;
+    this.cancelTimer?.();
+    this.unsubscribe();
+  }
+
+  private proceed(): void {
+    this.cancelTimer?.();
+    if (this.stopped || !this.ports.isOnline()) return;
+    const now = this.ports.clock.now();
+    let soonest = Infinity;
+    for (const draft of this.store.list().filter(isSendable)) {
+      const key = draftKey(draft.target);
+      const due = this.notBefore.get(key) ?? now;
+      const lane = laneOf(draft);
+      const underWay = [...this.busy.values()].some(turn => turn.key === key);
+      if (underWay || this.store.stateOf(key) === 'failed') continue;
+      // A wait longer than any that is set here means that the clock was put back.
+      if (due > now && due - now <= LAST_RETRY_MS) soonest = Math.min(soonest, due);
+      else if (!this.busy.has(lane)) void this.takeTurn(key, lane);
+    }
+    if (soonest < Infinity) {
+      this.cancelTimer = this.ports.clock.after(soonest - now, () => this.proceed());
+    }
+  }
+
+  private async takeTurn(key: string, lane: Lane): Promise<void> {
+    const turn = { key };
+    this.busy.set(lane, turn);
+    try {
+      // Only what the device holds is sent.
+      const draft = await this.store.reread(key);
+      if (draft && isSendable(draft) && laneOf(draft) === lane && !this.stopped) {
+        await this.advance(key, draft);
+      }
+    } catch (error) {
+      this.delay(key, asApiError(error));
+    }
+    if (this.busy.get(lane) === turn) this.busy.delete(lane);
+    this.proceed();
+  }
+
+  private async advance(key: string, draft: Draft): Promise<void> {
+    const photo = nextPhotoOf(draft);
+    if (photo) await this.upload(key, draft, photo);
+    else if (draft.frozen) await this.send(key, draft, draft.frozen.key);
+    else await this.store.change(key, frozenUnder(this.ports.newId()));
+  }
+
+  private async upload(key: string, draft: Draft, photo: string): Promise<void> {
+    const { apiAs, photos } = this.ports;
+    const url = await this.unlessTemporary(key, sendPhoto(apiAs(draft.role), photos, photo));
+    if (typeof url !== 'string') {
+      await this.store.change(key, photoRefused(photo, { code: url.code, message: url.message }));
+    } else if (await this.store.change(key, photoUploaded(photo, url))) {
+      await photos.remove(localIdOf(photo));
+    }
+  }
+
+  private async send(key: string, draft: Draft, requestKey: string): Promise<void> {
+    const answer = await this.unlessTemporary(key, sendFrozen(this.ports.apiAs(draft.role), draft));
+    const report = (outcome: Receipt['outcome'], answered?: Answered): void => {
+      if (this.stopped || this.store.get(key)?.frozen?.key !== requestKey) return;
+      const { target, kindergartenId, role } = draft;
+      this.ports.onReceipt({ ...answered, target, kindergartenId, role, outcome });
+    };
+    if ('code' in answer) {
+      report('refused');
+      const { code, message } = answer;
+      await this.store.change(key, refused(requestKey, { code, message }));
+    } else {
+      report((draft.kind === 'scored' && draft.frozen?.step) || 'submit', answer);
+      await this.store.change(key, accepted(requestKey, answer));
+    }
+  }
+
+  /** The answer, or the refusal if it is final. Any other failure is thrown. */
+  private async unlessTemporary<T>(key: string, request: Promise<T>): Promise<T | ApiError> {
+    const outcome = await request.catch((thrown: unknown) => {
+      const error = asApiError(thrown);
+      if (!isFinal(error)) throw error;
+      return error;
+    });
+    this.failures.delete(key);
+    return outcome;
+  }
+
+  private delay(key: string, error: ApiError): void {
+    const failures = this.failures.get(key) ?? 0;
+    const asked = (error.details?.retryAfterSeconds ?? 0) * 1000;
+    const wait = Math.min(Math.max(FIRST_RETRY_MS * 2 ** failures, asked), LAST_RETRY_MS);
+    this.failures.set(key, failures + 1);
+    this.notBefore.set(key, this.ports.clock.now() + wait);
+    this.ports.onDelay();
+  }
+}

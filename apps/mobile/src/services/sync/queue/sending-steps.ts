@@ -1,0 +1,84 @@
+import { isEmpty, joinChanges, NO_CHANGES, splitRequest, valueFor, withoutField } from './changes';
+import { type Conflict, type DraftChange, isSendable, type Refusal } from './draft';
+import { localPhotosOf, swapPhoto } from './draft-photos';
+import { unlessDone } from './user-steps';
+
+// What sending does to a draft. Another tab may have got there first, so each step checks its ground.
+
+export const photoUploaded =
+  (photo: string, url: string): DraftChange =>
+  draft =>
+    draft && swapPhoto(draft, photo, url);
+
+export const photoRefused =
+  (photo: string, refusal: Refusal): DraftChange =>
+  draft =>
+    draft && !draft.frozen && localPhotosOf(draft).includes(photo)
+      ? { ...draft, refusal: { ...refusal, photo } }
+      : draft;
+
+/** Fixes the next request under `key`, once the photos are up. */
+export const frozenUnder =
+  (key: string): DraftChange =>
+  draft => {
+    if (!draft || draft.frozen || !isSendable(draft) || localPhotosOf(draft).length > 0)
+      return draft;
+    if (draft.kind === 'observation') return { ...draft, frozen: { key } };
+
+    const { serverId, target, pending } = draft;
+    // Creating a quality record that exists already changes nothing, so no score travels with it.
+    if (serverId === null && target.kind === 'quality') {
+      return { ...draft, frozen: { key, step: 'create', changes: NO_CHANGES } };
+    }
+    if (serverId !== null && isEmpty(pending)) {
+      return draft.finished
+        ? { ...draft, frozen: { key, step: 'submit', changes: pending } }
+        : null;
+    }
+    const [changes, rest] = splitRequest(pending);
+    const step = serverId === null ? 'create' : 'update';
+    return { ...draft, frozen: { key, step, changes }, pending: rest };
+  };
+
+export interface Acceptance {
+  serverId: string;
+  conflicts: Conflict[];
+}
+
+export const accepted =
+  (key: string, answer: Acceptance): DraftChange =>
+  draft => {
+    if (draft?.frozen?.key !== key) return draft;
+    if (draft.kind === 'observation') return null;
+
+    // A later tap on a value that is now in conflict becomes this side of the conflict.
+    const conflicts = answer.conflicts
+      .map(conflict => {
+        const later = valueFor(draft.pending, conflict);
+        return later === undefined ? conflict : { ...conflict, sent: later };
+      })
+      .filter(({ sent, stored }) => sent !== stored);
+    return unlessDone({
+      ...draft,
+      serverId: answer.serverId,
+      finished: draft.finished && draft.frozen.step !== 'submit',
+      frozen: null,
+      pending: answer.conflicts.reduce(withoutField, draft.pending),
+      conflicts,
+    });
+  };
+
+/** The refused request's content goes back among the pending changes. */
+export const refused =
+  (key: string, refusal: Refusal): DraftChange =>
+  draft => {
+    if (draft?.frozen?.key !== key) return draft;
+    if (draft.kind === 'observation') return { ...draft, frozen: null, refusal };
+    return {
+      ...draft,
+      finished: draft.finished && refusal.code !== 'incomplete',
+      frozen: null,
+      pending: joinChanges(draft.frozen.changes, draft.pending),
+      refusal,
+    };
+  };
