@@ -3,15 +3,18 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Overlays } from '@/components/ui/Overlays';
 import { useAppFonts } from '@/hooks/useAppFonts';
+import { useAppServices } from '@/hooks/useAppServices';
 import { AppNavigation } from '@/navigation/AppNavigation';
 
 export const App = () => {
-  if (!useAppFonts()) return null;
+  const fontsReady = useAppFonts();
+  const servicesReady = useAppServices();
+  if (!fontsReady || !servicesReady) return null;
 
   return (
     <SafeAreaProvider>
       <StatusBar style="auto" />
-      <AppNavigation signedIn={false} />
+      <AppNavigation />
       <Overlays />
     </SafeAreaProvider>
   );

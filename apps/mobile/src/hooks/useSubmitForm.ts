@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ApiError } from '@sprout/core';
 import { useState } from 'react';
 import {
   type DefaultValues,
@@ -11,12 +10,11 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+import type { Outcome } from '@/utils/announce';
 import { failureText } from '@/utils/failure';
+import { ApiError } from '@sprout/core';
 
-/** What `useApiWrite`'s `run` answers. */
-type Outcome = { ok: true } | { ok: false; error: unknown };
-
-interface SubmitForm<Input extends FieldValues, Output> {
+export interface SubmitForm<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
   control: UseFormReturn<Input, unknown, Output>['control'];
   /** Validates, runs `save`, then `onSaved`. A failure, thrown or answered, keeps what was typed. */

@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { Role } from '@sprout/core';
 import { useEffect } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 
 import { usePalette } from '@/config/theme';
+import { useActiveMembership, useSession } from '@/store/session';
 
 import { ADDRESSES, STACK_NAMES } from './addresses';
 import { RoleTabs } from './RoleTabs';
@@ -18,13 +18,9 @@ const Stack = createNativeStackNavigator<StackParams>();
 const SIGNED_OUT: StackName[] = ['SignIn', 'Register'];
 const MEMBER = STACK_NAMES.filter(name => !SIGNED_OUT.includes(name));
 
-interface AppNavigationProps {
-  signedIn: boolean;
-  /** The active membership, absent until one is joined, created or picked. */
-  membership?: { id: string; role: Role } | null;
-}
-
-export const AppNavigation = ({ signedIn, membership }: AppNavigationProps) => {
+export const AppNavigation = () => {
+  const signedIn = useSession(state => state.token !== null);
+  const membership = useActiveMembership();
   const { action, page, card, ink, line } = usePalette();
   const dark = useColorScheme() === 'dark';
   const colors = {

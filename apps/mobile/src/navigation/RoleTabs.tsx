@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
 import type { Role } from '@sprout/core';
 
 import { RouteScreen } from './RouteScreen';

@@ -1,7 +1,6 @@
-import type { Role } from '@sprout/core';
-
 import { NoAccess, Screen } from '@/components/common';
 import { CrashBoundary } from '@/components/common/CrashBoundary';
+import type { Role } from '@sprout/core';
 
 import { LazyScreen } from './LazyScreen';
 import { ROUTES } from './routes';

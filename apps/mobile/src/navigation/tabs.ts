@@ -1,6 +1,5 @@
-import type { Role } from '@sprout/core';
-
 import type { IconName } from '@/components/ui';
+import type { Role } from '@sprout/core';
 
 import type { TabName } from './types';
 

@@ -1,7 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Role } from '@sprout/core';
 import type { ComponentType } from 'react';
 
 import type { AccountParams } from '@/screens/accounts/routes';
@@ -16,6 +15,7 @@ import type { ResourceParams } from '@/screens/resources/routes';
 import type { RosterParams } from '@/screens/roster/routes';
 import type { ScoringParams } from '@/screens/scoring/routes';
 import type { SyncParams } from '@/screens/sync/routes';
+import type { Role } from '@sprout/core';
 
 type AllParams = AccountParams &
   BookParams &
@@ -61,7 +61,7 @@ export type FeatureRoutes<Params> = {
 
 declare global {
   // React Navigation types `useNavigation` through this global interface.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
+
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParams {}

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 
 export interface ScreenHeaderProps {
+  /** Before the title, such as a child's photo. */
+  leading?: ReactNode;
   title: string;
   subtitle?: string;
   /** At the right: icon buttons, a compact plain button or a status. */
@@ -12,7 +14,7 @@ export interface ScreenHeaderProps {
   large: boolean;
 }
 
-export const ScreenHeader = ({ title, subtitle, action, large }: ScreenHeaderProps) => {
+export const ScreenHeader = ({ leading, title, subtitle, action, large }: ScreenHeaderProps) => {
   const navigation = useNavigation();
 
   return (
@@ -27,6 +29,7 @@ export const ScreenHeader = ({ title, subtitle, action, large }: ScreenHeaderPro
           onPress={navigation.goBack}
         />
       )}
+      {leading && <View className="mr-1.5">{leading}</View>}
       <View className="min-w-0 flex-1">
         <Text role="heading" aria-level={1} variant={large ? 'display' : 'title'} numberOfLines={2}>
           {title}

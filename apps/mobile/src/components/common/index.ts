@@ -1,4 +1,5 @@
 export { EmptyState, type EmptyStateProps } from './EmptyState';
+export { FormSheet } from './FormSheet';
 export { LoadingRows } from './LoadingRows';
 export { NoAccess } from './NoAccess';
 export { PagedList } from './PagedList';

@@ -25,7 +25,6 @@ export const DateField = ({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         className="min-h-12 w-full min-w-0 rounded-xl bg-card px-3.5 font-normal text-[1rem] text-ink outline-none"
-        style={{ colorScheme: 'light dark' }}
       />
     </FieldFrame>
   );

@@ -1,3 +1,60 @@
-import { Screen } from '@/components/common';
+import { useState } from 'react';
 
-export const SignInScreen = () => <Screen title="Sign in">{null}</Screen>;
+import { Button, FormField, InlineMessage, Text } from '@/components/ui';
+import { useSubmitForm } from '@/hooks/useSubmitForm';
+import type { RouteProps } from '@/navigation/types';
+import { signIn } from '@/services/session';
+import { operations } from '@sprout/core';
+
+import { LOGIN_INPUT, PASSWORD_INPUT } from './inputs';
+import { ServerSheet } from './ServerSheet';
+import { Welcome } from './Welcome';
+
+export const SignInScreen = ({ navigation }: RouteProps<'SignIn'>) => {
+  const [editingServer, setEditingServer] = useState(false);
+  const { form, control, submit, saving, failure } = useSubmitForm(operations.login.input, {
+    phoneOrEmail: '',
+    password: '',
+  });
+  const send = () => submit(signIn);
+
+  return (
+    <Welcome
+      tagline="Sign in to your kindergarten"
+      links={
+        <>
+          <Text color="muted">New here?</Text>
+          <Button
+            title="Register"
+            variant="plain"
+            compact
+            onPress={() => navigation.navigate('Register')}
+          />
+          <Text color="muted" aria-hidden>
+            ·
+          </Text>
+          <Button title="Server" variant="plain" compact onPress={() => setEditingServer(true)} />
+        </>
+      }
+    >
+      <FormField
+        {...LOGIN_INPUT}
+        control={control}
+        name="phoneOrEmail"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        {...PASSWORD_INPUT}
+        control={control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        returnKeyType="go"
+        onSubmitEditing={send}
+      />
+      <InlineMessage text={failure} />
+      <Button title="Sign in" loading={saving} onPress={send} />
+      {editingServer && <ServerSheet onClose={() => setEditingServer(false)} />}
+    </Welcome>
+  );
+};

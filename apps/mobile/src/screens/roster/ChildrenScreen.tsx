@@ -1,3 +1,50 @@
-import { Screen } from '@/components/common';
+import { QueryView, Screen } from '@/components/common';
+import { Chip, ChipRow } from '@/components/ui';
+import type { RouteProps } from '@/navigation/types';
+import { dotted } from '@/utils/wording';
 
-export const ChildrenScreen = () => <Screen title="Children">{null}</Screen>;
+import { ClassRoster } from './ClassRoster';
+import { useClasses } from './useClasses';
+
+export const ChildrenScreen = ({ route, navigation }: RouteProps<'Children'>) => {
+  const { query, all, open } = useClasses();
+  const classes = [...open, ...all.filter(({ archived }) => archived)];
+  const shown = classes.find(({ id }) => id === route.params?.classId) ?? classes[0];
+
+  if (!shown) {
+    return (
+      <Screen title="Children" onRefresh={query.refetch}>
+        <QueryView
+          query={query}
+          empty={{
+            icon: 'people-outline',
+            title: 'You have no class yet',
+            message: 'Ask the principal to add you to one.',
+          }}
+        >
+          {() => null}
+        </QueryView>
+      </Screen>
+    );
+  }
+
+  return (
+    <ClassRoster
+      key={shown.id}
+      schoolClass={shown}
+      title="Children"
+      toolbar={
+        <ChipRow scroll>
+          {classes.map(({ id, name, archived }) => (
+            <Chip
+              key={id}
+              title={dotted(name, archived && 'archived')}
+              selected={id === shown.id}
+              onPress={() => navigation.setParams({ classId: id })}
+            />
+          ))}
+        </ChipRow>
+      }
+    />
+  );
+};

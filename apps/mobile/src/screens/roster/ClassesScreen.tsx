@@ -1,3 +1,70 @@
-import { Screen } from '@/components/common';
+import { useState } from 'react';
 
-export const ClassesScreen = () => <Screen title="Classes">{null}</Screen>;
+import { QueryView, Screen } from '@/components/common';
+import { Avatar, Button, ButtonRow, ListRow, RowGroup, Titled } from '@/components/ui';
+import type { RouteProps } from '@/navigation/types';
+import type { SchoolClass } from '@sprout/core';
+
+import { classCaption } from './captions';
+import { ClassSheet } from './ClassSheet';
+import { InviteSheet } from './InviteSheet';
+import { useClasses } from './useClasses';
+
+export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
+  const { query, all, open } = useClasses();
+  const [sheet, setSheet] = useState<'class' | 'invite'>();
+  const close = () => setSheet(undefined);
+  const archived = all.filter(schoolClass => schoolClass.archived);
+
+  const rows = (classes: SchoolClass[]) => (
+    <RowGroup>
+      {classes.map(schoolClass => (
+        <ListRow
+          key={schoolClass.id}
+          leading={
+            <Avatar name={schoolClass.name} tone={schoolClass.archived ? 'neutral' : 'action'} />
+          }
+          title={schoolClass.name}
+          subtitle={classCaption(schoolClass)}
+          onPress={() => navigation.navigate('ClassDetail', { classId: schoolClass.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+
+  return (
+    <Screen
+      title="Classes"
+      onRefresh={query.refetch}
+      footer={
+        <ButtonRow>
+          <Button
+            title="Invite"
+            variant="secondary"
+            icon="person-add-outline"
+            onPress={() => setSheet('invite')}
+          />
+          <Button title="Add class" icon="add" onPress={() => setSheet('class')} />
+        </ButtonRow>
+      }
+    >
+      <QueryView
+        query={query}
+        empty={{
+          icon: 'grid-outline',
+          title: 'No classes yet',
+          message: 'Add a class, then invite its teachers and parents.',
+        }}
+      >
+        {() => (
+          <>
+            {rows(open)}
+            {archived.length > 0 && <Titled title="Archived">{rows(archived)}</Titled>}
+          </>
+        )}
+      </QueryView>
+      {sheet === 'class' && <ClassSheet onClose={close} />}
+      {sheet === 'invite' && <InviteSheet onClose={close} />}
+    </Screen>
+  );
+};

@@ -1,3 +1,72 @@
-import { Screen } from '@/components/common';
+import { useState } from 'react';
 
-export const MembersScreen = () => <Screen title="Members">{null}</Screen>;
+import { PagedList, Screen } from '@/components/common';
+import { Avatar, Badge, Button, ListRow, Segmented } from '@/components/ui';
+import { choicesOf, ROLE_LABELS } from '@/config/labels';
+import { usePagedList } from '@/hooks/useApiList';
+import { useMembership } from '@/store/session';
+import { dotted } from '@/utils/wording';
+import type { Membership } from '@sprout/core';
+
+import { InviteSheet } from './InviteSheet';
+import { MemberSheet } from './MemberSheet';
+import { useClasses } from './useClasses';
+
+const GROUPS = {
+  teacher: 'Teachers',
+  parent: 'Parents',
+  principal: 'Principals',
+  removed: 'Removed',
+};
+
+export const MembersScreen = () => {
+  const { kindergartenId, userId } = useMembership();
+  const { nameOf } = useClasses();
+  const [group, setGroup] = useState<keyof typeof GROUPS>('teacher');
+  const [opened, setOpened] = useState<Membership>();
+  const [inviting, setInviting] = useState(false);
+  const removed = group === 'removed';
+  const query = usePagedList(
+    'listMemberships',
+    removed
+      ? { kindergartenId, status: 'removed' }
+      : { kindergartenId, role: group, status: 'active' }
+  );
+
+  return (
+    <Screen
+      title="Members"
+      scroll={false}
+      toolbar={<Segmented options={choicesOf(GROUPS)} value={group} onChange={setGroup} />}
+      footer={<Button title="Invite" icon="person-add-outline" onPress={() => setInviting(true)} />}
+    >
+      <PagedList
+        query={query}
+        empty={
+          removed
+            ? { icon: 'people-outline', title: 'Nobody has been removed' }
+            : {
+                icon: 'people-outline',
+                title: `No ${group}s yet`,
+                message: 'Create an invite code and send it to them.',
+              }
+        }
+        renderItem={member => (
+          <ListRow
+            leading={<Avatar name={member.displayName} tone={removed ? 'neutral' : 'action'} />}
+            title={member.displayName}
+            subtitle={dotted(
+              removed && ROLE_LABELS[member.role],
+              ...member.classIds.map(nameOf),
+              member.phoneOrEmail
+            )}
+            trailing={member.userId === userId && <Badge text="You" />}
+            onPress={() => setOpened(member)}
+          />
+        )}
+      />
+      {opened && <MemberSheet member={opened} onClose={() => setOpened(undefined)} />}
+      {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '@/components/common';
+import { Badge, ListRow, RowGroup, Titled } from '@/components/ui';
+import { useMembership } from '@/store/session';
+import { recentDay } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
+import type { HomeSummary, Role } from '@sprout/core';
+
+import { FirstClass } from './FirstClass';
+import { useDueTasks } from './useDueTasks';
+
+const QUIET: Record<Role, string> = {
+  principal: 'Overdue checks, assessments and notices will show here.',
+  teacher: 'Self-checks, assessments and messages that need you will show here.',
+  parent: 'Notices and messages from the kindergarten will show here.',
+};
+
+interface ActivityProps {
+  summary: HomeSummary;
+}
+
+export const Activity = ({ summary }: ActivityProps) => {
+  const navigation = useNavigation();
+  const { role, userId } = useMembership();
+  const tasks = useDueTasks(summary);
+  const { classCount, unreadMessages, notices } = summary;
+  const needsClass = role === 'principal' && classCount === 0;
+  const quiet = tasks.length + unreadMessages + notices.length === 0;
+
+  return (
+    <>
+      {needsClass && <FirstClass />}
+      {quiet && !needsClass && (
+        <EmptyState icon="sunny-outline" title="No activity yet" message={QUIET[role]} />
+      )}
+      {tasks.length > 0 && (
+        <Titled title="Due">
+          <RowGroup>
+            {tasks.map(({ key, badge, ...row }) => (
+              <ListRow key={key} {...row} trailing={badge && <Badge {...badge} />} />
+            ))}
+          </RowGroup>
+        </Titled>
+      )}
+      {unreadMessages > 0 && (
+        <Titled title="Messages">
+          <RowGroup>
+            <ListRow
+              icon="chatbubbles-outline"
+              title={`${unreadMessages} unread`}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Messages' })}
+            />
+          </RowGroup>
+        </Titled>
+      )}
+      {notices.length > 0 && (
+        <Titled title="Latest notices">
+          <RowGroup>
+            {notices.map(
+              ({ id, title, createdAt, className, readBy, readCount, recipientCount }) => (
+                <ListRow
+                  key={id}
+                  title={title}
+                  subtitle={dotted(
+                    recentDay(createdAt),
+                    className,
+                    readCount !== undefined && `${readCount}/${recipientCount} read`
+                  )}
+                  trailing={
+                    readCount === undefined &&
+                    !readBy.includes(userId) && <Badge text="New" tone="action" />
+                  }
+                  onPress={() => navigation.navigate('Notice', { noticeId: id })}
+                />
+              )
+            )}
+          </RowGroup>
+        </Titled>
+      )}
+    </>
+  );
+};

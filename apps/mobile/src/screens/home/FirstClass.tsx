@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { EmptyState } from '@/components/common';
+import { Card } from '@/components/ui';
+import { ClassSheet } from '@/screens/roster/ClassSheet';
+
+export const FirstClass = () => {
+  const navigation = useNavigation();
+  const [adding, setAdding] = useState(false);
+
+  return (
+    <Card bare className="rounded-xl">
+      <EmptyState
+        icon="people-outline"
+        title="Create your first class"
+        message="Then add its children and invite its teachers and parents."
+        action={{ title: 'Add class', onPress: () => setAdding(true) }}
+      />
+      {adding && (
+        <ClassSheet
+          onClose={() => setAdding(false)}
+          onCreated={classId => navigation.navigate('ClassDetail', { classId })}
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { IconName } from '@/components/ui';
+import type { Tone } from '@/config/theme';
+import { useMembership } from '@/store/session';
+import { shortDay } from '@/utils/dates';
+import { countOf, dotted } from '@/utils/wording';
+import type { AssessmentTask, HomeSummary, QualityRecord } from '@sprout/core';
+
+interface DueTask {
+  key: string;
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  badge?: { text: string; tone: Tone };
+  onPress: () => void;
+}
+
+const recordBadge = ({ overdue, dueOn }: QualityRecord, today: string): DueTask['badge'] => {
+  if (overdue) return { text: 'Overdue', tone: 'low' };
+  if (dueOn === today) return { text: 'Due today', tone: 'mid' };
+  return dueOn
+    ? { text: `Due ${shortDay(dueOn)}`, tone: 'neutral' }
+    : { text: 'Draft', tone: 'mid' };
+};
+
+const progressOf = (classes: AssessmentTask[]): string => {
+  const total = (field: 'submitted' | 'childCount' | 'drafts') =>
+    classes.reduce((sum, task) => sum + task[field], 0);
+  return dotted(
+    `${total('submitted')} of ${total('childCount')} submitted`,
+    total('drafts') > 0 && countOf(total('drafts'), 'draft')
+  );
+};
+
+/** Home's "Due" rows. A teacher gets one for each check and class, and a principal their totals. */
+export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSummary): DueTask[] => {
+  const navigation = useNavigation();
+  const { role, userId } = useMembership();
+  const principal = role === 'principal';
+  const { open, late, nextDueOn } = quality.actionItems;
+  const openQuality = (part: 'dashboard' | 'actions') =>
+    navigation.navigate('Tabs', { screen: 'Quality', params: { part } });
+
+  const records = quality.records
+    .filter(record => !principal || record.raterId === userId)
+    .map((record): DueTask => ({
+      key: record.id,
+      icon: 'clipboard-outline',
+      title: record.templateName,
+      subtitle: record.className,
+      badge: recordBadge(record, today),
+      onPress: () => navigation.navigate('QualityForm', { recordId: record.id }),
+    }));
+
+  const classes = assessments.map(({ classId, className, term, frameworkId }, index): DueTask => ({
+    key: `${classId} ${frameworkId}`,
+    icon: 'trending-up',
+    title: `${term} assessments`,
+    subtitle: dotted(className, progressOf(assessments.slice(index, index + 1))),
+    onPress: () => navigation.navigate('ClassAssessments', { classId, term, frameworkId }),
+  }));
+  const [firstClass, secondClass] = classes;
+
+  const tasks: (DueTask | false)[] = [
+    termEnded && {
+      key: 'term',
+      icon: 'calendar-outline',
+      title: 'Start the next term',
+      subtitle: 'The last one has ended',
+      onPress: () => navigation.navigate('Terms'),
+    },
+    principal &&
+      quality.overdueCount > 0 && {
+        key: 'overdue',
+        icon: 'alarm-outline',
+        title: countOf(quality.overdueCount, 'self-check'),
+        badge: { text: 'Overdue', tone: 'low' },
+        onPress: () => openQuality('dashboard'),
+      },
+    ...records,
+    ...(principal && firstClass && secondClass
+      ? [
+          {
+            ...firstClass,
+            subtitle: dotted(countOf(classes.length, 'class', 'classes'), progressOf(assessments)),
+            onPress: () => navigation.navigate('AssessmentSummary'),
+          },
+        ]
+      : classes),
+    open > 0 && {
+      key: 'actions',
+      icon: 'flag-outline',
+      title: countOf(open, 'action item'),
+      subtitle: nextDueOn
+        ? `${nextDueOn < today ? 'Oldest was' : 'Next'} due ${shortDay(nextDueOn)}`
+        : undefined,
+      badge: late > 0 ? { text: `${late} late`, tone: 'low' } : undefined,
+      onPress: () => (principal ? openQuality('actions') : navigation.navigate('ActionItems')),
+    },
+  ];
+  return tasks.filter(task => task !== false);
+};

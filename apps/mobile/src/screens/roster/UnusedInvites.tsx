@@ -1,0 +1,85 @@
+import { QueryView } from '@/components/common';
+import { Button, IconButton, ListRow, RowGroup, Text, Titled } from '@/components/ui';
+import { usePagedList } from '@/hooks/useApiList';
+import { useApiWrite } from '@/hooks/useApiWrite';
+import { confirm } from '@/store/overlays';
+import { useMembership } from '@/store/session';
+import { announce } from '@/utils/announce';
+import { shortDay } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
+import type { Invite } from '@sprout/core';
+
+import { inviteCaption } from './captions';
+import { useInviteSharing } from './useInviteSharing';
+
+interface UnusedInvitesProps {
+  /** The invite that is already shown above the list. */
+  except?: string;
+}
+
+export const UnusedInvites = ({ except }: UnusedInvitesProps) => {
+  const { kindergartenId } = useMembership();
+  const query = usePagedList('listInvites', { kindergartenId, usable: true });
+  const remove = useApiWrite('revokeInvite', { refresh: ['listInvites'] });
+  const { verb, icon, share } = useInviteSharing();
+  const invites = query.data?.filter(({ id }) => id !== except);
+  if (invites?.length === 0) return null;
+
+  const revoke = async ({ id, code }: Invite) => {
+    const sure = await confirm({
+      title: `Revoke ${code}?`,
+      message: 'Nobody will be able to join with it.',
+      confirmLabel: 'Revoke',
+      danger: true,
+    });
+    if (sure) announce(await remove.run({ id }), 'Invite revoked');
+  };
+
+  return (
+    <Titled title="Unused codes">
+      <QueryView
+        query={query}
+        placeholder={
+          <Text variant="caption" className="px-1">
+            Loading…
+          </Text>
+        }
+      >
+        {() => (
+          <RowGroup>
+            {invites?.map(invite => (
+              <ListRow
+                key={invite.id}
+                title={invite.code}
+                subtitle={dotted(inviteCaption(invite), `until ${shortDay(invite.expiresAt)}`)}
+                actions={
+                  <>
+                    <IconButton
+                      icon={icon}
+                      label={`${verb} ${invite.code}`}
+                      onPress={() => share(invite)}
+                    />
+                    <IconButton
+                      icon="trash-outline"
+                      label={`Revoke ${invite.code}`}
+                      color="low"
+                      onPress={() => revoke(invite)}
+                    />
+                  </>
+                }
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+      {query.hasNextPage && (
+        <Button
+          title="Show more"
+          variant="plain"
+          loading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </Titled>
+  );
+};
