@@ -5,12 +5,11 @@ import { api, asApiError, call } from '@/services/api';
 import { isFinal } from '@/services/api/errors';
 import { withUploadedPhotos } from '@/services/photos/upload';
 import { refreshQueries } from '@/services/sync/query-client';
+import { failureText } from '@/utils/failure';
 import { newId } from '@/utils/ids';
 import type { ApiError, InputOf, OperationName, OutputOf } from '@sprout/core';
 
 interface WriteOptions {
-  /** react-hook-form's `setError`, whatever its field names. */
-  setError?: (field: never, error: { type: string; message: string }) => void;
   /** The reads to reload afterwards; all of them unless given. */
   refresh?: readonly OperationName[];
 }
@@ -29,7 +28,7 @@ export interface ApiWrite<N extends OperationName> {
 /** A write that needs a connection. Trying the same input again can never store it twice. */
 export function useApiWrite<N extends OperationName>(
   name: N,
-  { setError, refresh }: WriteOptions = {}
+  { refresh }: WriteOptions = {}
 ): ApiWrite<N> {
   const [running, setRunning] = useState(0);
   const [error, showError] = useState<ApiError | null>(null);
@@ -51,9 +50,6 @@ export function useApiWrite<N extends OperationName>(
       const failure = asApiError(thrown);
       if (isFinal(failure)) keys.delete(request);
       if (failure.code === 'no_access') checkAccount();
-      for (const [field, message] of Object.entries(failure.details?.fields ?? {})) {
-        setError?.(field as never, { type: 'server', message });
-      }
       showError(failure);
       return { ok: false, error: failure };
     } finally {
@@ -65,7 +61,7 @@ export function useApiWrite<N extends OperationName>(
     run,
     busy: running > 0,
     error,
-    message: error?.message ?? null,
+    message: failureText(error) ?? null,
     fieldErrors: error?.details?.fields ?? {},
     reset: useCallback(() => showError(null), []),
   };

@@ -1,14 +1,14 @@
 import type { Draft } from './draft';
 import { isLocalPhoto } from '../../photos/local-photo';
 
-/** The photos that must be uploaded before the draft's next request. */
-export function localPhotosOf(draft: Draft): string[] {
-  const photos =
-    draft.kind === 'observation'
-      ? draft.content.photoUrls
-      : draft.pending.edits.flatMap(edit => edit.to.photoUrls ?? []);
-  return photos.filter(isLocalPhoto);
-}
+/** The photos that the draft has yet to attach, outside its frozen request. */
+export const photosOf = (draft: Draft): string[] =>
+  draft.kind === 'observation'
+    ? draft.content.photoUrls
+    : draft.pending.edits.flatMap(edit => edit.to.photoUrls ?? []);
+
+/** Those that must be uploaded before the draft's next request. */
+export const localPhotosOf = (draft: Draft): string[] => photosOf(draft).filter(isLocalPhoto);
 
 /** Puts an upload's address in place of a local photo, or with null leaves the photo out. */
 export function swapPhoto(draft: Draft, photo: string, url: string | null): Draft {
@@ -22,3 +22,10 @@ export function swapPhoto(draft: Draft, photo: string, url: string | null): Draf
   );
   return { ...draft, pending: { ...draft.pending, edits } };
 }
+
+/** The server clears uploads that stay unattached, so a refused draft goes back to its own photos. */
+export const withLocalPhotos = (draft: Draft): Draft =>
+  Object.entries(draft.uploads).reduce<Draft>(
+    (state, [url, photo]) => swapPhoto(state, url, photo),
+    { ...draft, uploads: {} }
+  );

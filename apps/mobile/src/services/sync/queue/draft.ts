@@ -79,6 +79,8 @@ const shared = {
   /** Submit, or an observation's Save, has been tapped. */
   finished: z.boolean(),
   refusal: refusalSchema.nullable(),
+  /** By address, the local photo behind each upload that no record holds yet. */
+  uploads: z.record(text, text).default({}),
 };
 
 const scoredDraftSchema = z.object({

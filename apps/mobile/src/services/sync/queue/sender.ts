@@ -112,11 +112,11 @@ export class Sender {
   private async upload(key: string, draft: Draft, photo: string): Promise<void> {
     const { apiAs, photos } = this.ports;
     const url = await this.unlessTemporary(key, sendPhoto(apiAs(draft.role), photos, photo));
-    if (typeof url !== 'string') {
-      await this.store.change(key, photoRefused(photo, { code: url.code, message: url.message }));
-    } else if (await this.store.change(key, photoUploaded(photo, url))) {
-      await photos.remove(localIdOf(photo));
-    }
+    const step =
+      typeof url === 'string'
+        ? photoUploaded(photo, url)
+        : photoRefused(photo, { code: url.code, message: url.message });
+    await this.store.change(key, step);
   }
 
   private async send(key: string, draft: Draft, requestKey: string): Promise<void> {
@@ -132,7 +132,16 @@ export class Sender {
       await this.store.change(key, refused(requestKey, { code, message }));
     } else {
       report((draft.kind === 'scored' && draft.frozen?.step) || 'submit', answer);
-      await this.store.change(key, accepted(requestKey, answer));
+      if (await this.store.change(key, accepted(requestKey, answer)))
+        await this.release(key, draft);
+    }
+  }
+
+  /** Removes the device's copies of the photos that the server's record now holds. */
+  private async release(key: string, { uploads }: Draft): Promise<void> {
+    const stillHeld = JSON.stringify(this.store.get(key));
+    for (const photo of Object.values(uploads)) {
+      if (!stillHeld.includes(photo)) await this.ports.photos.remove(localIdOf(photo));
     }
   }
 

@@ -1,6 +1,6 @@
 import { isEmpty, joinChanges, NO_CHANGES, splitRequest, valueFor, withoutField } from './changes';
 import { type Conflict, type DraftChange, isSendable, type Refusal } from './draft';
-import { localPhotosOf, swapPhoto } from './draft-photos';
+import { localPhotosOf, photosOf, swapPhoto, withLocalPhotos } from './draft-photos';
 import { unlessDone } from './user-steps';
 
 // What sending does to a draft. Another tab may have got there first, so each step checks its ground.
@@ -8,13 +8,15 @@ import { unlessDone } from './user-steps';
 export const photoUploaded =
   (photo: string, url: string): DraftChange =>
   draft =>
-    draft && swapPhoto(draft, photo, url);
+    draft && localPhotosOf(draft).includes(photo)
+      ? { ...swapPhoto(draft, photo, url), uploads: { ...draft.uploads, [url]: photo } }
+      : draft;
 
 export const photoRefused =
   (photo: string, refusal: Refusal): DraftChange =>
   draft =>
     draft && !draft.frozen && localPhotosOf(draft).includes(photo)
-      ? { ...draft, refusal: { ...refusal, photo } }
+      ? withLocalPhotos({ ...draft, refusal: { ...refusal, photo } })
       : draft;
 
 /** Fixes the next request under `key`, once the photos are up. */
@@ -58,8 +60,12 @@ export const accepted =
         return later === undefined ? conflict : { ...conflict, sent: later };
       })
       .filter(({ sent, stored }) => sent !== stored);
+    const unattached = photosOf(draft);
     return unlessDone({
       ...draft,
+      uploads: Object.fromEntries(
+        Object.entries(draft.uploads).filter(([url]) => unattached.includes(url))
+      ),
       serverId: answer.serverId,
       finished: draft.finished && draft.frozen.step !== 'submit',
       frozen: null,
@@ -73,12 +79,12 @@ export const refused =
   (key: string, refusal: Refusal): DraftChange =>
   draft => {
     if (draft?.frozen?.key !== key) return draft;
-    if (draft.kind === 'observation') return { ...draft, frozen: null, refusal };
-    return {
+    if (draft.kind === 'observation') return withLocalPhotos({ ...draft, frozen: null, refusal });
+    return withLocalPhotos({
       ...draft,
       finished: draft.finished && refusal.code !== 'incomplete',
       frozen: null,
       pending: joinChanges(draft.frozen.changes, draft.pending),
       refusal,
-    };
+    });
   };

@@ -39,6 +39,7 @@ function resumed(draft: Draft | null, { target, origin, serverId }: ScoredStart)
     ...origin,
     finished: false,
     refusal: null,
+    uploads: {},
     serverId,
     frozen: null,
     pending: NO_CHANGES,
@@ -119,7 +120,7 @@ export const observed =
     const content = { ...(draft?.content ?? blank), ...part };
     if (JSON.stringify(content) === JSON.stringify(blank)) return null;
     const begun = draft ?? { kind: 'observation', target: start.target, ...start.origin };
-    return { ...begun, finished: false, refusal: null, frozen: null, content };
+    return { ...begun, finished: false, refusal: null, uploads: {}, frozen: null, content };
   };
 
 export const saved: DraftChange = draft => draft && { ...draft, finished: true, refusal: null };
