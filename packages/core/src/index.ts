@@ -22,6 +22,7 @@ export * from './rules/deletion';
 export * from './rules/entries';
 export * from './rules/figures';
 export * from './rules/forms';
+export * from './rules/frameworks';
 export * from './rules/login';
 export * from './rules/scoring';
 export * from './rules/terms';

@@ -1,0 +1,107 @@
+import { memo, useCallback, useMemo, useState } from 'react';
+
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { dotted } from '@/utils/wording';
+import type { Domain, Framework } from '@sprout/core';
+
+import { AssessmentButtons } from './AssessmentButtons';
+import { AssessmentLine } from './AssessmentLine';
+import { CommentCard } from './CommentCard';
+import { LevelKey } from './LevelKey';
+import { NextChildButton } from './NextChildButton';
+import { ReviewSheet } from './ReviewSheet';
+import { RoundPickers } from './RoundPickers';
+import type { Pupil } from './usePupils';
+import type { Round } from './useRound';
+import { DiscardButton } from '../form/DiscardButton';
+import { ScoredForm } from '../form/ScoredForm';
+import { useSubmitState } from '../form/useDraftState';
+import { useScoredForm } from '../form/useScoredForm';
+
+interface AssessmentFormProps {
+  round: Round;
+  pupil: Pupil;
+  classmates: Pupil[];
+  /** At the draft's version. */
+  framework: Framework;
+}
+
+export const AssessmentForm = memo(
+  ({ round, pupil, classmates, framework }: AssessmentFormProps) => {
+    const { child, target } = pupil;
+    const { levels } = framework;
+    const form = useScoredForm(target, framework.domains);
+    const submit = useSubmitState(target);
+    const locked = submit !== 'none';
+    const [reviewing, setReviewing] = useState(false);
+    const evidence = useApiQuery('getChildEvidence', { id: child.id }).data?.indicators;
+
+    const renderLine = useCallback(
+      ({ indicators }: Domain, place: number) => {
+        const indicator = indicators[place];
+        const linked = evidence?.find(({ indicatorId }) => indicatorId === indicator?.id);
+        return (
+          indicator && (
+            <AssessmentLine {...{ form, pupil, indicator, levels, locked }} evidence={linked} />
+          )
+        );
+      },
+      [form, pupil, levels, evidence, locked]
+    );
+
+    const intro = useMemo(
+      () => (
+        <>
+          <RoundPickers round={round} />
+          <LevelKey levels={levels} />
+        </>
+      ),
+      [round, levels]
+    );
+    const nextChild = useMemo(
+      () => <NextChildButton pupil={pupil} classmates={classmates} prominent={locked} />,
+      [pupil, classmates, locked]
+    );
+    const outro = useMemo(
+      () => (
+        <>
+          <CommentCard target={target} locked={locked} onEdit={() => setReviewing(true)} />
+          {!locked && nextChild}
+          {!locked && <DiscardButton target={target} />}
+        </>
+      ),
+      [target, locked, nextChild]
+    );
+
+    return (
+      <>
+        <ScoredForm
+          form={form}
+          title={child.name}
+          subtitle={dotted(round.schoolClass.name, round.term.name)}
+          renderLine={renderLine}
+          intro={intro}
+          outro={outro}
+          buttons={
+            <AssessmentButtons
+              form={form}
+              submit={submit}
+              nextChild={nextChild}
+              onReview={() => setReviewing(true)}
+            />
+          }
+        />
+        {reviewing && !locked && (
+          <ReviewSheet
+            form={form}
+            child={child}
+            round={round}
+            framework={framework}
+            onClose={() => setReviewing(false)}
+          />
+        )}
+      </>
+    );
+  }
+);
+AssessmentForm.displayName = 'AssessmentForm';

@@ -1,0 +1,65 @@
+import { memo } from 'react';
+
+import { Text } from '@/components/ui';
+import type { Indicator, IndicatorEvidence } from '@sprout/core';
+
+import { Evidence } from './Evidence';
+import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE, meaningOf } from './levels';
+import type { Pupil } from './usePupils';
+import { ClearButton } from '../form/ClearButton';
+import { NoteButton } from '../form/NoteButton';
+import { ScoreButtons } from '../form/ScoreButtons';
+import { ScoreCard } from '../form/ScoreCard';
+import { useLine } from '../form/useLine';
+import type { ScoredFormHandle } from '../form/useScoredForm';
+
+interface AssessmentLineProps {
+  form: ScoredFormHandle;
+  pupil: Pupil;
+  indicator: Indicator;
+  levels: readonly string[];
+  evidence: IndicatorEvidence | undefined;
+  locked: boolean;
+}
+
+export const AssessmentLine = memo(
+  ({ form, pupil, indicator, levels, evidence, locked }: AssessmentLineProps) => {
+    const { value, note, setMark, setNote } = useLine(form.target, indicator.id);
+    const subject = indicator.text;
+
+    return (
+      <ScoreCard
+        form={form}
+        line={indicator}
+        scored={value !== null}
+        meaning={meaningOf(levels, value)}
+        earlier={lastTermOf(pupil, indicator.id)}
+        actions={
+          !locked && (
+            <>
+              {value !== null && <ClearButton subject={subject} onClear={setMark} />}
+              <NoteButton
+                subject={subject}
+                hint={FAMILY_NOTE_HINT}
+                note={note}
+                onChange={setNote}
+              />
+            </>
+          )
+        }
+      >
+        {evidence && <Evidence childId={pupil.child.id} subject={subject} evidence={evidence} />}
+        <ScoreButtons
+          label={subject}
+          {...LEVEL_RANGE}
+          value={value}
+          meanings={levels}
+          disabled={locked}
+          onChange={setMark}
+        />
+        {!!note && <Text numberOfLines={locked ? undefined : 4}>{note}</Text>}
+      </ScoreCard>
+    );
+  }
+);
+AssessmentLine.displayName = 'AssessmentLine';

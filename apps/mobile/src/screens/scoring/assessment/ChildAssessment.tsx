@@ -1,0 +1,49 @@
+import { EmptyState, QueryView, Screen } from '@/components/common';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import type { Child } from '@sprout/core';
+
+import { AssessmentForm } from './AssessmentForm';
+import { RoundPickers } from './RoundPickers';
+import { usePupils } from './usePupils';
+import type { Round } from './useRound';
+import { firstMissing } from '../form/firstMissing';
+
+interface ChildAssessmentProps {
+  round: Round;
+  child: Child;
+}
+
+/** Finds the child's draft in the round, and the version of the framework that it was begun on. */
+export const ChildAssessment = ({ round, child }: ChildAssessmentProps) => {
+  const pupils = usePupils(round);
+  const pupil = pupils.data?.find(({ target }) => target.childId === child.id);
+  const { id, version } = round.framework;
+  const wanted = pupil?.target.version ?? version;
+  const older = useApiQuery('getFramework', wanted === version ? null : { id, version: wanted });
+  const framework = wanted === version ? round.framework : older.data;
+
+  if (pupils.data && pupil && framework) {
+    return (
+      <AssessmentForm
+        key={`${child.id} ${id} ${round.term.id}`}
+        round={round}
+        pupil={pupil}
+        classmates={pupils.data}
+        framework={framework}
+      />
+    );
+  }
+  return (
+    <Screen title={child.name} toolbar={<RoundPickers round={round} />}>
+      <QueryView query={pupil ? firstMissing(older) : pupils}>
+        {() => (
+          <EmptyState
+            icon="person-outline"
+            title="Not in this class that term"
+            message="Choose another term, or restore the child if they have been archived."
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+};

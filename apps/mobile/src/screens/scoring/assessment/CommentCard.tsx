@@ -1,0 +1,32 @@
+import { Button, Card, Text } from '@/components/ui';
+import { useComment } from '@/hooks/useDraft';
+import type { DraftTarget } from '@/services/sync/queue/draft';
+
+interface CommentCardProps {
+  target: DraftTarget;
+  locked: boolean;
+  onEdit: () => void;
+}
+
+export const CommentCard = ({ target, locked, onEdit }: CommentCardProps) => {
+  const comment = useComment(target);
+  if (locked && !comment) return null;
+
+  return (
+    <Card title="Comment for the family">
+      <Text color={comment ? 'ink' : 'muted'}>
+        {comment || 'A few sentences on what you have seen this term, and what comes next.'}
+      </Text>
+      {!locked && (
+        <Button
+          title={comment ? 'Edit and preview' : 'Write and preview'}
+          icon="create-outline"
+          variant="plain"
+          compact
+          className="self-start"
+          onPress={onEdit}
+        />
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,90 @@
+import { useCallback } from 'react';
+
+import type { QueryState } from '@/components/common/QueryView';
+import { useWholeList } from '@/hooks/useApiList';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useQueueValue } from '@/hooks/useQueueValue';
+import { ownDrafts } from '@/services/sync/draft-views';
+import type { AssessmentTarget } from '@/services/sync/queue/draft';
+import { useOffline } from '@/store/connection';
+import { isUnreachable } from '@/utils/failure';
+import { dotted } from '@/utils/wording';
+import type { Child, ClassSheetRow } from '@sprout/core';
+
+import type { Round } from './useRound';
+import { firstMissing } from '../form/firstMissing';
+import type { ScoringParams } from '../routes';
+
+/** A child of the round. It holds no scores, so a saved tap leaves it as it is. */
+export interface Pupil {
+  child: Child;
+  target: AssessmentTarget;
+  lastScores: ClassSheetRow['lastScores'];
+}
+
+interface Pupils extends QueryState<Pupil[]> {
+  /** The round was never fetched and there is no signal: only this device's scores are known. */
+  partial: boolean;
+}
+
+export const isPresent = ({ child, target }: Pupil): boolean =>
+  !child.archived && child.classId === target.classId;
+
+export const formParamsOf = ({
+  target: { childId, frameworkId, term },
+}: Pupil): ScoringParams['AssessmentForm'] => ({ childId, frameworkId, term });
+
+const NO_SCORES: Pupil['lastScores'] = [];
+
+export function usePupils({ schoolClass, framework, term: { name: term } }: Round): Pupils {
+  const [classId, frameworkId, latest] = [schoolClass.id, framework.id, framework.version];
+  const olderVersions = useQueueValue(() => {
+    const versions: Record<string, number> = {};
+    for (const { target } of ownDrafts()) {
+      if (target.kind !== 'assessment' || target.version === latest) continue;
+      if (target.frameworkId === frameworkId && target.term === term)
+        versions[target.childId] = target.version;
+    }
+    return versions;
+  });
+
+  const pupilOf = useCallback(
+    (child: Child, row?: ClassSheetRow): Pupil => ({
+      child,
+      lastScores: row?.lastScores ?? NO_SCORES,
+      target: {
+        kind: 'assessment',
+        childId: child.id,
+        classId,
+        frameworkId,
+        version: row?.assessment?.frameworkVersion ?? olderVersions[child.id] ?? latest,
+        term,
+        label: dotted(child.name, term),
+      },
+    }),
+    [classId, frameworkId, term, latest, olderVersions]
+  );
+
+  const sheet = useApiQuery(
+    'getClassSheet',
+    { id: classId, frameworkId, term },
+    {
+      select: useCallback(
+        ({ rows }: { rows: ClassSheetRow[] }) => rows.map(row => pupilOf(row.child, row)),
+        [pupilOf]
+      ),
+    }
+  );
+  const offline = useOffline();
+  const partial = !sheet.data && (offline || isUnreachable(sheet.error));
+  const roster = useWholeList('listChildren', partial ? { classId } : null, {
+    select: useCallback((children: Child[]) => children.map(child => pupilOf(child)), [pupilOf]),
+  });
+
+  return {
+    ...firstMissing(sheet),
+    refetch: sheet.refetch,
+    data: sheet.data ?? roster.data,
+    partial,
+  };
+}

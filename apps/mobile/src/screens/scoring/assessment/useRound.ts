@@ -1,0 +1,62 @@
+import { useMemo } from 'react';
+
+import type { QueryState } from '@/components/common/QueryView';
+import { useWholeList } from '@/hooks/useApiList';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useToday } from '@/hooks/useToday';
+import { useMembership } from '@/store/session';
+import {
+  currentTerm,
+  defaultFramework,
+  type Framework,
+  nameKey,
+  type SchoolClass,
+  type Term,
+} from '@sprout/core';
+
+import { firstMissing } from '../form/firstMissing';
+
+export interface RoundChoice {
+  term?: string;
+  frameworkId?: string;
+}
+
+/** One class assessed on one framework in one term, with the terms and frameworks to choose from. */
+export interface Round {
+  schoolClass: SchoolClass;
+  term: Term;
+  framework: Framework;
+  terms: Term[];
+  frameworks: Framework[];
+}
+
+/** What the principal has yet to add before anybody can be assessed. */
+export type Lack = 'framework' | 'term';
+
+/** Unless chosen, the term is the current one and the framework that of the class's age band. */
+export function useRound(
+  classId: string | undefined,
+  choice: RoundChoice
+): QueryState<Round | Lack> {
+  const { kindergartenId } = useMembership();
+  const today = useToday();
+  const room = useApiQuery('getClass', classId ? { id: classId } : null);
+  const termList = useWholeList('listTerms', { kindergartenId });
+  const frameworkList = useWholeList('listFrameworks', { kindergartenId });
+  const [schoolClass, terms, all] = [room.data, termList.data, frameworkList.data];
+
+  const data = useMemo(() => {
+    if (!schoolClass || !terms || !all) return undefined;
+    const frameworks = all.filter(({ id, archived }) => !archived || id === choice.frameworkId);
+    const framework =
+      frameworks.find(({ id }) => id === choice.frameworkId) ??
+      defaultFramework(frameworks, schoolClass.ageBand);
+    const term =
+      terms.find(({ name }) => nameKey(name) === nameKey(choice.term ?? '')) ??
+      currentTerm(terms, today);
+    if (!framework) return 'framework';
+    return term ? { schoolClass, term, framework, terms, frameworks } : 'term';
+  }, [schoolClass, terms, all, choice.frameworkId, choice.term, today]);
+
+  return { ...firstMissing(room, termList, frameworkList), data };
+}

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode, useMemo } from 'react';
+
+import { PagedList, Screen } from '@/components/common';
+import { Button, InlineMessage } from '@/components/ui';
+import { submitDraft } from '@/services/sync/drafts';
+import { confirm } from '@/store/overlays';
+import { countOf, dotted } from '@/utils/wording';
+
+import { ClassProgress } from './ClassProgress';
+import { PupilRow } from './PupilRow';
+import { type Standing, standingOf } from './standing';
+import type { Versions } from './useVersions';
+import { RoundPickers } from '../assessment/RoundPickers';
+import { formParamsOf, isPresent, type Pupil } from '../assessment/usePupils';
+import type { Round } from '../assessment/useRound';
+import { useDraftsSummary } from '../form/useDraftState';
+
+interface ByChildProps {
+  round: Round;
+  pupils: Pupil[];
+  versions: Versions;
+  tabs: ReactNode;
+  partial: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+export const ByChild = memo(
+  ({ round, pupils, versions, tabs, partial, onRefresh }: ByChildProps) => {
+    const navigation = useNavigation();
+    const targets = useMemo(() => pupils.map(pupil => pupil.target), [pupils]);
+    const standings = useDraftsSummary(targets, views =>
+      views.map((view, index) => standingOf(view, versions.get(targets[index]?.version ?? 0)))
+    );
+    const rows = pupils.flatMap((pupil, index) => {
+      const standing = standings[index];
+      return standing ? [{ id: pupil.child.id, pupil, standing }] : [];
+    });
+    const at = (stage: Standing['stage']): Pupil[] =>
+      rows.filter(row => row.standing.stage === stage).map(row => row.pupil);
+
+    const complete = at('complete').filter(isPresent);
+    const begun = at('draft').find(isPresent);
+    const next = begun ?? at('notStarted').find(isPresent);
+
+    const submitAll = async () => {
+      const sure = await confirm({
+        title: `Submit ${countOf(complete.length, 'complete draft')}?`,
+        message:
+          'Each family will see its child’s report, with your notes and comment. Only a principal can reopen one.',
+        confirmLabel: `Submit ${countOf(complete.length, 'report')}`,
+      });
+      if (sure) complete.forEach(pupil => submitDraft(pupil.target));
+    };
+
+    return (
+      <Screen
+        title={round.schoolClass.name}
+        subtitle={dotted('Assessments', round.term.name)}
+        scroll={false}
+        toolbar={tabs}
+        footer={
+          (next || complete.length > 0) && (
+            <>
+              {complete.length > 0 && (
+                <Button
+                  title={`Submit all complete drafts (${complete.length})`}
+                  variant={next ? 'secondary' : 'primary'}
+                  onPress={submitAll}
+                />
+              )}
+              {next && (
+                <Button
+                  title={`${at('notStarted').length === rows.length ? 'Start' : 'Continue'} with ${next.child.name}`}
+                  onPress={() => navigation.navigate('AssessmentForm', formParamsOf(next))}
+                />
+              )}
+            </>
+          )
+        }
+      >
+        <PagedList
+          query={{ data: rows, error: null, isFetching: false, refetch: onRefresh }}
+          empty={{ icon: 'people-outline', title: 'No children to assess' }}
+          header={
+            <>
+              <RoundPickers round={round} />
+              {partial && (
+                <InlineMessage
+                  tone="mid"
+                  text="Only scores given on this device are shown. The rest will appear when you reconnect."
+                />
+              )}
+              <ClassProgress round={round} submitted={at('submitted').length} total={rows.length} />
+            </>
+          }
+          renderItem={({ pupil, standing }) => <PupilRow pupil={pupil} standing={standing} />}
+        />
+      </Screen>
+    );
+  }
+);
+ByChild.displayName = 'ByChild';

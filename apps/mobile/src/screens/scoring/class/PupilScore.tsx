@@ -1,0 +1,71 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Divider, Text } from '@/components/ui';
+import { dotted } from '@/utils/wording';
+import type { Framework } from '@sprout/core';
+
+import { hasIndicator } from './standing';
+import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE, meaningOf } from '../assessment/levels';
+import type { Pupil } from '../assessment/usePupils';
+import { ClearButton } from '../form/ClearButton';
+import { NoteButton } from '../form/NoteButton';
+import { ScoreButtons } from '../form/ScoreButtons';
+import { useSubmitState } from '../form/useDraftState';
+import { useLine } from '../form/useLine';
+
+interface PupilScoreProps {
+  pupil: Pupil;
+  indicatorId: string;
+  /** At the version of this child's draft. */
+  framework: Framework | undefined;
+  first: boolean;
+  last: boolean;
+}
+
+/** One child's row under an indicator. The rows together make one card. */
+export const PupilScore = memo(
+  ({ pupil, indicatorId, framework, first, last }: PupilScoreProps) => {
+    const { value, note, setMark, setNote } = useLine(pupil.target, indicatorId);
+    const locked = useSubmitState(pupil.target) !== 'none';
+    const { name } = pupil.child;
+    const levels = hasIndicator(framework, indicatorId) ? framework?.levels : undefined;
+    const caption = levels
+      ? dotted(meaningOf(levels, value), lastTermOf(pupil, indicatorId))
+      : 'Begun on an earlier version of the framework. Score this child under By child.';
+
+    return (
+      <View
+        role="group"
+        aria-label={name}
+        className={`bg-card px-3.5 pb-3 ${first ? 'rounded-t-xl' : ''} ${last ? 'rounded-b-xl' : ''}`}
+      >
+        {!first && <Divider />}
+        <View className="min-h-14 flex-row items-center py-1">
+          <View className="flex-1">
+            <Text variant="strong">{name}</Text>
+            {!!caption && <Text variant="caption">{caption}</Text>}
+          </View>
+          {locked && <Badge text="Submitted" tone="high" />}
+          {!locked && levels && (
+            <View className="-mr-2.5 flex-row">
+              {value !== null && <ClearButton subject={name} onClear={setMark} />}
+              <NoteButton subject={name} hint={FAMILY_NOTE_HINT} note={note} onChange={setNote} />
+            </View>
+          )}
+        </View>
+        {levels && (
+          <ScoreButtons
+            label={name}
+            {...LEVEL_RANGE}
+            value={value}
+            meanings={levels}
+            disabled={locked}
+            onChange={setMark}
+          />
+        )}
+      </View>
+    );
+  }
+);
+PupilScore.displayName = 'PupilScore';

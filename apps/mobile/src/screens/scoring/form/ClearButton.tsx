@@ -1,0 +1,16 @@
+import { IconButton } from '@/components/ui';
+
+interface ClearButtonProps {
+  subject: string;
+  onClear: (nothing: null) => void;
+}
+
+/** A button of its own, because clearing on a second tap would let a double tap lose a score. */
+export const ClearButton = ({ subject, onClear }: ClearButtonProps) => (
+  <IconButton
+    icon="backspace-outline"
+    label={`Clear the score: ${subject}`}
+    color="muted"
+    onPress={() => onClear(null)}
+  />
+);

@@ -1,0 +1,77 @@
+import {
+  memo,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, View } from 'react-native';
+
+import { RowPlaces } from './RowPlaces';
+
+export interface LineListHandle {
+  /** Brings a line to the top of the screen. */
+  jumpTo: (index: number) => void;
+}
+
+interface LineListProps {
+  ids: readonly string[];
+  renderLine: (index: number) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onTopLine?: (index: number) => void;
+  ref?: Ref<LineListHandle>;
+}
+
+/** Draws only the lines near the screen, so a tap costs the same on a form of any length. */
+export const LineList = memo(
+  ({ ids, renderLine, header, footer, onTopLine, ref }: LineListProps) => {
+    const list = useRef<FlatList<string>>(null);
+    // The header and footer are rows too, so that they are measured like the lines.
+    const keys = useMemo(() => ['header', ...ids.map(id => `line ${id}`), 'footer'], [ids]);
+    const [places] = useState(() => new RowPlaces());
+    useEffect(() => () => places.release(), [places]);
+    useImperativeHandle(ref, () => ({
+      jumpTo: index => places.jumpTo(index + 1, to => list.current?.scrollToOffset(to)),
+    }));
+
+    const contentOf = (row: number): ReactNode => {
+      if (row === 0) return <View className="gap-3 pb-1 pt-1">{header}</View>;
+      if (row <= ids.length) return renderLine(row - 1);
+      return <View className="gap-3 pb-6 pt-2">{footer}</View>;
+    };
+
+    return (
+      <FlatList
+        ref={list}
+        data={keys}
+        keyExtractor={key => key}
+        renderItem={({ item, index }) => (
+          <View
+            className="px-4"
+            onLayout={event => places.measure(item, event.nativeEvent.layout.height)}
+          >
+            {contentOf(index)}
+          </View>
+        )}
+        getItemLayout={(_, index) => places.layoutOf(keys, index)}
+        onScroll={event => {
+          const row = places.scrolledTo(event.nativeEvent.contentOffset.y);
+          if (row !== null) onTopLine?.(row - 1);
+        }}
+        onScrollBeginDrag={() => places.release()}
+        scrollEventThrottle={50}
+        initialNumToRender={7}
+        maxToRenderPerBatch={3}
+        windowSize={11}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      />
+    );
+  }
+);
+LineList.displayName = 'LineList';

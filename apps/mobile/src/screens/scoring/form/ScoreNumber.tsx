@@ -1,0 +1,35 @@
+import { useState } from 'react';
+
+import { Field } from '@/components/ui';
+import { wholeNumber } from '@sprout/core';
+
+import type { ScoreInputProps } from './ScoreButtons';
+
+/** A typed score. Text that is no valid score stays in the field, and leaves the line unscored. */
+export const ScoreNumber = ({ label, min, max, value, disabled, onChange }: ScoreInputProps) => {
+  const [refused, setRefused] = useState<{ text: string; error?: string } | null>(null);
+  const shown = value === null ? refused : { text: String(value), error: undefined };
+
+  const change = (text: string) => {
+    const digits = text.normalize('NFKC').trim();
+    const score = wholeNumber(min, max).safeParse(/^\d+$/.test(digits) ? Number(digits) : NaN);
+    setRefused(score.success || !digits ? null : { text, error: score.error.issues[0]?.message });
+    onChange(score.data ?? null);
+  };
+
+  return (
+    <Field
+      label={label}
+      hideLabel
+      hint={`${min} to ${max} points`}
+      error={shown?.error}
+      value={shown?.text ?? ''}
+      placeholder="Score"
+      inputMode="numeric"
+      returnKeyType="done"
+      selectTextOnFocus
+      readOnly={disabled}
+      onChangeText={change}
+    />
+  );
+};

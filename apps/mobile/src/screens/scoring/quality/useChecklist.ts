@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+
+import type { QueryState } from '@/components/common/QueryView';
+import { useWholeList } from '@/hooks/useApiList';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useLocalDrafts } from '@/hooks/useDraft';
+import type { QualityTarget } from '@/services/sync/queue/draft';
+import { useMembership } from '@/store/session';
+import { statusOf } from '@/utils/failure';
+import { dotted } from '@/utils/wording';
+import type { QualityRecord, QualityTemplate } from '@sprout/core';
+
+import { firstMissing } from '../form/firstMissing';
+import type { ScoringParams } from '../routes';
+
+export interface Checklist {
+  target: QualityTarget;
+  /** At the record's version. */
+  template: QualityTemplate;
+  className: string;
+  /** Set on a scheduled self-check. */
+  dueOn: string | null;
+}
+
+/** Leaves out the scores, so that a saved tap does not draw the screen again. */
+const outlineOf = (record: QualityRecord) => ({
+  templateId: record.templateId,
+  classId: record.classId,
+  className: record.className,
+  dueOn: record.dueOn,
+  // A scheduled check that nobody has started takes its version at its first score.
+  version: record.raterId === null ? undefined : record.templateVersion,
+});
+
+/** What a record's form is drawn from, whether the server has heard of the record or not. */
+export function useChecklist(params: ScoringParams['QualityForm']): QueryState<Checklist> {
+  const { recordId } = params;
+  const { kindergartenId } = useMembership();
+  const record = useApiQuery('getQualityRecord', { id: recordId }, { select: outlineOf });
+  const templates = useWholeList('listQualityTemplates', { kindergartenId });
+  const local = useLocalDrafts()
+    .map(draft => draft.target)
+    .find(
+      (target): target is QualityTarget => target.kind === 'quality' && target.recordId === recordId
+    );
+
+  const { templateId, classId } = record.data ?? local ?? params;
+  const latest = templates.data?.find(({ id }) => id === templateId);
+  const version = record.data?.version ?? local?.version ?? latest?.version;
+  const listed = latest?.version === version ? latest : undefined;
+  const wanted = templateId && !listed && !templates.isPending ? { id: templateId, version } : null;
+  const other = useApiQuery('getQualityTemplate', wanted);
+  const template = listed ?? other.data;
+  const room = useApiQuery('getClass', classId && !record.data ? { id: classId } : null);
+  const className = record.data?.className ?? room.data?.name;
+  const dueOn = record.data?.dueOn ?? null;
+
+  const data = useMemo((): Checklist | undefined => {
+    if (!template || !classId || className === undefined) return undefined;
+    const { id, version, name } = template;
+    const label = dotted(name, className);
+    const target = { kind: 'quality', recordId, templateId: id, classId, version, label } as const;
+    return { target, template, className, dueOn };
+  }, [recordId, template, classId, className, dueOn]);
+
+  // A new record is not on the server yet, so not finding it there is no failure.
+  if (!templateId || !classId || statusOf(record.error) === 403) return firstMissing(record);
+  return { ...firstMissing(other, room), data };
+}
