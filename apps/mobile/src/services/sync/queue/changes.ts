@@ -29,7 +29,7 @@ function joinEdits(earlier: EntryEdit, later: EntryEdit): EntryEdit {
   if (earlier.to.photoUrls && later.to.photoUrls) {
     const added = without(earlier.to.photoUrls, later.was.photoUrls);
     const removed = without(earlier.was.photoUrls, later.to.photoUrls);
-    to.photoUrls = [...added, ...without(later.to.photoUrls, added)];
+    to.photoUrls = [...added, ...without(later.to.photoUrls, earlier.was.photoUrls)];
     was.photoUrls = [...removed, ...without(later.was.photoUrls, earlier.to.photoUrls)];
   }
   return { id: earlier.id, to, was };
