@@ -1,14 +1,14 @@
 import { File } from 'expo-file-system';
 
 import { call, replaceBackend } from '@/services/api';
-import { apiOver } from '@sprout/core';
+import { apiOver, type FileAddress } from '@sprout/core';
 import type { Backend } from '@sprout/server/testing';
 
 /** Puts the in-memory backend in place of the server. It takes files as bytes, not as addresses. */
 export const connectAppTo = (backend: Backend) =>
   replaceBackend(({ token, role }) => {
     const api = backend.connect({ token: token ?? undefined, role: role ?? undefined });
-    return apiOver(async (name, input: any, options) => {
+    return apiOver(async (name, input: { file?: FileAddress }, options) => {
       if (!input.file?.uri) return call(api, name, input, options);
       const { uri, ...about } = input.file;
       const file = { ...about, bytes: await new File(uri).bytes() };

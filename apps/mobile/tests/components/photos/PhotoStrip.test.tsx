@@ -22,8 +22,8 @@ jest.mock('expo-image-manipulator', () => ({
 function offer(...sizes: string[]) {
   const resizes = [];
   const assets = sizes.map(uri => ({ uri }));
-  jest.mocked(picker.launchImageLibraryAsync).mockResolvedValue({ assets } as any);
-  jest.mocked(ImageManipulator.manipulate).mockImplementation((size: any) => {
+  jest.mocked(picker.launchImageLibraryAsync).mockResolvedValue({ assets } as never);
+  jest.mocked(ImageManipulator.manipulate).mockImplementation((size: string) => {
     const [width, height] = size.split('x').map(Number);
     const saveAsync = async () => {
       const file = new File(Paths.cache, `${size}.jpg`);
@@ -38,7 +38,7 @@ function offer(...sizes: string[]) {
           ? { width, height, saveAsync, release() {} }
           : Promise.reject(new Error('Not an image')),
     };
-    return context as any;
+    return context as never;
   });
   return resizes;
 }

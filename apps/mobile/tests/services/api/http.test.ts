@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { isFinal } from '@/services/api/errors';
@@ -16,7 +17,7 @@ const server = createServer(async (request, response) => {
 });
 const client = () =>
   httpApi({
-    server: `http://127.0.0.1:${(server.address() as any).port}`,
+    server: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     token: 'T',
     role: 'teacher',
   });
