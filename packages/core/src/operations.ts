@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+
 import { accountOperations } from './contract/accounts';
 import { assessmentOperations } from './contract/assessments';
 import { bookOperations } from './contract/books';
@@ -11,8 +13,6 @@ import { resourceOperations } from './contract/resources';
 import { rosterOperations } from './contract/roster';
 import { termOperations } from './contract/terms';
 import { uploadOperations } from './contract/uploads';
-
-import type { z } from 'zod';
 
 /** The whole API. The client, the routes and the OpenAPI document derive from this table. */
 export const operations = {

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { isTimeZone } from '../rules/calendar';
-import { loginKey } from '../rules/login';
 import {
   byId,
   idField,
@@ -20,6 +18,8 @@ import {
   textUpTo,
 } from './fields';
 import { get, patch, post, remove } from './operation';
+import { isTimeZone } from '../rules/calendar';
+import { loginKey } from '../rules/login';
 
 export const userSchema = z.object({
   id: str,

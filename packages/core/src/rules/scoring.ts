@@ -1,6 +1,5 @@
-import { averageOf, percentOf, type Ratio } from './figures';
-
 import type { Entries } from './entries';
+import { averageOf, percentOf, type Ratio } from './figures';
 import type { DomainScore } from '../contract/assessments';
 import type { Dimension, Domain, Indicator, QualityItem } from '../contract/forms';
 import type { DimensionScore } from '../contract/quality';

@@ -1,5 +1,4 @@
 import { plusDays } from './calendar';
-
 import type { Term } from '../contract/terms';
 
 // Each function takes a kindergarten's terms in their order, oldest first.

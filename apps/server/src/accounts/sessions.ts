@@ -1,0 +1,114 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import { ApiError, badField, DAY_MS, HOUR_MS, roleField, type Role } from '@sprout/core';
+
+import type { Caller, Grant } from '../access';
+import type { Database, Db } from '../db/database';
+import { precompiled } from '../db/precompiled';
+import type { Context } from '../kernel/context';
+
+const LIFETIME_MS = 90 * DAY_MS;
+
+export interface Credentials {
+  token?: string | undefined;
+  /** Narrows the request to this one of the caller's roles. */
+  role?: string | undefined;
+}
+
+export const signInFirst = (): ApiError => new ApiError('unauthenticated', 'Sign in again');
+
+export const sha256 = (text: string): string =>
+  createHash('sha256').update(text).digest('base64url');
+
+export async function startSession(db: Db, userId: string, now: number): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: sha256(token), userId, lastUsedMs: now })
+    .execute();
+  return token;
+}
+
+interface SessionRow {
+  userId: string;
+  lastUsedMs: number;
+  kindergartenId: string | null;
+  timeZone: string;
+  role: Role;
+  classIds: string | null;
+  childIds: string | null;
+}
+
+const selectSession = precompiled((db, { tokenHash }: { tokenHash: string }) =>
+  sql<SessionRow>`
+    select s."userId", s."lastUsedMs", m."kindergartenId", k."timeZone", m.role,
+      (select string_agg("classId", ',') from "memberClasses" where "membershipId" = m.id) as "classIds",
+      case when m.role = 'parent' then (
+        select string_agg(g."childId", ',') from guardianships g
+        cross join children c
+        where g."userId" = s."userId" and c.id = g."childId" and c."kindergartenId" = m."kindergartenId"
+      ) end as "childIds"
+    from sessions s
+    left join memberships m on m."userId" = s."userId" and m.status = 'active'
+    left join kindergartens k on k.id = m."kindergartenId"
+    where s."tokenHash" = ${tokenHash}`.compile(db)
+);
+
+function grantsIn(rows: SessionRow[], onlyRole: string | undefined): Grant[] {
+  const grants: Grant[] = [];
+  for (const { kindergartenId, timeZone, role, classIds, childIds } of rows) {
+    if (kindergartenId === null || (onlyRole !== undefined && role !== onlyRole)) continue;
+    grants.push({
+      kindergartenId,
+      timeZone,
+      role,
+      classIds: classIds?.split(',') ?? [],
+      childIds: childIds?.split(',') ?? [],
+    });
+  }
+  return grants;
+}
+
+export async function authenticate(
+  database: Database,
+  { token, role }: Credentials,
+  now: number
+): Promise<Caller> {
+  if (!token) throw signInFirst();
+  const tokenHash = sha256(token);
+  const rows = await selectSession(database.reader, { tokenHash });
+  const session = rows[0];
+  if (!session || now - session.lastUsedMs > LIFETIME_MS) throw signInFirst();
+  if (role !== undefined && !roleField.safeParse(role).success)
+    throw badField('X-Role', 'Must be principal, teacher or parent');
+
+  if (now - session.lastUsedMs > HOUR_MS) {
+    // Reading must go on while the disk is full, and the next request tries this again.
+    await database
+      .write(db =>
+        db
+          .updateTable('sessions')
+          .set({ lastUsedMs: now })
+          .where('tokenHash', '=', tokenHash)
+          .execute()
+      )
+      .catch(() => {});
+  }
+
+  return { userId: session.userId, tokenHash, grants: grantsIn(rows, role) };
+}
+
+/** For the repeat of a write that made a membership, which the request's own grants may predate or leave out. */
+export async function withPresentGrants(ctx: Context): Promise<Context> {
+  const rows = await selectSession(ctx.db, { tokenHash: ctx.caller.tokenHash });
+  return { ...ctx, caller: { ...ctx.caller, grants: grantsIn(rows, undefined) } };
+}
+
+export async function dropExpiredSessions(db: Db, now: number): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('lastUsedMs', '<', now - LIFETIME_MS)
+    .execute();
+}

@@ -1,0 +1,43 @@
+import type { Db } from '../../database';
+import { createTable, idOf, integer, optional, partOf, text } from '../define';
+
+export async function createAssessmentTables(db: Db): Promise<void> {
+  const childId = partOf('children');
+  await createTable(
+    db,
+    'assessments',
+    {
+      id: text,
+      childId,
+      classId: idOf('classes'),
+      frameworkId: idOf('forms'),
+      frameworkVersion: integer,
+      termId: idOf('terms'),
+      scores: text,
+      comment: text,
+      status: text,
+      submittedAt: optional(text),
+      createdBy: text,
+      createdAt: text,
+      seq: integer,
+    },
+    {
+      unique: [['childId', 'frameworkId', 'termId']],
+      indexes: [['classId'], ['frameworkId'], ['termId', 'frameworkId', 'classId']],
+    }
+  );
+  await createTable(
+    db,
+    'reports',
+    {
+      id: text,
+      assessmentId: partOf('assessments'),
+      childId,
+      domainScores: text,
+      createdBy: text,
+      createdAt: text,
+      seq: integer,
+    },
+    { unique: [['assessmentId']], indexes: [['childId', 'seq', 'id']] }
+  );
+}

@@ -1,0 +1,65 @@
+import type { GrowthBook, Observation } from '@sprout/core';
+
+import type { Authored, Json } from './common';
+
+export type BookPage = Omit<GrowthBook['items'][number], 'removed'>;
+
+export interface FamilyTables {
+  observations: Authored & {
+    childId: string;
+    type: Observation['type'];
+    text: string;
+    photoUrls: Json<string[]>;
+    indicatorIds: Json<string[]>;
+    observedOn: string;
+  };
+  /** Finds observations by indicator. */
+  observationLinks: { childId: string; indicatorId: string; observationId: string };
+  growthBooks: Authored & {
+    childId: string;
+    title: string;
+    message: string;
+    items: Json<BookPage[]>;
+    status: GrowthBook['status'];
+    publishedAt: string | null;
+  };
+  /** `seq` moves up with each message. */
+  threads: {
+    id: string;
+    kindergartenId: string;
+    childId: string;
+    teacherId: string;
+    guardianId: string;
+    teacherUnread: number;
+    guardianUnread: number;
+    createdBy: string;
+    seq: number;
+  };
+  messages: Authored & { threadId: string; text: string; photoUrl: string | null };
+  notices: Authored & {
+    kindergartenId: string;
+    classId: string | null;
+    title: string;
+    body: string;
+  };
+  noticeReads: { noticeId: string; userId: string };
+  resources: Authored & {
+    kindergartenId: string;
+    title: string;
+    category: string;
+    fileUrl: string | null;
+    searchText: string;
+    body: string;
+  };
+}
+
+export const FAMILY_TABLES = [
+  'observations',
+  'observationLinks',
+  'growthBooks',
+  'threads',
+  'messages',
+  'notices',
+  'noticeReads',
+  'resources',
+] as const;

@@ -1,0 +1,43 @@
+import type { Framework, QualityTemplate, TemplateKind } from '@sprout/core';
+
+import type { Flag } from '../database';
+import type { Json } from './common';
+
+export type FrameworkContent = Pick<
+  Framework,
+  'name' | 'description' | 'ageBand' | 'levels' | 'domains'
+>;
+export type TemplateContent = Pick<QualityTemplate, 'name' | 'description' | 'dimensions'>;
+
+export interface FormTables {
+  /** Frameworks and quality templates. `name` and `version` are the latest. */
+  forms: {
+    id: string;
+    kindergartenId: string;
+    kind: 'framework' | TemplateKind;
+    name: string;
+    version: number;
+    archived: Flag;
+    createdBy: string;
+    seq: number;
+  };
+  /** Never changed once written. */
+  formVersions: {
+    formId: string;
+    version: number;
+    content: Json<FrameworkContent | TemplateContent>;
+  };
+  terms: {
+    id: string;
+    kindergartenId: string;
+    name: string;
+    startsOn: string;
+    endsOn: string | null;
+    createdBy: string;
+    seq: number;
+  };
+  /** Every name that a term has had. */
+  termNames: { kindergartenId: string; nameKey: string; termId: string };
+}
+
+export const FORM_TABLES = ['forms', 'formVersions', 'terms', 'termNames'] as const;

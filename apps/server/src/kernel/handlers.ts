@@ -1,0 +1,20 @@
+import type { Handlers } from './handler';
+import { accountHandlers } from '../accounts/handlers';
+import { assessmentHandlers } from '../assessments/handlers';
+import { formHandlers } from '../forms/handlers';
+import { homeHandlers } from '../home/handlers';
+import { qualityHandlers } from '../quality/handlers';
+import { rosterHandlers } from '../roster/handlers';
+import { termHandlers } from '../terms/handlers';
+import { uploadHandlers } from '../uploads/handlers';
+
+export const handlers: Partial<Handlers> = {
+  ...accountHandlers,
+  ...homeHandlers,
+  ...rosterHandlers,
+  ...uploadHandlers,
+  ...formHandlers,
+  ...termHandlers,
+  ...assessmentHandlers,
+  ...qualityHandlers,
+};

@@ -1,0 +1,16 @@
+import { apiOver, type Api } from '@sprout/core';
+
+import type { Services } from './context';
+import { dispatch } from './dispatch';
+import type { Credentials } from '../accounts/sessions';
+
+/** The API without HTTP. `credentials` is read at each call. */
+export const localApi = (services: Services, credentials: Credentials = {}): Api =>
+  apiOver((name, input, { idempotencyKey }) =>
+    dispatch(services, name, input, {
+      token: credentials.token,
+      role: credentials.role,
+      address: 'local',
+      idempotencyKey,
+    })
+  );

@@ -1,0 +1,184 @@
+import { randomUUID } from 'node:crypto';
+
+import { badField, noAccess, notFound, type Child } from '@sprout/core';
+
+import { lockRoster, refuseArchived, sortNameOf } from './guards';
+import { placeChildren } from './placement';
+import { can, demand, demandReach, locate, open, openIn, within } from '../access';
+import { flag } from '../db/database';
+import { fetchPage, mapPage } from '../db/paging';
+import type { Tables } from '../db/tables';
+import { todayAt, type Context } from '../kernel/context';
+import { read, write } from '../kernel/handler';
+import { replaceAttachments } from '../uploads/attachments';
+
+export const presentChild = ({
+  id,
+  kindergartenId,
+  classId,
+  name,
+  birthDate,
+  sex,
+  photoUrl,
+  archived,
+}: Omit<Tables['children'], 'sortName' | 'createdBy'>): Child => ({
+  id,
+  kindergartenId,
+  classId,
+  name,
+  birthDate,
+  sex,
+  photoUrl,
+  archived: archived === 1,
+});
+
+function refuseFutureBirth(
+  ctx: Context,
+  kindergartenId: string,
+  birthDate: string | undefined
+): void {
+  if (birthDate && birthDate > todayAt(ctx, kindergartenId))
+    throw badField('birthDate', 'Must not be in the future');
+}
+
+export const childHandlers = {
+  ...write('createChild', {
+    allow: (ctx, { classId }) => open(ctx, 'classes', classId, 'child.write'),
+    async run(ctx, { id = randomUUID(), photoUrl = null, ...fields }, schoolClass) {
+      const { kindergartenId } = schoolClass;
+      refuseArchived(schoolClass, 'class');
+      refuseFutureBirth(ctx, kindergartenId, fields.birthDate);
+      const row = {
+        id,
+        kindergartenId,
+        ...fields,
+        photoUrl,
+        sortName: sortNameOf(fields.name),
+        archived: flag(false),
+        createdBy: ctx.caller.userId,
+      };
+      await ctx.db.insertInto('children').values(row).execute();
+      await replaceAttachments(
+        ctx,
+        { kind: 'children', id, childId: id },
+        [],
+        [photoUrl],
+        'photoUrl'
+      );
+      return presentChild(row);
+    },
+    creates: 'children',
+    again: 'getChild',
+  }),
+
+  ...read('listChildren', {
+    async allow({ db, caller }, { kindergartenId, classId }) {
+      if (classId === undefined) {
+        if (kindergartenId === undefined)
+          throw badField('classId', 'Name a class or a kindergarten');
+        return demandReach(caller, 'child.read', kindergartenId);
+      }
+      const schoolClass = await locate(db, 'classes', classId);
+      if (!schoolClass) throw notFound('class');
+      const reach = demandReach(caller, 'child.read', schoolClass.kindergartenId);
+      if (can(caller, 'class.read', schoolClass.scope)) return reach;
+      // A family has left the class of its archived child, and still finds the child there.
+      const own = await db
+        .selectFrom('children')
+        .select('id')
+        .where('classId', '=', classId)
+        .where(within(reach, 'classId', 'id'))
+        .executeTakeFirst();
+      if (!own) throw noAccess();
+      return reach;
+    },
+    async run({ db, caller }, { classId, archived, ...page }, reach) {
+      const ownChildIds = caller.grants.flatMap(grant =>
+        grant.kindergartenId === reach.kindergartenId ? grant.childIds : []
+      );
+      const query = db
+        .selectFrom('children')
+        .selectAll()
+        .where(classId ? 'classId' : 'kindergartenId', '=', classId ?? reach.kindergartenId)
+        .where(within(reach, 'classId', 'id'))
+        .where(eb => {
+          const asked = eb('archived', '=', flag(archived ?? false));
+          return archived === undefined && ownChildIds.length > 0
+            ? asked.or('id', 'in', ownChildIds)
+            : asked;
+        });
+      return mapPage(await fetchPage(query, page, { by: ['sortName', 'id'] }), presentChild);
+    },
+  }),
+
+  ...read('getChild', {
+    allow: (ctx, { id }) => open(ctx, 'children', id),
+    run: (_ctx, _input, child) => presentChild(child),
+  }),
+
+  ...write('updateChild', {
+    async allow(ctx, { id, classId }) {
+      await lockRoster(ctx.db, (await open(ctx, 'children', id, 'child.write')).kindergartenId);
+      const child = await open(ctx, 'children', id, 'child.write');
+      const moving = classId !== undefined && classId !== child.classId;
+      return {
+        child,
+        target: moving
+          ? await openIn(ctx, child.kindergartenId, 'classes', classId, 'child.write')
+          : undefined,
+      };
+    },
+    async run(ctx, input, { child, target }) {
+      const {
+        id,
+        name = child.name,
+        birthDate = child.birthDate,
+        sex = child.sex,
+        photoUrl = child.photoUrl,
+      } = input;
+      if (target) refuseArchived(target, 'class');
+      refuseFutureBirth(ctx, child.kindergartenId, input.birthDate);
+      await replaceAttachments(
+        ctx,
+        { kind: 'children', id, childId: id },
+        [child.photoUrl],
+        [photoUrl],
+        'photoUrl'
+      );
+      await placeChildren(ctx.db, [id], { classId: target?.id, archived: input.archived });
+      return presentChild(
+        await ctx.db
+          .updateTable('children')
+          .set({ name, sortName: sortNameOf(name), birthDate, sex, photoUrl })
+          .where('id', '=', id)
+          .returningAll()
+          .executeTakeFirstOrThrow()
+      );
+    },
+    again: 'getChild',
+  }),
+
+  ...write('updateChildren', {
+    async allow(ctx, { childIds, classId }) {
+      const { kindergartenId } = await open(ctx, 'children', childIds[0] ?? '', 'child.write');
+      await lockRoster(ctx.db, kindergartenId);
+      const children = await ctx.db
+        .selectFrom('children')
+        .select(['kindergartenId', 'classId'])
+        .where('id', 'in', childIds)
+        .execute();
+      for (const child of children) {
+        if (child.kindergartenId !== kindergartenId) throw noAccess();
+        demand(ctx.caller, 'child.write', child);
+      }
+      if (children.length < new Set(childIds).size) throw notFound('child');
+      return classId === undefined
+        ? undefined
+        : openIn(ctx, kindergartenId, 'classes', classId, 'child.write');
+    },
+    async run({ db }, { childIds, classId, archived }, target) {
+      if (target) refuseArchived(target, 'class');
+      await placeChildren(db, childIds, { classId, archived });
+    },
+  }),
+};

@@ -1,0 +1,11 @@
+import { childDeletionHandlers } from './child-deletion';
+import { childHandlers } from './children';
+import { classHandlers } from './classes';
+import { guardianHandlers } from './guardians';
+
+export const rosterHandlers = {
+  ...classHandlers,
+  ...childHandlers,
+  ...childDeletionHandlers,
+  ...guardianHandlers,
+};

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+import { nameKey, type Term } from '@sprout/core';
+
+import { nextSeq, todayAt, type WriteContext } from '../kernel/context';
+
+import type { Db } from '../db/database';
+
+const TERM_COLUMNS = ['terms.id', 'terms.kindergartenId', 'name', 'startsOn', 'endsOn'] as const;
+
+/** Oldest first: by start date, and then by when they were added. */
+export const termsOf = (db: Db, kindergartenId: string): Promise<Term[]> =>
+  db
+    .selectFrom('terms')
+    .select(TERM_COLUMNS)
+    .where('kindergartenId', '=', kindergartenId)
+    .orderBy('startsOn')
+    .orderBy('seq')
+    .execute();
+
+/** By its present or a former name, ignoring case and spacing. */
+export const findTerm = (db: Db, kindergartenId: string, name: string): Promise<Term | undefined> =>
+  db
+    .selectFrom('termNames')
+    .innerJoin('terms', 'terms.id', 'termId')
+    .select(TERM_COLUMNS)
+    .where('termNames.kindergartenId', '=', kindergartenId)
+    .where('nameKey', '=', nameKey(name))
+    .executeTakeFirst();
+
+export async function insertTerm(ctx: WriteContext, term: Term): Promise<Term> {
+  await ctx.db
+    .insertInto('terms')
+    .values({ ...term, createdBy: ctx.caller.userId, seq: nextSeq(ctx) })
+    .execute();
+  await ctx.db
+    .insertInto('termNames')
+    .values({ kindergartenId: term.kindergartenId, nameKey: nameKey(term.name), termId: term.id })
+    .execute();
+  return term;
+}
+
+/** A name that matches no term adds one that starts today. */
+export const findOrAddTerm = async (
+  ctx: WriteContext,
+  kindergartenId: string,
+  name: string
+): Promise<Term> =>
+  (await findTerm(ctx.db, kindergartenId, name)) ??
+  insertTerm(ctx, {
+    id: randomUUID(),
+    kindergartenId,
+    name,
+    startsOn: todayAt(ctx, kindergartenId),
+    endsOn: null,
+  });

@@ -1,0 +1,79 @@
+import { expect, it, onTestFinished } from 'vitest';
+
+import { operationNames } from '@sprout/core';
+
+import { buildHttpServer } from '../../src/http/server';
+import { setUp } from '../support/vitest';
+
+async function serve() {
+  const school = await setUp();
+  const app = await buildHttpServer(school.backend.services);
+  const origin = await app.listen({ port: 0, host: '127.0.0.1' });
+  onTestFinished(() => app.close());
+  const call = (path: string, init: RequestInit = {}) =>
+    fetch(origin + path, {
+      ...init,
+      headers: { authorization: `Bearer ${school.principal.token}`, ...init.headers },
+    });
+  const post = (path: string, body: string) =>
+    call(path, { method: 'POST', body, headers: { 'content-type': 'application/json' } });
+  const upload = (content: string | Uint8Array, name: string, type: string) => {
+    const body = new FormData();
+    body.set('file', new File([content], name, { type }));
+    return call('/uploads', { method: 'POST', body });
+  };
+  return { ...school, origin, call, post, upload };
+}
+
+it('reads numbers and flags from a query, and coerces nothing in a body', async () => {
+  const { call, post, kindergartenId } = await serve();
+  expect(
+    (await (await call(`/classes?kindergartenId=${kindergartenId}&limit=1&archived=false`)).json())
+      .items
+  ).toHaveLength(1);
+  expect(
+    await (await call(`/classes?kindergartenId=${kindergartenId}&limit=201`)).json()
+  ).toMatchObject({ code: 'bad_input', message: 'limit: Must be a whole number from 1 to 200' });
+  const refused = await post(
+    '/classes',
+    JSON.stringify({ kindergartenId, name: 4, ageBand: 'small' })
+  );
+  expect([refused.status, (await refused.json()).details]).toEqual([
+    400,
+    { fields: { name: 'Must be text' } },
+  ]);
+});
+
+it('answers broken, oversized and empty bodies plainly', async () => {
+  const { post, call } = await serve();
+  expect((await post('/classes', '{')).status).toBe(400);
+  expect((await post('/classes', '[]')).status).toBe(400);
+  expect(
+    await (await post('/classes', JSON.stringify({ name: 'x'.repeat(1_100_000) }))).json()
+  ).toEqual({ code: 'too_large', message: 'A JSON body may be at most 1 MB' });
+  expect((await post('/auth/logout', '')).status).toBe(204);
+  expect((await call('/me')).status).toBe(401);
+});
+
+it('serves an uploaded page as a download, and refuses an oversized file', async () => {
+  const { call, upload } = await serve();
+  const { url } = await (await upload('<script>1</script>', '通知.html', 'text/html')).json();
+  const response = await call(url);
+  expect(await response.text()).toBe('<script>1</script>');
+  expect(response.headers.get('content-type')).toBe('application/octet-stream');
+  expect(response.headers.get('content-disposition')).toMatch(/^attachment;.*%E9%80%9A/);
+  expect(await (await upload(new Uint8Array(30 * 1024 * 1024), 'big.bin', '')).json()).toEqual({
+    code: 'too_large',
+    message: 'This file may be at most 25 MB',
+  });
+});
+
+it('describes every operation without a token', async () => {
+  const { origin } = await serve();
+  const { paths } = await (await fetch(`${origin}/openapi.json`)).json();
+  const described = Object.values<object>(paths).flatMap(methods =>
+    Object.values(methods).map(method => method.operationId)
+  );
+  expect(described.sort()).toEqual([...operationNames].sort());
+  expect((await fetch(`${origin}/health`)).status).toBe(200);
+});

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import {
+  ApiError,
+  apiOver,
+  operations,
+  download,
+  type Api,
+  type ErrorCode,
+  type OperationName,
+} from '@sprout/core';
+
+import type { Credentials } from '../../src/accounts/sessions';
+import type { Database } from '../../src/db/database';
+import { openSqlite } from '../../src/db/sqlite';
+import { inlineJobs } from '../../src/files/jobs';
+import { dispatch } from '../../src/kernel/dispatch';
+import { startServices } from '../../src/kernel/services';
+import type { FileStore } from '../../src/uploads/file-store';
+
+export interface Fault {
+  /** Which calls it hits; all of them if absent. */
+  on?: OperationName;
+  /** How many times; until `clearFaults` if absent. */
+  times?: number;
+  fail?: ErrorCode;
+  /** With `fail`: the call takes effect, and only its answer is lost. */
+  afterEffect?: boolean;
+  delayMs?: number;
+}
+
+export function memoryFileStore(): FileStore & { ids(): string[] } {
+  const files = new Map<string, Uint8Array>();
+  return {
+    put: async (id, bytes) => void files.set(id, bytes),
+    get: async id => files.get(id)!,
+    remove: async ids => ids.forEach(id => files.delete(id)),
+    ids: () => [...files.keys()],
+  };
+}
+
+/** A schema of its own in the test PostgreSQL, dropped on close. */
+export async function scratchPostgres(baseUrl: string) {
+  const { default: pg } = await import('pg');
+  const schema = `test_${randomUUID().replaceAll('-', '')}`;
+  const run = async (statement: string) => {
+    const client = new pg.Client(baseUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  };
+  await run(`create schema ${schema}`);
+  const url = new URL(baseUrl);
+  url.searchParams.set('options', `-c search_path=${schema}`);
+  return { url: url.href, drop: () => run(`drop schema ${schema} cascade`) };
+}
+
+/** With this set, the same tests run on PostgreSQL. */
+export const postgresUrl = process.env.TEST_DATABASE_URL;
+
+async function scratchDatabase(): Promise<Database> {
+  if (!postgresUrl) return openSqlite(':memory:');
+  const { url, drop } = await scratchPostgres(postgresUrl);
+  const database = (await import('../../src/db/postgres')).openPostgres(url);
+  return { ...database, close: () => database.close().then(drop) };
+}
+
+const overTheWire = (value: unknown) =>
+  value === undefined ? undefined : JSON.parse(JSON.stringify(value));
+
+/** The real feature code on a throw-away database, with a clock to move and faults to set. */
+export async function createBackend({ startAt }: { startAt?: string } = {}) {
+  // Without `startAt` the clock runs with the real one, which the app under test also reads.
+  let frozenAt = startAt === undefined ? undefined : Date.parse(startAt);
+  const clock = () => frozenAt ?? Date.now();
+  const files = memoryFileStore();
+  const services = await startServices({
+    database: await scratchDatabase(),
+    files,
+    jobs: inlineJobs(),
+    clock,
+  });
+  let faults: Fault[] = [];
+
+  /** `credentials` may be a function, which is asked at each call. */
+  const connect = (credentials: Credentials | (() => Credentials) = {}, address = 'test'): Api =>
+    apiOver(async (name, input, { idempotencyKey }) => {
+      const fault = faults.find(each => (each.on ?? name) === name && (each.times ?? 1) > 0);
+      if (fault?.times) fault.times -= 1;
+      if (fault?.delayMs) await sleep(fault.delayMs);
+      const failure =
+        fault?.fail &&
+        new ApiError(
+          fault.fail,
+          fault.fail === 'no_access' ? 'No access' : `Failed on purpose: ${fault.fail}`
+        );
+      if (failure && !fault.afterEffect) throw failure;
+
+      const { uploadBytes, output } = operations[name];
+      const who = typeof credentials === 'function' ? credentials() : credentials;
+      const answer = await dispatch(services, name, uploadBytes ? input : overTheWire(input), {
+        ...who,
+        address,
+        idempotencyKey,
+      });
+      if (failure) throw failure;
+      if (answer === undefined || output === download) return answer;
+      // As the app's client does, so that every test also holds the server to its contract.
+      return output.parse(overTheWire(answer));
+    });
+
+  return {
+    services,
+    files,
+    connect,
+    setTime: (instant: string) => void (frozenAt = Date.parse(instant)),
+    advance: (ms: number) => void (frozenAt = clock() + ms),
+    addFault: (fault: Fault) => void faults.push({ ...fault }),
+    clearFaults: () => void (faults = []),
+    close: services.close,
+  };
+}
+
+export type Backend = Awaited<ReturnType<typeof createBackend>>;
