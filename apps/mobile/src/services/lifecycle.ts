@@ -1,11 +1,12 @@
 import { useConnection } from '@/store/connection';
-import { accountOf, loadSession, type SessionState, useSession } from '@/store/session';
+import { accountOf, endSession, loadSession, type SessionState, useSession } from '@/store/session';
 import { DAY_MS } from '@sprout/core';
 
 import { checkAccount } from './account';
 import { clearCopies } from './files/copies';
 import { clearCache, dropDisowned, keepCacheStored, restoreCache } from './sync/cache/persistence';
 import { watchConnection } from './sync/connection';
+import { joinOtherTabs } from './sync/other-tabs';
 import { prefetchForOffline } from './sync/prefetch';
 import { queryClient } from './sync/query-client';
 import { closeQueue, openQueue, sweepPhotos } from './sync/running-queue';
@@ -24,6 +25,20 @@ function onSessionChange(session: SessionState, before: SessionState): void {
   if (session.activeId !== before.activeId || session.memberships !== before.memberships) {
     void prefetchForOffline(session);
   }
+}
+
+/** Signing out in one tab signs out the others, which may have no signal to learn of it. */
+function shareSignOut(): () => void {
+  const tabs = joinOtherTabs<string>('sprout.signed-out', token => {
+    if (token === useSession.getState().token) void endSession();
+  });
+  const stop = useSession.subscribe(({ token }, before) => {
+    if (token === null && before.token !== null) tabs.tell(before.token);
+  });
+  return () => {
+    stop();
+    tabs.leave();
+  };
 }
 
 function catchUp(): void {
@@ -51,7 +66,8 @@ export function startServices(onReady: () => void): () => void {
       closeQueue,
       keepCacheStored(),
       useSession.subscribe(onSessionChange),
-      watchConnection(onReconnect)
+      shareSignOut(),
+      watchConnection(onReconnect, catchUp)
     );
     onReady();
     catchUp();

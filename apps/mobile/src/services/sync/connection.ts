@@ -12,7 +12,7 @@ const LAST_PROBE_MS = 15_000;
  * Follows the device's network and the app's coming to the front. A server can be out of reach on
  * a working network, so while offline it is asked again at growing intervals.
  */
-export function watchConnection(onReconnect: () => void): () => void {
+export function watchConnection(onReconnect: () => void, onFront: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const probeAfter = (delay: number): void => {
     timer = setTimeout(() => {
@@ -30,7 +30,7 @@ export function watchConnection(onReconnect: () => void): () => void {
   const network = addNetworkStateListener(({ isConnected }) => setOffline(isConnected === false));
   const appState = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');
-    if (state === 'active') checkAccount();
+    if (state === 'active') onFront();
   });
 
   return () => {

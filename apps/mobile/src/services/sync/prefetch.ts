@@ -19,14 +19,16 @@ import {
 } from './cache/queries';
 import { queryClient } from './query-client';
 
-/** A signal that comes and goes does not fetch everything each time. */
+/** A signal that comes and goes, or a glance at another app, does not fetch everything each time. */
 const FRESH_MS = 5 * 60_000;
 
 /** Undefined for what could not be fetched: the next reconnect tries again. */
 async function fetchAhead<Data>(recipe: QueryRecipe<Data>): Promise<Data | undefined> {
   const { queryKey, queryFn } = recipe;
   if (useConnection.getState().offline || queryKey[0] !== scopeOf(useSession.getState())) return;
-  return queryClient.query({ queryKey, queryFn, staleTime: FRESH_MS }).catch(() => undefined);
+  const known = queryClient.getQueryState<Data>(queryKey);
+  if (known && Date.now() - known.dataUpdatedAt < FRESH_MS) return known.data;
+  return queryClient.query({ queryKey, queryFn }).catch(() => undefined);
 }
 
 const suits = (framework: Framework, { ageBand }: SchoolClass): boolean =>
@@ -53,7 +55,10 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
     all('listQualityTemplates', here),
     all('listQualityRecords', { ...here, status: 'draft' }),
   ]);
-  for (const { templateId: id, templateVersion: version } of drafts) {
+  for (const { id: recordId, templateId: id, templateVersion: version } of drafts) {
+    // A record that has been opened is read from its own answer, and no longer from the list.
+    const opened = oneQuery(session, 'getQualityRecord', { id: recordId });
+    if (queryClient.getQueryData(opened.queryKey)) await fetchAhead(opened);
     const listed = templates.some(template => template.id === id && template.version === version);
     if (!listed) await one('getQualityTemplate', { id, version });
   }
