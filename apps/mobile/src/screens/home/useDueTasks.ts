@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/config/theme';
+import { useLocalDrafts } from '@/hooks/useDraft';
 import { useMembership } from '@/store/session';
 import { shortDay } from '@/utils/dates';
 import { countOf, dotted } from '@/utils/wording';
@@ -37,6 +38,7 @@ const progressOf = (classes: AssessmentTask[]): string => {
 export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSummary): DueTask[] => {
   const navigation = useNavigation();
   const { role, userId } = useMembership();
+  const drafts = useLocalDrafts();
   const principal = role === 'principal';
   const { open, late, nextDueOn } = quality.actionItems;
   const openQuality = (part: 'dashboard' | 'actions') =>
@@ -52,6 +54,22 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
       badge: recordBadge(record, today),
       onPress: () => navigation.navigate('QualityForm', { recordId: record.id }),
     }));
+
+  // Started with no signal, so the server cannot list them yet.
+  const unsent = drafts.flatMap(({ key, target, submitQueued }): DueTask[] => {
+    if (target.kind !== 'quality' || submitQueued) return [];
+    const { recordId, templateId, classId, label } = target;
+    if (records.some(record => record.key === recordId)) return [];
+    return [
+      {
+        key,
+        icon: 'clipboard-outline',
+        title: label,
+        badge: { text: 'On this device', tone: 'mid' },
+        onPress: () => navigation.navigate('QualityForm', { recordId, templateId, classId }),
+      },
+    ];
+  });
 
   const classes = assessments.map(({ classId, className, term, frameworkId }, index): DueTask => ({
     key: `${classId} ${frameworkId}`,
@@ -79,6 +97,7 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
         onPress: () => openQuality('dashboard'),
       },
     ...records,
+    ...unsent,
     ...(principal && firstClass && secondClass
       ? [
           {

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+
+import { gone, press, renderApp, restartApp, setOnline, startSchool } from '../support/app';
+
+test('a 403 shows "No access" and nothing of the child', async () => {
+  const { teacher, addClass, addChild } = await startSchool();
+  const stranger = await addChild((await addClass('Maple')).id, 'Ben K.');
+  await renderApp(teacher, { path: `children/${stranger.id}` });
+
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
+  expect(screen.queryByText('Ben K.')).toBeNull();
+});
+
+test('another role\'s address shows "No access", with a way back to the tabs', async () => {
+  const { parent } = await startSchool();
+  await renderApp(parent, { path: 'members' });
+  await screen.findByText('No access');
+
+  await press('Back');
+  expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
+});
+
+test('a 5xx offers Retry', async () => {
+  const { backend, principal } = await startSchool();
+  backend.addFault({ on: 'listMemberships', fail: 'server_error' });
+  await renderApp(principal, { path: 'members' });
+  await screen.findByText('Could not load this');
+
+  backend.clearFaults();
+  await press('Retry');
+  expect(await screen.findByText('Tess Teacher')).toBeOnTheScreen();
+});
+
+test('offline, a list shows its cache under the banner and one never loaded says so', async () => {
+  const { principal } = await startSchool();
+  await renderApp(principal, { path: 'classes' });
+  await screen.findByText('Sunflower');
+
+  await setOnline(false);
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+  expect(screen.getByText('Sunflower')).toBeOnTheScreen();
+
+  await restartApp('members');
+  await screen.findByText('Not saved on this device yet');
+  await setOnline(true);
+  expect(await screen.findByText('Tess Teacher')).toBeOnTheScreen();
+  await gone('Offline');
+});

@@ -1,0 +1,83 @@
+import { PASSWORD, signUp } from '@sprout/server/testing';
+import { screen } from '@testing-library/react-native';
+
+import { fillIn, press, renderApp, startBackend, startSchool } from '../../support/app';
+
+const tabs = () =>
+  screen.getAllByRole('tab').map(tab => tab.props.accessibilityLabel ?? tab.props['aria-label']);
+
+async function redeem(code: string) {
+  await fillIn('Invite code', code);
+  await press('Join');
+}
+
+test('acceptance 1: a new account creates a kindergarten and is asked for its first class', async () => {
+  await startBackend();
+  await renderApp(null);
+  await press('Register');
+  await fillIn('Your name', 'Pat');
+  await fillIn('Phone or e-mail', 'pat@example.org');
+  await fillIn('Password', PASSWORD);
+  await press('Create account');
+  await fillIn('Kindergarten name', 'Riverside');
+  await press('Create kindergarten');
+
+  expect(await screen.findByText('Create your first class')).toBeOnTheScreen();
+  expect(tabs()).toEqual(['Home', 'Quality', 'Messages', 'Resources', 'Me']);
+});
+
+test("acceptance 2: a teacher's invite shows its class under Children", async () => {
+  const { backend, principal } = await startSchool();
+  await renderApp(principal);
+  await press('Classes');
+  await screen.findByText('Sunflower');
+  await press('Invite');
+  await press('Create code');
+  const code = (await screen.findByText(/^[A-Z0-9]{6}$/)).props.children;
+
+  await renderApp(await signUp(backend));
+  await redeem(` ${code.toLowerCase()}`);
+  await press('Children', 'tab');
+  expect(await screen.findByText('Sunflower')).toBeOnTheScreen();
+  expect(await screen.findByText('Amara O.')).toBeOnTheScreen();
+  expect(tabs()).toEqual(['Home', 'Children', 'Messages', 'Resources', 'Me']);
+});
+
+test('acceptance 3: a used invite is invalid', async () => {
+  const { backend, principal, kindergartenId, classId } = await startSchool();
+  const { code } = await principal.api.createInvite({ kindergartenId, role: 'teacher', classId });
+  await (await signUp(backend)).api.redeemInvite({ code });
+
+  await renderApp(await signUp(backend));
+  await redeem(code);
+  expect(await screen.findByText('Invite invalid')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Invite code')).toHaveDisplayValue(code);
+});
+
+test('a code whose answer was lost still works on the second try', async () => {
+  const { backend, principal, kindergartenId, childId } = await startSchool();
+  const { code } = await principal.api.createInvite({ kindergartenId, role: 'parent', childId });
+  await renderApp(await signUp(backend));
+  backend.addFault({ on: 'redeemInvite', fail: 'unreachable', afterEffect: true, times: 1 });
+
+  await redeem(code);
+  await screen.findByText("Can't reach the server. Try again.");
+  await press('Join');
+  expect(await screen.findByRole('tab', { name: 'Growth' })).toBeOnTheScreen();
+});
+
+test('someone with two roles picks one at sign-in, and switches on Me', async () => {
+  const { teacher, childId, addMember } = await startSchool();
+  await addMember('parent', 'Tess', { childId }, teacher);
+  await renderApp(null);
+  await fillIn('Phone or e-mail', teacher.phoneOrEmail);
+  await fillIn('Password', PASSWORD);
+  await press('Sign in');
+
+  await press('Parent', 'radio');
+  await press('Me', 'tab');
+  expect(tabs()).toContain('Growth');
+  await press('Teacher', 'radio');
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  expect(tabs()).toContain('Children');
+});
