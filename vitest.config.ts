@@ -25,10 +25,12 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],
+          exclude: ['e2e/package/**'],
           globalSetup: ['./e2e/support/global-setup.ts'],
           expect: { poll: { timeout: 20_000 } },
         },
       },
+      { test: { name: 'package', include: ['e2e/package/*.test.ts'], testTimeout: 1_800_000 } },
     ],
   },
 });

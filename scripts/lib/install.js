@@ -1,7 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { npm, ROOT, run, ScriptError, step, TO_STDERR } from './process.js';
+import { npm, ROOT, run, ScriptError, step } from './process.js';
+
+/**
+ * Standard output is left to the command that follows, since `npm pack` answers there.
+ * @type {import('node:child_process').StdioOptions}
+ */
+const TO_STDERR = ['ignore', 2, 2];
 
 /** @param {string} file */
 const readJson = file => JSON.parse(readFileSync(path.join(ROOT, file), 'utf8'));

@@ -63,12 +63,6 @@ export function expo(args, options = {}) {
 }
 
 /**
- * Standard output is left to the command that follows, since `npm pack` answers there.
- * @type {SpawnOptions['stdio']}
- */
-export const TO_STDERR = ['ignore', 2, 2];
-
-/**
  * Announces a piece of work, shows that it is still going, and says how long it took.
  * @param {string} label
  * @param {() => Promise<unknown>} work
@@ -93,6 +87,17 @@ export async function step(label, work) {
 export async function together(work) {
   await Promise.allSettled(work);
   await Promise.all(work);
+}
+
+/**
+ * Runs every task in turn, also after one has failed, and then fails if any did.
+ * @param {(() => Promise<unknown>)[]} tasks
+ */
+export async function oneByOne(tasks) {
+  /** @type {unknown[]} */
+  const failures = [];
+  for (const task of tasks) await task().catch(error => failures.push(error));
+  if (failures.length > 0) throw failures[0];
 }
 
 /** @param {() => Promise<unknown>} script */

@@ -38,13 +38,13 @@ function fingerprint(inputs) {
 
 /**
  * Builds unless `output` exists and was made from inputs with the same content.
- * @param {{ label: string, inputs: string[], output: string }} target paths relative to the root
+ * @param {{ label: string, inputs: string[], output: string }} target
  * @param {() => Promise<unknown>} build
  */
 export async function buildIfStale({ label, inputs, output }, build) {
   const stamp = path.join(ROOT, 'dist/.stamps', path.basename(output));
   const current = fingerprint(inputs);
-  const built = existsSync(path.join(ROOT, output)) && existsSync(stamp);
+  const built = existsSync(output) && existsSync(stamp);
   if (built && readFileSync(stamp, 'utf8') === current) return;
 
   rmSync(stamp, { force: true });

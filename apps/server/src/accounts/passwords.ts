@@ -36,7 +36,7 @@ export async function storePassword(
 
 /** The operator's reset of a forgotten password. */
 export async function resetPassword(
-  { database }: Services,
+  { database }: Pick<Services, 'database'>,
   phoneOrEmail: string,
   password: string
 ): Promise<void> {

@@ -1,0 +1,16 @@
+import { print } from './output';
+import { serve } from './serve';
+import type { Settings } from './settings';
+import { stopSignal } from './stop-signal';
+import { pooledJobs } from '../files/job-pool';
+import { openServices } from '../kernel/services';
+
+export async function start(settings: Settings): Promise<void> {
+  const { dataDir, databaseUrl } = settings;
+  const stopped = stopSignal();
+  const services = await openServices({ dataDir, databaseUrl, jobs: pooledJobs() });
+  const data = databaseUrl ? `PostgreSQL, with uploads in ${dataDir}` : dataDir;
+  await serve(services, settings, stopped, url =>
+    print(`Sprout is running at ${url}/app/`, `Its data is in ${data}`)
+  ).finally(() => services.close());
+}

@@ -1,0 +1,35 @@
+import path from 'node:path';
+
+import { onTestFinished } from 'vitest';
+
+import { postgresUrl, scratchPostgres } from './backend';
+import { scratchFolder } from './command';
+import type { DataLocation } from '../../src/backup/stored-data';
+import { inlineJobs } from '../../src/files/jobs';
+import { localApi } from '../../src/kernel/local-api';
+import { openServices } from '../../src/kernel/services';
+
+export type DatabaseKind = 'SQLite' | 'PostgreSQL';
+
+/** A data folder that does not exist yet, and for PostgreSQL an empty schema. */
+export async function emptyLocation(kind: DatabaseKind = postgresUrl ? 'PostgreSQL' : 'SQLite') {
+  const location: DataLocation = { dataDir: path.join(await scratchFolder(), 'data') };
+  if (kind === 'PostgreSQL') {
+    const { url, drop } = await scratchPostgres(postgresUrl!);
+    onTestFinished(drop);
+    location.databaseUrl = url;
+  }
+  return location;
+}
+
+export const settingsFor = ({ dataDir, databaseUrl }: DataLocation) => ({
+  DATA_DIR: dataDir,
+  DATABASE_URL: databaseUrl,
+});
+
+/** The server's code on real storage, in this process, until the test ends. */
+export async function openAt(location: DataLocation) {
+  const services = await openServices({ ...location, jobs: inlineJobs() });
+  onTestFinished(services.close);
+  return { services, connect: (credentials = {}) => localApi(services, credentials) };
+}
