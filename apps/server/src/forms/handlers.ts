@@ -1,1 +1,136 @@
-export const formHandlers = {};
+import {
+  FORM_WORDS,
+  type FileData,
+  type FormGroup,
+  type FormKind,
+  type Framework,
+  groupsAsDimensions,
+  groupsAsDomains,
+  groupsOf,
+  LIMITS,
+  noAccess,
+  notFound,
+  type ParsedInputOf,
+  type QualityTemplate,
+  templateKindField,
+} from '@sprout/core';
+
+import { frameworkContent, templateContent } from './content';
+import { formSheet } from './form-sheet';
+import { insertForm, pageOfForms, reviseForm } from './store';
+import { formAt, type StoredForm } from './versions';
+import { can, demand, open, openLocked } from '../access';
+import type { Tables } from '../db/tables';
+import type { Context } from '../kernel/context';
+import { read, write } from '../kernel/handler';
+import { contentOf } from '../uploads/file-input';
+
+type FormRow = Tables['forms'];
+
+/** Both kinds share a table, but each exists only under its own routes. */
+function ofKind(kind: FormKind, row: FormRow): FormRow {
+  if ((row.kind === 'framework') !== (kind === 'framework')) throw notFound(FORM_WORDS[kind].form);
+  return row;
+}
+
+const mayCreate = ({ caller }: Context, { kindergartenId }: { kindergartenId: string }): void =>
+  demand(caller, 'form.manage', { kindergartenId });
+
+/** A preview belongs to no kindergarten, so managing any one's forms is enough. */
+function mayImport({ caller }: Context): void {
+  if (!caller.grants.some(grant => can(caller, 'form.manage', grant))) throw noAccess();
+}
+
+const mayRead =
+  (kind: FormKind) =>
+  async (ctx: Context, { id }: { id: string }): Promise<FormRow> =>
+    ofKind(kind, await open(ctx, 'forms', id));
+
+const mayEdit =
+  (kind: FormKind) =>
+  async (ctx: Context, { id }: { id: string }): Promise<FormRow> =>
+    ofKind(kind, await openLocked(ctx, 'forms', id, 'form.manage'));
+
+function readVersion<Form extends StoredForm>(
+  { db }: Context,
+  { version }: { version?: number },
+  stored: FormRow
+): Promise<Form> {
+  if (version !== undefined && version > stored.version) throw notFound('version');
+  return formAt<Form>(db, stored.id, version ?? stored.version);
+}
+
+const preview = (
+  { services }: Context,
+  kind: FormKind,
+  { file }: ParsedInputOf<'importFramework'>
+): Promise<FormGroup[]> =>
+  services.jobs.run('readForm', { kind, bytes: contentOf(file, LIMITS.importBytes).bytes });
+
+const exporting = (kind: FormKind) => ({
+  allow: mayRead(kind),
+  async run(
+    ctx: Context,
+    input: ParsedInputOf<'exportFramework'>,
+    stored: FormRow
+  ): Promise<FileData> {
+    const form = await readVersion(ctx, input, stored);
+    return ctx.services.jobs.run('exportTable', {
+      title: form.name,
+      format: input.format,
+      sheets: [formSheet(kind, groupsOf(form))],
+    });
+  },
+});
+
+export const formHandlers = {
+  ...write('createFramework', {
+    allow: mayCreate,
+    run: (ctx, input) =>
+      insertForm<Framework>(ctx, { ...input, kind: 'framework' }, frameworkContent(input)),
+    creates: 'forms',
+    again: 'getFramework',
+  }),
+  ...read('listFrameworks', {
+    allow: ({ caller }, { kindergartenId }) =>
+      demand(caller, 'kindergarten.read', { kindergartenId }),
+    run: ({ db }, input) => pageOfForms<Framework>(db, ['framework'], input),
+  }),
+  ...read('getFramework', { allow: mayRead('framework'), run: readVersion<Framework> }),
+  ...write('updateFramework', {
+    allow: mayEdit('framework'),
+    run: ({ db }, input, stored) => reviseForm<Framework>(db, stored, input, frameworkContent),
+    again: 'getFramework',
+  }),
+  ...read('importFramework', {
+    allow: mayImport,
+    run: async (ctx, input) => ({
+      domains: groupsAsDomains(await preview(ctx, 'framework', input)),
+    }),
+  }),
+  ...read('exportFramework', exporting('framework')),
+
+  ...write('createQualityTemplate', {
+    allow: mayCreate,
+    run: (ctx, input) => insertForm<QualityTemplate>(ctx, input, templateContent(input)),
+    creates: 'forms',
+    again: 'getQualityTemplate',
+  }),
+  ...read('listQualityTemplates', {
+    allow: ({ caller }, { kindergartenId }) => demand(caller, 'template.read', { kindergartenId }),
+    run: ({ db }, input) => pageOfForms<QualityTemplate>(db, templateKindField.options, input),
+  }),
+  ...read('getQualityTemplate', { allow: mayRead('template'), run: readVersion<QualityTemplate> }),
+  ...write('updateQualityTemplate', {
+    allow: mayEdit('template'),
+    run: ({ db }, input, stored) => reviseForm<QualityTemplate>(db, stored, input, templateContent),
+    again: 'getQualityTemplate',
+  }),
+  ...read('importQualityTemplate', {
+    allow: mayImport,
+    run: async (ctx, input) => ({
+      dimensions: groupsAsDimensions(await preview(ctx, 'template', input)),
+    }),
+  }),
+  ...read('exportQualityTemplate', exporting('template')),
+};

@@ -1,52 +1,45 @@
-import { badField } from '@sprout/core';
-
-import { fromJson } from '../db/tables/common';
+import { badField, type Framework, type QualityTemplate } from '@sprout/core';
 
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { FrameworkContent, TemplateContent } from '../db/tables/forms';
-import type { Framework, QualityTemplate, TemplateKind } from '@sprout/core';
+import { fromJson } from '../db/tables/common';
 
-type FormRow = Tables['forms'];
+export type StoredForm = Framework | QualityTemplate;
 
-async function readVersion(
-  db: Db,
-  formId: string,
-  version: number
-): Promise<FormRow & { content: FrameworkContent | TemplateContent }> {
-  const row = await db
+type VersionRow = Pick<Tables['forms'], 'id' | 'kindergartenId' | 'kind' | 'archived'> &
+  Pick<Tables['formVersions'], 'version' | 'content'>;
+
+/** One row for each version of each form. */
+export const selectVersions = (db: Db) =>
+  db
     .selectFrom('forms')
     .innerJoin('formVersions', 'formId', 'id')
-    .selectAll('forms')
-    .select('content')
-    .where('id', '=', formId)
+    .select(['id', 'kindergartenId', 'kind', 'archived', 'seq', 'formVersions.version', 'content']);
+
+/** The caller names the type that it knows the row's kind to have. */
+export const presentForm = <Form extends StoredForm>(row: VersionRow): Form =>
+  ({
+    id: row.id,
+    kindergartenId: row.kindergartenId,
+    version: row.version,
+    archived: row.archived === 1,
+    ...(row.kind !== 'framework' && { kind: row.kind }),
+    ...fromJson(row.content),
+  }) as Form;
+
+/** A form as it was at one version. It checks no access. */
+export async function formAt<Form extends StoredForm>(
+  db: Db,
+  id: string,
+  version: number
+): Promise<Form> {
+  const row = await selectVersions(db)
+    .where('id', '=', id)
     .where('formVersions.version', '=', version)
     .executeTakeFirst();
   if (!row) throw badField('version', `There is no version ${version}`);
-  return { ...row, content: fromJson(row.content) };
+  return presentForm(row);
 }
 
-/** A framework as it was at one version. It checks no access. */
-export async function frameworkAt(db: Db, id: string, version: number): Promise<Framework> {
-  const { kindergartenId, archived, content } = await readVersion(db, id, version);
-  return {
-    id,
-    kindergartenId,
-    version,
-    archived: archived === 1,
-    ...(content as FrameworkContent),
-  };
-}
-
-/** A template as it was at one version. It checks no access. */
-export async function templateAt(db: Db, id: string, version: number): Promise<QualityTemplate> {
-  const { kindergartenId, archived, kind, content } = await readVersion(db, id, version);
-  return {
-    id,
-    kindergartenId,
-    version,
-    archived: archived === 1,
-    kind: kind as TemplateKind,
-    ...(content as TemplateContent),
-  };
-}
+export const frameworkAt = formAt<Framework>;
+export const templateAt = formAt<QualityTemplate>;

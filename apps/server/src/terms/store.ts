@@ -28,15 +28,20 @@ export const findTerm = (db: Db, kindergartenId: string, name: string): Promise<
     .where('nameKey', '=', nameKey(name))
     .executeTakeFirst();
 
+/** Makes a term answer to its present name, as well as to any earlier ones. */
+export async function nameTerm(db: Db, { id, kindergartenId, name }: Term): Promise<void> {
+  await db
+    .insertInto('termNames')
+    .values({ kindergartenId, nameKey: nameKey(name), termId: id })
+    .execute();
+}
+
 export async function insertTerm(ctx: WriteContext, term: Term): Promise<Term> {
   await ctx.db
     .insertInto('terms')
     .values({ ...term, createdBy: ctx.caller.userId, seq: nextSeq(ctx) })
     .execute();
-  await ctx.db
-    .insertInto('termNames')
-    .values({ kindergartenId: term.kindergartenId, nameKey: nameKey(term.name), termId: term.id })
-    .execute();
+  await nameTerm(ctx.db, term);
   return term;
 }
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button, ButtonRow, type IconName, ListRow, RowGroup, Sheet } from '@/components/ui';
 import type { TemplateKind } from '@sprout/core';
 
-import { type AnyForm, kindOf, TEMPLATE_KINDS } from './kinds';
+import { type AnyForm, kindOf, TEMPLATE_KIND_LABELS } from './kinds';
 import { useFormActions } from './useForms';
 
 interface FormMenuProps {
@@ -14,7 +14,7 @@ interface FormMenuProps {
 export const FormMenu = ({ form, onClose }: FormMenuProps) => {
   const navigation = useNavigation();
   const { busy, exportAs, toggleArchived } = useFormActions(form);
-  const other = 'kind' in form ? TEMPLATE_KINDS[form.kind].other : undefined;
+  const other = 'kind' in form && (form.kind === 'inspection' ? 'selfcheck' : 'inspection');
 
   const open = (params: { id?: string; copyOf?: string; templateKind?: TemplateKind }) => () => {
     onClose();
@@ -37,7 +37,7 @@ export const FormMenu = ({ form, onClose }: FormMenuProps) => {
         {other && (
           <ListRow
             icon="git-compare-outline"
-            title={`Copy as ${TEMPLATE_KINDS[other].label.toLowerCase()}`}
+            title={`Copy as ${TEMPLATE_KIND_LABELS[other].toLowerCase()}`}
             subtitle="The two can then be compared item by item"
             onPress={open({ copyOf: form.id, templateKind: other })}
           />

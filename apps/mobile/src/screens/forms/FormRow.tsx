@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button, IconButton, ListRow } from '@/components/ui';
-import { ageBandName } from '@/utils/ageBands';
+import { AGE_BAND_LABELS } from '@/config/labels';
 import { dotted } from '@/utils/wording';
 import { groupsOf } from '@sprout/core';
 
@@ -23,7 +23,7 @@ export const FormRow = ({ form, action }: FormRowProps) => {
   const navigation = useNavigation();
   const [menuOpen, setMenuOpen] = useState(false);
   const kind = kindOf(form);
-  const band = 'ageBand' in form && form.ageBand && ageBandName(form.ageBand);
+  const band = 'ageBand' in form && form.ageBand && AGE_BAND_LABELS[form.ageBand];
 
   return (
     <>

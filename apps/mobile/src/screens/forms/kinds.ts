@@ -30,9 +30,9 @@ export const FORM_OPERATIONS = {
   },
 } as const;
 
-export const TEMPLATE_KINDS: Record<TemplateKind, { label: string; other: TemplateKind }> = {
-  inspection: { label: 'Inspection', other: 'selfcheck' },
-  selfcheck: { label: 'Self-check', other: 'inspection' },
+export const TEMPLATE_KIND_LABELS: Record<TemplateKind, string> = {
+  inspection: 'Inspection',
+  selfcheck: 'Self-check',
 };
 
 export const kindOf = (form: AnyForm): FormKind => ('domains' in form ? 'framework' : 'template');

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { type Choice, FormField, ListRow, RowGroup, Segmented, SelectField } from '@/components/ui';
-import { AGE_BANDS } from '@/utils/ageBands';
-import { type AgeBand, type FormKind, type TemplateKind } from '@sprout/core';
+import { FormField, ListRow, RowGroup, Segmented, SelectField } from '@/components/ui';
+import { AGE_BAND_LABELS, choicesOf } from '@/config/labels';
+import type { FormKind } from '@sprout/core';
 
 import type { Details } from './details';
 import { WordingSheet } from './WordingSheet';
-import { TEMPLATE_KINDS } from '../kinds';
+import { TEMPLATE_KIND_LABELS } from '../kinds';
 
 interface DetailsFieldsProps {
   kind: FormKind;
@@ -15,11 +15,8 @@ interface DetailsFieldsProps {
   isNew: boolean;
 }
 
-const KINDS = (Object.keys(TEMPLATE_KINDS) as TemplateKind[]).map(value => ({
-  value,
-  label: TEMPLATE_KINDS[value].label,
-}));
-const BANDS: Choice<AgeBand | 'any'>[] = [{ value: 'any', label: 'Any age' }, ...AGE_BANDS];
+const KINDS = choicesOf(TEMPLATE_KIND_LABELS);
+const BANDS = choicesOf({ any: 'Any age', ...AGE_BAND_LABELS });
 
 export const DetailsFields = ({ kind, form, isNew }: DetailsFieldsProps) => {
   const { control } = form;

@@ -14,7 +14,7 @@ import { OutlineActions } from './OutlineActions';
 import { type OpenSheet, OutlineLine } from './OutlineLine';
 import { outlineLines } from './outlineLines';
 import { type EditorStart, useFormEditor } from './useFormEditor';
-import { sizeText, TEMPLATE_KINDS } from '../kinds';
+import { sizeText, TEMPLATE_KIND_LABELS } from '../kinds';
 
 interface FormEditorProps extends EditorStart {
   title: string;
@@ -62,7 +62,7 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
       subtitle={
         stored &&
         dotted(
-          'kind' in stored && TEMPLATE_KINDS[stored.kind].label,
+          'kind' in stored && TEMPLATE_KIND_LABELS[stored.kind],
           `Version ${stored.version}`,
           stored.archived && 'Archived'
         )

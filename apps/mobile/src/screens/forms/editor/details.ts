@@ -9,7 +9,7 @@ import {
   templateKindField,
 } from '@sprout/core';
 
-import { type AnyForm, TEMPLATE_KINDS } from '../kinds';
+import { type AnyForm, TEMPLATE_KIND_LABELS } from '../kinds';
 
 /** Everything about a form except its outline. Each kind uses its own share of these. */
 export const detailsSchema = z.object({
@@ -39,7 +39,7 @@ export const detailsOf = (form: AnyForm): Details => ({
 /** The details of a form that is not stored yet: a blank one, or a copy of `source`. */
 export function newDetails(source: AnyForm | undefined, templateKind?: TemplateKind): Details {
   const details = source ? detailsOf(source) : BLANK;
-  const suffix = ` (${templateKind ? TEMPLATE_KINDS[templateKind].label.toLowerCase() : 'copy'})`;
+  const suffix = ` (${templateKind ? TEMPLATE_KIND_LABELS[templateKind].toLowerCase() : 'copy'})`;
   const stem = [...details.name].slice(0, LIMITS.name - suffix.length).join('');
   return { ...details, name: source ? stem + suffix : '', kind: templateKind ?? details.kind };
 }

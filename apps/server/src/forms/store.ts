@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Page, type ParsedInputOf, wrongState } from '@sprout/core';
+
+import { formAt, presentForm, selectVersions, type StoredForm } from './versions';
+import { type Db, flag } from '../db/database';
+import { fetchPage, mapPage } from '../db/paging';
+import type { Tables } from '../db/tables';
+import { toJson } from '../db/tables/common';
+import type { FrameworkContent, TemplateContent } from '../db/tables/forms';
+import { nextSeq, type WriteContext } from '../kernel/context';
+
+type FormRow = Tables['forms'];
+type Content = FrameworkContent | TemplateContent;
+
+export async function insertForm<Form extends StoredForm>(
+  ctx: WriteContext,
+  {
+    id = randomUUID(),
+    kindergartenId,
+    kind,
+  }: Pick<FormRow, 'kindergartenId' | 'kind'> & { id?: string },
+  content: Content
+): Promise<Form> {
+  const row = { id, kindergartenId, kind, version: 1, archived: flag(false) };
+  const json = toJson(content);
+  await ctx.db
+    .insertInto('forms')
+    .values({ ...row, name: content.name, createdBy: ctx.caller.userId, seq: nextSeq(ctx) })
+    .execute();
+  await ctx.db
+    .insertInto('formVersions')
+    .values({ formId: id, version: 1, content: json })
+    .execute();
+  return presentForm({ ...row, content: json });
+}
+
+interface Edit {
+  kind?: FormRow['kind'];
+  archived?: boolean;
+  versionWas?: number;
+}
+
+async function assertUnused(db: Db, templateId: string): Promise<void> {
+  const record = await db
+    .selectFrom('qualityRecords')
+    .select('id')
+    .where('templateId', '=', templateId)
+    .limit(1)
+    .executeTakeFirst();
+  if (record)
+    throw wrongState('A template that is in use keeps its kind. Copy it as the other kind.');
+}
+
+/** Applies an edit to a locked form. Only a change of content makes a version. */
+export async function reviseForm<Form extends StoredForm>(
+  db: Db,
+  stored: FormRow,
+  edit: Edit,
+  contentOf: (form: Form) => Content
+): Promise<Form> {
+  const { id } = stored;
+  const latest = await formAt<Form>(db, id, stored.version);
+  const named = Object.entries(edit).filter(([, value]) => value !== undefined);
+  const content = contentOf({ ...latest, ...Object.fromEntries(named) });
+  const json = toJson(content);
+  const changed = json !== toJson(contentOf(latest));
+  const { kind = stored.kind, archived = latest.archived, versionWas = stored.version } = edit;
+  if (changed && versionWas !== stored.version) {
+    throw wrongState(`Version ${stored.version} was saved after this edit began`);
+  }
+  if (kind !== stored.kind) await assertUnused(db, id);
+
+  const head = {
+    kind,
+    name: content.name,
+    archived: flag(archived),
+    version: stored.version + Number(changed),
+  };
+  if (changed) {
+    await db
+      .insertInto('formVersions')
+      .values({ formId: id, version: head.version, content: json })
+      .execute();
+  }
+  await db.updateTable('forms').set(head).where('id', '=', id).execute();
+  return presentForm({ ...stored, ...head, content: json });
+}
+
+/** The latest version of each form, in the order in which they were added. */
+export async function pageOfForms<Form extends StoredForm>(
+  db: Db,
+  kinds: FormRow['kind'][],
+  { kindergartenId, archived, ...page }: ParsedInputOf<'listFrameworks'>
+): Promise<Page<Form>> {
+  let query = selectVersions(db)
+    .whereRef('formVersions.version', '=', 'forms.version')
+    .where('kindergartenId', '=', kindergartenId)
+    .where('kind', 'in', kinds);
+  if (archived !== undefined) query = query.where('archived', '=', flag(archived));
+  return mapPage(
+    await fetchPage(query, page, { by: ['forms.seq', 'forms.id'] }),
+    presentForm<Form>
+  );
+}

@@ -1,0 +1,77 @@
+import { expect, it } from 'vitest';
+
+import { findTerm } from '../../src/terms/store';
+import { refusal, setUp, statusOf } from '../support/vitest';
+
+async function withTerms(options) {
+  const school = await setUp(options);
+  const { principal, kindergartenId, backend } = school;
+  return {
+    ...school,
+    api: principal.api,
+    add: (name, startsOn = '2027-09-01', endsOn) =>
+      principal.api.createTerm({ kindergartenId, name, startsOn, endsOn }),
+    list: async () => (await school.parent.api.listTerms({ kindergartenId })).items,
+    idOf: async name =>
+      (await findTerm(backend.services.database.reader, kindergartenId, name))?.id,
+  };
+}
+
+it.each([
+  ['2027-01-31T15:59:00Z', '2026–27 Term 1', '2026-08-01', '2027-01-31'],
+  ['2027-01-31T16:00:00Z', '2026–27 Term 2', '2027-02-01', '2027-07-31'],
+  ['2027-07-31T16:00:00Z', '2027–28 Term 1', '2027-08-01', '2028-01-31'],
+])(
+  'starts a kindergarten made in Shanghai at %s in %s',
+  async (startAt, name, startsOn, endsOn) => {
+    const { list } = await withTerms({ startAt, timeZone: 'Asia/Shanghai' });
+    expect(await list()).toMatchObject([{ name, startsOn, endsOn }]);
+  }
+);
+
+it('orders terms by their start, and then by when they were added', async () => {
+  const { add, list } = await withTerms();
+  await add('Z');
+  await add('A');
+  await add('M', '2026-09-01');
+  expect((await list()).map(term => term.name)).toEqual(['M', '2026–27 Term 2', 'Z', 'A']);
+});
+
+it('lets only one term have a name, however it is typed and however many ask at once', async () => {
+  const { api, add } = await withTerms();
+  const outcomes = await Promise.allSettled(
+    ['Fall 27', 'FALL27', ' fall  27'].map(name => add(name))
+  );
+  expect(outcomes.map(outcome => outcome.reason?.status ?? 200).sort()).toEqual([200, 409, 409]);
+  const { id } = await add('Winter');
+  expect((await refusal(api.updateTerm({ id, name: 'fall 27' }))).details.fields).toEqual({
+    name: 'Another term has this name',
+  });
+});
+
+it('finds a term by a former name until another term takes it', async () => {
+  const { api, add, idOf } = await withTerms();
+  const { id } = await add('Fall');
+  await api.updateTerm({ id, name: 'Autumn' });
+  await api.updateTerm({ id, name: 'AUTUMN' });
+  expect([await idOf('fall'), await idOf('autumn')]).toEqual([id, id]);
+  const other = await add('Fall');
+  expect([await idOf('fall'), await idOf('autumn')]).toEqual([other.id, id]);
+});
+
+it('keeps a term from ending before it starts, and lets its end be cleared', async () => {
+  const { api, add } = await withTerms();
+  expect(await statusOf(add('Fall', '2027-09-01', '2027-08-31'))).toBe(400);
+  const term = await add('Fall', '2027-09-01', '2027-09-01');
+  expect(await statusOf(api.updateTerm({ id: term.id, startsOn: '2027-09-02' }))).toBe(400);
+  expect(await api.updateTerm({ id: term.id, endsOn: null })).toEqual({ ...term, endsOn: null });
+});
+
+it('lets the principal delete an unused term, with its names', async () => {
+  const { api, teacher, add, idOf } = await withTerms();
+  const { id } = await add('Fall');
+  expect(await statusOf(teacher.api.deleteTerm({ id }))).toBe(403);
+  await api.deleteTerm({ id });
+  expect(await statusOf(api.getTerm({ id }))).toBe(404);
+  expect(await idOf('Fall')).toBeUndefined();
+});
