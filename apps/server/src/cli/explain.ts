@@ -3,7 +3,10 @@ import { ApiError } from '@sprout/core';
 import { OperatorError } from './operator-error';
 import { NewerDatabaseError } from '../db/migrate';
 
-type SystemError = NodeJS.ErrnoException & { address?: string; port?: number; severity?: string };
+type SystemError = NodeJS.ErrnoException & { address?: string; port?: number };
+
+/** The driver's own failures, such as a timeout, carry no code and have no class. */
+const FROM_POSTGRES_DRIVER = /node_modules[\\/]pg(-\w+)?[\\/]/;
 
 const FILE_FAULTS: Record<string, string> = {
   EACCES: 'this user has no permission there',
@@ -32,10 +35,10 @@ export function explain(error: unknown): string | undefined {
   if (error instanceof AggregateError) return explain(error.errors[0]);
   if (!(error instanceof Error)) return undefined;
 
-  const { code = '', syscall, path, severity, message } = error as SystemError;
+  const { code = '', syscall, path, stack = '', message } = error as SystemError;
   if (syscall === 'listen') return listenFault(error);
   if (syscall === 'getaddrinfo') return `Unknown host (${message}). Check HOST and DATABASE_URL.`;
-  if (syscall === 'connect' || severity) {
+  if (syscall === 'connect' || FROM_POSTGRES_DRIVER.test(stack)) {
     return `Cannot use PostgreSQL: ${message}. Check that it is running, and DATABASE_URL.`;
   }
   if (code.startsWith('SQLITE_')) {
