@@ -47,7 +47,7 @@ export const ReviewSheet = ({ form, child, round, framework, onClose }: ReviewSh
       <DraftText
         label="Comment for the family"
         hint="Saved as you type. Once submitted, only a principal can reopen the report."
-        initial={comment}
+        text={comment}
         onChange={setComment}
       />
       <Titled title="As the family will see it">

@@ -9,8 +9,8 @@ import { noteField } from '@sprout/core';
 interface DraftTextProps {
   label: string;
   hint: string;
-  /** The draft's text when the field appears. */
-  initial: string;
+  /** The field follows this, so a colleague's newer text is never typed over unseen. */
+  text: string;
   autoFocus?: boolean;
   onChange: (text: string) => void;
 }
@@ -18,22 +18,23 @@ interface DraftTextProps {
 const schema = z.object({ text: noteField });
 
 /** A note or comment that goes into the draft as it is typed, so there is nothing to save. */
-export const DraftText = ({ initial, onChange, ...field }: DraftTextProps) => {
+export const DraftText = ({ text, onChange, ...field }: DraftTextProps) => {
   const { control, subscribe } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { text: initial },
+    values: { text },
     mode: 'onChange',
   });
 
-  useEffect(() => {
-    let last = initial;
-    return subscribe({
-      formState: { values: true },
-      callback: ({ values: { text } }) => {
-        if (text !== last && noteField.safeParse(text).success) onChange((last = text));
-      },
-    });
-  }, [subscribe, onChange, initial]);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values, type }) => {
+          if (type === 'change' && schema.safeParse(values).success) onChange(values.text);
+        },
+      }),
+    [subscribe, onChange]
+  );
 
   return <FormField control={control} name="text" multiline {...field} />;
 };

@@ -25,7 +25,6 @@ export const GroupChip = memo(
     return (
       <Pressable
         role="button"
-        aria-label={[name, figure, `${scored} of ${total} scored`].filter(Boolean).join(', ')}
         aria-current={current}
         onPress={() => onPress(index)}
         onLayout={event => onPlaced(index, event.nativeEvent.layout.x)}

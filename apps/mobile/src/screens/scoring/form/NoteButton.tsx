@@ -33,13 +33,7 @@ export const NoteButton = memo(({ subject, hint, note, onChange }: NoteButtonPro
           footer={<Button title="Done" onPress={close} />}
         >
           <Text color="muted">{subject}</Text>
-          <DraftText
-            label="What you saw"
-            hint={hint}
-            initial={note}
-            autoFocus
-            onChange={onChange}
-          />
+          <DraftText label="What you saw" hint={hint} text={note} autoFocus onChange={onChange} />
         </Sheet>
       )}
     </>

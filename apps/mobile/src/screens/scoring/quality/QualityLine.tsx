@@ -76,7 +76,11 @@ export const QualityLine = memo(({ form, item, lastMark, locked }: QualityLinePr
       )}
       {!!note && <Text numberOfLines={locked ? undefined : 4}>{note}</Text>}
       {(addingPhotos || photoUrls.length > 0) && (
-        <PhotoStrip photos={photoUrls} onChange={locked ? undefined : setPhotos} />
+        <PhotoStrip
+          photos={photoUrls}
+          max={addingPhotos ? undefined : photoUrls.length}
+          onChange={locked ? undefined : setPhotos}
+        />
       )}
     </ScoreCard>
   );
