@@ -75,7 +75,7 @@ export async function setOnline(isConnected: boolean) {
 /** Presses the enabled control of that name. Of several it takes the last, as a sheet's is. */
 export async function press(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(controls.at(-1)!));
+  await act(async () => void fireEvent.press(controls.at(-1)!));
 }
 
 export async function fillIn(label: string, text: string) {

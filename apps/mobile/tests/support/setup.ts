@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 10_000 });
 
 // The cache and the queue work in the background, where no `act` can wrap them; tests wait instead.
 beforeEach(() => {
