@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 
 import { SERVER_ENTRY } from './lib/build.js';
 import { prepareCheckout, serverArguments } from './lib/checkout.js';
-import { expo, main, ROOT, ScriptError } from './lib/process.js';
+import { expo, main, ROOT, ScriptError, stopWithParent } from './lib/process.js';
 
 /**
  * Starts the server for the whole local network, and waits until it names its port.
@@ -29,6 +29,7 @@ async function startServer(args) {
 }
 
 await main(async () => {
+  stopWithParent();
   await prepareCheckout();
   const { server, port } = await startServer(serverArguments(process.argv.slice(2)));
   const serverEnded = once(server, 'exit');

@@ -100,6 +100,12 @@ export async function oneByOne(tasks) {
   if (failures.length > 0) throw failures[0];
 }
 
+/** npm hands a stop signal only to the shell between it and us, which dies without passing it on. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && process.kill(process.pid), 100).unref();
+}
+
 /** @param {() => Promise<unknown>} script */
 export async function main(script) {
   try {

@@ -1,16 +1,25 @@
+import { access, constants } from 'node:fs/promises';
+import path from 'node:path';
+
 import { print } from './output';
 import { serve } from './serve';
 import type { Settings } from './settings';
 import { stopSignal } from './stop-signal';
 import { pooledJobs } from '../files/job-pool';
-import { openServices } from '../kernel/services';
+import { openServices, UPLOADS_FOLDER } from '../kernel/services';
 
 export async function start(settings: Settings): Promise<void> {
   const { dataDir, databaseUrl } = settings;
   const stopped = stopSignal();
   const services = await openServices({ dataDir, databaseUrl, jobs: pooledJobs() });
   const data = databaseUrl ? `PostgreSQL, with uploads in ${dataDir}` : dataDir;
-  await serve(services, settings, stopped, url =>
-    print(`Sprout is running at ${url}/app/`, `Its data is in ${data}`)
-  ).finally(() => services.close());
+  try {
+    // Otherwise nobody would know until a teacher's first photo failed.
+    await access(path.join(dataDir, UPLOADS_FOLDER), constants.W_OK);
+    await serve(services, settings, stopped, url =>
+      print(`Sprout is running at ${url}/app/`, `Its data is in ${data}`)
+    );
+  } finally {
+    await services.close();
+  }
 }
