@@ -1,1 +1,13 @@
-export const assessmentHandlers = {};
+import { classSheetHandlers } from './class-sheet';
+import { draftHandlers } from './drafts';
+import { readingHandlers } from './reading';
+import { reportHandlers } from './reports';
+import { submissionHandlers } from './submission';
+
+export const assessmentHandlers = {
+  ...draftHandlers,
+  ...submissionHandlers,
+  ...readingHandlers,
+  ...classSheetHandlers,
+  ...reportHandlers,
+};

@@ -1,11 +1,86 @@
-import type { Context } from '../kernel/context';
-import type { AssessmentTask, Term } from '@sprout/core';
+import {
+  currentTerm,
+  defaultFramework,
+  hasEnded,
+  type AssessmentTask,
+  type Term,
+} from '@sprout/core';
+
+import { frameworksInUse } from './versions';
+import { findReach, within, type Reach } from '../access';
+import type { Db } from '../db/database';
+import { todayAt, type Context } from '../kernel/context';
+
+type Progress = Pick<AssessmentTask, 'frameworkId' | 'submitted' | 'drafts'>;
+
+/** By class, how far its present children are on each framework that any of them has been started on. */
+async function progressOf(db: Db, reach: Reach, termId: string): Promise<Map<string, Progress[]>> {
+  const rows = await db
+    .selectFrom('assessments')
+    .innerJoin('children', 'children.id', 'childId')
+    .select(eb => [
+      'children.classId',
+      'frameworkId',
+      eb.fn.count<number>('submittedAt').as('submitted'),
+      eb.fn.countAll<number>().as('started'),
+    ])
+    .where('termId', '=', termId)
+    .where('archived', '=', 0)
+    .where(within(reach, 'children.classId'))
+    .groupBy(['children.classId', 'frameworkId'])
+    .orderBy('frameworkId')
+    .execute();
+  const progress = new Map<string, Progress[]>();
+  for (const { classId, frameworkId, submitted, started } of rows) {
+    const others = progress.get(classId) ?? [];
+    progress.set(classId, [...others, { frameworkId, submitted, drafts: started - submitted }]);
+  }
+  return progress;
+}
 
 /** The caller's classes whose assessments are unfinished in the current term. Empty for a parent. */
 export async function assessmentTasks(
-  _ctx: Context,
-  _kindergartenId: string,
-  _terms: Term[]
+  ctx: Context,
+  kindergartenId: string,
+  terms: Term[]
 ): Promise<AssessmentTask[]> {
-  return [];
+  const { db, caller } = ctx;
+  const reach = findReach(caller, 'assessment.write', kindergartenId);
+  const today = todayAt(ctx, kindergartenId);
+  const term = currentTerm(terms, today);
+  if (!reach || !term) return [];
+
+  const classes = await db
+    .selectFrom('classes')
+    .select(['id', 'name', 'ageBand'])
+    .select(eb =>
+      eb
+        .selectFrom('children')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('classId', '=', 'classes.id')
+        .where('archived', '=', 0)
+        .as('childCount')
+    )
+    .$narrowType<{ childCount: number }>()
+    .where('kindergartenId', '=', kindergartenId)
+    .where('archived', '=', 0)
+    .where(within(reach, 'id'))
+    .orderBy('sortName')
+    .execute();
+  const frameworks = await frameworksInUse(db, kindergartenId);
+  const progress = await progressOf(db, reach, term.id);
+  const ended = hasEnded(terms, term, today);
+  const takesNewDrafts = (frameworkId: string): boolean =>
+    !ended && frameworks.some(framework => framework.id === frameworkId);
+
+  return classes.flatMap(({ id, name, ageBand, childCount }) => {
+    const usual = defaultFramework(frameworks, ageBand);
+    const unstarted = usual ? [{ frameworkId: usual.id, submitted: 0, drafts: 0 }] : [];
+    return (progress.get(id) ?? unstarted)
+      .filter(
+        ({ frameworkId, submitted, drafts }) =>
+          drafts > 0 || (submitted < childCount && takesNewDrafts(frameworkId))
+      )
+      .map(each => ({ classId: id, className: name, term: term.name, childCount, ...each }));
+  });
 }

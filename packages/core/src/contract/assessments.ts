@@ -112,10 +112,21 @@ const summaryFields = {
 };
 export const assessmentSummarySchema = z.object({
   previousTerm: maybeStr,
-  classes: z.array(z.object({ classId: str, className: str, ...summaryFields })),
+  classes: z.array(
+    z.object({
+      classId: str,
+      className: str,
+      /** False if the framework is for another age band and nobody here was assessed with it. */
+      usesFramework: z.boolean(),
+      ...summaryFields,
+    })
+  ),
+  /** The classes that use the framework, taken together. */
   overall: z.object(summaryFields),
 });
 export type AssessmentSummary = z.infer<typeof assessmentSummarySchema>;
+
+export type SummaryFigures = AssessmentSummary['overall'];
 
 export const assessmentTaskSchema = z.object({
   classId: str,

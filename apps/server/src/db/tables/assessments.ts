@@ -1,20 +1,37 @@
-import type { Assessment, AssessmentScore, DomainScore } from '@sprout/core';
+import type { Assessment, AssessmentScore, DomainScore, Ratio } from '@sprout/core';
 
+import type { Flag } from '../database';
 import type { Authored, Json } from './common';
+
+/** By user id, the parts of a draft that hold what that person entered. */
+export type Authorship = Record<string, string[]>;
+
+export type DomainTotal = Ratio & { domainId: string };
 
 export interface AssessmentTables {
   assessments: Authored & {
     childId: string;
+    /** The class that it was started in, until its first submit settles the class for good. */
     classId: string;
     frameworkId: string;
     frameworkVersion: number;
     termId: string;
     scores: Json<AssessmentScore[]>;
     comment: string;
+    authorship: Json<Authorship>;
     status: Assessment['status'];
     submittedAt: string | null;
+    everSubmitted: Flag;
   };
-  reports: Authored & { assessmentId: string; childId: string; domainScores: Json<DomainScore[]> };
+  /** Client-made ids whose drafts merged into an assessment that already had an id. */
+  assessmentAliases: { id: string; assessmentId: string; createdBy: string };
+  reports: Authored & {
+    assessmentId: string;
+    childId: string;
+    domainScores: Json<DomainScore[]>;
+    /** The unrounded averages, which summaries are made from. */
+    totals: Json<DomainTotal[]>;
+  };
 }
 
-export const ASSESSMENT_TABLES = ['assessments', 'reports'] as const;
+export const ASSESSMENT_TABLES = ['assessments', 'assessmentAliases', 'reports'] as const;

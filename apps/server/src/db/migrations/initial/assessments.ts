@@ -15,16 +15,24 @@ export async function createAssessmentTables(db: Db): Promise<void> {
       termId: idOf('terms'),
       scores: text,
       comment: text,
+      authorship: text,
       status: text,
       submittedAt: optional(text),
+      everSubmitted: integer,
       createdBy: text,
       createdAt: text,
       seq: integer,
     },
     {
       unique: [['childId', 'frameworkId', 'termId']],
-      indexes: [['classId'], ['frameworkId'], ['termId', 'frameworkId', 'classId']],
+      indexes: [['classId', 'seq', 'id'], ['frameworkId'], ['termId', 'frameworkId', 'classId']],
     }
+  );
+  await createTable(
+    db,
+    'assessmentAliases',
+    { id: text, assessmentId: partOf('assessments'), createdBy: text },
+    { indexes: [['assessmentId']] }
   );
   await createTable(
     db,
@@ -34,6 +42,7 @@ export async function createAssessmentTables(db: Db): Promise<void> {
       assessmentId: partOf('assessments'),
       childId,
       domainScores: text,
+      totals: text,
       createdBy: text,
       createdAt: text,
       seq: integer,
