@@ -17,6 +17,7 @@ export interface Grant {
 /** Read from the database on every request, so that a removal takes effect at once. */
 export interface Caller {
   userId: string;
+  displayName: string;
   tokenHash: string;
   /** Narrowed to the role that the request names. */
   grants: readonly Grant[];

@@ -33,6 +33,7 @@ export async function startSession(db: Db, userId: string, now: number): Promise
 
 interface SessionRow {
   userId: string;
+  displayName: string;
   lastUsedMs: number;
   kindergartenId: string | null;
   timeZone: string;
@@ -43,7 +44,7 @@ interface SessionRow {
 
 const selectSession = precompiled((db, { tokenHash }: { tokenHash: string }) =>
   sql<SessionRow>`
-    select s."userId", s."lastUsedMs", m."kindergartenId", k."timeZone", m.role,
+    select s."userId", u."displayName", s."lastUsedMs", m."kindergartenId", k."timeZone", m.role,
       (select string_agg("classId", ',') from "memberClasses" where "membershipId" = m.id) as "classIds",
       case when m.role = 'parent' then (
         select string_agg(g."childId", ',') from guardianships g
@@ -51,6 +52,7 @@ const selectSession = precompiled((db, { tokenHash }: { tokenHash: string }) =>
         where g."userId" = s."userId" and c.id = g."childId" and c."kindergartenId" = m."kindergartenId"
       ) end as "childIds"
     from sessions s
+    join users u on u.id = s."userId"
     left join memberships m on m."userId" = s."userId" and m.status = 'active'
     left join kindergartens k on k.id = m."kindergartenId"
     where s."tokenHash" = ${tokenHash}`.compile(db)
@@ -97,7 +99,12 @@ export async function authenticate(
       .catch(() => {});
   }
 
-  return { userId: session.userId, tokenHash, grants: grantsIn(rows, role) };
+  return {
+    userId: session.userId,
+    displayName: session.displayName,
+    tokenHash,
+    grants: grantsIn(rows, role),
+  };
 }
 
 /** For the repeat of a write that made a membership, which the request's own grants may predate or leave out. */

@@ -4,6 +4,7 @@
  * without the libraries behind them.
  */
 const jobTable = {
+  cleanArticle: async () => (await import('../resources/clean-article')).cleanArticle,
   cleanPhoto: async () => (await import('./clean-photo')).cleanPhoto,
   exportTable: async () => (await import('./export-table')).exportTable,
   readForm: async () => (await import('../forms/import/read-form')).readForm,

@@ -39,7 +39,7 @@ interface LooseHandler {
   again?: OperationName | ((ctx: Context, receipt: Receipt) => unknown) | null;
 }
 
-const NOBODY: Caller = { userId: '', tokenHash: '', grants: [] };
+const NOBODY: Caller = { userId: '', displayName: '', tokenHash: '', grants: [] };
 const keyHeader = z.object({ 'Idempotency-Key': idField });
 
 const handlerOf = (name: OperationName): LooseHandler => handlers[name] as unknown as LooseHandler;

@@ -1,0 +1,136 @@
+import { ApiError, wrongState, type GrowthBook } from '@sprout/core';
+
+import { bookPresenter, checkPages, idsOfKind } from './pages';
+import { can, open, openLocked, type Located } from '../access';
+import { reportsById } from '../assessments/report-store';
+import type { Db } from '../db/database';
+import { fetchPage, mapPage, newestFirst } from '../db/paging';
+import type { Tables } from '../db/tables';
+import { fromJson, toJson } from '../db/tables/common';
+import { containing } from '../db/text-search';
+import { audit } from '../kernel/audit';
+import { authored, instantOf, type Context } from '../kernel/context';
+import { read, write } from '../kernel/handler';
+import { demandAuthor, refuseLateDeletion } from '../kernel/own-deletion';
+import { observationsByIds } from '../observations/queries';
+
+type BookRow = Tables['growthBooks'];
+
+const present = async (db: Db, book: BookRow): Promise<GrowthBook> =>
+  (await bookPresenter(db, [book]))(book);
+
+const openToWrite = (ctx: Context, { id }: { id: string }): Promise<Located<'growthBooks'>> =>
+  openLocked(ctx, 'growthBooks', id, 'book.write');
+
+const save = async (db: Db, id: string, change: Partial<BookRow>): Promise<GrowthBook> =>
+  present(
+    db,
+    await db
+      .updateTable('growthBooks')
+      .set(change)
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow()
+  );
+
+const needsAPage = (): ApiError =>
+  new ApiError('incomplete', 'A published book needs at least one page');
+
+export const bookHandlers = {
+  ...write('createGrowthBook', {
+    allow: (ctx, { childId }) => open(ctx, 'children', childId, 'book.write'),
+    async run(ctx, { id, childId, title, message, items }) {
+      const pages = await checkPages(ctx.db, childId, items, []);
+      const row: BookRow = {
+        ...authored(ctx, id),
+        childId,
+        title,
+        message,
+        items: toJson(pages),
+        status: 'draft',
+        publishedAt: null,
+      };
+      await ctx.db.insertInto('growthBooks').values(row).execute();
+      return present(ctx.db, row);
+    },
+    creates: 'growthBooks',
+    again: 'getGrowthBook',
+  }),
+
+  ...read('listGrowthBooks', {
+    allow: (ctx, { childId }) => open(ctx, 'children', childId),
+    async run({ db, caller }, { childId, reportId, ...page }, { scope }) {
+      let query = db.selectFrom('growthBooks').selectAll().where('childId', '=', childId);
+      if (!can(caller, 'book.write', scope)) query = query.where('status', '=', 'published');
+      if (reportId) query = query.where(containing('items', JSON.stringify(reportId)));
+      const books = await fetchPage(query, page, newestFirst('growthBooks'));
+      return mapPage(books, await bookPresenter(db, books.items));
+    },
+  }),
+
+  ...read('getGrowthBook', {
+    allow: (ctx, { id }) => open(ctx, 'growthBooks', id),
+    run: ({ db }, _input, book) => present(db, book),
+  }),
+
+  ...read('getGrowthBookContent', {
+    allow: (ctx, { id }) => open(ctx, 'growthBooks', id),
+    async run(ctx, _input, row) {
+      const book = await present(ctx.db, row);
+      const pages = book.items.filter(page => !page.removed);
+      return {
+        book,
+        childName: (await open(ctx, 'children', book.childId)).name,
+        reports: [...(await reportsById(ctx.db, idsOfKind(pages, 'report'))).values()],
+        observations: await observationsByIds(ctx.db, idsOfKind(pages, 'observation')),
+      };
+    },
+  }),
+
+  ...write('updateGrowthBook', {
+    allow: openToWrite,
+    async run({ db }, { id, title, message, items }, book) {
+      if (items?.length === 0 && book.status === 'published') throw needsAPage();
+      const held = fromJson(book.items);
+      return save(db, id, {
+        title,
+        message,
+        items: toJson(await checkPages(db, book.childId, items ?? held, held)),
+      });
+    },
+    again: 'getGrowthBook',
+  }),
+
+  ...write('publishGrowthBook', {
+    allow: openToWrite,
+    async run(ctx, { id }, book) {
+      const published = await save(ctx.db, id, {
+        status: 'published',
+        publishedAt: book.publishedAt ?? instantOf(ctx),
+      });
+      if (published.items.every(page => page.removed)) throw needsAPage();
+      return published;
+    },
+    again: 'getGrowthBook',
+  }),
+
+  ...write('unpublishGrowthBook', {
+    allow: openToWrite,
+    run: ({ db }, { id }) => save(db, id, { status: 'draft', publishedAt: null }),
+    again: 'getGrowthBook',
+  }),
+
+  ...write('deleteGrowthBook', {
+    async allow(ctx, input) {
+      const book = await openToWrite(ctx, input);
+      if (!can(ctx.caller, 'draft.discardAny', book.scope)) demandAuthor(ctx, book);
+      return book;
+    },
+    async run(ctx, { id }, book) {
+      if (book.status === 'published') throw wrongState('Unpublish this book first');
+      if (!can(ctx.caller, 'draft.discardAny', book.scope)) refuseLateDeletion(ctx, book);
+      await ctx.db.deleteFrom('growthBooks').where('id', '=', id).execute();
+      await audit(ctx, book.scope.kindergartenId, 'growthBook.discard', id);
+    },
+  }),
+};

@@ -1,0 +1,75 @@
+import { expect, it } from 'vitest';
+
+import { setUp, statusOf } from '../support/vitest';
+
+const note = { text: 'Built a tower', observedOn: '2027-02-01' };
+
+it('shows a family a book only while it is published, and needs a page for that', async () => {
+  const { teacher, parent, childId } = await setUp();
+  const observation = await teacher.api.createObservation({ childId, ...note });
+  const { id } = await teacher.api.createGrowthBook({ childId, title: 'Spring' });
+  expect(await statusOf(teacher.api.publishGrowthBook({ id }))).toBe(422);
+  await teacher.api.updateGrowthBook({
+    id,
+    items: [{ kind: 'observation', refId: observation.id }],
+  });
+  expect(await statusOf(parent.api.getGrowthBookContent({ id }))).toBe(403);
+  await teacher.api.publishGrowthBook({ id });
+  expect(await parent.api.getGrowthBookContent({ id })).toMatchObject({
+    book: { title: 'Spring' },
+    observations: [observation],
+    reports: [],
+  });
+  expect(await statusOf(teacher.api.updateGrowthBook({ id, items: [] }))).toBe(422);
+  await teacher.api.unpublishGrowthBook({ id });
+  expect((await parent.api.listGrowthBooks({ childId })).items).toEqual([]);
+});
+
+it('never holds another child’s record, even under the id of a deleted one', async () => {
+  const { teacher, childId, classId, addChild } = await setUp();
+  const other = await addChild(classId, 'Ben');
+  const { id: refId } = await teacher.api.createObservation({ childId, ...note });
+  const items = [{ kind: 'observation' as const, refId }];
+  expect(
+    await statusOf(teacher.api.createGrowthBook({ childId: other.id, title: 'Ben', items }))
+  ).toBe(403);
+  const { id } = await teacher.api.createGrowthBook({ childId, title: 'Amara', items });
+  await teacher.api.deleteObservation({ id: refId });
+  await teacher.api.createObservation({ id: refId, childId: other.id, ...note });
+  expect((await teacher.api.updateGrowthBook({ id, items })).items).toEqual([
+    { ...items[0], removed: true },
+  ]);
+  expect((await teacher.api.getGrowthBookContent({ id })).observations).toEqual([]);
+});
+
+it('marks the page of a reopened assessment as removed', async () => {
+  const { teacher, principal, parent, childId, kindergartenId } = await setUp();
+  const framework = await principal.api.createFramework({
+    kindergartenId,
+    name: 'Short',
+    domains: [{ name: 'Play', indicators: [{ id: 'a', text: 'Plays' }] }],
+  });
+  const draft = await teacher.api.createAssessment({
+    childId,
+    frameworkId: framework.id,
+    term: 'Spring',
+    scores: [{ indicatorId: 'a', value: 4 }],
+  });
+  const report = await teacher.api.submitAssessment(draft);
+  const book = await teacher.api.createGrowthBook({
+    childId,
+    title: 'Spring',
+    items: [{ kind: 'report', refId: report.id }],
+  });
+  await teacher.api.createGrowthBook({ childId, title: 'Without it' });
+  await teacher.api.publishGrowthBook(book);
+  expect((await parent.api.getGrowthBookContent(book)).reports).toEqual([report]);
+  expect(
+    (await principal.api.listGrowthBooks({ childId, reportId: report.id })).items
+  ).toMatchObject([{ id: book.id }]);
+  await principal.api.reopenAssessment(draft);
+  expect(await parent.api.getGrowthBookContent(book)).toMatchObject({
+    book: { items: [{ removed: true }] },
+    reports: [],
+  });
+});

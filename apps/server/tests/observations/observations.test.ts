@@ -1,0 +1,61 @@
+import { expect, it } from 'vitest';
+
+import { DAY_MS } from '@sprout/core';
+
+import { setUp, statusOf } from '../support/vitest';
+
+it('types an observation by its author’s role, and lists the newest day first', async () => {
+  const { teacher, parent, childId } = await setUp();
+  await teacher.api.createObservation({ childId, text: 'Later day', observedOn: '2027-02-20' });
+  await parent.api.createObservation({ childId, text: 'At home 🏠', observedOn: '2027-02-10' });
+  await teacher.api.createObservation({
+    childId,
+    text: 'Same day, later',
+    observedOn: '2027-02-20',
+  });
+  const first = await parent.api.listObservations({ childId, limit: 2 });
+  const rest = await parent.api.listObservations({ childId, cursor: first.nextCursor! });
+  expect(
+    [...first.items, ...rest.items].map(({ text, type, authorName }) => [text, type, authorName])
+  ).toEqual([
+    ['Same day, later', 'school', 'Tess Teacher'],
+    ['Later day', 'school', 'Tess Teacher'],
+    ['At home 🏠', 'home', 'Paul Parent'],
+  ]);
+});
+
+it('counts the observations linked to each indicator, with the latest', async () => {
+  const { teacher, childId } = await setUp();
+  await teacher.api.createObservation({
+    childId,
+    text: 'New',
+    observedOn: '2027-02-20',
+    indicatorIds: ['a', 'a'],
+  });
+  await teacher.api.createObservation({
+    childId,
+    text: 'Old',
+    observedOn: '2027-01-20',
+    indicatorIds: ['a', 'b'],
+  });
+  expect((await teacher.api.getChildEvidence({ id: childId })).indicators).toEqual([
+    { indicatorId: 'a', count: 2, latest: { observedOn: '2027-02-20', text: 'New' } },
+    { indicatorId: 'b', count: 1, latest: { observedOn: '2027-01-20', text: 'Old' } },
+  ]);
+  expect((await teacher.api.listObservations({ childId, indicatorId: 'b' })).items).toMatchObject([
+    { text: 'Old' },
+  ]);
+});
+
+it('lets only its author delete one, within 24 hours', async () => {
+  const { backend, teacher, principal, childId } = await setUp();
+  const write = () =>
+    teacher.api.createObservation({ childId, text: 'Note', observedOn: '2027-01-01' });
+  const [first, second] = [await write(), await write()];
+  expect(await statusOf(principal.api.deleteObservation(first))).toBe(403);
+  backend.advance(DAY_MS);
+  await teacher.api.deleteObservation(first);
+  backend.advance(1);
+  expect(await statusOf(teacher.api.deleteObservation(second))).toBe(409);
+  expect((await teacher.api.listObservations({ childId })).items).toEqual([second]);
+});

@@ -1,0 +1,87 @@
+import sharp from 'sharp';
+import { expect, it } from 'vitest';
+
+import { DAY_MS, uploadIdOf } from '@sprout/core';
+
+import { tidy } from '../../src/kernel/tidy';
+import { blankImage, uploadPhoto } from '../support/photos';
+import { setUp, statusOf } from '../support/vitest';
+
+const byUrl = (url: string) => ({ id: uploadIdOf(url) });
+const note = { text: 'Note', observedOn: '2027-02-01' };
+
+it('stands a portrait photo upright and drops its location, whatever type it is sent as', async () => {
+  const { teacher } = await setUp();
+  const bytes = await blankImage(4000, 3000)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N' } })
+    .jpeg()
+    .toBuffer();
+  const { url } = await teacher.api.createUpload({
+    file: { name: 'a', contentType: 'application/octet-stream', bytes },
+  });
+  const stored = await teacher.api.getUpload(byUrl(url));
+  const { width, height, exif } = await sharp(stored.bytes).metadata();
+  expect([stored.contentType, width, height, exif]).toEqual(['image/jpeg', 1200, 1600, undefined]);
+});
+
+it('keeps a loose upload to its uploader, and an attached one to those who may read the record', async () => {
+  const { teacher, parent, principal, childId, addClass } = await setUp();
+  const url = await uploadPhoto(teacher.api);
+  expect(await statusOf(principal.api.getUpload(byUrl(url)))).toBe(403);
+  expect(await statusOf(parent.api.createObservation({ childId, ...note, photoUrls: [url] }))).toBe(
+    403
+  );
+  await teacher.api.createObservation({ childId, ...note, photoUrls: [url] });
+  await principal.api.updateChild({ id: childId, classId: (await addClass('Maple')).id });
+  expect((await parent.api.getUpload(byUrl(url))).contentType).toBe('image/jpeg');
+  expect(await statusOf(teacher.api.getUpload(byUrl(url)))).toBe(403);
+});
+
+it('deletes a child’s files with the child, except those that another record holds', async () => {
+  const { backend, teacher, principal, childId, classId, addChild } = await setUp();
+  const [portrait, own, shared] = [
+    await uploadPhoto(teacher.api),
+    await uploadPhoto(teacher.api),
+    await uploadPhoto(teacher.api),
+  ];
+  await teacher.api.updateChild({ id: childId, photoUrl: portrait });
+  await teacher.api.createObservation({ childId, ...note, photoUrls: [own, shared] });
+  await teacher.api.createObservation({
+    childId: (await addChild(classId, 'Ben')).id,
+    ...note,
+    photoUrls: [shared],
+  });
+  expect(await principal.api.countChildRecords({ id: childId })).toEqual({
+    assessments: 0,
+    observations: 1,
+    growthBooks: 0,
+    threads: 0,
+  });
+  await principal.api.deleteChild({ id: childId });
+  expect(backend.files.ids()).toEqual([uploadIdOf(shared)]);
+  expect(await statusOf(teacher.api.getUpload(byUrl(own)))).toBe(404);
+});
+
+it('clears an upload that nothing refers to after 30 days', async () => {
+  const { backend, teacher, childId } = await setUp();
+  const [kept] = [await uploadPhoto(teacher.api), await uploadPhoto(teacher.api)];
+  await teacher.api.updateChild({ id: childId, photoUrl: kept });
+  backend.advance(30 * DAY_MS);
+  await tidy(backend.services);
+  expect(backend.files.ids()).toHaveLength(2);
+  backend.advance(1);
+  await tidy(backend.services);
+  expect(backend.files.ids()).toEqual([uploadIdOf(kept)]);
+});
+
+it('stores a repeated upload once, and takes no document as a photo', async () => {
+  const { backend, teacher, childId } = await setUp();
+  const file = { name: 'a.svg', contentType: 'image/svg+xml', bytes: Buffer.from('<svg/>') };
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => teacher.api.createUpload({ file }, { idempotencyKey: 'k' }))
+  );
+  expect(second).toEqual(first);
+  expect(backend.files.ids()).toHaveLength(1);
+  expect(await statusOf(teacher.api.updateChild({ id: childId, photoUrl: first!.url }))).toBe(400);
+});
