@@ -4,8 +4,8 @@ import { frameworkContent, templateContent } from './content';
 import { starterFrameworks, starterTemplates } from './starters';
 import { insertForm } from './store';
 import type { WriteContext } from '../kernel/context';
-import { usualTermOn } from '../terms/usual-term';
 import { insertTerm } from '../terms/store';
+import { usualTermOn } from '../terms/usual-term';
 
 /** Gives a new kindergarten its first term and its starter forms. */
 export async function furnishKindergarten(

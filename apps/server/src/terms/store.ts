@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { nameKey, type Term } from '@sprout/core';
 
-import { nextSeq, todayAt, type WriteContext } from '../kernel/context';
-
 import type { Db } from '../db/database';
+import { nextSeq, todayAt, type WriteContext } from '../kernel/context';
 
 const TERM_COLUMNS = ['terms.id', 'terms.kindergartenId', 'name', 'startsOn', 'endsOn'] as const;
 

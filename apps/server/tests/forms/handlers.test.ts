@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_LEVELS, itemCountOf } from '@sprout/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+
+import { DEFAULT_LEVELS, itemCountOf } from '@sprout/core';
 
 import { createSchool } from '../support';
 import { refusal, setUp, statusOf } from '../support/vitest';

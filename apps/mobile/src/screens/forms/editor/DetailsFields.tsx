@@ -1,29 +1,26 @@
-import { useState } from 'react';
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { FormField, ListRow, RowGroup, Segmented, SelectField } from '@/components/ui';
 import { AGE_BAND_LABELS, choicesOf } from '@/config/labels';
 import type { FormKind } from '@sprout/core';
 
-import type { Details } from './details';
-import { WordingSheet } from './WordingSheet';
+import { type Details, WORDING_TITLES } from './details';
 import { TEMPLATE_KIND_LABELS } from '../kinds';
 
 interface DetailsFieldsProps {
   kind: FormKind;
   form: UseFormReturn<Details, unknown, Details>;
   isNew: boolean;
+  onEditWording: () => void;
 }
 
 const KINDS = choicesOf(TEMPLATE_KIND_LABELS);
 const BANDS = choicesOf({ any: 'Any age', ...AGE_BAND_LABELS });
 
-export const DetailsFields = ({ kind, form, isNew }: DetailsFieldsProps) => {
+export const DetailsFields = ({ kind, form, isNew, onEditWording }: DetailsFieldsProps) => {
   const { control } = form;
   const [description, levels] = useWatch({ control, name: ['description', 'levels'] });
-  const [wordingOpen, setWordingOpen] = useState(false);
   const isFramework = kind === 'framework';
-  const title = isFramework ? 'Levels and description' : 'Description';
   const summary = isFramework
     ? levels.map((level, index) => `${index + 1}\u00a0${level}`).join(' · ')
     : description || 'Say what it is for and how to score it';
@@ -56,24 +53,12 @@ export const DetailsFields = ({ kind, form, isNew }: DetailsFieldsProps) => {
       )}
       <RowGroup>
         <ListRow
-          title={title}
+          title={WORDING_TITLES[kind]}
           subtitle={summary}
           subtitleLines={2}
-          onPress={() => setWordingOpen(true)}
+          onPress={onEditWording}
         />
       </RowGroup>
-      {wordingOpen && (
-        <WordingSheet
-          title={title}
-          wording={{ description, levels }}
-          withLevels={isFramework}
-          onDone={wording => {
-            form.setValue('description', wording.description, { shouldDirty: true });
-            form.setValue('levels', wording.levels, { shouldDirty: true });
-          }}
-          onClose={() => setWordingOpen(false)}
-        />
-      )}
     </>
   );
 };

@@ -14,6 +14,7 @@ import { OutlineActions } from './OutlineActions';
 import { type OpenSheet, OutlineLine } from './OutlineLine';
 import { outlineLines } from './outlineLines';
 import { type EditorStart, useFormEditor } from './useFormEditor';
+import { WordingSheet } from './WordingSheet';
 import { sizeText, TEMPLATE_KIND_LABELS } from '../kinds';
 
 interface FormEditorProps extends EditorStart {
@@ -25,10 +26,11 @@ interface FormEditorProps extends EditorStart {
 export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) => {
   const { kind, stored } = start;
   const [sheet, setSheet] = useState<OpenSheet | null>(importFirst ? { type: 'import' } : null);
+  const [imports, setImports] = useState(0);
   const [reordering, setReordering] = useState(false);
   const { details, groups, setGroups, save, saving, problem } = useFormEditor(
     start,
-    sheet !== null
+    sheet !== null && sheet.type !== 'import'
   );
   const lines = useMemo(() => outlineLines(groups), [groups]);
   const full = itemCountOf(groups) >= LIMITS.formItems;
@@ -37,6 +39,7 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
 
   const takeImport = (imported: FormGroup[], fileName: string) => {
     setGroups(imported);
+    setImports(imports + 1);
     if (details.getValues('name') === '') {
       details.setValue('name', fileName.replace(/\.\w+$/, ''), { shouldValidate: true });
     }
@@ -51,7 +54,12 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
           text={`Saving makes version ${stored.version + 1}. Existing ${kind === 'framework' ? 'assessments' : 'records'} and drafts keep the version that they were started on.`}
         />
       )}
-      <DetailsFields kind={kind} form={details} isNew={!stored} />
+      <DetailsFields
+        kind={kind}
+        form={details}
+        isNew={!stored}
+        onEditWording={() => setSheet({ type: 'wording' })}
+      />
       <Titled title={groups.length > 0 ? sizeText(kind, groups) : `${FORM_WORDS[kind].group}s`} />
     </View>
   );
@@ -87,6 +95,9 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
       }
     >
       <FlatList
+        // An import starts the list afresh, from its top.
+        key={imports}
+        style={{ pointerEvents: saving ? 'none' : 'auto' }}
         data={lines}
         renderItem={({ item: { key, ...line } }) => (
           <OutlineLine
@@ -112,6 +123,7 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
       {sheet?.type === 'item' && (
         <ItemSheet {...sheetProps} groupId={sheet.groupId} item={sheet.item} />
       )}
+      {sheet?.type === 'wording' && <WordingSheet {...{ kind, details, onClose }} />}
       {sheet?.type === 'import' && (
         <ImportSheet {...{ kind, onClose }} current={groups} onUse={takeImport} />
       )}

@@ -1,4 +1,4 @@
-import { InlineMessage, RowGroup, Titled } from '@/components/ui';
+import { InlineMessage, RowGroup, Text, Titled } from '@/components/ui';
 import { countOf } from '@/utils/wording';
 import { FORM_WORDS, type FormGroup, type FormKind, itemCountOf } from '@sprout/core';
 
@@ -12,9 +12,13 @@ interface ImportPreviewProps {
   current: FormGroup[];
 }
 
+/** Shared among the groups. The editor, which draws only what is in view, then shows them all. */
+const PREVIEWED_ITEMS = 60;
+
 export const ImportPreview = ({ kind, groups, current }: ImportPreviewProps) => {
   const currentIds = new Set(current.flatMap(group => group.items.map(item => item.id)));
   const kept = groups.flatMap(group => group.items).filter(item => currentIds.has(item.id)).length;
+  const shown = Math.ceil(PREVIEWED_ITEMS / groups.length);
   const removed = currentIds.size - kept;
 
   return (
@@ -29,9 +33,14 @@ export const ImportPreview = ({ kind, groups, current }: ImportPreviewProps) => 
       {groups.map(group => (
         <Titled key={group.id} title={group.name}>
           <RowGroup>
-            {group.items.map(item => (
+            {group.items.slice(0, shown).map(item => (
               <ItemRow key={item.id} item={item} />
             ))}
+            {group.items.length > shown && (
+              <Text variant="caption" className="py-3">
+                And {group.items.length - shown} more
+              </Text>
+            )}
           </RowGroup>
         </Titled>
       ))}

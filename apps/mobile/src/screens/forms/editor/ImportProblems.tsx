@@ -7,9 +7,12 @@ interface ImportProblemsProps {
   error: ApiError;
 }
 
+const EXPLAINED = 100;
+
 export const ImportProblems = ({ error }: ImportProblemsProps) => {
   const { lines = [], problems = [] } = error.details ?? {};
   if (problems.length === 0) return <InlineMessage text={failureText(error)} />;
+  const further = [...new Set(problems.slice(EXPLAINED).map(problem => problem.line))];
 
   return (
     <>
@@ -17,11 +20,12 @@ export const ImportProblems = ({ error }: ImportProblemsProps) => {
         text={`Nothing was imported. Fix ${countOf(lines.length, 'line')} and choose the file again.`}
       />
       <Card>
-        {problems.map(({ line, message }, index) => (
+        {problems.slice(0, EXPLAINED).map(({ line, message }, index) => (
           <Text key={index}>
             <Text variant="strong">Line {line}</Text> {message}.
           </Text>
         ))}
+        {further.length > 0 && <Text>Also check lines {further.join(', ')}.</Text>}
       </Card>
     </>
   );

@@ -11,7 +11,7 @@ import { moveGroup, moveItem } from './outline';
 import type { OutlineLineData } from './outlineLines';
 
 export type OpenSheet =
-  | { type: 'import' }
+  | { type: 'import' | 'wording' }
   | { type: 'group'; groupId?: string }
   | { type: 'item'; groupId: string; item?: FormItem };
 

@@ -21,6 +21,8 @@ export const detailsSchema = z.object({
 });
 export type Details = z.infer<typeof detailsSchema>;
 
+export const WORDING_TITLES = { framework: 'Levels and description', template: 'Description' };
+
 const BLANK: Details = {
   name: '',
   description: '',

@@ -89,10 +89,8 @@ export function useFormEditor(
 
   const save = async () => {
     setTried(true);
-    if (unfinished) {
-      await form.trigger();
-      return;
-    }
+    // The fields are checked all the same, so that every problem shows at once.
+    if (unfinished) return submit(() => Promise.resolve());
     await submit(send, () => {
       toast('Saved');
       leave();

@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+
+import { fillIn, gone, press, renderApp, setOnline, startSchool } from '../../support/app';
+import { connectAppTo } from '../../support/in-memory-api';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+function willPick(name, text) {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name, uri: file.uri }] });
+}
+
+async function editTemplate(texts = ['Exits', 'Gates']) {
+  const { backend, principal, kindergartenId } = await startSchool();
+  connectAppTo(backend);
+  const template = await principal.api.createQualityTemplate({
+    kindergartenId,
+    name: 'Walk',
+    kind: 'inspection',
+    dimensions: [{ name: 'Safety', items: texts.map(text => ({ text, maxScore: 5 })) }],
+  });
+  await renderApp(principal, { path: `editor/template?id=${template.id}` });
+  await screen.findByText(/Saving makes version 2\. Existing records/);
+  const stored = () => principal.api.getQualityTemplate({ id: template.id });
+  return { api: principal.api, template, items: template.dimensions[0].items, stored };
+}
+
+async function save() {
+  await press('Save');
+  await screen.findByText('Saved');
+}
+
+it('writes a framework from nothing, and lists it', async () => {
+  const { principal, kindergartenId } = await startSchool();
+  await renderApp(principal, { path: 'frameworks' });
+  await press('New framework');
+  await fillIn('Name', '我们的框架');
+  await press('Save');
+  await screen.findByText('Add at least one domain with an indicator in it.');
+
+  await press('Add domain');
+  await fillIn('Name of the domain', 'Health');
+  await press('Done');
+  await screen.findByText(/“Health” is empty/);
+  await press('Add indicator to Health');
+  await fillIn('Indicator', 'Hops');
+  await fillIn('Guidance (optional)', 'Outdoors');
+  await press('Add another');
+  await fillIn('Indicator', 'Skips');
+  await press('Done');
+  await press('Levels and description');
+  await fillIn('What 5 means', 'Always');
+  await press('Done');
+  await press(/^Age band/);
+  await press('Large (5–6)', 'radio');
+  await save();
+
+  await screen.findByText('Large (5–6) · 1 domain · 2 indicators');
+  const saved = (await principal.api.listFrameworks({ kindergartenId })).items.at(-1);
+  expect(saved.levels[4]).toBe('Always');
+  expect(saved.domains[0].indicators).toEqual([
+    { id: expect.any(String), text: 'Hops', guidance: 'Outdoors' },
+    { id: expect.any(String), text: 'Skips' },
+  ]);
+});
+
+it('changes, reorders and removes items in one new version, keeping their ids', async () => {
+  const { items, stored } = await editTemplate(['Exits', 'Gates', 'Sand']);
+  await press('Exits');
+  await fillIn('Maximum score', '2.5');
+  await press('Done');
+  await screen.findByText('Must be a whole number from 1 to 100');
+  await fillIn('Maximum score', '20');
+  await press('Done');
+  await press('Sand');
+  await press('Remove');
+  await press('Remove');
+  await press('Reorder');
+  await press('Move up: Gates');
+  await save();
+
+  expect(await stored()).toMatchObject({
+    version: 2,
+    dimensions: [{ items: [items[1], { ...items[0], maxScore: 20 }] }],
+  });
+});
+
+it('keeps what was typed through a failed save, and asks before dropping it', async () => {
+  const { stored } = await editTemplate();
+  await press('Exits');
+  await fillIn('Item', 'Exits are clear');
+  await press('Close');
+  await press('Keep editing');
+  await press('Done');
+
+  await setOnline(false);
+  await press('Save');
+  await screen.findByText("Can't reach the server. Try again.");
+  await press('Back');
+  await press('Keep editing');
+  await setOnline(true);
+  await save();
+  expect((await stored()).dimensions[0].items[0].text).toBe('Exits are clear');
+});
+
+it("asks before replacing a colleague's newer version", async () => {
+  const { api, template, stored } = await editTemplate();
+  await fillIn('Name', 'Mine');
+  await api.updateQualityTemplate({ id: template.id, name: 'Theirs' });
+  await press('Save');
+  await press('Not now');
+  expect((await stored()).name).toBe('Theirs');
+
+  await press('Save');
+  await press('Save mine');
+  await screen.findByText('Saved');
+  expect(await stored()).toMatchObject({ name: 'Mine', version: 3 });
+});
+
+it('names the bad lines of a file, then previews a good one and keeps known ids', async () => {
+  const { items, stored } = await editTemplate();
+  await press('Import');
+  willPick('bad.csv', 'Dimension,Item,Max score\nSafety,Gates,\nSafety,Sand,5\nPlay,Paint,2.5');
+  await press('Choose a file');
+  await screen.findByText('Line 2 The maximum score is missing.');
+  screen.getByText(/^Line 4 The maximum score “2.5”/);
+
+  willPick('good.csv', 'Dimension,Item,Max score\nPlay,Paint,3\nSafety,Gates,10');
+  await press('Choose another');
+  await screen.findByText(/^1 item kept, 1 new, 1 removed/);
+  await press('Replace items');
+  await gone('Exits');
+  expect((await stored()).version).toBe(1);
+  await save();
+  expect((await stored()).dimensions[1].items).toEqual([{ ...items[1], maxScore: 10 }]);
+});
+
+it('draws only the first of 500 items, and offers no 501st', async () => {
+  await editTemplate(Array.from({ length: 500 }, (_, index) => `Line ${index}`));
+  expect(screen.getAllByText(/^Line \d+$/).length).toBeLessThan(60);
+  screen.getByText('A checklist holds at most 30 dimensions and 500 items.');
+});
