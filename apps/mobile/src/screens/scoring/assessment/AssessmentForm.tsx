@@ -1,5 +1,6 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 
+import { Card } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { dotted } from '@/utils/wording';
 import type { Domain, Framework } from '@sprout/core';
@@ -51,10 +52,10 @@ export const AssessmentForm = memo(
 
     const intro = useMemo(
       () => (
-        <>
+        <Card className="mt-1.5">
           <RoundPickers round={round} />
           <LevelKey levels={levels} />
-        </>
+        </Card>
       ),
       [round, levels]
     );

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui';
 import type { Indicator, IndicatorEvidence } from '@sprout/core';
 
 import { Evidence } from './Evidence';
-import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE, meaningOf } from './levels';
+import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE } from './levels';
 import type { Pupil } from './usePupils';
 import { ClearButton } from '../form/ClearButton';
 import { NoteButton } from '../form/NoteButton';
@@ -32,7 +32,7 @@ export const AssessmentLine = memo(
         form={form}
         line={indicator}
         scored={value !== null}
-        meaning={meaningOf(levels, value)}
+        meaning={value === null ? undefined : `${value} · ${levels[value - 1]}`}
         earlier={lastTermOf(pupil, indicator.id)}
         actions={
           !locked && (

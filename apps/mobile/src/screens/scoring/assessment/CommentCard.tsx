@@ -23,7 +23,7 @@ export const CommentCard = ({ target, locked, onEdit }: CommentCardProps) => {
           icon="create-outline"
           variant="plain"
           compact
-          className="self-start"
+          className="-mb-2 -ml-1 -mt-1 self-start"
           onPress={onEdit}
         />
       )}

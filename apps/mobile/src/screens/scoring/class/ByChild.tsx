@@ -53,6 +53,14 @@ export const ByChild = memo(
       if (sure) complete.forEach(pupil => submitDraft(pupil.target));
     };
 
+    const submitAllButton = complete.length > 0 && (
+      <Button
+        title={`Submit all complete drafts (${complete.length})`}
+        variant={next ? 'secondary' : 'primary'}
+        onPress={submitAll}
+      />
+    );
+
     return (
       <Screen
         title={round.schoolClass.name}
@@ -60,22 +68,13 @@ export const ByChild = memo(
         scroll={false}
         toolbar={tabs}
         footer={
-          (next || complete.length > 0) && (
-            <>
-              {complete.length > 0 && (
-                <Button
-                  title={`Submit all complete drafts (${complete.length})`}
-                  variant={next ? 'secondary' : 'primary'}
-                  onPress={submitAll}
-                />
-              )}
-              {next && (
-                <Button
-                  title={`${at('notStarted').length === rows.length ? 'Start' : 'Continue'} with ${next.child.name}`}
-                  onPress={() => navigation.navigate('AssessmentForm', formParamsOf(next))}
-                />
-              )}
-            </>
+          next ? (
+            <Button
+              title={`${at('notStarted').length === rows.length ? 'Start' : 'Continue'} with ${next.child.name}`}
+              onPress={() => navigation.navigate('AssessmentForm', formParamsOf(next))}
+            />
+          ) : (
+            submitAllButton
           )
         }
       >
@@ -92,6 +91,7 @@ export const ByChild = memo(
                 />
               )}
               <ClassProgress round={round} submitted={at('submitted').length} total={rows.length} />
+              {next && submitAllButton}
             </>
           }
           renderItem={({ pupil, standing }) => <PupilRow pupil={pupil} standing={standing} />}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/common';
 import { Button, ButtonRow, Text } from '@/components/ui';
@@ -42,6 +42,10 @@ export const ByIndicator = memo(
     const [previous, indicator, next] = [-1, 0, 1].map(step => indicators[place + step]);
     const domain = domains.find(one => one.indicators.some(({ id }) => id === indicator?.id));
 
+    // With large text on a small phone, a pinned heading would leave the class no room.
+    const [toolbarHeight, setToolbarHeight] = useState(0);
+    const pinned = toolbarHeight < useWindowDimensions().height / 3;
+
     const renderLine = useCallback(
       (index: number) => {
         const pupil = pupils[index];
@@ -62,18 +66,20 @@ export const ByIndicator = memo(
     );
     if (!indicator) return null;
 
+    const toolbar = (
+      <View className="gap-3" onLayout={event => setToolbarHeight(event.nativeEvent.layout.height)}>
+        {tabs}
+        <IndicatorHeading {...{ domains, indicator, targets, versions }} onChoose={choose} />
+      </View>
+    );
+
     return (
       <Screen
         title={round.schoolClass.name}
         subtitle={dotted(domain?.name, `indicator ${place + 1} of ${indicators.length}`)}
         scroll={false}
         action={<SaveState targets={targets} />}
-        toolbar={
-          <>
-            {tabs}
-            <IndicatorHeading {...{ domains, indicator, targets, versions }} onChoose={choose} />
-          </>
-        }
+        toolbar={pinned && toolbar}
         footer={
           <>
             <AttentionNotice targets={targets} />
@@ -98,8 +104,9 @@ export const ByIndicator = memo(
           renderLine={renderLine}
           header={
             <View className="gap-1.5 pb-1.5">
+              {!pinned && toolbar}
               {!!indicator.guidance && (
-                <Text variant="caption" color="ink" className="px-1">
+                <Text variant="caption" color="ink">
                   {indicator.guidance}
                 </Text>
               )}

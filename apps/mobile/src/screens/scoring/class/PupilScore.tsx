@@ -6,7 +6,7 @@ import { dotted } from '@/utils/wording';
 import type { Framework } from '@sprout/core';
 
 import { hasIndicator } from './standing';
-import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE, meaningOf } from '../assessment/levels';
+import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE } from '../assessment/levels';
 import type { Pupil } from '../assessment/usePupils';
 import { ClearButton } from '../form/ClearButton';
 import { NoteButton } from '../form/NoteButton';
@@ -31,7 +31,7 @@ export const PupilScore = memo(
     const { name } = pupil.child;
     const levels = hasIndicator(framework, indicatorId) ? framework?.levels : undefined;
     const caption = levels
-      ? dotted(meaningOf(levels, value), lastTermOf(pupil, indicatorId))
+      ? dotted(value !== null && levels[value - 1], lastTermOf(pupil, indicatorId))
       : 'Begun on an earlier version of the framework. Score this child under By child.';
 
     return (

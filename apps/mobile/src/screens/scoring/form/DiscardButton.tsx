@@ -52,6 +52,14 @@ export const DiscardButton = ({ target, excuses = false }: DiscardButtonProps) =
   };
 
   return (
-    <Button title={button} icon="trash-outline" variant="danger" loading={busy} onPress={discard} />
+    <Button
+      title={button}
+      icon="trash-outline"
+      variant="danger"
+      compact
+      className="mt-4 self-center"
+      loading={busy}
+      onPress={discard}
+    />
   );
 };

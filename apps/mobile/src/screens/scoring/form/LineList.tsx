@@ -64,7 +64,7 @@ export const LineList = memo(
         }}
         onScrollBeginDrag={() => places.release()}
         scrollEventThrottle={50}
-        initialNumToRender={7}
+        initialNumToRender={8}
         maxToRenderPerBatch={3}
         windowSize={11}
         removeClippedSubviews={false}

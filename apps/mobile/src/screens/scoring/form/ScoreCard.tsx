@@ -51,7 +51,7 @@ export const ScoreCard = ({
           {!!line.guidance && <Text variant="caption">{line.guidance}</Text>}
         </View>
         {children}
-        <View className="-mr-2 -mt-2 mb-0.5 min-h-11 flex-row flex-wrap items-center justify-end">
+        <View className="-mr-2 -mt-1.5 mb-1.5 min-h-11 flex-row flex-wrap items-center justify-end">
           <View className="grow basis-[5.5rem]">
             {missing && (
               <View className="flex-row items-center gap-1">
