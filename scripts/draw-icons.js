@@ -11,13 +11,16 @@ const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const SIDE = 1024;
 
 const { light } = require('../apps/mobile/src/config/palette.json');
-const { path, bbox } = openSync(require.resolve(`${ICONS}/Fonts/Ionicons.ttf`)).glyphForCodePoint(
-  require(`${ICONS}/glyphmaps/Ionicons.json`).leaf
+const font = /** @type {import('fontkit').Font} */ (
+  openSync(require.resolve(`${ICONS}/Fonts/Ionicons.ttf`))
 );
+const { path, bbox } = font.glyphForCodePoint(require(`${ICONS}/glyphmaps/Ionicons.json`).leaf);
 
+/** @param {number} radius */
 const tile = radius =>
   `<rect width="${SIDE}" height="${SIDE}" rx="${radius}" fill="${light.logo}"/>`;
 
+/** @param {number} share The leaf's width, as a share of the picture's. */
 const leaf = share => {
   const scale = (SIDE * share) / bbox.width;
   const centred = path

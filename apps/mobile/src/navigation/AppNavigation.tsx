@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 
 import { usePalette } from '@/config/theme';
+import { dismissOverlays } from '@/store/overlays';
 import { useActiveMembership, useSession } from '@/store/session';
 
 import { ADDRESSES, STACK_NAMES } from './addresses';
@@ -32,6 +33,8 @@ export const AppNavigation = () => {
     border: line,
   };
   const entry: StackName[] = signedIn ? ['JoinOrCreate'] : SIGNED_OUT;
+
+  useEffect(() => dismissOverlays, [signedIn, membership?.id]);
 
   useEffect(() => {
     if (signedIn && Platform.OS === 'web') void loadAllScreens();

@@ -55,4 +55,10 @@ export const confirmDiscard = (): Promise<boolean> =>
 export const toast = (text: string, kind: ToastMessage['kind'] = 'done'): void =>
   useOverlays.setState({ toast: { text, kind } });
 
+/** For when the user or role changes: what was being asked or told was the last one's. */
+export const dismissOverlays = (): void => {
+  useOverlays.getState().question?.answer(false);
+  hideToast();
+};
+
 export const hideToast = (): void => useOverlays.setState({ toast: null });

@@ -7,10 +7,11 @@ import { Linking } from 'react-native';
 
 import { App } from '@/App';
 import { loadAllScreens } from '@/navigation/screenCode';
-import { replaceBackend } from '@/services/api';
 import { resetServices } from '@/services/lifecycle';
 import { useOverlays } from '@/store/overlays';
 import { changeSession } from '@/store/session';
+
+import { connectAppTo } from './in-memory-api';
 
 let running: Backend | undefined;
 
@@ -30,9 +31,7 @@ afterEach(async () => {
 /** The in-memory `Api`, in place of the app's server until the test ends. */
 export async function startBackend() {
   const backend = await createBackend();
-  replaceBackend(({ token, role }) =>
-    backend.connect({ token: token ?? undefined, role: role ?? undefined })
-  );
+  connectAppTo(backend);
   running = backend;
   return backend;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
+import { choosable } from './choosable';
 import { Icon } from './Icon';
 import { RowText } from './RowText';
 
@@ -36,7 +37,7 @@ export const CheckRow = ({
       role={role}
       aria-checked={checked}
       disabled={disabled}
-      onPress={() => onChange(!checked)}
+      {...choosable(() => onChange(!checked))}
       className={`min-h-14 flex-row items-center gap-3 py-2.5 active:opacity-60 ${disabled ? 'opacity-40' : ''}`}
     >
       {leading}

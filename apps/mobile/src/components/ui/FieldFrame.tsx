@@ -28,7 +28,7 @@ export const FieldFrame = ({
   className = '',
   children,
 }: FieldFrameProps) => {
-  const restingBorder = error ? 'border-low' : 'border-line';
+  const restingBorder = error ? 'border-low' : 'border-edge';
 
   return (
     <View className={`gap-1.5 ${className}`}>

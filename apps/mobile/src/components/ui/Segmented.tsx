@@ -1,7 +1,13 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
+import { choosable } from './choosable';
 import type { ChoiceProps } from './PickerSheet';
 import { Text } from './Text';
+
+/** Estimates, in px, of a small label's letter, a segment's padding and the screen's margins. */
+const LETTER = 6.8;
+const PADDING = 10;
+const MARGINS = 32;
 
 interface SegmentedProps<Value extends string> extends ChoiceProps<Value> {
   /** Makes it a form's input: a radio group under this label, in place of tabs. */
@@ -13,38 +19,49 @@ export const Segmented = <Value extends string>({
   value,
   onChange,
   label,
-}: SegmentedProps<Value>) => (
-  <View className="gap-1.5">
-    {!!label && <Text variant="strong">{label}</Text>}
-    <View
-      role={label ? 'radiogroup' : 'tablist'}
-      aria-label={label}
-      className="flex-row flex-wrap rounded-xl bg-line"
-    >
-      {options.map(option => {
-        const chosen = option.value === value;
-        return (
-          <Pressable
-            key={option.value}
-            role={label ? 'radio' : 'tab'}
-            {...(label ? { 'aria-checked': chosen } : { 'aria-selected': chosen })}
-            onPress={() => onChange(option.value)}
-            className="min-h-11 min-w-11 max-w-full grow rounded-xl p-[3px] active:opacity-60"
-          >
-            <View
-              className={`grow items-center justify-center rounded-[9px] px-1 py-1 ${chosen ? 'bg-card' : 'bg-transparent'}`}
+}: SegmentedProps<Value>) => {
+  const { width, fontScale } = useWindowDimensions();
+  const many = options.length > 3;
+  const needed = options.reduce(
+    (sum, option) => sum + option.label.length * LETTER * fontScale + PADDING,
+    MARGINS
+  );
+  // Up to three share the width equally. More take what each needs, or two columns if that is too much.
+  const manyBasis = needed > width ? 'basis-[40%]' : '';
+
+  return (
+    <View className="gap-1.5">
+      {!!label && <Text variant="strong">{label}</Text>}
+      <View
+        role={label ? 'radiogroup' : 'tablist'}
+        aria-label={label}
+        className="flex-row flex-wrap rounded-xl bg-line"
+      >
+        {options.map(option => {
+          const chosen = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role={label ? 'radio' : 'tab'}
+              {...(label ? { 'aria-checked': chosen } : { 'aria-selected': chosen })}
+              {...choosable(() => onChange(option.value))}
+              className={`min-h-11 min-w-11 max-w-full grow rounded-xl p-[3px] active:opacity-60 ${many ? manyBasis : 'basis-[5.25rem]'}`}
             >
-              <Text
-                variant={options.length > 3 ? 'tiny' : 'label'}
-                color={chosen ? 'action' : 'ink'}
-                className="text-center"
+              <View
+                className={`grow items-center justify-center rounded-[9px] px-0.5 py-1 ${chosen ? 'bg-card' : 'bg-transparent'}`}
               >
-                {option.label}
-              </Text>
-            </View>
-          </Pressable>
-        );
-      })}
+                <Text
+                  variant={many ? 'tiny' : 'label'}
+                  color={chosen ? 'action' : 'ink'}
+                  className="text-center"
+                >
+                  {option.label}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
     </View>
-  </View>
-);
+  );
+};

@@ -17,7 +17,7 @@ export const RegisterScreen = ({ navigation }: RouteProps<'Register'>) => {
 
   return (
     <Welcome
-      tagline="One account for principals, teachers and parents"
+      tagline="For principals, teachers and parents"
       links={
         <>
           <Text color="muted">Already registered?</Text>

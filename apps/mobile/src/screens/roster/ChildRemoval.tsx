@@ -28,7 +28,7 @@ export const ChildRemoval = ({ child, leave }: ChildRemovalProps) => {
       <ListRow
         icon="archive-outline"
         title={child.archived ? 'Restore to the class' : 'Archive child'}
-        subtitle={child.archived ? undefined : 'For a child who has left. The records stay.'}
+        subtitle={child.archived ? undefined : 'The family keeps the records'}
         onPress={() => setArchived(!child.archived)}
       />
       {role === 'principal' && (

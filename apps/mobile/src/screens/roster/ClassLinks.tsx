@@ -23,9 +23,9 @@ export const ClassLinks = ({ classId }: ClassLinksProps) => {
           key={route}
           role="button"
           onPress={() => navigation.navigate(route, { classId })}
-          className="grow basis-[5.5rem] rounded-xl active:opacity-60"
+          className="grow rounded-xl active:opacity-60"
         >
-          <Card bare className="grow items-center gap-1.5 rounded-xl py-3">
+          <Card bare className="grow items-center gap-1.5 rounded-xl px-1.5 py-3">
             <Avatar icon={icon} />
             <Text variant="label" className="text-center">
               {title}

@@ -45,7 +45,6 @@ export const Guardians = ({ child }: GuardiansProps) => {
                 title="Link a parent"
                 variant="secondary"
                 compact
-                icon="link-outline"
                 onPress={() => setSheet('link')}
               />
               {role === 'principal' && (
@@ -53,7 +52,6 @@ export const Guardians = ({ child }: GuardiansProps) => {
                   title="Invite a parent"
                   variant="secondary"
                   compact
-                  icon="person-add-outline"
                   onPress={() => setSheet('invite')}
                 />
               )}

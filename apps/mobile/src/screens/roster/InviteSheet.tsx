@@ -69,7 +69,11 @@ export const InviteSheet = ({ onClose, ...start }: InviteSheetProps) => {
           {role === 'parent' && !!classId && (
             <SelectField
               label="Child"
-              hint="The parent sees this child as soon as they join."
+              hint={
+                picked.childId
+                  ? 'The parent sees this child as soon as they join.'
+                  : 'The parent sees no child until you link them on Guardians.'
+              }
               options={[NO_CHILD, ...namedChoices(children.data ?? [])]}
               value={picked.childId}
               onChange={childId => setPicked({ classId, childId })}

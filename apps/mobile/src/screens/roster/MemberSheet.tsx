@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import {
   Button,
+  ButtonRow,
   CheckRow,
   InlineMessage,
-  ListRow,
   RowGroup,
   Sheet,
   Text,
@@ -27,9 +27,9 @@ interface MemberSheetProps {
 
 export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
   const { userId } = useMembership();
-  const classes = useClasses().all.filter(
-    ({ id, archived }) => !archived || member.classIds.includes(id)
-  );
+  const { all, open } = useClasses();
+  const held = all.filter(({ id }) => member.classIds.includes(id));
+  const classes = [...held, ...open.filter(schoolClass => !held.includes(schoolClass))];
   const update = useApiWrite('updateMembership');
   const [classIds, setClassIds] = useState(member.classIds);
   const { displayName, role } = member;
@@ -69,21 +69,26 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
       footer={
         <>
           <InlineMessage text={update.message} />
-          {hasClasses && (
-            <Button
-              title="Save"
-              disabled={!dirty}
-              loading={update.busy}
-              onPress={() => change({ classIds }, 'Classes saved')}
-            />
-          )}
-          {!active && (
-            <Button
-              title="Restore access"
-              loading={update.busy}
-              onPress={() => change({ status: 'active' }, `Restored ${displayName}`)}
-            />
-          )}
+          <ButtonRow>
+            {active && (
+              <Button title="Remove" variant="danger" disabled={update.busy} onPress={remove} />
+            )}
+            {hasClasses && (
+              <Button
+                title="Save"
+                disabled={!dirty}
+                loading={update.busy}
+                onPress={() => change({ classIds }, 'Classes saved')}
+              />
+            )}
+            {!active && (
+              <Button
+                title="Restore access"
+                loading={update.busy}
+                onPress={() => change({ status: 'active' }, `Restored ${displayName}`)}
+              />
+            )}
+          </ButtonRow>
         </>
       }
     >
@@ -105,16 +110,6 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
             ))}
           </RowGroup>
         </Titled>
-      )}
-      {active && (
-        <RowGroup>
-          <ListRow
-            icon="person-remove-outline"
-            title="Remove from the kindergarten"
-            danger
-            onPress={remove}
-          />
-        </RowGroup>
       )}
     </Sheet>
   );

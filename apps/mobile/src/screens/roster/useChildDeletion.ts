@@ -16,11 +16,11 @@ export const useChildDeletion = ({ id, name }: Child): (() => Promise<boolean>) 
       countOf(counts.observations, 'observation'),
       countOf(counts.growthBooks, 'growth book'),
       countOf(counts.threads, 'conversation'),
-      'every photo, and the links to guardians',
-    ];
+      'the profile and every photo',
+    ].filter(line => !line.startsWith('0 '));
     return confirm({
       title: `Delete ${name}?`,
-      message: `This also deletes, for good and for the family too:\n\n${records.map(line => `• ${line}`).join('\n')}\n\nIf the child has only left, archive instead.`,
+      message: `This cannot be undone. The family also loses:\n\n${records.map(line => `• ${line}`).join('\n')}\n\nIf the child has only left, archive instead.`,
       confirmLabel: 'Delete',
       danger: true,
     });

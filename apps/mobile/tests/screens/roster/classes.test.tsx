@@ -67,7 +67,8 @@ test("a principal changes a teacher's classes, then removes them", async () => {
   expect((await teacher.api.getMe({})).memberships).toMatchObject([{ classIds: [maple.id] }]);
 
   await press('Tess Teacher');
-  await press('Remove from the kindergarten');
+  await press('Remove');
+  await screen.findByText(/^Remove .+\?$/);
   await press('Remove');
   await screen.findByText('No teachers yet');
   expect((await teacher.api.getMe({})).memberships).toEqual([]);
@@ -79,7 +80,8 @@ test('the last principal is told why they cannot be removed', async () => {
 
   await press('Principals', 'tab');
   await press('Pat Principal');
-  await press('Remove from the kindergarten');
+  await press('Remove');
+  await screen.findByText(/^Remove .+\?$/);
   await press('Remove');
   expect(await screen.findByText(/(last|one) principal/)).toBeOnTheScreen();
 });
