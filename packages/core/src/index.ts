@@ -24,6 +24,7 @@ export * from './rules/figures';
 export * from './rules/forms';
 export * from './rules/frameworks';
 export * from './rules/login';
+export * from './rules/schedule';
 export * from './rules/scoring';
 export * from './rules/terms';
 export * from './rules/text';

@@ -18,6 +18,8 @@ export const LIMITS = {
   note: 10_000,
   resourceBody: 200_000,
   bookPages: 200,
+  /** The checks, over all its classes, that a new assignment may owe for past due dates. */
+  pastChecks: 5000,
   defaultPage: 50,
   page: 200,
   passwordMin: 8,

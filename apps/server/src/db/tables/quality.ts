@@ -1,17 +1,108 @@
-import type { QualityRecord, TemplateKind } from '@sprout/core';
+import type {
+  ActionItem,
+  DimensionScore,
+  QualityRecord,
+  QualityScore,
+  Repeat,
+  Schedule,
+  TemplateKind,
+} from '@sprout/core';
+
+import type { Flag } from '../database';
+import type { Authored, Json } from './common';
+
+/** What a submit works out, so that no list has to. */
+export interface RecordOutcome {
+  percent: number | null;
+  dimensionScores: DimensionScore[];
+  lowItemIds: string[];
+}
 
 export interface QualityTables {
-  assignments: { id: string; kindergartenId: string; createdBy: string; seq: number };
+  /** Rises with each change that monitoring can see. Its row lock makes those changes take turns. */
+  qualityRevisions: { kindergartenId: string; revision: number };
+  assignments: Authored & {
+    kindergartenId: string;
+    templateId: string;
+    classIds: Json<string[]>;
+    firstDueOn: string;
+    repeat: Repeat;
+    endsOn: string | null;
+    pauses: Json<Schedule['pauses']>;
+    /** Checks due before this date have been made. Null once there are no more to make. */
+    pendingFrom: string | null;
+  };
+  excusedChecks: { assignmentId: string; dueOn: string; classId: string; kindergartenId: string };
   qualityRecords: {
     id: string;
     kindergartenId: string;
     classId: string;
     templateId: string;
+    /** Null on a scheduled check that nobody has started. */
+    templateVersion: number | null;
     kind: TemplateKind;
     status: QualityRecord['status'];
-    createdBy: string;
+    assignmentId: string | null;
+    dueOn: string | null;
+    completedOn: string | null;
+    submittedAt: string | null;
+    /** With `seq`, the record's place in time: where it was first submitted, or else due or started. */
+    day: string;
+    seq: number;
+    /** Null on a scheduled check. */
+    createdBy: string | null;
+    createdAt: string;
+    raterId: string | null;
+    /** Everybody who has changed its scores. */
+    scorerIds: Json<string[]>;
+    /** Null in a draft. */
+    outcome: Json<RecordOutcome> | null;
+    scores: Json<QualityScore[]>;
   };
-  actionItems: { id: string; kindergartenId: string; classId: string; recordId: string };
+  /** Only ever added to: a submit enters a record's figures, and a reopen enters them again to cancel them. */
+  qualityLedger: {
+    kindergartenId: string;
+    revision: number;
+    templateId: string;
+    templateVersion: number;
+    classId: string;
+    completedOn: string;
+    weight: 1 | -1;
+    /** Points and their maximum in turn: overall, then for each dimension in the version's order. */
+    totals: Json<number[]>;
+    /** Each item's score in the version's order; null where it is not applicable. */
+    marks: Json<(number | null)[]>;
+  };
+  actionItems: {
+    id: string;
+    kindergartenId: string;
+    classId: string;
+    recordId: string;
+    templateId: string;
+    itemId: string;
+    text: string;
+    status: ActionItem['status'];
+    /** The finding as it was last submitted low, which stays readable while the record is reopened. */
+    value: number;
+    maxScore: number;
+    raterNote: string | null;
+    raterPhotoUrls: Json<string[]>;
+    raisedOn: string;
+    dueOn: string;
+    repeat: Flag;
+    assigneeId: string | null;
+    note: string | null;
+    photoUrls: Json<string[]>;
+    doneAt: string | null;
+    seq: number;
+  };
 }
 
-export const QUALITY_TABLES = ['assignments', 'qualityRecords', 'actionItems'] as const;
+export const QUALITY_TABLES = [
+  'qualityRevisions',
+  'assignments',
+  'excusedChecks',
+  'qualityRecords',
+  'qualityLedger',
+  'actionItems',
+] as const;

@@ -1,0 +1,84 @@
+import { isOverdue, notFound, type ActionItem, type QualityRecord } from '@sprout/core';
+
+import type { Db } from '../../db/database';
+import { precompiled } from '../../db/precompiled';
+import type { Tables } from '../../db/tables';
+import { fromJson } from '../../db/tables/common';
+import { todayAt, type Context, type WriteContext } from '../../kernel/context';
+import { replaceAttachments } from '../../uploads/attachments';
+
+export type ActionRow = Tables['actionItems'];
+
+/** Action items as `a`, with the names that go with them. */
+export const selectActions = (db: Db) =>
+  db
+    .selectFrom('actionItems as a')
+    .leftJoin('classes as c', 'c.id', 'a.classId')
+    .leftJoin('users as u', 'u.id', 'a.assigneeId')
+    .selectAll('a')
+    .select(['c.name as className', 'u.displayName as assigneeName'])
+    .$narrowType<{ className: string }>();
+
+export const presentAction = (
+  row: ActionRow & Pick<ActionItem, 'className' | 'assigneeName'>,
+  today: string
+): ActionItem => ({
+  id: row.id,
+  recordId: row.recordId,
+  templateId: row.templateId,
+  itemId: row.itemId,
+  classId: row.classId,
+  className: row.className,
+  text: row.text,
+  status: row.status,
+  value: row.value,
+  maxScore: row.maxScore,
+  raterNote: row.raterNote,
+  raterPhotoUrls: fromJson(row.raterPhotoUrls),
+  raisedOn: row.raisedOn,
+  dueOn: row.dueOn,
+  late: row.status === 'open' && isOverdue(row.dueOn, today),
+  repeat: row.repeat === 1,
+  assigneeId: row.assigneeId,
+  assigneeName: row.assigneeName,
+  note: row.note,
+  photoUrls: fromJson(row.photoUrls),
+  doneAt: row.doneAt,
+});
+
+export async function readAction(ctx: Context, { id }: { id: string }): Promise<ActionItem> {
+  const row = await selectActions(ctx.db).where('a.id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('action item');
+  return presentAction(row, todayAt(ctx, row.kindergartenId));
+}
+
+export const selectActionsOfRecord = precompiled((db, { id }: { id: string }) =>
+  selectActions(db).where('a.recordId', '=', id).orderBy('a.seq').compile()
+);
+
+/** In the order in which they were raised. */
+export async function actionItemsOf(ctx: Context, record: QualityRecord): Promise<ActionItem[]> {
+  const today = todayAt(ctx, record.kindergartenId);
+  const rows = await selectActionsOfRecord(ctx.db, { id: record.id });
+  return rows.map(row => presentAction(row, today));
+}
+
+type Photos = Pick<ActionRow, 'photoUrls' | 'raterPhotoUrls'>;
+
+const photosOf = (row?: Photos): string[] =>
+  row ? [...fromJson(row.raterPhotoUrls), ...fromJson(row.photoUrls)] : [];
+
+/** An item holds the rater's photos too, so that its class can see them while the record is a draft again. */
+export const holdPhotos = (
+  ctx: WriteContext,
+  id: string,
+  before: Photos | undefined,
+  after: Photos
+): Promise<void> =>
+  replaceAttachments(
+    ctx,
+    { kind: 'actionItems', id },
+    photosOf(before),
+    photosOf(after),
+    'photoUrls'
+  );

@@ -1,0 +1,36 @@
+import { sql, type RawBuilder } from 'kysely';
+
+import { badField } from '@sprout/core';
+
+import { demandReach, openIn, within } from '../access';
+import type { Context } from '../kernel/context';
+
+/**
+ * Checks access to a list of quality data, and answers its filter. The filter names classes or
+ * the kindergarten but never both, so that the database takes the narrower index.
+ */
+export async function allowList(
+  ctx: Context,
+  table: string,
+  { kindergartenId, classId }: { kindergartenId: string; classId?: string | undefined }
+): Promise<RawBuilder<boolean>> {
+  const reach = demandReach(ctx.caller, 'quality.read', kindergartenId);
+  if (classId !== undefined) {
+    await openIn(ctx, kindergartenId, 'classes', classId, 'quality.read');
+    return sql`${sql.ref(`${table}.classId`)} = ${classId}`;
+  }
+  return reach.everything
+    ? sql`${sql.ref(`${table}.kindergartenId`)} = ${kindergartenId}`
+    : within(reach, `${table}.classId`);
+}
+
+export interface Period {
+  from?: string | undefined;
+  to?: string | undefined;
+}
+
+/** A period's first and last day, with an open end put beyond any date that can be stored. */
+export function boundsOf({ from = '1000-01-01', to = '2999-12-31' }: Period): [string, string] {
+  if (from > to) throw badField('to', 'Must not be before the start');
+  return [from, to];
+}

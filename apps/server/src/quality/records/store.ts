@@ -1,0 +1,100 @@
+import { sql } from 'kysely';
+
+import { isOverdue, notFound, type QualityRecord } from '@sprout/core';
+
+import type { Db } from '../../db/database';
+import type { Ordering } from '../../db/paging';
+import { precompiled } from '../../db/precompiled';
+import type { Tables } from '../../db/tables';
+import { fromJson } from '../../db/tables/common';
+import { todayAt, type Context } from '../../kernel/context';
+
+export type RecordRow = Tables['qualityRecords'];
+
+export const IN_TIME: Ordering = { by: ['r.day', 'r.seq', 'r.id'] };
+
+/** Records as `r`, with their class as `c` and the names that go with them. */
+export const selectRecords = (db: Db) =>
+  db
+    .selectFrom('qualityRecords as r')
+    // Left joins keep the records as the outer loop, in the order of their index.
+    .leftJoin('classes as c', 'c.id', 'r.classId')
+    .leftJoin('forms as f', 'f.id', 'r.templateId')
+    .leftJoin('users as u', 'u.id', 'r.raterId')
+    .selectAll('r')
+    .select([
+      'c.name as className',
+      'f.name as templateName',
+      'f.version as latestVersion',
+      'u.displayName as raterName',
+    ])
+    .$narrowType<{ className: string; templateName: string; latestVersion: number }>();
+
+export type NamedRecordRow = RecordRow & {
+  className: string;
+  templateName: string;
+  latestVersion: number;
+  raterName: string | null;
+};
+
+export function presentRecord(row: NamedRecordRow, today: string): QualityRecord {
+  const outcome = row.outcome === null ? undefined : fromJson(row.outcome);
+  return {
+    id: row.id,
+    kindergartenId: row.kindergartenId,
+    templateId: row.templateId,
+    templateVersion: row.templateVersion ?? row.latestVersion,
+    templateName: row.templateName,
+    kind: row.kind,
+    classId: row.classId,
+    className: row.className,
+    raterId: row.raterId,
+    raterName: row.raterName,
+    assignmentId: row.assignmentId,
+    scores: fromJson(row.scores),
+    status: row.status,
+    dueOn: row.dueOn,
+    overdue: row.status === 'draft' && isOverdue(row.dueOn, today),
+    completedOn: row.completedOn,
+    submittedAt: row.submittedAt,
+    createdAt: row.createdAt,
+    percent: outcome?.percent ?? null,
+    dimensionScores: outcome?.dimensionScores ?? [],
+  };
+}
+
+const selectOne = precompiled((db, { id }: { id: string }) =>
+  selectRecords(db).where('r.id', '=', id).compile()
+);
+
+export async function readRecord(ctx: Context, { id }: { id: string }): Promise<QualityRecord> {
+  const [row] = await selectOne(ctx.db, { id });
+  if (!row) throw notFound('record');
+  return presentRecord(row, todayAt(ctx, row.kindergartenId));
+}
+
+export type Place = Pick<RecordRow, 'id' | 'classId' | 'templateId' | 'day' | 'seq'>;
+
+const selectNeighbour = (side: '<' | '>', order: 'asc' | 'desc') =>
+  precompiled((db, { id, classId, templateId, day, seq }: Place) =>
+    selectRecords(db)
+      .where('r.classId', '=', classId)
+      .where('r.templateId', '=', templateId)
+      .where('r.status', '=', 'submitted')
+      .where(({ eb, refTuple, tuple }) =>
+        eb(refTuple('r.day', 'r.seq', 'r.id'), side, tuple(day, seq, id))
+      )
+      .orderBy('r.day', order)
+      .orderBy('r.seq', order)
+      .orderBy('r.id', order)
+      .limit(sql.lit(1))
+      .compile()
+  );
+const NEIGHBOURS = { before: selectNeighbour('<', 'desc'), after: selectNeighbour('>', 'asc') };
+
+/** The class's submitted record of a template just before or after a place in time. */
+export const findNeighbour = async (
+  db: Db,
+  side: keyof typeof NEIGHBOURS,
+  place: Place
+): Promise<NamedRecordRow | undefined> => (await NEIGHBOURS[side](db, place))[0];

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+
+import type { QualityRecord } from '@sprout/core';
+
+import type { Db } from '../../db/database';
+import { precompiled } from '../../db/precompiled';
+import { presentRecord, selectRecords } from '../records/store';
+
+/** The scheduled checks that classes in use have still to submit, the earliest due first. */
+export const selectWaitingChecks = (db: Db) =>
+  selectRecords(db)
+    .where('r.status', '=', 'draft')
+    .where('r.dueOn', 'is not', null)
+    .where(sql<boolean>`coalesce(c.archived, 0) = 0`)
+    .orderBy('r.dueOn')
+    .orderBy('r.seq');
+
+interface OverdueQuery extends Record<string, string | number> {
+  kindergartenId: string;
+  today: string;
+  limit: number;
+}
+
+const selectOverdue = precompiled((db, { kindergartenId, today, limit }: OverdueQuery) =>
+  selectWaitingChecks(db)
+    .where('r.kindergartenId', '=', kindergartenId)
+    .where('r.dueOn', '<', today)
+    .limit(limit)
+    .compile()
+);
+
+export const overdueChecks = async (db: Db, query: OverdueQuery): Promise<QualityRecord[]> =>
+  (await selectOverdue(db, query)).map(row => presentRecord(row, query.today));
