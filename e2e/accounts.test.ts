@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 
+import { createSchool, signUp } from '../apps/server/tests/support';
+
 import { test } from './support/test';
 import type { Visit } from './support/visit';
 
@@ -51,7 +53,7 @@ test('acceptance 1 to 3: a kindergarten, its teacher, and a code that works once
   await teacher.see('Sunflower');
   expect(await tabsOf(teacher)).toEqual(['Home', 'Children', 'Messages', 'Resources', 'Me']);
 
-  const latecomer = await sprout.open(await sprout.register('Lee Late'));
+  const latecomer = await sprout.open(await signUp(sprout, 'Lee Late'));
   await redeem(latecomer, code);
   await latecomer.see('Invite invalid');
 });
@@ -65,7 +67,7 @@ test('an unreachable server keeps the form, and a 401 returns to Sign in', async
   await visitor.see("Can't reach the server. Try again.");
   expect(await visitor.find('textbox', 'Phone or e-mail').inputValue()).toBe('pat@example.org');
 
-  const person = await sprout.register('Pat Principal');
+  const person = await signUp(sprout, 'Pat Principal');
   await person.api.createKindergarten({ name: 'Riverside' });
   const principal = await sprout.open(person);
   await person.api.logout({});
@@ -76,7 +78,7 @@ test('an unreachable server keeps the form, and a 401 returns to Sign in', async
 test("a child's birth date and address survive a reload, and strangers get no access", async ({
   sprout,
 }) => {
-  const person = await sprout.register('Pat Principal');
+  const person = await signUp(sprout, 'Pat Principal');
   const { id: kindergartenId } = await person.api.createKindergarten({ name: 'Riverside' });
   const { id: classId } = await person.api.createClass({
     kindergartenId,
@@ -102,8 +104,35 @@ test("a child's birth date and address survive a reload, and strangers get no ac
   await principal.page.reload();
   expect(await birthDate.inputValue()).toBe('2022-03-01');
 
-  const other = await sprout.register('Olga Other');
+  const other = await signUp(sprout, 'Olga Other');
   await other.api.createKindergarten({ name: 'Hillside' });
   const stranger = await sprout.open(other, { path: `classes/${classId}` });
   await stranger.see('No access');
+});
+
+test("the browser's Back asks before dropping a form, and a child's photo is kept", async ({
+  sprout,
+}) => {
+  const { teacher, childId } = await createSchool(sprout);
+  const { page, find, see } = await sprout.open(teacher, { path: 'children' });
+  await find('button', /Amara/).click();
+  await find('button', 'Edit child').click();
+  await find('radio', 'Girl').press('Space');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    find('button', 'Add a photo').click(),
+  ]);
+  await chooser.setFiles('apps/mobile/assets/icon.png');
+  await see('Change photo');
+
+  await page.evaluate('history.back()');
+  await find('button', 'Keep editing').click();
+  await expect.poll(() => page.url()).toContain('child-editor');
+  await find('button', 'Save').click();
+  await find('tab', 'Guardians').waitFor();
+  await expect.poll(() => page.url()).toContain(`children/${childId}`);
+  expect(await teacher.api.getChild({ id: childId })).toMatchObject({
+    sex: 'female',
+    photoUrl: expect.stringMatching(/^\/uploads\//),
+  });
 });

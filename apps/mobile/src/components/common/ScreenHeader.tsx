@@ -30,7 +30,7 @@ export const ScreenHeader = ({ leading, title, subtitle, action, large }: Screen
         />
       )}
       {leading && <View className="mr-1.5">{leading}</View>}
-      <View className="min-w-0 flex-1">
+      <View className={large && !subtitle ? 'max-w-full grow pr-2' : 'min-w-0 flex-1'}>
         <Text role="heading" aria-level={1} variant={large ? 'display' : 'title'} numberOfLines={2}>
           {title}
         </Text>
@@ -40,7 +40,9 @@ export const ScreenHeader = ({ leading, title, subtitle, action, large }: Screen
           </Text>
         )}
       </View>
-      {action && <View className="max-w-[55%] flex-row items-center justify-end">{action}</View>}
+      {action && (
+        <View className="max-w-[55%] shrink flex-row items-center justify-end">{action}</View>
+      )}
     </View>
   );
 };

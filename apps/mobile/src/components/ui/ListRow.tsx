@@ -36,8 +36,11 @@ export const ListRow = ({
   const content = (
     <>
       {icon ? <Avatar icon={icon} tone={danger ? 'low' : 'action'} /> : leading}
-      <RowText {...{ title, subtitle, subtitleLines }} color={danger ? 'low' : 'ink'} />
-      {trailing}
+      {/* With large text, what trails drops under the title instead of squeezing it. */}
+      <View className="min-w-0 flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
+        <RowText {...{ title, subtitle, subtitleLines }} color={danger ? 'low' : 'ink'} />
+        {trailing}
+      </View>
     </>
   );
 

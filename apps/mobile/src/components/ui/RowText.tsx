@@ -11,7 +11,7 @@ interface RowTextProps {
 }
 
 export const RowText = ({ title, subtitle, color, subtitleLines }: RowTextProps) => (
-  <View className="min-w-0 flex-1">
+  <View className="min-w-0 shrink grow basis-[5.5rem]">
     <Text variant="strong" color={color}>
       {title}
     </Text>

@@ -100,7 +100,7 @@ test('only the principal deletes a child, after reading what goes', async () => 
   await press('Amara O.');
   await press('Edit child');
   await press('Delete child');
-  await screen.findByText(/• 1 observation\n/);
+  await screen.findByText(/• 1 observation\b/);
   await press('Delete');
   expect(await screen.findByText('No children yet')).toBeOnTheScreen();
 });
