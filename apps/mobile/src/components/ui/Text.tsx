@@ -10,6 +10,7 @@ const VARIANTS = {
   label: 'font-semibold text-small',
   caption: 'font-normal text-small',
   tiny: 'font-semibold text-tiny',
+  axis: 'font-normal text-tiny tracking-tighter',
   overline: 'font-semibold text-tiny uppercase tracking-wider',
 };
 
