@@ -1,32 +1,15 @@
 import { sql } from 'kysely';
-import { LRUCache } from 'lru-cache';
 
-import type { QualityTasks } from '@sprout/core';
+import { plusMonths, type QualityTasks } from '@sprout/core';
 
-import { perDatabase } from './per-database';
-import type { Db } from '../db/database';
+import { untilChanged, type Moment } from './memory';
 import type { Context } from '../kernel/context';
 
 type ActionCounts = QualityTasks['actionItems'];
 
-interface ClassBacklog extends ActionCounts {
-  id: string;
-  overdue: number;
-}
-
-const KINDERGARTENS_KEPT = 2000;
-
-const countsIn = perDatabase(
-  () => new LRUCache<string, { asOf: string; classes: ClassBacklog[] }>({ max: KINDERGARTENS_KEPT })
-);
-
-async function countByClass(
-  db: Db,
-  kindergartenId: string,
-  today: string
-): Promise<ClassBacklog[]> {
+const countByClass = untilChanged(async (db, { kindergartenId, today }) => {
   const openItems = sql`from "actionItems" where "classId" = c.id and status = 'open'`;
-  const { rows } = await sql<ClassBacklog>`
+  const { rows } = await sql<ActionCounts & { id: string; overdue: number }>`
     select c.id,
       (select count(*) ${openItems}) as open,
       (select count(*) ${openItems} and "dueOn" < ${today}) as late,
@@ -35,31 +18,17 @@ async function countByClass(
         where "classId" = c.id and status = 'draft' and "dueOn" < ${today} and c.archived = 0) as overdue
     from classes c where c."kindergartenId" = ${kindergartenId}`.execute(db);
   return rows;
-}
+});
 
-export interface Moment {
-  kindergartenId: string;
-  revision: number;
-  today: string;
-}
-
-/** What is open and overdue in some classes. It is counted again only after a change or at midnight. */
+/** How much is open and overdue in some classes. */
 export async function backlogOf(
   ctx: Context,
-  { kindergartenId, revision, today }: Moment,
+  moment: Moment,
   includes: (classId: string) => boolean = () => true
 ): Promise<Pick<QualityTasks, 'overdueCount' | 'actionItems'>> {
-  const cache = countsIn(ctx);
-  const asOf = `${revision} ${today}`;
-  let counted = cache.get(kindergartenId);
-  if (counted?.asOf !== asOf) {
-    counted = { asOf, classes: await countByClass(ctx.db, kindergartenId, today) };
-    cache.set(kindergartenId, counted);
-  }
-
   let overdueCount = 0;
   const actionItems: ActionCounts = { open: 0, late: 0, nextDueOn: null };
-  for (const { id, overdue, open, late, nextDueOn } of counted.classes) {
+  for (const { id, overdue, open, late, nextDueOn } of await countByClass(ctx, moment)) {
     if (!includes(id)) continue;
     overdueCount += overdue;
     actionItems.open += open;
@@ -69,3 +38,27 @@ export async function backlogOf(
   }
   return { overdueCount, actionItems };
 }
+
+/** The action items of this month and the two before, and how many of them are done. */
+export const actionsByMonth = untilChanged(async (db, { kindergartenId, today }) => {
+  const days = await db
+    .selectFrom('actionItems')
+    .select(['raisedOn', 'status', sql<number>`count(*)`.as('count')])
+    .where('kindergartenId', '=', kindergartenId)
+    .where('raisedOn', '>=', plusMonths(`${today.slice(0, 7)}-01`, -2))
+    // Grouping as the index does saves a sort.
+    .groupBy(['raisedOn', 'status'])
+    .orderBy('raisedOn')
+    .execute();
+  const months = new Map<string, { month: string; raised: number; done: number }>();
+  for (const { raisedOn, status, count } of days) {
+    const month = raisedOn.slice(0, 7);
+    const { raised = 0, done = 0 } = months.get(month) ?? {};
+    months.set(month, {
+      month,
+      raised: raised + count,
+      done: done + (status === 'done' ? count : 0),
+    });
+  }
+  return [...months.values()];
+});

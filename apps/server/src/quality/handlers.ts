@@ -1,9 +1,11 @@
 import { actionHandlers } from './actions/handlers';
+import { allowDashboard, readDashboard } from './dashboard/read-dashboard';
 import { draftHandlers } from './records/drafts';
 import { readingHandlers } from './records/reading';
 import { submitHandlers } from './records/submit';
 import { assignmentHandlers } from './schedule/assignments';
 import { punctualityHandlers } from './schedule/punctuality';
+import { read } from '../kernel/handler';
 
 export const qualityHandlers = {
   ...draftHandlers,
@@ -12,4 +14,5 @@ export const qualityHandlers = {
   ...actionHandlers,
   ...assignmentHandlers,
   ...punctualityHandlers,
+  ...read('getQualityDashboard', { allow: allowDashboard, run: readDashboard }),
 };

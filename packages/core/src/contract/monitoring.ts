@@ -62,7 +62,12 @@ export const qualityDashboardSchema = z.object({
   /** The longest overdue first; `overdueCount` counts those past the first page too. */
   overdue: z.array(qualityRecordSchema),
   overdueCount: num,
-  actionItems: z.object({ open: num, late: num }),
+  actionItems: z.object({
+    open: num,
+    late: num,
+    /** By the month of `raisedOn`, for this month and the two before, whatever the period. */
+    byMonth: z.array(z.object({ month: str, raised: num, done: num })),
+  }),
   classes: z.array(named),
   /** The templates in view, each with its own figures, since templates are never averaged together. */
   templates: z.array(
@@ -71,6 +76,8 @@ export const qualityDashboardSchema = z.object({
       dimensions: z.array(named),
       average: maybeNum,
       records: num,
+      /** Each class's mean overall score, and its latest `completedOn` in the period. */
+      classScores: z.array(z.object({ classId: str, percent: num, records: num, lastOn: str })),
       unvisitedClassIds: strings,
       /** By `YYYY-MM`, for the kindergarten or for `trendClassId`. */
       trend: z.array(z.object({ month: str, percent: num, records: num })),

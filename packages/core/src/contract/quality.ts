@@ -92,6 +92,7 @@ export const actionItemSchema = z.object({
   id: str,
   recordId: str,
   templateId: str,
+  templateName: str,
   itemId: str,
   classId: str,
   className: str,

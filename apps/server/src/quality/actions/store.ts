@@ -14,18 +14,20 @@ export const selectActions = (db: Db) =>
   db
     .selectFrom('actionItems as a')
     .leftJoin('classes as c', 'c.id', 'a.classId')
+    .leftJoin('forms as f', 'f.id', 'a.templateId')
     .leftJoin('users as u', 'u.id', 'a.assigneeId')
     .selectAll('a')
-    .select(['c.name as className', 'u.displayName as assigneeName'])
-    .$narrowType<{ className: string }>();
+    .select(['c.name as className', 'f.name as templateName', 'u.displayName as assigneeName'])
+    .$narrowType<{ className: string; templateName: string }>();
 
 export const presentAction = (
-  row: ActionRow & Pick<ActionItem, 'className' | 'assigneeName'>,
+  row: ActionRow & Pick<ActionItem, 'className' | 'templateName' | 'assigneeName'>,
   today: string
 ): ActionItem => ({
   id: row.id,
   recordId: row.recordId,
   templateId: row.templateId,
+  templateName: row.templateName,
   itemId: row.itemId,
   classId: row.classId,
   className: row.className,

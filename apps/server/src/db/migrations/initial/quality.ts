@@ -124,6 +124,7 @@ export async function createQualityTables(db: Db): Promise<void> {
       unique: [['recordId', 'itemId']],
       indexes: [
         ['kindergartenId', 'seq'],
+        ['kindergartenId', 'raisedOn', 'status'],
         ['kindergartenId', 'status', 'dueOn', 'seq'],
         ['classId', 'seq'],
         ['classId', 'status', 'dueOn', 'seq'],

@@ -1,0 +1,138 @@
+import { LIMITS, type ParsedInputOf, type QualityDashboard } from '@sprout/core';
+
+import { scoreIndexAt } from './score-index';
+import { dayNumber } from './sheet';
+import { figuresOf, type TemplateFigures, type View } from './template-figures';
+import { demand, openIn } from '../../access';
+import { precompiled } from '../../db/precompiled';
+import { todayAt, type Context } from '../../kernel/context';
+import { actionsByMonth, backlogOf } from '../backlog';
+import { boundsOf } from '../list-scope';
+import { catchUp } from '../schedule/checks';
+import { overdueChecks } from '../schedule/overdue';
+import { closestMatch, openTemplate, type TemplateRow } from '../templates';
+
+type DashboardInput = ParsedInputOf<'getQualityDashboard'>;
+
+const selectClasses = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
+  db
+    .selectFrom('classes')
+    .select(['id', 'name', 'archived'])
+    .where('kindergartenId', '=', kindergartenId)
+    .orderBy('sortName')
+    .orderBy('id')
+    .compile()
+);
+
+const selectTemplates = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
+  db
+    .selectFrom('forms')
+    .select(['id as templateId', 'name', 'kind', 'version', 'archived', 'seq'])
+    .where('kindergartenId', '=', kindergartenId)
+    .where('kind', '!=', 'framework')
+    .orderBy('seq')
+    .$narrowType<Pick<TemplateRow, 'kind'>>()
+    .compile()
+);
+
+export async function allowDashboard(
+  ctx: Context,
+  { kindergartenId, templateId, trendClassId }: DashboardInput
+): Promise<void> {
+  demand(ctx.caller, 'quality.manage', { kindergartenId });
+  if (templateId !== undefined) await openTemplate(ctx, kindergartenId, templateId);
+  if (trendClassId !== undefined) await openIn(ctx, kindergartenId, 'classes', trendClassId);
+}
+
+function compare(
+  inspections: TemplateFigures,
+  selfChecks: TemplateFigures
+): QualityDashboard['templates'][number]['comparison'] {
+  return [...inspections.classScores].flatMap(([classId, { percent: inspection }]) => {
+    const selfcheck = selfChecks.classScores.get(classId)?.percent;
+    return selfcheck === undefined ? [] : [{ classId, selfcheck, inspection }];
+  });
+}
+
+export async function readDashboard(
+  ctx: Context,
+  input: DashboardInput
+): Promise<QualityDashboard> {
+  const { kindergartenId, templateId: onlyId, trendClassId } = input;
+  const [from, to] = boundsOf(input);
+  const today = todayAt(ctx, kindergartenId);
+  const moment = { kindergartenId, today, revision: await catchUp(ctx, kindergartenId, today) };
+  const [classes, templates, { overdueCount, actionItems }, byMonth] = await Promise.all([
+    selectClasses(ctx.db, { kindergartenId }),
+    selectTemplates(ctx.db, { kindergartenId }),
+    backlogOf(ctx, moment),
+    actionsByMonth(ctx, moment),
+  ]);
+  const overdue =
+    overdueCount > 0
+      ? await overdueChecks(ctx.db, { kindergartenId, today, limit: LIMITS.page })
+      : [];
+  const index = await scoreIndexAt(ctx, moment, templates);
+
+  const view: View = {
+    span: [dayNumber(from), dayNumber(to)],
+    classIds: classes.map(({ id }) => id),
+    trendClassId,
+  };
+  const worked = new Map<string, TemplateFigures>();
+  const figuresFor = (template: (typeof templates)[number]): TemplateFigures => {
+    const { templateId } = template;
+    const figures =
+      worked.get(templateId) ??
+      figuresOf(index.layoutOf(template), index.sheetsOf(templateId), view);
+    worked.set(templateId, figures);
+    return figures;
+  };
+  const comparisonFor = (template: (typeof templates)[number]): ReturnType<typeof compare> => {
+    const match = closestMatch(
+      index.layoutOf(template).items,
+      templates.filter(
+        other => other.kind !== template.kind && index.sheetsOf(other.templateId).length > 0
+      ),
+      other => index.layoutOf(other).items
+    );
+    if (!match) return [];
+    return template.kind === 'inspection'
+      ? compare(figuresFor(template), figuresFor(match))
+      : compare(figuresFor(match), figuresFor(template));
+  };
+
+  const shown = templates.filter(template =>
+    onlyId === undefined
+      ? !template.archived || figuresFor(template).records > 0
+      : template.templateId === onlyId
+  );
+  return {
+    cells: shown.flatMap(template => figuresFor(template).cells),
+    overdue,
+    overdueCount,
+    actionItems: { open: actionItems.open, late: actionItems.late, byMonth },
+    classes: classes
+      .filter(({ id, archived }) => !archived || shown.some(t => figuresFor(t).classScores.has(id)))
+      .map(({ id, name }) => ({ id, name })),
+    templates: shown.map(template => {
+      const { dimensions, average, records, trend, weakestItems, classScores } =
+        figuresFor(template);
+      return {
+        id: template.templateId,
+        name: template.name,
+        kind: template.kind,
+        dimensions,
+        average,
+        records,
+        classScores: [...classScores.values()],
+        unvisitedClassIds: classes
+          .filter(({ id, archived }) => !archived && !classScores.has(id))
+          .map(({ id }) => id),
+        trend,
+        weakestItems,
+        comparison: comparisonFor(template),
+      };
+    }),
+  };
+}
