@@ -1,0 +1,263 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+
+import { photoStore } from '@/services/photos/photo-store';
+import { signOut } from '@/services/session';
+import { scopeOf } from '@/services/sync/cache/keys';
+import { ownDrafts, viewOf } from '@/services/sync/draft-views';
+import {
+  discardDraft,
+  editComment,
+  editEntry,
+  editObservation,
+  retryDraft,
+  saveObservation,
+  submitDraft,
+} from '@/services/sync/drafts';
+import { cachedQueries } from '@/services/sync/query-client';
+import { draftKey, type QualityTarget } from '@/services/sync/queue/draft';
+import { runningQueue } from '@/services/sync/running-queue';
+import { useOverlays } from '@/store/overlays';
+import { useQueueSummary } from '@/store/queue';
+import { todayOf, useSession } from '@/store/session';
+import { newId } from '@/utils/ids';
+import { DAY_MS } from '@sprout/core';
+
+import { restartApp, signInAs, storedValues, takePhoto, teachersPhone } from './phone';
+
+const summary = () => useQueueSummary.getState();
+const allSent = () => waitFor(() => expect(summary().unsent).toBe(0));
+const held = () => waitFor(() => expect(summary().attention).toBe(1));
+const saveState = (target, save) => waitFor(() => expect(viewOf(target).status.save).toBe(save));
+const marks = ({ scores }) => scores.map(score => score.value);
+
+async function queueObservation(childId: string, photoUrls: string[] = []) {
+  const target = { kind: 'observation' as const, id: newId(), childId, label: 'Amara O.' };
+  editObservation(target, { text: 'Built a tower', photoUrls });
+  expect(await saveObservation(target)).toBe(true);
+  return target;
+}
+
+async function selfCheckOn({ principal, kindergartenId, classId }): Promise<QualityTarget> {
+  const { id: templateId } = await principal.api.createQualityTemplate({
+    kindergartenId,
+    name: 'Weekly',
+    kind: 'selfcheck',
+    dimensions: [{ name: 'Room', items: [{ id: 'tidy', text: 'Tidy', maxScore: 10 }] }],
+  });
+  return { kind: 'quality', recordId: newId(), templateId, classId, version: 1, label: 'Weekly' };
+}
+
+function fillStorage() {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  const working = setItem.getMockImplementation();
+  setItem.mockRejectedValue(new Error('database or disk is full'));
+  return () => setItem.mockImplementation(working);
+}
+
+test('taps and Submit made with no signal survive a restart, and arrive in order', async () => {
+  const phone = await teachersPhone();
+  phone.loseSignal();
+  editEntry(phone.target, 'a', { mark: 2 });
+  editEntry(phone.target, 'a', { mark: 4 });
+  editEntry(phone.target, 'b', { mark: 5 });
+  editComment(phone.target, '很好');
+  submitDraft(phone.target);
+  await saveState(phone.target, 'onDevice');
+
+  await restartApp();
+  expect(viewOf(phone.target)).toMatchObject({ comment: '很好', status: { submit: 'queued' } });
+  phone.regainSignal();
+
+  await waitFor(() => expect(viewOf(phone.target).status.submit).toBe('done'));
+  const report = await phone.principal.api.getReport({ id: viewOf(phone.target).status.reportId });
+  expect(report).toMatchObject({ comment: '很好', domainScores: [{ avg: 4.5 }] });
+  await waitFor(async () => expect(await storedValues('sprout.queue')).toEqual([]));
+});
+
+test('a check is completed on the day of the tap on Submit, not of its arrival', async () => {
+  const phone = await teachersPhone();
+  const target = await selfCheckOn(phone);
+  const tappedOn = todayOf(useSession.getState());
+  phone.loseSignal();
+  editEntry(target, 'tidy', { mark: 5, photoUrls: [await takePhoto()] });
+  submitDraft(target);
+
+  phone.backend.advance(3 * DAY_MS);
+  phone.regainSignal();
+  await allSent();
+
+  expect(await phone.principal.api.getQualityRecord({ id: target.recordId })).toMatchObject({
+    completedOn: tappedOn,
+    scores: [{ value: 5, photoUrls: [expect.stringMatching(/^\/uploads\//)] }],
+  });
+  await waitFor(async () => expect(await photoStore.list()).toEqual([]));
+});
+
+test('an old draft leaves a finished assessment alone, is kept, and holds back nothing else', async () => {
+  const phone = await teachersPhone();
+  phone.loseSignal();
+  editEntry(phone.target, 'a', { mark: 1, note: 'Typed with no signal' });
+  await queueObservation(phone.childId);
+  phone.backend.clearFaults();
+  const scores = ['a', 'b'].map(indicatorId => ({ indicatorId, value: 5 }));
+  const { id } = await phone.principal.api.createAssessment({ ...phone.place, scores });
+  const report = await phone.principal.api.submitAssessment({ id });
+
+  phone.regainSignal();
+  await waitFor(() => expect(summary()).toMatchObject({ unsent: 1, attention: 1 }));
+
+  expect(await phone.principal.api.getReport({ id: report.id })).toEqual(report);
+  expect(ownDrafts()).toMatchObject([
+    {
+      refusal: { code: 'wrong_state' },
+      pending: { edits: [{ to: { mark: 1, note: 'Typed with no signal' } }] },
+    },
+  ]);
+});
+
+test('an observation with two photos outlasts a 500, a 401 and a restart, and is sent once', async () => {
+  const phone = await teachersPhone();
+  phone.backend.addFault({ on: 'createUpload', fail: 'server_error', afterEffect: true, times: 1 });
+  phone.backend.addFault({ on: 'createUpload', fail: 'unauthenticated', times: 1 });
+  await queueObservation(phone.childId, [await takePhoto(), await takePhoto()]);
+  await waitFor(() => expect(useSession.getState().token).toBeNull());
+
+  await restartApp();
+  expect(await storedValues('sprout.queue')).toHaveLength(1);
+  await signInAs(phone.teacher);
+
+  await waitFor(async () => expect(await storedValues('sprout.queue')).toEqual([]));
+  const { items } = await phone.principal.api.listObservations({ childId: phone.childId });
+  expect(items.map(({ text, photoUrls }) => [text, photoUrls.length])).toEqual([
+    ['Built a tower', 2],
+  ]);
+  expect(phone.backend.files.ids()).toHaveLength(2);
+});
+
+test('the next user sees and sends nothing of the last one’s', async () => {
+  const phone = await teachersPhone();
+  const teachersScope = scopeOf(useSession.getState());
+  await waitFor(async () => expect((await storedValues()).join()).toContain('getClassSheet'));
+  phone.loseSignal();
+  await queueObservation(phone.childId, [await takePhoto()]);
+  await takePhoto();
+
+  const signedOut = signOut();
+  expect(useOverlays.getState().question.title).toBe('1 draft not sent yet');
+  useOverlays.getState().question.answer(true);
+  await signedOut;
+  await waitFor(async () => expect(await storedValues('sprout.cache')).toEqual([]));
+  await waitFor(async () => expect(await photoStore.list()).toHaveLength(1));
+
+  phone.regainSignal();
+  await signInAs(phone.parent);
+  await queueObservation(phone.childId);
+  await allSent();
+  await restartApp();
+
+  expect(cachedQueries(teachersScope)).toEqual([]);
+  expect(runningQueue().store.list()).toEqual([]);
+  const { items } = await phone.principal.api.listObservations({ childId: phone.childId });
+  expect(items.map(({ type }) => type)).toEqual(['home']);
+});
+
+test('a tap that cannot be stored is shown as such, is not sent, and is stored when it can be', async () => {
+  const phone = await teachersPhone();
+  const freeStorage = fillStorage();
+  editEntry(phone.target, 'a', { mark: 3 });
+
+  await saveState(phone.target, 'notStored');
+  expect(summary().storageFailed).toBe(true);
+  expect(viewOf(phone.target).entries.get('a').mark).toBe(3);
+  expect(await phone.assessment()).toBeUndefined();
+
+  freeStorage();
+  await saveState(phone.target, 'saved');
+  expect(marks(await phone.assessment())).toEqual([3]);
+  expect(summary().storageFailed).toBe(false);
+});
+
+test('a draft in a newer format is reported and never written over', async () => {
+  const phone = await teachersPhone();
+  phone.loseSignal();
+  editEntry(phone.target, 'a', { mark: 3 });
+  await saveState(phone.target, 'onDevice');
+  const [[key, text]] = await storedValues('sprout.queue');
+  expect(JSON.parse(text).format).toBe(1);
+  const newer = text.replace('"format":1', '"format":2');
+  await AsyncStorage.setItem(key, newer);
+
+  await restartApp();
+  expect(summary().attention).toBe(1);
+  editEntry(phone.target, 'b', { mark: 4 });
+  await saveState(phone.target, 'notStored');
+  expect(await AsyncStorage.getItem(key)).toBe(newer);
+
+  await runningQueue().store.removeUnreadable(draftKey(phone.target));
+  await saveState(phone.target, 'onDevice');
+});
+
+test('changes to a draft that was discarded elsewhere can start it anew', async () => {
+  const phone = await teachersPhone();
+  editEntry(phone.target, 'a', { mark: 3 });
+  await allSent();
+  await phone.principal.api.deleteAssessment({ id: (await phone.assessment()).id });
+
+  editEntry(phone.target, 'b', { mark: 4 });
+  await held();
+  retryDraft(phone.target);
+  await allSent();
+
+  expect(marks(await phone.assessment())).toEqual([4]);
+});
+
+test('a photo whose upload has been cleared from the server is sent again', async () => {
+  const phone = await teachersPhone();
+  phone.backend.addFault({ on: 'createObservation', fail: 'bad_input', times: 1 });
+  const photo = await takePhoto();
+  const target = await queueObservation(phone.childId, [photo]);
+  await held();
+  expect(ownDrafts()).toMatchObject([{ content: { photoUrls: [photo] } }]);
+  await phone.backend.services.database.write(db => db.deleteFrom('uploads').execute());
+
+  retryDraft(target);
+  await allSent();
+
+  const { photoUrls } = await phone.principal.api.getObservation({ id: target.id });
+  expect(photoUrls).toHaveLength(1);
+});
+
+test('a photo that is gone from the device is named, and the rest can go without it', async () => {
+  const phone = await teachersPhone();
+  const target = await queueObservation(phone.childId, ['local:gone', await takePhoto()]);
+  await held();
+  expect(ownDrafts()[0].refusal.photo).toBe('local:gone');
+
+  retryDraft(target);
+  await allSent();
+
+  const { photoUrls } = await phone.principal.api.getObservation({ id: target.id });
+  expect(photoUrls).toHaveLength(1);
+});
+
+test('discarding needs a connection only once the server has part of the draft', async () => {
+  const phone = await teachersPhone();
+  phone.loseSignal();
+  editEntry(phone.target, 'a', { mark: 3 });
+  await discardDraft(phone.target);
+  expect(viewOf(phone.target).status.started).toBe(false);
+
+  phone.regainSignal();
+  editEntry(phone.target, 'a', { mark: 2 });
+  await allSent();
+  phone.loseSignal();
+  editEntry(phone.target, 'b', { mark: 2 });
+  await expect(discardDraft(phone.target)).rejects.toMatchObject({ code: 'unreachable' });
+  expect(viewOf(phone.target).entries.size).toBe(2);
+
+  phone.backend.clearFaults();
+  await discardDraft(phone.target);
+  expect(viewOf(phone.target).entries.size).toBe(0);
+  expect(await phone.assessment()).toBeUndefined();
+});
