@@ -55,26 +55,26 @@ function entriesUnder(header: Header, rows: Row[]): Entry[] {
 const isHeading = (entry: Entry, next: Entry | undefined): boolean =>
   Boolean(entry.group && !entry.text && !entry.maxScore && next?.text && !next.group);
 
-function problemsOf(entry: Entry, kind: FormKind, item: FormItem): string[] {
-  const check = (label: string, rule: z.ZodType, value: unknown, shown: string): string[] => {
-    if (SPREADSHEET_ERROR.test(shown)) return [`The ${label} shows the error ${shown}`];
-    const issue = rule.safeParse(value).error?.issues[0];
-    if (!issue) return [];
-    if (shown === '') return [`The ${label} is missing`];
-    const excerpt = [...shown].length > 30 ? `${[...shown].slice(0, 30).join('')}…` : shown;
-    return [`The ${label} “${excerpt}” cannot be used. ${issue.message}`];
-  };
+/** What is wrong with a cell, if anything. `value` is what its text was read as. */
+function check(label: string, rule: z.ZodType, shown: string, value: unknown = shown): string[] {
+  if (SPREADSHEET_ERROR.test(shown)) return [`The ${label} shows the error ${shown}`];
+  const issue = rule.safeParse(value).error?.issues[0];
+  if (!issue) return [];
+  if (shown === '') return [`The ${label} is missing`];
+  const excerpt = shown.slice(0, 100).replace(/^(.{30}).+/su, '$1…');
+  return [`The ${label} “${excerpt}” cannot be used. ${issue.message}`];
+}
+
+function itemProblems(entry: Entry, kind: FormKind, item: FormItem): string[] {
   if (entry.overruns) {
     return ['There are more cells than columns. Put text that holds a comma in quotation marks'];
   }
-  const words = FORM_WORDS[kind];
   return [
-    ...check(words.group, formRules.name, entry.group, entry.group),
-    ...check(words.item, formRules.text, entry.text, entry.text),
+    ...check(FORM_WORDS[kind].item, formRules.text, entry.text),
     ...(kind === 'template'
-      ? check('maximum score', formRules.maxScore, item.maxScore, entry.maxScore)
+      ? check('maximum score', formRules.maxScore, entry.maxScore, item.maxScore)
       : []),
-    ...check('guidance', formRules.guidance, entry.guidance, entry.guidance),
+    ...check('guidance', formRules.guidance, entry.guidance),
   ];
 }
 
@@ -101,25 +101,31 @@ export async function readForm({
   const words = FORM_WORDS[kind];
   const groups = new Map<string, FormGroup>();
   const problems: Problem[] = [];
-  let name = '';
+  let group: FormGroup | undefined;
   let count = 0;
 
   entries.forEach((entry, index) => {
+    const report = (messages: string[]): void => {
+      problems.push(...messages.map(message => ({ line: entry.line, message })));
+    };
     // A blank or merged cell continues the group above it.
-    name = entry.group || name;
+    if (entry.group || !group) report(check(words.group, formRules.name, entry.group));
+    if (entry.group) {
+      const key = nameKey(entry.group);
+      if (!groups.has(key) && groups.size === LIMITS.formGroups) {
+        report([`A ${words.form} may have at most ${LIMITS.formGroups} ${words.group}s`]);
+      }
+      group = groups.get(key) ?? { id: randomUUID(), name: entry.group, items: [] };
+      groups.set(key, group);
+    }
     if (isHeading(entry, entries[index + 1])) return;
+
     const item = itemOf(entry, kind);
-    const messages = problemsOf({ ...entry, group: name }, kind, item);
-    const group = groups.get(nameKey(name)) ?? { id: randomUUID(), name, items: [] };
-    groups.set(nameKey(name), group);
-    group.items.push(item);
-    if (group.items.length === 1 && groups.size === LIMITS.formGroups + 1) {
-      messages.push(`A ${words.form} may have at most ${LIMITS.formGroups} ${words.group}s`);
-    }
+    report(itemProblems(entry, kind, item));
+    group?.items.push(item);
     if (++count === LIMITS.formItems + 1) {
-      messages.push(`A ${words.form} may have at most ${LIMITS.formItems} ${words.item}s`);
+      report([`A ${words.form} may have at most ${LIMITS.formItems} ${words.item}s`]);
     }
-    problems.push(...messages.map(message => ({ line: entry.line, message })));
   });
 
   if (count === 0) {

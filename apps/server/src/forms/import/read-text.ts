@@ -44,7 +44,10 @@ function splitRows(source: string[], delimiter: string): Row[] {
       relax_quotes: true,
       on_record: (cells, { lines }) => {
         if (lines > line) assertClosed(source.slice(line - 1, lines), delimiter);
-        rows.push({ line, cells: cells.map(cell => unguardFormula(cell).trim()) });
+        rows.push({
+          line,
+          cells: cells.slice(0, MOST_COLUMNS).map(cell => unguardFormula(cell).trim()),
+        });
         line = lines + 1;
         return null;
       },

@@ -12,6 +12,10 @@ const SLICE_BYTES = 4096;
 const MOST_PARTS = 1000;
 /** The reader fills in every empty cell up to a sheet's last row and column. */
 const MOST_CELLS = MOST_ROWS * MOST_COLUMNS * 4;
+const MOST_FILLED_CELLS = 100_000;
+
+const tooBig = (limit: string): ApiError =>
+  badFile(`A workbook may have at most ${limit}. Copy the list alone into a new one.`);
 
 export const isZip = (bytes: Uint8Array): boolean =>
   Buffer.from(bytes.subarray(0, 4)).toString('hex') === '504b0304';
@@ -22,7 +26,7 @@ function unpack(bytes: Uint8Array): Map<string, string> {
   let count = 0;
   let unpacked = 0;
   const unzip = new Unzip(file => {
-    if (++count > MOST_PARTS) throw badFile(`A workbook may have at most ${MOST_PARTS} parts.`);
+    if (++count > MOST_PARTS) throw tooBig(`${MOST_PARTS} parts`);
     const chunks: Uint8Array[] = [];
     file.ondata = (error, chunk, final) => {
       if (error) throw error;
@@ -47,26 +51,31 @@ function unpack(bytes: Uint8Array): Map<string, string> {
 const columnNumber = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
-/** The cells from A1 to a sheet's last row and last filled column. */
-function areaOf(sheet: string): number {
-  let rows = 0;
-  let columns = 1;
-  for (const [tag, letters = '', row] of sheet.matchAll(/\sr=["']([A-Z]*)(\d+)["'][^<>]{0,200}/g)) {
-    rows = Math.max(rows, Number(row));
-    if (!tag.endsWith('/')) columns = Math.max(columns, columnNumber(letters));
+/** Refuses, before they are read, sheets that would take seconds or gigabytes to read. */
+function assertModest(sheets: string[]): void {
+  let area = 0;
+  let filled = 0;
+  for (const sheet of sheets) {
+    let rows = 0;
+    let columns = 1;
+    for (const [tag, letters = '', row] of sheet.matchAll(
+      /\sr=["']([A-Z]*)(\d+)["'][^<>]{0,200}/g
+    )) {
+      rows = Math.max(rows, Number(row));
+      if (letters === '' || tag.endsWith('/')) continue;
+      columns = Math.max(columns, columnNumber(letters));
+      if (++filled > MOST_FILLED_CELLS) throw tooBig(`${MOST_FILLED_CELLS} filled cells`);
+    }
+    area += rows * columns;
   }
-  return rows * columns;
+  if (area > MOST_CELLS) throw tooBig(`${MOST_ROWS} rows and ${MOST_COLUMNS} columns`);
 }
 
 async function readSheets(bytes: Uint8Array): Promise<Row[][]> {
   const parts = unpack(bytes);
   const show = showingValues(parts.get('xl/workbook.xml') ?? '', parts.get('xl/styles.xml') ?? '');
   const sheetParts = [...parts].filter(([, xml]) => xml.includes('sheetData'));
-  if (sheetParts.reduce((sum, [, xml]) => sum + areaOf(xml), 0) > MOST_CELLS) {
-    throw badFile(
-      `A sheet may have at most ${MOST_ROWS} rows and ${MOST_COLUMNS} columns. Copy the list into a new workbook.`
-    );
-  }
+  assertModest(sheetParts.map(([, xml]) => xml));
   for (const [path, xml] of sheetParts) parts.set(path, show(xml));
 
   const files = Object.fromEntries([...parts].map(([path, xml]) => [path, Buffer.from(xml)]));
@@ -91,6 +100,9 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Row[]> {
     );
   });
   const rows = sheets.find(findHeader) ?? sheets[0] ?? [];
-  if (rows.length > MOST_ROWS) throw badFile(`A sheet may have at most ${MOST_ROWS} rows.`);
+  if (rows.length > MOST_ROWS) throw tooBig(`${MOST_ROWS} rows`);
+  // A workbook stores a repeated text once, so its size does not bound what its cells hold.
+  const length = rows.flatMap(row => row.cells).reduce((sum, cell) => sum + cell.length, 0);
+  if (length > LIMITS.importBytes) throw tooBig(`${LIMITS.importBytes} characters`);
   return rows;
 }

@@ -88,6 +88,11 @@ describe('importing a workbook', () => {
     expect((await refusalOf(file)).message).toContain('at most 5000 rows');
   });
 
+  it('refuses one long text that is repeated in every row', async () => {
+    const file = await workbook([HEADER, ...Array(400).fill(['A', 'x'.repeat(9000), 1])]);
+    expect((await refusalOf(file)).message).toContain('characters');
+  });
+
   it('refuses a cut-off workbook and another kind of archive', async () => {
     const whole = await workbook([HEADER, ['A', 'x', 1]]);
     for (const file of [
