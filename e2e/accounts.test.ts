@@ -1,9 +1,8 @@
 import { expect } from 'vitest';
 
-import { createSchool, signUp } from '../apps/server/tests/support';
-
 import { test } from './support/test';
 import type { Visit } from './support/visit';
+import { createSchool, signUp } from '../apps/server/tests/support';
 
 async function register({ find }: Visit, name: string, login: string) {
   await find('button', 'Register').click();

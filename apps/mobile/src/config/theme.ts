@@ -17,12 +17,8 @@ export const TONES = {
   high: { tint: 'bg-high-tint', ink: 'high' },
 } as const satisfies Record<Tone, { tint: string; ink: ColorName }>;
 
-/** Family names, for what cannot take a class: charts and the navigator. */
-export const FONTS = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-} as const;
+/** The family's name, for charts, which cannot take a class. */
+export const BODY_FONT = 'Inter_400Regular';
 
 /** The present scheme's raw colours, for props that cannot take a class. */
 export const usePalette = (): Palette => palette[useColorScheme() === 'dark' ? 'dark' : 'light'];

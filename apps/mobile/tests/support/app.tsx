@@ -1,6 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Role } from '@sprout/core';
-import { type Backend, createBackend, createSchool, type Person } from '@sprout/server/testing';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 import { Linking } from 'react-native';
@@ -10,6 +8,8 @@ import { loadAllScreens } from '@/navigation/screenCode';
 import { resetServices } from '@/services/lifecycle';
 import { useOverlays } from '@/store/overlays';
 import { changeSession } from '@/store/session';
+import type { Role } from '@sprout/core';
+import { type Backend, createBackend, createSchool, type Person } from '@sprout/server/testing';
 
 import { connectAppTo } from './in-memory-api';
 

@@ -1,7 +1,8 @@
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, Text } from '@/components/ui';
+import { Layer } from '@/components/ui/Layer';
 
 import { PrivateImage } from './PrivateImage';
 
@@ -20,13 +21,7 @@ export const PhotoViewer = ({ photos, index, onShow, onClose, onRemove }: PhotoV
   const title = `Photo ${index + 1} of ${photos.length}`;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Layer label={title} onDismiss={onClose}>
       <View
         className="flex-1 bg-page"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
@@ -68,6 +63,6 @@ export const PhotoViewer = ({ photos, index, onShow, onClose, onRemove }: PhotoV
           />
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 };

@@ -1,9 +1,10 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { OpenQuestion } from '@/store/overlays';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -13,14 +14,7 @@ interface ConfirmDialogProps {
 export const ConfirmDialog = ({
   question: { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer },
 }: ConfirmDialogProps) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    animationType="fade"
-    aria-label={title}
-    onRequestClose={() => answer(false)}
-  >
+  <Layer label={title} onDismiss={() => answer(false)}>
     <View className="flex-1 items-center justify-center bg-scrim px-5 py-16">
       <View className="w-full max-w-form shrink gap-5 rounded-2xl bg-card p-5">
         <ScrollView className="shrink grow-0" contentContainerClassName="gap-2">
@@ -39,5 +33,5 @@ export const ConfirmDialog = ({
         </ButtonRow>
       </View>
     </View>
-  </Modal>
+  </Layer>
 );

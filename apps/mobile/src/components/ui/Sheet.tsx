@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { confirmDiscard } from '@/store/overlays';
 
 import { IconButton } from './IconButton';
+import { Layer } from './Layer';
 import { Overlays } from './Overlays';
 import { Text } from './Text';
 
@@ -28,14 +29,7 @@ export const Sheet = ({ visible, title, onClose, dirty = false, footer, children
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Layer label={title} onDismiss={close}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View
           className="flex-1 items-center justify-end bg-scrim md:justify-center"
@@ -64,6 +58,6 @@ export const Sheet = ({ visible, title, onClose, dirty = false, footer, children
         </View>
       </KeyboardAvoidingView>
       <Overlays />
-    </Modal>
+    </Layer>
   );
 };

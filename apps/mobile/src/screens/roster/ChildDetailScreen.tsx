@@ -1,4 +1,4 @@
-import { QueryView, Screen } from '@/components/common';
+import { PendingScreen, Screen } from '@/components/common';
 import { IconButton, Segmented } from '@/components/ui';
 import { choicesOf } from '@/config/labels';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -31,12 +31,7 @@ export const ChildDetailScreen = ({ route, navigation }: RouteProps<'ChildDetail
   const query = useApiQuery('getChild', { id: childId });
 
   const child = query.data;
-  if (!child)
-    return (
-      <Screen title="Child">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+  if (!child) return <PendingScreen title="Child" query={query} />;
 
   return (
     <Screen

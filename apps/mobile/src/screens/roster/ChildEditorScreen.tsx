@@ -1,4 +1,4 @@
-import { QueryView, Screen } from '@/components/common';
+import { PendingScreen } from '@/components/common';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { RouteProps } from '@/navigation/types';
 
@@ -9,9 +9,7 @@ export const ChildEditorScreen = ({ route }: RouteProps<'ChildEditor'>) => {
   const query = useApiQuery('getChild', childId ? { id: childId } : null);
 
   return childId && !query.data ? (
-    <Screen title="Edit child">
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <PendingScreen title="Edit child" query={query} />
   ) : (
     <ChildForm child={query.data} classId={classId} />
   );

@@ -1,4 +1,4 @@
-import { QueryView, Screen } from '@/components/common';
+import { PendingScreen } from '@/components/common';
 import { Chip, ChipRow } from '@/components/ui';
 import type { RouteProps } from '@/navigation/types';
 import { dotted } from '@/utils/wording';
@@ -13,18 +13,15 @@ export const ChildrenScreen = ({ route, navigation }: RouteProps<'Children'>) =>
 
   if (!shown) {
     return (
-      <Screen title="Children" onRefresh={query.refetch}>
-        <QueryView
-          query={query}
-          empty={{
-            icon: 'people-outline',
-            title: 'You have no class yet',
-            message: 'Ask the principal to add you to one.',
-          }}
-        >
-          {() => null}
-        </QueryView>
-      </Screen>
+      <PendingScreen
+        title="Children"
+        query={query}
+        empty={{
+          icon: 'people-outline',
+          title: 'You have no class yet',
+          message: 'Ask the principal to add you to one.',
+        }}
+      />
     );
   }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { QueryView, Screen } from '@/components/common';
+import { PendingScreen } from '@/components/common';
 import { Button, IconButton, InlineMessage } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useApiWrite } from '@/hooks/useApiWrite';
@@ -22,12 +22,7 @@ export const ClassDetailScreen = ({ route }: RouteProps<'ClassDetail'>) => {
     announce(await update.run({ id: classId, archived: false }), 'Class restored');
 
   const schoolClass = query.data;
-  if (!schoolClass)
-    return (
-      <Screen title="Class">
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
+  if (!schoolClass) return <PendingScreen title="Class" query={query} />;
 
   return (
     <>

@@ -1,5 +1,6 @@
-import { PASSWORD, signUp } from '@sprout/server/testing';
 import { screen } from '@testing-library/react-native';
+
+import { PASSWORD, signUp } from '@sprout/server/testing';
 
 import { fillIn, press, renderApp, startBackend, startSchool } from '../../support/app';
 

@@ -1,7 +1,7 @@
-import { PASSWORD, signUp } from '@sprout/server/testing';
 import { screen } from '@testing-library/react-native';
 
 import { useSession } from '@/store/session';
+import { PASSWORD, signUp } from '@sprout/server/testing';
 
 import {
   fillIn,

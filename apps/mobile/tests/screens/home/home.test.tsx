@@ -1,7 +1,11 @@
-import { dateIn, plusDays } from '@sprout/core';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { press, renderApp, startSchool } from '../../support/app';
+import { dateIn, plusDays } from '@sprout/core';
+
+import { editEntry } from '@/services/sync/drafts';
+import { newId } from '@/utils/ids';
+
+import { press, renderApp, restartApp, setOnline, startSchool } from '../../support/app';
 
 async function startBusySchool() {
   const school = await startSchool();
@@ -21,7 +25,7 @@ async function startBusySchool() {
   await teacher.api.createNotice({ kindergartenId, classId, title: 'Park trip', body: 'Friday' });
   const thread = await parent.api.createThread({ childId, participantId: teacher.id });
   await parent.api.createMessage({ threadId: thread.id, text: 'Hello' });
-  return school;
+  return { ...school, template };
 }
 
 test('a teacher sees due checks, open assessments, unread messages and read counts', async () => {
@@ -51,4 +55,29 @@ test('a parent sees new notices, and no tasks or read counts', async () => {
   expect(await screen.findByText('Park trip')).toBeOnTheScreen();
   expect(screen.getByText('New')).toBeOnTheScreen();
   expect(screen.queryByText(/Due|read$/)).toBeNull();
+});
+
+test('a check started with no signal is counted, listed, and asked about at sign-out', async () => {
+  const { teacher, classId, template } = await startBusySchool();
+  await renderApp(teacher);
+  await screen.findByText('Park trip');
+  await setOnline(false);
+
+  const target = {
+    kind: 'quality',
+    recordId: newId(),
+    templateId: template.id,
+    classId,
+    version: 1,
+    label: 'Extra check',
+  } as const;
+  await act(async () => editEntry(target, template.dimensions[0]!.items[0]!.id, { mark: 4 }));
+  expect(await screen.findByText('1 draft will sync when you reconnect')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Extra check' })).toHaveTextContent(/On this device/);
+
+  await restartApp('me');
+  await press('Sign out');
+  await screen.findByText('1 draft not sent yet');
+  await press('Stay signed in');
+  expect(screen.getByText('Tess Teacher')).toBeOnTheScreen();
 });

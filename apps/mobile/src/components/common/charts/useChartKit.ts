@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { CartesianChartTheme } from 'react-native-chart-kit/v2';
 
-import { FONTS, usePalette } from '@/config/theme';
+import { BODY_FONT, usePalette } from '@/config/theme';
 import { useOffline } from '@/store/connection';
 
 export type ChartKit = typeof import('./kit');
@@ -32,6 +32,6 @@ export function useChartTheme(): CartesianChartTheme {
     axis: line,
     text: ink,
     mutedText: muted,
-    typography: { fontFamily: FONTS.regular, axisLabelSize: 11 },
+    typography: { fontFamily: BODY_FONT, axisLabelSize: 11 },
   };
 }
