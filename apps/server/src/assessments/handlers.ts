@@ -1,5 +1,7 @@
 import { classSheetHandlers } from './class-sheet';
 import { draftHandlers } from './drafts';
+import { monitoringHandlers } from './monitoring';
+import { printingHandlers } from './printing';
 import { readingHandlers } from './reading';
 import { reportHandlers } from './reports';
 import { submissionHandlers } from './submission';
@@ -10,4 +12,6 @@ export const assessmentHandlers = {
   ...readingHandlers,
   ...classSheetHandlers,
   ...reportHandlers,
+  ...printingHandlers,
+  ...monitoringHandlers,
 };

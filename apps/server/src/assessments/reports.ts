@@ -8,7 +8,7 @@ import type { Context } from '../kernel/context';
 import { read } from '../kernel/handler';
 import { presentChild } from '../roster/children';
 
-const openReport = (ctx: Context, { id }: { id: string }): Promise<Located<'reports'>> =>
+export const openReport = (ctx: Context, { id }: { id: string }): Promise<Located<'reports'>> =>
   open(ctx, 'reports', id);
 
 export async function contentOfReport(

@@ -29,3 +29,20 @@ export async function frameworksInUse(db: Db, kindergartenId: string): Promise<F
 
 export const indicatorIdsOf = ({ domains }: Framework): string[] =>
   domains.flatMap(domain => domain.indicators.map(indicator => indicator.id));
+
+export interface Outline {
+  domains: { id: string; name: string }[];
+  indicators: { id: string; text: string; domainId: string }[];
+}
+
+/** Several versions as one form, matched on id. The first version to have a part words and places it. */
+export function outlineOf(versions: readonly Framework[]): Outline {
+  const domains = new Map<string, Outline['domains'][number]>();
+  const indicators = new Map<string, Outline['indicators'][number]>();
+  for (const domain of versions.flatMap(version => version.domains)) {
+    if (!domains.has(domain.id)) domains.set(domain.id, { id: domain.id, name: domain.name });
+    for (const { id, text } of domain.indicators)
+      if (!indicators.has(id)) indicators.set(id, { id, text, domainId: domain.id });
+  }
+  return { domains: [...domains.values()], indicators: [...indicators.values()] };
+}

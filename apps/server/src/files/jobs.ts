@@ -8,6 +8,7 @@ const jobTable = {
   cleanPhoto: async () => (await import('./clean-photo')).cleanPhoto,
   exportTable: async () => (await import('./export-table')).exportTable,
   readForm: async () => (await import('../forms/import/read-form')).readForm,
+  reportPdf: async () => (await import('../assessments/pdf/report-pdf')).reportPdf,
 };
 
 export type JobName = keyof typeof jobTable;

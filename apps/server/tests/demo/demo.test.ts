@@ -41,9 +41,12 @@ test('the parent sees her two children and no others', async () => {
   expect(items.map(child => child.name)).toEqual(['Leo Chen', 'Mia Chen']);
 });
 
-test('two terms have ended and the third is running', async () => {
+test('five terms have ended and the sixth is running', async () => {
   const { items } = await demo.principal.api.listTerms({ kindergartenId: demo.kindergartenId });
 
-  expect(items.map(term => hasEnded(items, term, demo.today))).toEqual([true, true, false]);
+  expect(items.map(term => hasEnded(items, term, demo.today))).toEqual([
+    ...Array(5).fill(true),
+    false,
+  ]);
   expect(currentTerm(items, demo.today)).toEqual(demo.terms[2]);
 });

@@ -79,3 +79,6 @@ export function outlineReport({
 /** How strongly a chart colours each of its terms, from 0 to 1. The latest is the strongest. */
 export const termStrength = (at: number, count: number): number =>
   1 - (0.7 * (count - 1 - at)) / Math.max(count - 1, 2);
+
+export const averagesNote = (comparedWith: string | null): string =>
+  `Averages out of ${TOP_LEVEL}${comparedWith === null ? '' : `, with the change since ${comparedWith}`}.`;

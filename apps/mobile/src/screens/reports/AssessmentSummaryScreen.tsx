@@ -1,3 +1,36 @@
-import { Screen } from '@/components/common';
+import { QueryView, Screen } from '@/components/common';
+import type { RouteProps } from '@/navigation/types';
+import { useClasses } from '@/screens/roster/useClasses';
+import { RoundGate } from '@/screens/scoring/assessment/RoundGate';
+import { useRound } from '@/screens/scoring/assessment/useRound';
 
-export const AssessmentSummaryScreen = () => <Screen title="Assessment summary">{null}</Screen>;
+import { Summary } from './summary/Summary';
+
+const TITLE = 'Assessment summary';
+
+export const AssessmentSummaryScreen = ({ route }: RouteProps<'AssessmentSummary'>) => {
+  const { classId, ...choice } = route.params ?? {};
+  const classes = useClasses();
+  // For the whole kindergarten, the first class decides which framework is shown first.
+  const leadingId = classId ?? (classes.open[0] ?? classes.all[0])?.id;
+  const round = useRound(leadingId, choice);
+
+  return leadingId ? (
+    <RoundGate title={TITLE} query={round}>
+      {found => <Summary round={found} classId={classId} />}
+    </RoundGate>
+  ) : (
+    <Screen title={TITLE}>
+      <QueryView
+        query={classes.query}
+        empty={{
+          icon: 'people-outline',
+          title: 'No classes yet',
+          message: 'The summary fills in as classes are added and their children assessed.',
+        }}
+      >
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+};

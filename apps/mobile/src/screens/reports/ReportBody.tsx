@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, RowGroup, Text } from '@/components/ui';
 import { longDay } from '@/utils/dates';
 import { countOf, dotted } from '@/utils/wording';
-import { outlineReport, REPORT_CAVEAT, type ReportContent, TOP_LEVEL } from '@sprout/core';
+import { averagesNote, outlineReport, REPORT_CAVEAT, type ReportContent } from '@sprout/core';
 
 import { DomainRow } from './DomainRow';
 import { Highlights } from './Highlights';
@@ -40,8 +40,7 @@ export const ReportBody = ({ content }: ReportBodyProps) => {
         })}
       </RowGroup>
       <Text variant="caption" className="-mt-1 px-1">
-        Averages out of {TOP_LEVEL}
-        {chart.comparedWith && `, with the change since ${chart.comparedWith}`}.
+        {averagesNote(chart.comparedWith)}
       </Text>
       {!!report.comment.trim() && (
         <Card title="From the teacher">

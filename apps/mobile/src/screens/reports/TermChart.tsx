@@ -14,7 +14,6 @@ export const TermChart = ({ table: { terms, domains } }: TermChartProps) => {
 
   return (
     <Card title={terms.length > 1 ? 'Across terms' : 'This term'}>
-      <FrameworkNote terms={terms} />
       <GroupedBars
         label="Bar chart of each domain’s average by term"
         categories={domains.map(({ name }) => name)}
@@ -28,6 +27,7 @@ export const TermChart = ({ table: { terms, domains } }: TermChartProps) => {
         max={TOP_LEVEL}
         format={formatFigure}
       />
+      <FrameworkNote terms={terms} />
     </Card>
   );
 };

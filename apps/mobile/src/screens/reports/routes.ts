@@ -1,7 +1,7 @@
 import type { FeatureRoutes } from '@/navigation/types';
 
 export interface ReportParams {
-  Growth: undefined;
+  Growth: { childId?: string; part?: string } | undefined;
   Report: { reportId: string };
   AssessmentSummary: { classId?: string; frameworkId?: string; term?: string } | undefined;
 }

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { Chip, ChipRow } from '@/components/ui';
+import { RowText } from '@/components/ui/RowText';
+import { useToday } from '@/hooks/useToday';
+import { ChildAvatar } from '@/screens/roster/ChildAvatar';
+import { useClasses } from '@/screens/roster/useClasses';
+import { ageText } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
+import type { Child } from '@sprout/core';
+
+interface ChildChooserProps {
+  family: readonly Child[];
+  chosen: Child;
+  onChoose: (childId: string) => void;
+}
+
+/** Says whose growth is shown, and in a family with several children lets the parent switch. */
+export const ChildChooser = ({ family, chosen, onChoose }: ChildChooserProps) => {
+  const today = useToday();
+  const { nameOf } = useClasses();
+
+  return family.length > 1 ? (
+    <ChipRow>
+      {family.map(({ id, name }) => (
+        <Chip key={id} title={name} selected={id === chosen.id} onPress={() => onChoose(id)} />
+      ))}
+    </ChipRow>
+  ) : (
+    <View className="flex-row items-center gap-2.5">
+      <ChildAvatar child={chosen} size={44} />
+      <RowText
+        title={chosen.name}
+        subtitle={dotted(nameOf(chosen.classId), ageText(chosen.birthDate, today))}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,31 @@
+import { RowGroup, Text, Titled } from '@/components/ui';
+import { countOf } from '@/utils/wording';
+import { averagesNote, type SummaryFigures } from '@sprout/core';
+
+import { LevelSpread } from './LevelSpread';
+import { DomainRow } from '../DomainRow';
+
+interface DomainMeansProps {
+  figures: SummaryFigures;
+  previousTerm: string | null;
+  levels: readonly string[];
+}
+
+export const DomainMeans = ({ figures, previousTerm, levels }: DomainMeansProps) => (
+  <Titled title="Domains">
+    <RowGroup>
+      {figures.domainScores.map(({ domainId, children, ...mean }) => (
+        <DomainRow key={domainId} subtitle={countOf(children, 'child', 'children')} {...mean}>
+          {figures.spread
+            .filter(each => each.domainId === domainId)
+            .map(each => (
+              <LevelSpread key={each.indicatorId} spread={each} levels={levels} />
+            ))}
+        </DomainRow>
+      ))}
+    </RowGroup>
+    <Text variant="caption" className="px-1">
+      {averagesNote(previousTerm)} Open a domain to see how many children are at each level.
+    </Text>
+  </Titled>
+);

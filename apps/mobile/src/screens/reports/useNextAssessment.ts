@@ -1,0 +1,30 @@
+import { useLocalDrafts } from '@/hooks/useDraft';
+import { useRound } from '@/screens/scoring/assessment/useRound';
+import type { Assessment, Child } from '@sprout/core';
+
+interface NextAssessment {
+  /** What the button that opens the form says. */
+  title: string;
+  done: boolean;
+}
+
+/** Where the child stands in the current term on the class's usual framework. */
+export function useNextAssessment(
+  child: Child,
+  assessments: readonly Assessment[]
+): NextAssessment {
+  const round = useRound(child.classId, {}).data;
+  const onDevice = useLocalDrafts();
+  if (typeof round !== 'object') return { title: 'Start an assessment', done: false };
+
+  const { term, framework } = round;
+  const isCurrent = (each: Pick<Assessment, 'childId' | 'frameworkId' | 'term'>): boolean =>
+    each.childId === child.id && each.frameworkId === framework.id && each.term === term.name;
+  const stored = assessments.find(isCurrent);
+  if (stored?.status === 'submitted')
+    return { title: 'Assess another term or framework', done: true };
+
+  const begun =
+    stored ?? onDevice.some(({ target }) => target.kind === 'assessment' && isCurrent(target));
+  return { title: `${begun ? 'Continue' : 'Start'} ${term.name} assessment`, done: false };
+}
