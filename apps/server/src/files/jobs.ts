@@ -7,6 +7,8 @@ const jobTable = {
   cleanArticle: async () => (await import('../resources/clean-article')).cleanArticle,
   cleanPhoto: async () => (await import('./clean-photo')).cleanPhoto,
   exportTable: async () => (await import('./export-table')).exportTable,
+  qualityExport: async () => (await import('../quality/export/job')).qualityExport,
+  qualityPdf: async () => (await import('../quality/pdf/record-pdf')).qualityPdf,
   readForm: async () => (await import('../forms/import/read-form')).readForm,
   reportPdf: async () => (await import('../assessments/pdf/report-pdf')).reportPdf,
 };

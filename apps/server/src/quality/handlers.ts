@@ -1,5 +1,7 @@
 import { actionHandlers } from './actions/handlers';
 import { allowDashboard, readDashboard } from './dashboard/read-dashboard';
+import { exportHandlers } from './export/handler';
+import { pdfHandlers } from './pdf/handler';
 import { draftHandlers } from './records/drafts';
 import { readingHandlers } from './records/reading';
 import { submitHandlers } from './records/submit';
@@ -14,5 +16,7 @@ export const qualityHandlers = {
   ...actionHandlers,
   ...assignmentHandlers,
   ...punctualityHandlers,
+  ...pdfHandlers,
+  ...exportHandlers,
   ...read('getQualityDashboard', { allow: allowDashboard, run: readDashboard }),
 };

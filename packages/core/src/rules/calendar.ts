@@ -1,5 +1,7 @@
 import { tz, tzOffset } from '@date-fns/tz';
 import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a `YYYY-MM-DD` string: it belongs to no time zone, and sorts as text.
 
@@ -43,3 +45,6 @@ export function ageOn(birthDate: string, date: string): { years: number; months:
   const months = Math.max(0, plusMonths(birthDate, begun) > date ? begun - 1 : begun);
   return { years: Math.floor(months / 12), months: months % 12 };
 }
+
+/** "12 November 2026". */
+export const longDay = (date: string): string => format(parseISO(date), 'd MMMM yyyy');

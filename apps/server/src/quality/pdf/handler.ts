@@ -1,0 +1,33 @@
+import { uploadIdOf, wrongState } from '@sprout/core';
+
+import { open } from '../../access';
+import { todayAt } from '../../kernel/context';
+import { read } from '../../kernel/handler';
+import { readResult } from '../records/result';
+
+/** Keeps a PDF's memory and size in bounds. The document says where it leaves photos out. */
+const MOST_PHOTOS = 120;
+
+export const pdfHandlers = read('getQualityRecordPdf', {
+  allow: (ctx, { id }) => open(ctx, 'qualityRecords', id),
+  async run(ctx, _, row) {
+    const { files, jobs } = ctx.services;
+    const result = await readResult(ctx, row);
+    if (result.record.status === 'draft') throw wrongState('Submit this record before printing it');
+    const kindergarten = await open(ctx, 'kindergartens', row.kindergartenId);
+
+    const urls = new Set([
+      ...result.record.scores.flatMap(score => score.photoUrls ?? []),
+      ...result.actionItems.flatMap(item => item.photoUrls),
+    ]);
+    const photos = new Map<string, Uint8Array>();
+    for (const url of [...urls].slice(0, MOST_PHOTOS))
+      photos.set(url, await files.get(uploadIdOf(url)));
+    return jobs.run('qualityPdf', {
+      ...result,
+      kindergartenName: kindergarten.name,
+      printedOn: todayAt(ctx, row.kindergartenId),
+      photos,
+    });
+  },
+});

@@ -1,0 +1,251 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { dimensionsOf, scoresOf, setUpQuality, type Marks } from './support';
+import { localApi } from '../../src/kernel/local-api';
+import { createSchool } from '../support';
+import { statusOf } from '../support/vitest';
+
+test.each([
+  [
+    [
+      [1, 3],
+      [2, 3],
+    ],
+    50,
+  ],
+  [
+    [
+      [1, 2],
+      [9, 10],
+    ],
+    70,
+  ],
+  [
+    [
+      [1, 16],
+      [3, 16],
+    ],
+    12.5,
+  ],
+  [[[23, 80]], 28.8],
+  [
+    [
+      [1, 3],
+      [13, 24],
+    ],
+    43.8,
+  ],
+  [
+    [
+      [0, 5],
+      [5, 5],
+      [5, 5],
+    ],
+    66.7,
+  ],
+])('a cell of %j is %d', async (records, percent) => {
+  const { api, visit, submit, dashboard } = await setUpQuality();
+  for (const [value, max] of records) {
+    await api.updateQualityTemplate({
+      id: visit.id,
+      dimensions: dimensionsOf({ room: { a: max! } }),
+    });
+    await submit({ a: value! });
+  }
+
+  expect((await dashboard()).cells).toMatchObject([{ percent, records: records.length }]);
+});
+
+test('a self-check stands beside its inspection, and a class with no record has no cell', async () => {
+  const { api, classId, visit, selfCheck, addClass, submit, draft, dashboard } =
+    await setUpQuality();
+  const [maple, gone] = [await addClass('Maple'), await addClass('Gone')];
+  await submit({ a: 4, b: 10, c: null });
+  await submit({ a: 9, b: 9, c: 9 }, { template: selfCheck });
+  await draft({ a: 1, b: 1, c: 1 }, { classId: maple.id });
+  await api.updateClass({ id: gone.id, archived: true });
+
+  const { cells, classes, templates } = await dashboard({ templateId: undefined });
+
+  expect(cells.map(cell => [cell.templateId, cell.dimensionId, cell.percent])).toEqual([
+    [visit.id, 'room', 70],
+    [selfCheck.id, 'room', 90],
+    [selfCheck.id, 'talk', 90],
+  ]);
+  expect(classes.map(each => each.name)).toEqual(['Maple', 'Sunflower']);
+  expect(templates.find(each => each.id === visit.id)).toMatchObject({
+    unvisitedClassIds: [maple.id],
+    comparison: [{ classId, inspection: 70, selfcheck: 90 }],
+    weakestItems: [{ itemId: 'a', percent: 40, lowClasses: 1 }],
+  });
+  expect((await dashboard({ trendClassId: maple.id })).templates[0]?.trend).toEqual([]);
+});
+
+test('another server process sees each change at once, and a fresh one reads the same', async () => {
+  const { backend, api, principal, kindergartenId, submit, rescore } = await setUpQuality();
+  // What a process holds in memory belongs to its database handle.
+  const startProcess = () =>
+    localApi({ ...backend.services, database: { ...backend.services.database } }, principal.token);
+  const other = startProcess();
+  const room = async () => (await other.getQualityDashboard({ kindergartenId })).cells[0]?.percent;
+
+  expect(await room()).toBeUndefined();
+  const first = await submit({ a: 2, b: 2, c: 9 });
+  expect(await room()).toBe(20);
+  const second = await submit({ a: 8, b: 8, c: 9 });
+  await rescore(first.record.id, { a: 10, b: 10 });
+  expect(await room()).toBe(90);
+  await api.reopenQualityRecord(second.record);
+  await api.deleteQualityRecord(second.record);
+  expect(await room()).toBe(100);
+  expect(await startProcess().getQualityDashboard({ kindergartenId })).toEqual(
+    await other.getQualityDashboard({ kindergartenId })
+  );
+});
+
+test('refuses another kindergarten’s data and a period that runs backwards', async () => {
+  const { backend, visit, dashboard } = await setUpQuality();
+  const { kindergartenId, principal, classId } = await createSchool(backend);
+
+  expect(await statusOf(dashboard({ kindergartenId }))).toBe(403);
+  expect(await statusOf(dashboard({ trendClassId: classId }))).toBe(403);
+  expect(
+    await statusOf(principal.api.getQualityDashboard({ kindergartenId, templateId: visit.id }))
+  ).toBe(403);
+  expect(await statusOf(dashboard({ from: '2027-02-02', to: '2027-02-01' }))).toBe(400);
+});
+
+const VERSIONS: Record<string, Record<string, number>>[] = [
+  { room: { a: 10, b: 6 }, talk: { c: 16 } },
+  { talk: { c: 8, b: 3 }, play: { d: 5 } },
+  { room: { a: 80, d: 5 }, talk: { c: 7 } },
+];
+const DAYS = ['2026-12-31', '2027-01-01', '2027-01-31', '2027-02-28', '2027-03-01'];
+
+type Share = [points: number, of: number];
+interface Plain {
+  classId: string;
+  on: string;
+  shape: (typeof VERSIONS)[number];
+  marks: Marks;
+}
+
+function shareOf(
+  { shape, marks }: Plain,
+  counts: (dimension: string, item: string) => boolean
+): Share {
+  const share: Share = [0, 0];
+  for (const [dimension, items] of Object.entries(shape)) {
+    for (const [item, max] of Object.entries(items)) {
+      if (marks[item] === null || !counts(dimension, item)) continue;
+      share[0] += marks[item]!;
+      share[1] += max;
+    }
+  }
+  return share;
+}
+
+/** School arithmetic on fractions, sharing nothing with the server's. */
+function plainMean(records: Plain[], counts: Parameters<typeof shareOf>[1] = () => true) {
+  const shares = records.map(record => shareOf(record, counts)).filter(([, of]) => of > 0);
+  if (shares.length === 0) return undefined;
+  const common = shares.reduce((product, [, of]) => product * BigInt(of), 1n);
+  const top = shares.reduce(
+    (sum, [points, of]) => sum + (BigInt(points) * common) / BigInt(of),
+    0n
+  );
+  const hundredths = Number((top * 10_000n) / (common * BigInt(shares.length)));
+  return { percent: Math.floor((hundredths + 5) / 10) / 10, records: shares.length };
+}
+
+test('stored percentages and the dashboard match plain arithmetic through any history', async () => {
+  const { api, classId: sunflower, addClass, addTemplate, dashboard } = await setUpQuality();
+  const classIds = [(await addClass('Maple')).id, sunflower];
+  const rolls = fc.array(fc.option(fc.nat(80), { freq: 5 }), { minLength: 3, maxLength: 3 });
+  const day = fc.constantFrom(...DAYS);
+  const step = fc.record({
+    classId: fc.constantFrom(...classIds),
+    on: day,
+    version: fc.nat(2),
+    rolls,
+    then: fc.oneof(fc.constantFrom('keep', 'keep', 'reopen', 'discard'), rolls),
+    period: fc.tuple(day, day).map(days => days.sort()),
+  });
+  const marksFor = (shape: Plain['shape'], rolled: (number | null)[]): Marks =>
+    Object.fromEntries(
+      Object.values(shape)
+        .flatMap(items => Object.entries(items))
+        .map(([item, max], at) => {
+          const roll = rolled.every(each => each === null) ? 0 : rolled[at]!;
+          return [item, roll === null ? null : roll % (max + 1)];
+        })
+    );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 12 }), async steps => {
+      const { id: templateId } = await addTemplate('inspection', VERSIONS[0]!);
+      for (const shape of VERSIONS.slice(1))
+        await api.updateQualityTemplate({ id: templateId, dimensions: dimensionsOf(shape) });
+      const submitted: Plain[] = [];
+
+      for (const { classId, on, version, then, period, ...rest } of steps) {
+        const shape = VERSIONS[version]!;
+        const plain = { classId, on, shape, marks: marksFor(shape, rest.rolls) };
+        const input = { templateId, classId, templateVersion: version + 1 };
+        const { id } = await api.createQualityRecord({ ...input, scores: scoresOf(plain.marks) });
+        const { record } = await api.submitQualityRecord({ id, completedOn: on });
+        expect(record.percent).toBe(plainMean([plain])?.percent);
+        for (const { dimensionId, percent } of record.dimensionScores)
+          expect(percent).toBe(plainMean([plain], each => each === dimensionId)?.percent ?? null);
+
+        if (then !== 'keep') await api.reopenQualityRecord({ id });
+        if (then === 'discard') await api.deleteQualityRecord({ id });
+        if (Array.isArray(then)) {
+          plain.marks = marksFor(shape, then);
+          await api.updateQualityRecord({ id, scores: scoresOf(plain.marks) });
+          await api.submitQualityRecord({ id });
+        }
+        if (then === 'keep' || Array.isArray(then)) submitted.push(plain);
+
+        const [from, to] = period;
+        const { cells, templates } = await dashboard({ templateId, from, to });
+        const inView = submitted.filter(each => each.on >= from && each.on <= to);
+        const ofClass = (one: string) => inView.filter(each => each.classId === one);
+        const expectedCells = classIds.flatMap(one =>
+          ['room', 'talk', 'play'].flatMap(dimensionId => {
+            const mean = plainMean(ofClass(one), each => each === dimensionId);
+            return mean ? [{ templateId, classId: one, dimensionId, ...mean }] : [];
+          })
+        );
+        expect(cells).toEqual(expectedCells);
+        expect(templates[0]).toMatchObject({
+          average: plainMean(inView)?.percent ?? null,
+          records: inView.length,
+          trend: [...new Set(inView.map(each => each.on.slice(0, 7)))].sort().map(month => ({
+            month,
+            ...plainMean(inView.filter(each => each.on.startsWith(month))),
+          })),
+          classScores: classIds
+            .filter(one => ofClass(one).length > 0)
+            .map(one => ({
+              ...plainMean(ofClass(one)),
+              lastOn: ofClass(one)
+                .map(each => each.on)
+                .sort()
+                .at(-1),
+            })),
+        });
+        const weakest = ['a', 'b', 'c', 'd'].flatMap(itemId => {
+          const percent = plainMean(inView, (_, each) => each === itemId)?.percent ?? 100;
+          return percent < 100 ? [{ itemId, percent }] : [];
+        });
+        const shown = templates[0]!.weakestItems.toSorted((x, y) =>
+          x.itemId.localeCompare(y.itemId)
+        );
+        expect(shown).toMatchObject(weakest);
+      }
+    }),
+    { numRuns: 25 }
+  );
+});
