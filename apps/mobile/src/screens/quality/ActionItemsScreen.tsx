@@ -1,3 +1,10 @@
 import { Screen } from '@/components/common';
+import type { RouteProps } from '@/navigation/types';
 
-export const ActionItemsScreen = () => <Screen title="Action items">{null}</Screen>;
+import { ActionList } from './actions/ActionList';
+
+export const ActionItemsScreen = ({ route }: RouteProps<'ActionItems'>) => (
+  <Screen title="Action items" scroll={false} wide>
+    <ActionList classId={route.params?.classId} />
+  </Screen>
+);

@@ -1,3 +1,64 @@
-import { Screen } from '@/components/common';
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
-export const QualityScreen = () => <Screen title="Quality">{null}</Screen>;
+import { Screen } from '@/components/common';
+import { Button, Segmented } from '@/components/ui';
+import { choicesOf } from '@/config/labels';
+import type { RouteProps } from '@/navigation/types';
+import { refreshQueries } from '@/services/sync/query-client';
+
+import { ActionList } from './actions/ActionList';
+import { Checklists } from './Checklists';
+import { Dashboard } from './dashboard/Dashboard';
+import { ExportButton } from './dashboard/ExportButton';
+import { useDashboard } from './dashboard/useDashboard';
+import { StartSheet } from './records/StartSheet';
+import type { QualityPart } from './routes';
+
+const PARTS = choicesOf<QualityPart>({
+  dashboard: 'Dashboard',
+  checklists: 'Checklists',
+  actions: 'Action items',
+});
+
+export const QualityScreen = ({ route, navigation }: RouteProps<'Quality'>) => {
+  const part = PARTS.find(({ value }) => value === route.params?.part)?.value ?? 'dashboard';
+  const view = useDashboard();
+  const scrollRef = useRef<ScrollView>(null);
+  const [starting, setStarting] = useState<{ templateId?: string }>();
+  const inspect = (templateId = view.template?.id) => setStarting({ templateId });
+
+  const show = (next: QualityPart) => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    navigation.setParams({ part: next });
+  };
+
+  return (
+    <Screen
+      title="Quality"
+      wide
+      scroll={part !== 'actions'}
+      scrollRef={scrollRef}
+      onRefresh={() => refreshQueries()}
+      action={
+        <>
+          {part === 'dashboard' && <ExportButton view={view} />}
+          <Button title="Inspect" icon="add" compact className="ml-1 shrink" onPress={inspect} />
+        </>
+      }
+      toolbar={<Segmented options={PARTS} value={part} onChange={show} />}
+    >
+      {part === 'dashboard' && <Dashboard view={view} onShow={show} />}
+      {part === 'checklists' && <Checklists onInspect={inspect} />}
+      {part === 'actions' && <ActionList />}
+      {starting && (
+        <StartSheet
+          kind="inspection"
+          templateId={starting.templateId}
+          hintFor={view.lastVisitText}
+          onClose={() => setStarting(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,9 +1,16 @@
 import type { FeatureRoutes } from '@/navigation/types';
 
+export type QualityPart = 'dashboard' | 'checklists' | 'actions';
+
 export interface QualityParams {
-  Quality: { part?: 'dashboard' | 'checklists' | 'actions' } | undefined;
+  Quality: { part?: QualityPart } | undefined;
   QualityResult: { recordId: string };
-  SelfChecks: { classId?: string } | undefined;
+  QualityItems: { recordId: string };
+  QualityRecords:
+    | { classId?: string; templateId?: string; dimensionId?: string; from?: string; to?: string }
+    | undefined;
+  SelfChecks: { classId?: string; part?: 'checks' | 'assignments' | 'punctuality' } | undefined;
+  ActionItem: { actionId: string };
   ActionItems: { classId?: string } | undefined;
 }
 
@@ -19,11 +26,29 @@ export const qualityRoutes: FeatureRoutes<QualityParams> = {
     roles: ['principal', 'teacher'],
     load: async () => (await import('./QualityResultScreen')).QualityResultScreen,
   },
+  QualityItems: {
+    path: 'quality-records/:recordId/items',
+    title: 'Every item',
+    roles: ['principal', 'teacher'],
+    load: async () => (await import('./QualityItemsScreen')).QualityItemsScreen,
+  },
+  QualityRecords: {
+    path: 'quality-records',
+    title: 'Records',
+    roles: ['principal'],
+    load: async () => (await import('./QualityRecordsScreen')).QualityRecordsScreen,
+  },
   SelfChecks: {
     path: 'self-checks',
     title: 'Self-checks',
     roles: ['principal', 'teacher'],
     load: async () => (await import('./SelfChecksScreen')).SelfChecksScreen,
+  },
+  ActionItem: {
+    path: 'action-items/:actionId',
+    title: 'Action item',
+    roles: ['principal', 'teacher'],
+    load: async () => (await import('./ActionItemScreen')).ActionItemScreen,
   },
   ActionItems: {
     path: 'action-items',

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { QueryView } from '@/components/common';
+import { Button, ListRow, RowGroup, Titled } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { TemplateList } from '@/screens/forms/TemplateList';
+import { useMembership } from '@/store/session';
+
+import { Columns } from './parts/Columns';
+import { FewRows } from './parts/FewRows';
+import { DraftRow } from './records/DraftRow';
+import { RecordRow } from './records/RecordRow';
+import { AssignSheet } from './selfchecks/AssignSheet';
+import { useUnfinished } from './useUnfinished';
+
+interface ChecklistsProps {
+  onInspect: (templateId: string) => void;
+}
+
+export const Checklists = ({ onInspect }: ChecklistsProps) => {
+  const navigation = useNavigation();
+  const { kindergartenId, userId } = useMembership();
+  const [assigning, setAssigning] = useState<string>();
+  const drafts = useUnfinished().data?.filter(
+    draft => draft.kind === 'inspection' || draft.raterId === userId || draft.local
+  );
+  const recent = useApiQuery(
+    'listQualityRecords',
+    { kindergartenId, status: 'submitted', limit: 5 },
+    { select: page => page.items }
+  );
+
+  const templates = (
+    <>
+      {!!drafts?.length && (
+        <Titled title="In progress">
+          <FewRows items={drafts} row={draft => <DraftRow key={draft.id} draft={draft} />} />
+        </Titled>
+      )}
+      <TemplateList
+        actionFor={({ id, kind }) =>
+          kind === 'inspection'
+            ? { title: 'Inspect', onPress: () => onInspect(id) }
+            : { title: 'Assign', onPress: () => setAssigning(id) }
+        }
+      />
+    </>
+  );
+
+  const history = (
+    <>
+      <Titled title="Assigned to classes">
+        <RowGroup>
+          <ListRow
+            icon="calendar-outline"
+            title="Assignments"
+            subtitle="Pause or end a self-check"
+            onPress={() => navigation.navigate('SelfChecks', { part: 'assignments' })}
+          />
+          <ListRow
+            icon="time-outline"
+            title="Who is on time"
+            subtitle="On time, late, missing and excused"
+            onPress={() => navigation.navigate('SelfChecks', { part: 'punctuality' })}
+          />
+        </RowGroup>
+      </Titled>
+      <Titled
+        title="Recent records"
+        action={
+          <Button
+            title="See all"
+            label="See all records"
+            variant="plain"
+            compact
+            onPress={() => navigation.navigate('QualityRecords')}
+          />
+        }
+      >
+        <QueryView
+          query={recent}
+          empty={{
+            icon: 'clipboard-outline',
+            title: 'No records yet',
+            message: 'Inspect a class, and its result appears here.',
+          }}
+        >
+          {records => (
+            <RowGroup>
+              {records.map(record => (
+                <RecordRow key={record.id} record={record} />
+              ))}
+            </RowGroup>
+          )}
+        </QueryView>
+      </Titled>
+    </>
+  );
+
+  return (
+    <>
+      <Columns first={templates} second={history} />
+      {assigning && <AssignSheet templateId={assigning} onClose={() => setAssigning(undefined)} />}
+    </>
+  );
+};

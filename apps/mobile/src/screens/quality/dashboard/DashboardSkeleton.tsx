@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+
+import { LoadingRows } from '@/components/common';
+
+export const DashboardSkeleton = () => (
+  <>
+    <View aria-hidden className="flex-row gap-2">
+      <View className="h-16 flex-1 rounded-xl bg-card" />
+      <View className="h-16 flex-1 rounded-xl bg-card" />
+      <View className="h-16 flex-1 rounded-xl bg-card" />
+    </View>
+    <LoadingRows />
+  </>
+);

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Card, ProgressBar, StatTile, Text } from '@/components/ui';
+import { useToday } from '@/hooks/useToday';
+import { formatPercent, type QualityDashboard } from '@sprout/core';
+
+import { monthText } from '../wording';
+import { monthAfter } from './figures';
+
+interface HeadlinesProps {
+  dashboard: QualityDashboard;
+  average: number | null;
+  onActions: () => void;
+}
+
+export const Headlines = ({ dashboard, average, onActions }: HeadlinesProps) => {
+  const navigation = useNavigation();
+  const lastMonth = monthAfter(useToday().slice(0, 7), -1);
+  const { overdueCount, actionItems } = dashboard;
+  const { open, late, byMonth } = actionItems;
+  const followUp = byMonth.find(({ month }) => month === lastMonth) ?? byMonth.at(-1);
+  const problems = followUp && `${monthText(followUp.month)}’s problems`;
+
+  return (
+    <View className="gap-2 lg:flex-row">
+      <View className="flex-row flex-wrap gap-2 lg:flex-[2]">
+        <StatTile value={formatPercent(average)} label="Average" />
+        <StatTile
+          value={overdueCount}
+          label="Overdue checks"
+          color={overdueCount > 0 ? 'low' : 'ink'}
+          onPress={() => navigation.navigate('SelfChecks')}
+        />
+        <StatTile
+          value={open}
+          label={late > 0 ? `Open actions, ${late} late` : 'Open actions'}
+          onPress={onActions}
+        />
+      </View>
+      {followUp && (
+        <Card bare className="justify-center gap-1.5 rounded-xl p-2.5 lg:flex-1">
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Text variant="caption">{problems}</Text>
+            <Text variant="label">{`${followUp.done} of ${followUp.raised} fixed`}</Text>
+          </View>
+          <ProgressBar
+            value={followUp.done}
+            max={followUp.raised}
+            label={`${problems} fixed`}
+            tone="high"
+          />
+        </Card>
+      )}
+    </View>
+  );
+};

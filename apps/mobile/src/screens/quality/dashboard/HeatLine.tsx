@@ -1,0 +1,62 @@
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { TONES } from '@/config/theme';
+import { formatFigure, formatPercent } from '@sprout/core';
+
+import { toneOf } from '../wording';
+import type { HeatRow, TemplateFigures } from './figures';
+
+interface HeatLineProps {
+  row: HeatRow;
+  dimensions: TemplateFigures['dimensions'];
+  nameWidth: number;
+  onOpen: (classId: string, dimensionId: string) => void;
+}
+
+export const HeatLine = ({ row, dimensions, nameWidth, onOpen }: HeatLineProps) => {
+  const { classId, name, overall, cells } = row;
+  const beside = nameWidth > 0;
+
+  return (
+    <View role="group" aria-label={name} className={beside ? 'flex-row' : 'pt-1.5'}>
+      <View
+        className={beside ? 'justify-center py-0.5 pr-1' : 'flex-row justify-between gap-2 px-0.5'}
+        style={beside && { width: nameWidth }}
+      >
+        <Text variant="caption" color="ink" numberOfLines={3} className="shrink tracking-tight">
+          {name}
+        </Text>
+        {overall !== null && (
+          <Text variant="tiny" color="muted">
+            {formatPercent(overall)}
+          </Text>
+        )}
+      </View>
+      <View className={`flex-row ${beside ? 'flex-1' : ''}`}>
+        {dimensions.map(dimension => {
+          const percent = cells.get(dimension.id) ?? null;
+          const tone = toneOf(percent);
+          const spoken = percent === null ? 'no score' : formatPercent(percent);
+          return (
+            <Pressable
+              key={dimension.id}
+              role="button"
+              aria-label={`${name}, ${dimension.name}: ${spoken}`}
+              onPress={() => onOpen(classId, dimension.id)}
+              className="min-h-11 flex-1 rounded-lg p-[1.5px] active:opacity-60"
+            >
+              <View
+                className={`grow items-center justify-center rounded-lg border-field ${TONES[tone].tint} ${tone === 'low' ? 'border-low' : 'border-transparent'}`}
+              >
+                <Text variant="label" color={TONES[tone].ink} className="tracking-tight">
+                  {formatFigure(percent)}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+};

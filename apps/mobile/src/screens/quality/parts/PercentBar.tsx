@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { ProgressBar, Text } from '@/components/ui';
+import { formatChange, formatPercent } from '@sprout/core';
+
+import { toneOf } from '../wording';
+
+interface PercentBarProps {
+  name: string;
+  percent: number | null;
+  change?: number | null;
+  note?: string;
+}
+
+/** A named percentage over its bar, so that a long name takes nothing from the bar. */
+export const PercentBar = ({ name, percent, change = null, note }: PercentBarProps) => {
+  const low = toneOf(percent) === 'low';
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row items-end gap-2">
+        <Text className="min-w-0 flex-1">{name}</Text>
+        {change !== null && (
+          <Text variant="caption" className="pb-px">
+            {formatChange(change)}
+          </Text>
+        )}
+        <Text variant="strong" color={low ? 'low' : 'ink'} className="min-w-14 text-right">
+          {percent === null ? 'N/A' : formatPercent(percent)}
+        </Text>
+      </View>
+      <ProgressBar value={percent ?? 0} max={100} label={name} tone={low ? 'low' : 'action'} />
+      {!!note && <Text variant="caption">{note}</Text>}
+    </View>
+  );
+};

@@ -1,0 +1,13 @@
+import { longDay } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
+import type { QualityRecord } from '@sprout/core';
+
+export const headingOf = (
+  record: QualityRecord | undefined
+): { title: string; subtitle?: string } =>
+  record
+    ? {
+        title: record.className,
+        subtitle: dotted(record.templateName, record.completedOn && longDay(record.completedOn)),
+      }
+    : { title: 'Result' };

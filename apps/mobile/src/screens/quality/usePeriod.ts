@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import type { Choice } from '@/components/ui';
+import { useWholeList } from '@/hooks/useApiList';
+import { useToday } from '@/hooks/useToday';
+import { useMembership } from '@/store/session';
+import { currentTerm, lastDayOf, plusDays, plusMonths, type Term } from '@sprout/core';
+
+export interface DateRange {
+  from?: string;
+  to?: string;
+}
+
+interface PeriodChoice extends Choice {
+  range: DateRange;
+}
+
+export interface Period {
+  /** Undefined until the terms have been read. */
+  range: DateRange | undefined;
+  picker: { label: string; options: Choice[]; value: string; onChange: (value: string) => void };
+}
+
+export const ALL_TIME = 'all';
+const THIS_TERM = 'term';
+
+/** This term first, then recent stretches, then the earlier terms, newest first. */
+export function periodChoices(terms: Term[], today: string): PeriodChoice[] {
+  const rangeOf = (term: Term): DateRange => ({
+    from: term.startsOn,
+    to: lastDayOf(terms, term) ?? undefined,
+  });
+  const current = currentTerm(terms, today);
+  const thisMonth = `${today.slice(0, 7)}-01`;
+  return [
+    ...(current
+      ? [{ value: THIS_TERM, label: 'This term', hint: current.name, range: rangeOf(current) }]
+      : []),
+    { value: 'month', label: 'This month', range: { from: thisMonth } },
+    {
+      value: 'lastMonth',
+      label: 'Last month',
+      range: { from: plusMonths(thisMonth, -1), to: plusDays(thisMonth, -1) },
+    },
+    { value: 'year', label: 'Last 12 months', range: { from: plusMonths(thisMonth, -11) } },
+    { value: ALL_TIME, label: 'All time', range: {} },
+    ...terms
+      .filter(term => term !== current && term.startsOn <= today)
+      .reverse()
+      .map(term => ({ value: term.id, label: term.name, range: rangeOf(term) })),
+  ];
+}
+
+export function usePeriod(): Period {
+  const terms = useWholeList('listTerms', { kindergartenId: useMembership().kindergartenId });
+  const options = periodChoices(terms.data ?? [], useToday());
+  const [wanted, onChange] = useState(THIS_TERM);
+  const chosen = options.find(option => option.value === wanted);
+  return {
+    range: terms.isPending ? undefined : (chosen?.range ?? {}),
+    picker: { label: 'Period', options, value: chosen?.value ?? ALL_TIME, onChange },
+  };
+}

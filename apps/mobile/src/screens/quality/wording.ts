@@ -1,0 +1,49 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { Tone } from '@/config/theme';
+import { shortDay } from '@/utils/dates';
+import { countOf } from '@/utils/wording';
+import { bandOf, daysBetween, type QualityBand, type TemplateKind } from '@sprout/core';
+
+export interface Marker {
+  text: string;
+  tone: Tone;
+}
+
+export const BANDS = {
+  low: { tone: 'low', label: 'Under 60' },
+  fair: { tone: 'mid', label: '60 to 79.9' },
+  good: { tone: 'high', label: '80 and over' },
+} as const satisfies Record<QualityBand, { tone: Tone; label: string }>;
+
+export const toneOf = (percent: number | null): Tone =>
+  percent === null ? 'neutral' : BANDS[bandOf(percent)].tone;
+
+/** What one record of each kind is called in a sentence. */
+export const RECORD_WORDS: Record<TemplateKind, string> = {
+  inspection: 'visit',
+  selfcheck: 'check',
+};
+
+export function dueMarker(dueOn: string, today: string): Marker {
+  const daysLate = daysBetween(dueOn, today);
+  if (daysLate > 0) return { text: `${countOf(daysLate, 'day')} late`, tone: 'low' };
+  return daysLate === 0
+    ? { text: 'Due today', tone: 'mid' }
+    : { text: `Due ${shortDay(dueOn)}`, tone: 'neutral' };
+}
+
+/** "2 of 5". */
+export const pointsText = (value: number | null, maxScore: number): string =>
+  value === null ? 'Not applicable' : `${value} of ${maxScore}`;
+
+/** A `YYYY-MM` month in a date-fns pattern. */
+export const monthText = (month: string, pattern = 'MMMM'): string =>
+  format(parseISO(month), pattern);
+
+/** "Robin, Maple, Willow and 4 more". */
+export const firstFew = (names: string[], most = 3): string =>
+  names.length > most
+    ? `${names.slice(0, most).join(', ')} and ${names.length - most} more`
+    : names.join(', ');

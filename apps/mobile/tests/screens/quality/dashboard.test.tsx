@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { startQuality } from './support';
+import { gone, press, renderApp } from '../../support/app';
+
+const playCells = () =>
+  screen.getAllByRole('button', { name: /, Play: / }).map(cell => cell.props.accessibilityLabel);
+
+test('it opens on a checklist with records, the class that needs help first', async () => {
+  const { principal, submit, addClass } = await startQuality();
+  const willow = await addClass('Willow');
+  await addClass('Acorn');
+  await submit([10, 8, 9]);
+  await submit([8, 8, 4], { classId: willow.id });
+  await submit([8, 8, 5], { classId: willow.id });
+  await renderApp(principal, { path: 'quality' });
+
+  await screen.findByText('Needs help: Willow (Play).');
+  screen.getByRole('button', { name: 'Checklist: Room walk' });
+  screen.getByRole('button', { name: 'Period: This term' });
+  screen.getByText('0 of 2 fixed');
+  screen.getByRole('button', { name: 'Inspect Acorn' });
+  expect(playCells()).toEqual([
+    'Willow, Play: 45.0%',
+    'Sunflower, Play: 90.0%',
+    'Acorn, Play: no score',
+  ]);
+
+  await press('Order: Lowest first');
+  expect(playCells()[0]).toBe('Acorn, Play: no score');
+});
+
+test('a cell opens the records behind it, each with that dimension’s score', async () => {
+  const { principal, submit, check } = await startQuality();
+  await submit([8, 8, 4]);
+  await submit([8, 8, 5]);
+  await submit([8, 8, 1], { templateId: check.id });
+  await renderApp(principal, { path: 'quality' });
+
+  await press('Sunflower, Play: 45.0%');
+  await screen.findByText('Sunflower · Play');
+  await screen.findByText('5 of 10');
+  screen.getByText('50.0%');
+  expect(screen.queryByText('10.0%')).toBeNull();
+  await press(/40\.0%/);
+  await screen.findByText('66.7%');
+});
+
+test('self-checks and inspections are never mixed, and a period narrows both', async () => {
+  const { principal, submit, check } = await startQuality();
+  await submit([6, 6, 6]);
+  await submit([9, 9, 9], { templateId: check.id });
+  await renderApp(principal, { path: 'quality' });
+
+  await screen.findByText('30.0 apart');
+  await press('Checklist: Room walk');
+  await press(/^Room check/, 'radio');
+  expect(playCells()).toEqual(['Sunflower, Play: 90.0%']);
+
+  await press('Period: This term');
+  await press('Last month', 'radio');
+  await screen.findByText('No scores in this period');
+  await gone('30.0 apart');
+  expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+});

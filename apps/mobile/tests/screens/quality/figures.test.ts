@@ -1,0 +1,87 @@
+import type { ActionItem, Term } from '@sprout/core';
+import fc from 'fast-check';
+
+import { groupRepeats } from '@/screens/quality/actions/groups';
+import { monthsOf, type TemplateFigures } from '@/screens/quality/dashboard/figures';
+import { heatLayoutOf } from '@/screens/quality/dashboard/heatLayout';
+import { rhythmText } from '@/screens/quality/selfchecks/schedule';
+import { periodChoices } from '@/screens/quality/usePeriod';
+
+test('a heat map cell is never narrower than a thumb or its figure', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 260, max: 1050 }),
+      fc.integer({ min: 30, max: 80 }),
+      fc.integer({ min: 1, max: 30 }),
+      (width, figureWidth, dimensions) => {
+        const { nameWidth, columnsPerPage } = heatLayoutOf(width, figureWidth, dimensions);
+        const cell = (width - nameWidth) / columnsPerPage;
+        expect(Math.round(cell)).toBeGreaterThanOrEqual(Math.max(44, figureWidth));
+      }
+    ),
+    { seed: 1 }
+  );
+});
+
+test.each([
+  [330, 5, 5, true],
+  [260, 5, 5, false],
+  [330, 10, 5, true],
+  [1020, 10, 10, true],
+])('%i px fit %i dimensions %i at a time', (width, dimensions, columns, namesBeside) => {
+  const { columnsPerPage, nameWidth } = heatLayoutOf(width, 36, dimensions);
+  expect([columnsPerPage, nameWidth > 0]).toEqual([columns, namesBeside]);
+});
+
+test('a month without records is a gap in the trend, across a new year too', () => {
+  const trend = [
+    { month: '2026-11', percent: 70, records: 1 },
+    { month: '2027-01', percent: 0, records: 1 },
+  ];
+  expect(monthsOf({ trend } as TemplateFigures)).toEqual([
+    { month: '2026-11', percent: 70 },
+    { month: '2026-12', percent: null },
+    { month: '2027-01', percent: 0 },
+  ]);
+});
+
+test('periods end where the next term starts, and last month on its last day', () => {
+  const terms = [
+    { id: 'a', name: 'Autumn', startsOn: '2027-09-01', endsOn: null },
+    { id: 'b', name: 'Spring', startsOn: '2028-02-15', endsOn: null },
+    { id: 'c', name: 'Summer', startsOn: '2028-06-01', endsOn: null },
+  ] as Term[];
+  const ranges = periodChoices(terms, '2028-03-31').map(({ label, range }) => [label, range]);
+  expect(Object.fromEntries(ranges)).toEqual({
+    'This term': { from: '2028-02-15', to: '2028-05-31' },
+    'This month': { from: '2028-03-01' },
+    'Last month': { from: '2028-02-01', to: '2028-02-29' },
+    'Last 12 months': { from: '2027-04-01' },
+    'All time': {},
+    Autumn: { from: '2027-09-01', to: '2028-02-14' },
+  });
+});
+
+test('repeats are grouped within one class and checklist, under the earliest due date', () => {
+  const item = (id: string, classId: string, templateId: string, raisedOn: string, dueOn: string) =>
+    ({ id, classId, templateId, itemId: 'exits', raisedOn, dueOn, late: false }) as ActionItem;
+  const groups = groupRepeats([
+    item('other class', 'b', 'walk', '2027-01-05', '2027-01-19'),
+    item('first', 'a', 'walk', '2027-01-01', '2027-01-15'),
+    item('other checklist', 'a', 'check', '2027-01-06', '2027-01-20'),
+    item('second', 'a', 'walk', '2027-01-08', '2027-01-22'),
+  ]);
+  expect(groups.map(({ items, dueOn }) => [items.map(({ id }) => id), dueOn])).toEqual([
+    [['second', 'first'], '2027-01-15'],
+    [['other class'], '2027-01-19'],
+    [['other checklist'], '2027-01-20'],
+  ]);
+});
+
+test.each([
+  ['weekly', '2027-01-08', 'Every Friday'],
+  ['monthly', '2027-01-22', 'Monthly on the 22nd'],
+  ['monthly', '2027-01-31', 'Monthly on the last day'],
+] as const)('%s from %s reads “%s”', (repeat, firstDueOn, text) => {
+  expect(rhythmText(repeat, firstDueOn)).toBe(text);
+});
