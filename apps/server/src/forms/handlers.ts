@@ -20,9 +20,11 @@ import { formSheet } from './form-sheet';
 import { insertForm, pageOfForms, reviseForm } from './store';
 import { formAt, type StoredForm } from './versions';
 import { can, demand, open, openLocked } from '../access';
+import { flag } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
+import { settleScheduleFor } from '../quality/class-changes';
 import { contentOf } from '../uploads/file-input';
 
 type FormRow = Tables['forms'];
@@ -123,7 +125,13 @@ export const formHandlers = {
   ...read('getQualityTemplate', { allow: mayRead('template'), run: readVersion<QualityTemplate> }),
   ...write('updateQualityTemplate', {
     allow: mayEdit('template'),
-    run: ({ db }, input, stored) => reviseForm<QualityTemplate>(db, stored, input, templateContent),
+    async run(ctx, input, stored) {
+      const { archived } = input;
+      if (archived !== undefined && flag(archived) !== stored.archived) {
+        await settleScheduleFor(ctx, stored, archived);
+      }
+      return reviseForm<QualityTemplate>(ctx.db, stored, input, templateContent);
+    },
     again: 'getQualityTemplate',
   }),
   ...read('importQualityTemplate', {

@@ -42,14 +42,12 @@ interface Edit {
 }
 
 async function assertUnused(db: Db, templateId: string): Promise<void> {
-  const record = await db
-    .selectFrom('qualityRecords')
-    .select('id')
-    .where('templateId', '=', templateId)
-    .limit(1)
-    .executeTakeFirst();
-  if (record)
-    throw wrongState('A template that is in use keeps its kind. Copy it as the other kind.');
+  for (const table of ['qualityRecords', 'assignments'] as const) {
+    const use = db.selectFrom(table).select('id').where('templateId', '=', templateId).limit(1);
+    if (await use.executeTakeFirst()) {
+      throw wrongState('A template that is in use keeps its kind. Copy it as the other kind.');
+    }
+  }
 }
 
 /** Applies an edit to a locked form. Only a change of content makes a version. */

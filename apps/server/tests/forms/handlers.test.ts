@@ -159,6 +159,38 @@ describe('a template', () => {
     expect(await list({ cursor: nextCursor })).toEqual([archived]);
   });
 
+  it('changes its kind only while it is unused', async () => {
+    const { api, template, classId } = await withTemplate();
+    const { id } = template;
+    expect(await api.updateQualityTemplate({ id, kind: 'selfcheck' })).toMatchObject({
+      kind: 'selfcheck',
+    });
+    await api.createQualityRecord({ templateId: id, classId });
+    expect(await statusOf(api.updateQualityTemplate({ id, kind: 'inspection' }))).toBe(409);
+  });
+
+  it('is owed no checks for the time that it was archived', async () => {
+    const { backend, api, create, classId, kindergartenId } = await withTemplate();
+    const { id } = await create([{ name: 'A', items: [item('x')] }], { kind: 'selfcheck' });
+    await api.createAssignment({
+      templateId: id,
+      classIds: [classId],
+      firstDueOn: '2027-03-02',
+      repeat: 'weekly',
+    });
+    backend.setTime('2027-03-10T08:00:00Z');
+    await api.updateQualityTemplate({ id, archived: true });
+    backend.setTime('2027-04-01T08:00:00Z');
+    await api.updateQualityTemplate({ id, archived: false });
+
+    const { items } = await api.listQualityRecords({ kindergartenId });
+    expect(items.map(record => record.dueOn).sort()).toEqual([
+      '2027-03-02',
+      '2027-03-09',
+      '2027-04-06',
+    ]);
+  });
+
   it('is stored once when its create is repeated', async () => {
     const { create } = await withTemplate();
     const id = randomUUID();

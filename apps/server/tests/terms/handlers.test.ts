@@ -67,6 +67,16 @@ it('keeps a term from ending before it starts, and lets its end be cleared', asy
   expect(await api.updateTerm({ id: term.id, endsOn: null })).toEqual({ ...term, endsOn: null });
 });
 
+it('keeps a term that has an assessment, under its new name', async () => {
+  const { api, add, childId, kindergartenId } = await withTerms();
+  const { id } = await add('Fall');
+  const [framework] = (await api.listFrameworks({ kindergartenId })).items;
+  const draft = await api.createAssessment({ childId, frameworkId: framework.id, term: 'Fall' });
+  await api.updateTerm({ id, name: 'Autumn' });
+  expect(await statusOf(api.deleteTerm({ id }))).toBe(409);
+  expect((await api.getAssessment({ id: draft.id })).term).toBe('Autumn');
+});
+
 it('lets the principal delete an unused term, with its names', async () => {
   const { api, teacher, add, idOf } = await withTerms();
   const { id } = await add('Fall');
