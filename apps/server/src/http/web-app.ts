@@ -38,7 +38,7 @@ export async function serveWebApp(app: FastifyInstance, { root }: { root: string
       ),
   });
   app.setNotFoundHandler((request, reply) => {
-    if (request.method !== 'GET' || /^\/app\/(_expo|assets)\//.test(request.url))
+    if (!['GET', 'HEAD'].includes(request.method) || /^\/app\/(_expo|assets)\//.test(request.url))
       throw notFound('file');
     return reply.sendFile('index.html');
   });

@@ -12,7 +12,7 @@ import { rosterHandlers } from '../roster/handlers';
 import { termHandlers } from '../terms/handlers';
 import { uploadHandlers } from '../uploads/handlers';
 
-export const handlers: Partial<Handlers> = {
+export const handlers: Handlers = {
   ...accountHandlers,
   ...homeHandlers,
   ...rosterHandlers,
