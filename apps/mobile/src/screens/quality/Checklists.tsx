@@ -23,7 +23,8 @@ export const Checklists = ({ onInspect }: ChecklistsProps) => {
   const { kindergartenId, userId } = useMembership();
   const [assigning, setAssigning] = useState<string>();
   const drafts = useUnfinished().data?.filter(
-    draft => draft.kind === 'inspection' || draft.raterId === userId || draft.local
+    draft =>
+      draft.kind === 'inspection' || draft.raterId === userId || draft.completedOn || draft.local
   );
   const recent = useApiQuery(
     'listQualityRecords',

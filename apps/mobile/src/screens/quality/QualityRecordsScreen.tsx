@@ -9,6 +9,7 @@ import { shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 
 import { ClassChip } from './parts/ClassChip';
+import { CellScore } from './records/CellScore';
 import { LatestLowItems } from './records/LatestLowItems';
 import { RecordRow } from './records/RecordRow';
 import { useStartRecord } from './records/useStartRecord';
@@ -40,7 +41,7 @@ export const QualityRecordsScreen = ({ route, navigation }: RouteProps<'QualityR
 
   return (
     <Screen
-      title={dotted(room?.name, dimension?.name) || 'Records'}
+      title={(dimensionId && room?.name) || 'Records'}
       subtitle={dimensionId && dotted(template?.name, period)}
       scroll={false}
       toolbar={
@@ -79,6 +80,7 @@ export const QualityRecordsScreen = ({ route, navigation }: RouteProps<'QualityR
         header={
           dimensionId && latest ? (
             <>
+              <CellScore {...filters} dimensionId={dimensionId} name={dimension?.name ?? 'Score'} />
               <LatestLowItems recordId={latest.id} dimensionId={dimensionId} />
               <Titled title="The records behind the score" />
             </>

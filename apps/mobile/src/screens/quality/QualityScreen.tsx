@@ -10,7 +10,6 @@ import { refreshQueries } from '@/services/sync/query-client';
 import { ActionList } from './actions/ActionList';
 import { Checklists } from './Checklists';
 import { Dashboard } from './dashboard/Dashboard';
-import { ExportButton } from './dashboard/ExportButton';
 import { useDashboard } from './dashboard/useDashboard';
 import { StartSheet } from './records/StartSheet';
 import type { QualityPart } from './routes';
@@ -40,12 +39,7 @@ export const QualityScreen = ({ route, navigation }: RouteProps<'Quality'>) => {
       scroll={part !== 'actions'}
       scrollRef={scrollRef}
       onRefresh={() => refreshQueries()}
-      action={
-        <>
-          {part === 'dashboard' && <ExportButton view={view} />}
-          <Button title="Inspect" icon="add" compact className="ml-1 shrink" onPress={inspect} />
-        </>
-      }
+      action={<Button title="Inspect" icon="add" compact onPress={inspect} />}
       toolbar={<Segmented options={PARTS} value={part} onChange={show} />}
     >
       {part === 'dashboard' && <Dashboard view={view} onShow={show} />}

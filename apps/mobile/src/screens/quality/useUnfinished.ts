@@ -13,6 +13,8 @@ export interface Unfinished extends Pick<
   'id' | 'templateId' | 'templateName' | 'kind' | 'classId' | 'className' | 'dueOn' | 'raterId'
 > {
   raterName?: string | null;
+  /** Set on a record that was submitted and then reopened. */
+  completedOn?: string | null;
   /** What this device still holds of it. */
   local?: 'changes' | 'submit' | 'attention';
 }

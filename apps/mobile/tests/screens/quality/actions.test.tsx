@@ -16,7 +16,7 @@ test('a teacher closes repeats together, and a failed save keeps the note', asyn
   expect(screen.queryByText('Willow')).toBeNull();
   expect(screen.queryByRole('button', { name: /^Edit/ })).toBeNull();
 
-  await press(/^Mark all 2 done/);
+  await press(/^Mark both done/);
   await fillIn('What was done (optional)', 'Moved to the store');
   await setOnline(false);
   await press('Mark done');

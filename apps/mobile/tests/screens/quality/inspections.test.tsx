@@ -4,15 +4,15 @@ import { startQuality } from './support';
 import { gone, press, renderApp, restartApp, setOnline } from '../../support/app';
 
 async function score(item: string, value: string) {
-  const line = await screen.findByLabelText(item);
-  await act(async () => fireEvent.press(within(line).getByRole('radio', { name: value })));
+  const [line] = await screen.findAllByLabelText(item);
+  await act(async () => fireEvent.press(within(line!).getByRole('radio', { name: value })));
 }
 
 test('an item scored 5 of 10 shows as an open action item on Quality', async () => {
   const { principal } = await startQuality();
   await renderApp(principal, { path: 'quality' });
 
-  await press('Inspect');
+  fireEvent.press(await screen.findByLabelText('Inspect'));
   await press('Room walk');
   await press(/^Sunflower/);
   await score('Exits are clear', '5');
@@ -86,4 +86,20 @@ test('a principal reopens a result, corrects it and sees the new one', async () 
   await screen.findByText('83.3%');
   screen.getByText(/nothing to fix/);
   expect(await actions('open')).toEqual([]);
+});
+
+test('a new visit is never scored over a reopened one', async () => {
+  const { principal, api, kindergartenId, submit } = await startQuality();
+  const { record } = await submit([5, 8, 8]);
+  await api.reopenQualityRecord({ id: record.id });
+  await renderApp(principal, { path: 'quality?part=checklists' });
+
+  await screen.findByText('Reopened');
+  await press('Inspect Room walk');
+  await press(/^Sunflower/);
+  await score('Exits are clear', '9');
+
+  await waitFor(async () =>
+    expect((await api.listQualityRecords({ kindergartenId })).items).toHaveLength(2)
+  );
 });

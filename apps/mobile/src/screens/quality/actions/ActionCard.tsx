@@ -31,7 +31,9 @@ export const ActionCard = ({ group, onTask }: ActionCardProps) => {
   const several = items.length > 1;
   const open = latest.status === 'open';
   const subject = `${latest.text}, ${latest.className}`;
-  const closeTitle = several ? `Mark all ${items.length} done` : 'Mark done';
+  const closeTitle = several
+    ? `Mark ${items.length === 2 ? 'both' : `all ${items.length}`} done`
+    : 'Mark done';
   const standing: Marker = latest.doneAt
     ? { text: `Done ${shortDay(dateIn(timeZone, Date.parse(latest.doneAt)))}`, tone: 'high' }
     : dueMarker(group.dueOn, today);
@@ -72,7 +74,7 @@ export const ActionCard = ({ group, onTask }: ActionCardProps) => {
           <Button
             title={closeTitle}
             label={`${closeTitle}: ${subject}`}
-            icon="checkmark"
+            icon={several ? undefined : 'checkmark'}
             variant="secondary"
             compact
             className="mr-1 max-w-full grow"
@@ -90,21 +92,23 @@ export const ActionCard = ({ group, onTask }: ActionCardProps) => {
             onPress={() => void reopen()}
           />
         )}
-        <Button
-          title="Record"
-          label={`Record of: ${subject}`}
-          variant="plain"
-          compact
-          onPress={() => navigation.navigate('QualityResult', { recordId: latest.recordId })}
-        />
-        {open && principal && (
-          <IconButton
-            icon="create-outline"
-            label={`Edit: ${subject}`}
-            className="-mr-2"
-            onPress={() => onTask({ kind: 'edit', group })}
+        <View className="flex-row items-center">
+          <Button
+            title="Record"
+            label={`Record of: ${subject}`}
+            variant="plain"
+            compact
+            onPress={() => navigation.navigate('QualityResult', { recordId: latest.recordId })}
           />
-        )}
+          {open && principal && (
+            <IconButton
+              icon="create-outline"
+              label={`Edit: ${subject}`}
+              className="-mr-2"
+              onPress={() => onTask({ kind: 'edit', group })}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );

@@ -40,7 +40,7 @@ export const DoneSheet = ({ group: { items, latest }, onClose }: DoneSheetProps)
 
   return (
     <FormSheet
-      title={items.length > 1 ? `Close all ${items.length} together` : 'Close this action item'}
+      title={items.length > 1 ? `Close ${items.length} repeats together` : 'Close this action item'}
       saveTitle="Mark done"
       onSave={() => void save()}
       {...{ state, onClose }}

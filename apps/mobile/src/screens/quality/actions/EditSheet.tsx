@@ -44,7 +44,10 @@ export const EditSheet = ({ group, onClose }: EditSheetProps) => {
       {...{ state, onClose }}
     >
       {items.length > 1 && (
-        <InlineMessage tone="action" text={`Changes apply to all ${items.length} repeats.`} />
+        <InlineMessage
+          tone="action"
+          text={`Changes apply to each of the ${items.length} repeats.`}
+        />
       )}
       <FormField control={control} name="text" label="What to do" multiline />
       <Controller

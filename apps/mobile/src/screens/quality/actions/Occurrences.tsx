@@ -1,29 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/ui';
+import { Icon, ListRow, Text } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
 
-import { pointsText } from '../wording';
+import { firstFew, pointsText } from '../wording';
 import type { ActionGroup } from './groups';
 
 interface OccurrencesProps {
   group: ActionGroup;
 }
 
-/** Each opens one time on its own, with its evidence. */
-export const Occurrences = ({ group }: OccurrencesProps) => {
+/** Unfolds to each time that the item was low, which opens on its own with its evidence. */
+export const Occurrences = ({ group: { items } }: OccurrencesProps) => {
   const navigation = useNavigation();
+  const [open, setOpen] = useState(false);
+  const earlier = items.slice(1).map(item => shortDay(item.raisedOn));
 
   return (
-    <ChipRow>
-      {group.items.map(({ id, raisedOn, value, maxScore }) => (
-        <Chip
-          key={id}
-          title={`${shortDay(raisedOn)}: ${pointsText(value, maxScore)}`}
-          icon="chevron-forward"
-          onPress={() => navigation.navigate('ActionItem', { actionId: id })}
-        />
-      ))}
-    </ChipRow>
+    <View>
+      <Pressable
+        role="button"
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        className="-my-1.5 min-h-11 flex-row items-center gap-1 active:opacity-60"
+      >
+        <Text variant="label" color="action" className="shrink">
+          {`Also low on ${firstFew(earlier, 2)}`}
+        </Text>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="action" />
+      </Pressable>
+      {open &&
+        items.map(({ id, raisedOn, value, maxScore, dueOn, raterNote }) => (
+          <ListRow
+            key={id}
+            title={`${pointsText(value, maxScore)} on ${shortDay(raisedOn)}`}
+            subtitle={dotted(`Due ${shortDay(dueOn)}`, raterNote)}
+            subtitleLines={2}
+            onPress={() => navigation.navigate('ActionItem', { actionId: id })}
+          />
+        ))}
+    </View>
   );
 };

@@ -19,10 +19,10 @@ export const groupOfOne = (item: ActionItem): ActionGroup => ({
   late: item.late,
 });
 
-/** The most pressing group first. */
+/** Takes open items in the server's order, earliest first, and puts the most pressing group first. */
 export function groupRepeats(items: readonly ActionItem[]): ActionGroup[] {
   const groups = new Map<string, ActionGroup>();
-  for (const item of [...items].sort((a, b) => b.raisedOn.localeCompare(a.raisedOn))) {
+  for (const item of [...items].reverse().sort((a, b) => b.raisedOn.localeCompare(a.raisedOn))) {
     const key = JSON.stringify([item.classId, item.templateId, item.itemId]);
     const group = groups.get(key);
     if (!group) {

@@ -11,6 +11,7 @@ import type { QualityPart } from '../routes';
 import { ALL_TIME } from '../usePeriod';
 import { ClassGaps } from './ClassGaps';
 import { DashboardSkeleton } from './DashboardSkeleton';
+import { ExportButton } from './ExportButton';
 import type { TemplateFigures } from './figures';
 import { Headlines } from './Headlines';
 import { HeatMap } from './HeatMap';
@@ -83,13 +84,14 @@ export const Dashboard = ({ view, onShow }: DashboardProps) => {
           />
         )}
         {range && <SelectChip {...picker} />}
+        <ExportButton view={view} />
       </ChipRow>
       <QueryView query={query} placeholder={<DashboardSkeleton />}>
         {dashboard => (
           <View aria-busy={view.outdated} className={`gap-3 ${view.outdated ? 'opacity-50' : ''}`}>
             <Headlines
               dashboard={dashboard}
-              average={template?.average ?? null}
+              template={template}
               onActions={() => onShow('actions')}
             />
             {template?.records ? scores(dashboard, template) : noScores(dashboard)}

@@ -30,7 +30,12 @@ export const ExportButton = ({ view: { template, period } }: ExportButtonProps) 
 
   return (
     <>
-      <IconButton icon="share-outline" label="Export" onPress={() => setOpen(true)} />
+      <IconButton
+        icon="share-outline"
+        label="Export"
+        className="ml-auto"
+        onPress={() => setOpen(true)}
+      />
       <Sheet visible={open} title="Export" onClose={() => setOpen(false)}>
         <Text color="muted" role="status">
           {download.busy

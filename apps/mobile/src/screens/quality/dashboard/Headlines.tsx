@@ -3,29 +3,36 @@ import { View } from 'react-native';
 
 import { Card, ProgressBar, StatTile, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
+import { countOf } from '@/utils/wording';
 import { formatPercent, type QualityDashboard } from '@sprout/core';
 
-import { monthText } from '../wording';
-import { monthAfter } from './figures';
+import { monthText, RECORD_WORDS } from '../wording';
+import { monthAfter, type TemplateFigures } from './figures';
 
 interface HeadlinesProps {
   dashboard: QualityDashboard;
-  average: number | null;
+  template: TemplateFigures | undefined;
   onActions: () => void;
 }
 
-export const Headlines = ({ dashboard, average, onActions }: HeadlinesProps) => {
+const unbroken = (text: string): string => text.replace(' ', '\u00a0');
+
+export const Headlines = ({ dashboard, template, onActions }: HeadlinesProps) => {
   const navigation = useNavigation();
   const lastMonth = monthAfter(useToday().slice(0, 7), -1);
   const { overdueCount, actionItems } = dashboard;
   const { open, late, byMonth } = actionItems;
   const followUp = byMonth.find(({ month }) => month === lastMonth) ?? byMonth.at(-1);
+  const records = template?.records && countOf(template.records, RECORD_WORDS[template.kind]);
   const problems = followUp && `${monthText(followUp.month)}’s problems`;
 
   return (
     <View className="gap-2 lg:flex-row">
       <View className="flex-row flex-wrap gap-2 lg:flex-[2]">
-        <StatTile value={formatPercent(average)} label="Average" />
+        <StatTile
+          value={formatPercent(template?.average ?? null)}
+          label={records ? `Average of ${unbroken(records)}` : 'Average'}
+        />
         <StatTile
           value={overdueCount}
           label="Overdue checks"
@@ -34,7 +41,7 @@ export const Headlines = ({ dashboard, average, onActions }: HeadlinesProps) => 
         />
         <StatTile
           value={open}
-          label={late > 0 ? `Open actions, ${late} late` : 'Open actions'}
+          label={late > 0 ? `Open actions, ${unbroken(`${late} late`)}` : 'Open actions'}
           onPress={onActions}
         />
       </View>

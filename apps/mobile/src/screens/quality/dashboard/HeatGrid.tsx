@@ -55,7 +55,7 @@ export const HeatGrid = ({ rows, dimensions, onOpen }: HeatGridProps) => {
       {rows.map((row, index) => (
         <Fragment key={row.classId}>
           {headed(index) && <HeatHeadings dimensions={shown} layout={layout} />}
-          <HeatLine row={row} dimensions={shown} nameWidth={layout.nameWidth} onOpen={onOpen} />
+          <HeatLine row={row} dimensions={shown} layout={layout} onOpen={onOpen} />
         </Fragment>
       ))}
     </View>

@@ -6,25 +6,27 @@ import { formatFigure, formatPercent } from '@sprout/core';
 
 import { toneOf } from '../wording';
 import type { HeatRow, TemplateFigures } from './figures';
+import { fitsBeside, type HeatLayout } from './heatLayout';
 
 interface HeatLineProps {
   row: HeatRow;
   dimensions: TemplateFigures['dimensions'];
-  nameWidth: number;
+  layout: HeatLayout;
   onOpen: (classId: string, dimensionId: string) => void;
 }
 
-export const HeatLine = ({ row, dimensions, nameWidth, onOpen }: HeatLineProps) => {
+export const HeatLine = ({ row, dimensions, layout, onOpen }: HeatLineProps) => {
   const { classId, name, overall, cells } = row;
-  const beside = nameWidth > 0;
+  const { nameWidth } = layout;
+  const beside = fitsBeside(name, layout);
 
   return (
     <View role="group" aria-label={name} className={beside ? 'flex-row' : 'pt-1.5'}>
       <View
-        className={beside ? 'justify-center py-0.5 pr-1' : 'flex-row justify-between gap-2 px-0.5'}
+        className={beside ? 'justify-center py-0.5 pr-1' : 'flex-row items-baseline gap-2'}
         style={beside && { width: nameWidth }}
       >
-        <Text variant="caption" color="ink" numberOfLines={3} className="shrink tracking-tight">
+        <Text variant="caption" color="ink" className="shrink tracking-tight">
           {name}
         </Text>
         {overall !== null && (
@@ -33,7 +35,7 @@ export const HeatLine = ({ row, dimensions, nameWidth, onOpen }: HeatLineProps) 
           </Text>
         )}
       </View>
-      <View className={`flex-row ${beside ? 'flex-1' : ''}`}>
+      <View className="flex-row" style={beside ? { flex: 1 } : { marginLeft: nameWidth }}>
         {dimensions.map(dimension => {
           const percent = cells.get(dimension.id) ?? null;
           const tone = toneOf(percent);

@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, Card, InlineMessage, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
 import type { QualityDashboard } from '@sprout/core';
 
 import type { DateRange } from '../usePeriod';
-import { firstFew } from '../wording';
 import { type HeatOrder, heatRowsOf, type TemplateFigures, weakSpotsOf } from './figures';
 import { HeatGrid } from './HeatGrid';
 import { HeatLegend } from './HeatLegend';
+import { WeakSpots } from './WeakSpots';
 
 interface HeatMapProps {
   dashboard: QualityDashboard;
@@ -43,9 +43,7 @@ export const HeatMap = ({ dashboard, template, range }: HeatMapProps) => {
           onPress={() => setOrder(ORDERS[order].other)}
         />
       </View>
-      {weakSpots.length > 0 && (
-        <InlineMessage tone="mid" icon="flag" text={`Needs help: ${firstFew(weakSpots)}.`} />
-      )}
+      <WeakSpots spots={weakSpots} />
       <HeatGrid
         key={template.id}
         rows={rows}

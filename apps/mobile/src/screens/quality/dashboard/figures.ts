@@ -45,13 +45,13 @@ export function heatRowsOf(
   );
 }
 
-/** "Robin (Interaction, Safety)" for each class with a cell under 60%. */
+/** "Robin: Interaction, Safety" for each class with a cell under 60%. */
 export const weakSpotsOf = (rows: HeatRow[], { dimensions }: TemplateFigures): string[] =>
   rows.flatMap(({ name, cells }) => {
     const low = dimensions.filter(({ id }) => bandOf(cells.get(id) ?? 100) === 'low');
     if (low.length === 0) return [];
     const what = low.length > 2 ? `${low.length} dimensions` : low.map(d => d.name).join(', ');
-    return [`${name} (${what})`];
+    return [`${name}: ${what}`];
   });
 
 /** Every month from the first with a record to the last; one without any is a gap. */

@@ -18,16 +18,14 @@ export const PercentBar = ({ name, percent, change = null, note }: PercentBarPro
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-end gap-2">
-        <Text className="min-w-0 flex-1">{name}</Text>
-        {change !== null && (
-          <Text variant="caption" className="pb-px">
-            {formatChange(change)}
+      <View className="flex-row flex-wrap items-end justify-end gap-x-2">
+        <Text className="min-w-0 grow basis-[7rem]">{name}</Text>
+        <View className="flex-row items-baseline gap-2">
+          {change !== null && <Text variant="caption">{formatChange(change)}</Text>}
+          <Text variant="strong" color={low ? 'low' : 'ink'} className="min-w-14 text-right">
+            {percent === null ? 'N/A' : formatPercent(percent)}
           </Text>
-        )}
-        <Text variant="strong" color={low ? 'low' : 'ink'} className="min-w-14 text-right">
-          {percent === null ? 'N/A' : formatPercent(percent)}
-        </Text>
+        </View>
       </View>
       <ProgressBar value={percent ?? 0} max={100} label={name} tone={low ? 'low' : 'action'} />
       {!!note && <Text variant="caption">{note}</Text>}

@@ -33,11 +33,15 @@ export const DraftRow = ({ draft, excusable = false, oneClass = false }: DraftRo
   const today = useToday();
   const { role, userId } = useMembership();
   const removal = useApiWrite('deleteQualityRecord');
-  const { id, className, templateName, dueOn, raterId, local } = draft;
-  const standing: Marker = dueOn ? dueMarker(dueOn, today) : { text: 'Draft', tone: 'mid' };
+  const { id, className, templateName, dueOn, completedOn, raterId, local } = draft;
+  const standing: Marker = dueOn
+    ? dueMarker(dueOn, today)
+    : { text: completedOn ? 'Reopened' : 'Draft', tone: 'mid' };
   const marker = local ? LOCAL_MARKERS[local] : standing;
-  const started = raterId === userId ? 'Started by you' : raterId && `Started by ${draft.raterName}`;
-  const missed = excusable && role === 'principal' && isOverdue(dueOn, today) && !local && dueOn;
+  const started =
+    raterId === userId ? 'Started by you' : raterId && `Started by ${draft.raterName}`;
+  const missed =
+    excusable && role === 'principal' && isOverdue(dueOn, today) && !local && !completedOn && dueOn;
 
   const excuse = async (due: string) => {
     const sure = await confirm({

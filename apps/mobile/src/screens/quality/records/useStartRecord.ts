@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { useMembership } from '@/store/session';
 import { newId } from '@/utils/ids';
 
 import { type Unfinished, useUnfinished } from '../useUnfinished';
@@ -13,7 +14,12 @@ interface StartRecord {
 /** Opens the form. A new record gets its id here, so that it needs no connection. */
 export function useStartRecord(): StartRecord {
   const navigation = useNavigation();
-  const resumable = useUnfinished().data?.filter(draft => !draft.dueOn && draft.local !== 'submit');
+  const { userId } = useMembership();
+  // A new visit must never be scored over a reopened one, or over a colleague's.
+  const resumable = useUnfinished().data?.filter(
+    ({ dueOn, completedOn, raterId, local }) =>
+      !dueOn && !completedOn && raterId === userId && local !== 'submit'
+  );
   const draftOf: StartRecord['draftOf'] = (templateId, classId) =>
     resumable?.find(draft => draft.templateId === templateId && draft.classId === classId);
 

@@ -44,7 +44,8 @@ export const ScoreSummary = ({ result: { record, previous } }: ScoreSummaryProps
       ))}
       <Text variant="caption" className="pt-1">
         {dotted(
-          record.raterName && `By ${record.raterName}`,
+          record.completedOn && shortDay(record.completedOn),
+          record.raterName && `by ${record.raterName}`,
           record.dueOn && `due ${shortDay(record.dueOn)}`,
           previous?.completedOn &&
             `last ${word} ${formatPercent(previous.percent)} on ${shortDay(previous.completedOn)}`
