@@ -10,8 +10,7 @@ export const shortDay = (date: string): string => {
   return format(day, day.getFullYear() === new Date().getFullYear() ? 'd MMM' : 'd MMM yyyy');
 };
 
-/** "12 November 2026". */
-export const longDay = (date: string): string => format(parseISO(date), 'd MMMM yyyy');
+export { longDay } from '@sprout/core';
 
 /** A moment's day on this device, as `YYYY-MM-DD`. */
 export const calendarDay = (moment: Date): string => format(moment, 'yyyy-MM-dd');

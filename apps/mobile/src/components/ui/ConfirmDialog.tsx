@@ -17,7 +17,7 @@ export const ConfirmDialog = ({
   <Layer label={title} onDismiss={() => answer(false)}>
     <View className="flex-1 items-center justify-center bg-scrim px-5 py-16">
       <View className="w-full max-w-form shrink gap-5 rounded-2xl bg-card p-5">
-        <ScrollView className="shrink grow-0" contentContainerClassName="gap-2">
+        <ScrollView tabIndex={0} className="shrink grow-0" contentContainerClassName="gap-2">
           <Text role="heading" aria-level={2} variant="title">
             {title}
           </Text>

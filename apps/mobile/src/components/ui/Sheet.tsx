@@ -48,6 +48,7 @@ export const Sheet = ({ visible, title, onClose, dirty = false, footer, children
             </View>
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              tabIndex={0}
               className="shrink grow-0"
               contentContainerClassName="gap-3.5 px-4 pb-4"
             >
