@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Card, RowGroup, Text } from '@/components/ui';
 import { longDay } from '@/utils/dates';
-import { countOf, dotted } from '@/utils/wording';
+import { countOf } from '@/utils/wording';
 import { averagesNote, outlineReport, REPORT_CAVEAT, type ReportContent } from '@sprout/core';
 
 import { DomainRow } from './DomainRow';
@@ -50,7 +50,7 @@ export const ReportBody = ({ content }: ReportBodyProps) => {
       <Highlights strengths={strengths} nextSteps={nextSteps} />
       <View className="gap-1.5 px-1 pt-1">
         <Text variant="caption">
-          {dotted(`Assessed by ${assessorName}`, longDay(date), framework.name)}
+          {`${framework.name}\nAssessed by ${assessorName} on ${longDay(date)}`}
         </Text>
         <Text variant="caption">{REPORT_CAVEAT}</Text>
       </View>

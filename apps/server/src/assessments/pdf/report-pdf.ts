@@ -4,6 +4,7 @@ import {
   formatChange,
   formatFigure,
   frameworkNote,
+  longDay,
   outlineReport,
   REPORT_CAVEAT,
   TOP_LEVEL,
@@ -18,8 +19,6 @@ import { drawBars, drawFacts, drawTable, ink, PdfWriter, textStyles } from '../.
 
 /** Of a one-line indicator. A domain's first few stay with its heading. */
 const ROW_HEIGHT = 25;
-
-const longDate = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 const counted = (count: number, unit: string): string =>
   `${count} ${unit}${count === 1 ? '' : 's'}`;
@@ -55,7 +54,7 @@ function drawReport(pdf: PdfWriter, content: ReportContent): void {
   });
   pdf.title(child.name, `${report.term} · ${framework.name}`);
   drawFacts(pdf, [
-    { label: 'Date', value: longDate.format(Date.parse(date)) },
+    { label: 'Date', value: longDay(date) },
     { label: 'Age then', value: ageInWords(child.birthDate, date) },
     { label: 'Assessed by', value: content.assessorName },
   ]);

@@ -48,7 +48,8 @@ export const GroupedBars = ({ label, categories, series, max, format }: ChartPro
                   theme={theme}
                   yDomain={[0, max]}
                   yTickCount={6}
-                  barWidthRatio={series.length === 1 ? 0.5 : series.length > 3 ? 0.92 : 0.8}
+                  barWidthRatio={series.length === 1 ? 0.5 : 0.84}
+                  barGapRatio={0.16 / series.length}
                   legend={false}
                   showXAxisLabels={false}
                   renderBar={({ bar: { x, y, width, height, seriesIndex, baselineY, color } }) => (
@@ -79,7 +80,7 @@ export const GroupedBars = ({ label, categories, series, max, format }: ChartPro
                     key={at}
                     variant="axis"
                     color="muted"
-                    numberOfLines={2}
+                    numberOfLines={3}
                     className="flex-1 text-center"
                   >
                     {name}

@@ -38,7 +38,7 @@ export const LevelSpread = ({ spread: { text, counts }, levels }: LevelSpreadPro
               style={{ height: (count / total) * FULL_HEIGHT }}
             />
             <Text variant="axis" color="muted" className="text-center">
-              at {at + 1}
+              Level {at + 1}
             </Text>
           </View>
         ))}
