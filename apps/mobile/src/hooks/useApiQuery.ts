@@ -1,9 +1,4 @@
-import {
-  useQueries,
-  useQuery,
-  type UseQueryOptions,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
 import type { CacheKey } from '@/services/sync/cache/keys';
 import { oneQuery, type QueryRecipe } from '@/services/sync/cache/queries';
@@ -39,16 +34,3 @@ export const useApiQuery = <N extends OperationName, Data = OutputOf<N>>(
   options: ReadOptions<OutputOf<N>, Data> = {}
 ): UseQueryResult<Data, ApiError> =>
   useRecipe(session => oneQuery(session, name, input), input, options);
-
-/** One operation for each of several inputs. */
-export function useApiQueries<N extends OperationName>(
-  name: N,
-  inputs: readonly InputOf<N>[]
-): UseQueryResult<OutputOf<N>, ApiError>[] {
-  const [session, { subscribed, enabled }] = useWatchOptions(inputs, {});
-  const queries = inputs.map(input => ({ ...oneQuery(session, name, input), enabled }));
-  return useQueries({ queries, subscribed }, queryClient) as UseQueryResult<
-    OutputOf<N>,
-    ApiError
-  >[];
-}

@@ -4,7 +4,7 @@ import { DAY_MS } from '@sprout/core';
 
 import { checkAccount } from './account';
 import { clearCopies } from './files/copies';
-import { clearCache, dropDisowned, keepCacheStored, restoreCache } from './sync/cache/persistence';
+import { emptyCache, dropDisowned, keepCacheStored, restoreCache } from './sync/cache/persistence';
 import { watchConnection } from './sync/connection';
 import { joinOtherTabs } from './sync/other-tabs';
 import { prefetchForOffline } from './sync/prefetch';
@@ -13,7 +13,7 @@ import { closeQueue, openQueue, sweepPhotos } from './sync/running-queue';
 
 /** What a session leaves on the device is its unsent drafts and their photos, and nothing else. */
 const clearTraces = (): Promise<unknown> =>
-  Promise.allSettled([clearCache(), clearCopies(), sweepPhotos(Date.now())]);
+  Promise.allSettled([emptyCache(), clearCopies(), sweepPhotos(Date.now())]);
 
 function onSessionChange(session: SessionState, before: SessionState): void {
   if (accountOf(session) !== accountOf(before)) {

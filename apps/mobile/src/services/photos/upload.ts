@@ -4,7 +4,7 @@ import { isLocalPhoto } from './local-photo';
 import { photoStore } from './photo-store';
 import { sendPhoto } from './send-photo';
 
-export const uploadPhoto = async (photo: string): Promise<string> =>
+const uploadPhoto = async (photo: string): Promise<string> =>
   isLocalPhoto(photo) ? sendPhoto(api, photoStore, photo) : photo;
 
 /** A write's input with its `photoUrl` or `photoUrls` on the server. */

@@ -105,7 +105,7 @@ export function dropDisowned(session: SessionState): void {
   }
 }
 
-export function clearCache(): Promise<void> {
+export function emptyCache(): Promise<void> {
   queryClient.clear();
   return shelf.clear();
 }

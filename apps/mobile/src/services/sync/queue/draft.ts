@@ -5,7 +5,7 @@ import { roleField } from '@sprout/core';
 import { parseStored } from '../../../utils/stored-text';
 
 /** Raise this with any change to the schemas below, and convert older drafts in `decodeDraft`. */
-export const QUEUE_FORMAT = 1;
+const QUEUE_FORMAT = 1;
 
 const text = z.string();
 const texts = z.array(text).readonly();

@@ -4,6 +4,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { usePagedList, useWholeList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useRefreshFailed } from '@/hooks/useRefreshFailed';
 import { activate, refreshMe } from '@/services/session';
 import { oneQuery } from '@/services/sync/cache/queries';
 import { ownDrafts } from '@/services/sync/draft-views';
@@ -56,6 +57,21 @@ test('the app finds by itself that the server is back, and reloads the screen', 
 
   await waitFor(() => expect(result.current.data).toEqual([]));
   expect(useConnection.getState().offline).toBe(false);
+});
+
+test('a server error behind cached data is told while that data is on screen', async () => {
+  const phone = await teachersPhone();
+  await prefetched(phone);
+  phone.backend.addFault({ on: 'listChildren', fail: 'server_error' });
+  const list = renderHook(() => useWholeList('listChildren', { classId: phone.classId }).data);
+  const failed = renderHook(useRefreshFailed);
+
+  await act(() => refreshQueries());
+  await waitFor(() => expect(failed.result.current).toBe(true));
+  expect(list.result.current).toHaveLength(1);
+
+  list.unmount();
+  await waitFor(() => expect(failed.result.current).toBe(false));
 });
 
 test('a 403 clears all that was cached of the child refused', async () => {
