@@ -8,6 +8,8 @@ export interface Moment {
   kindergartenId: string;
   revision: number;
   today: string;
+  /** Whatever else an answer depends on, which the revision does not follow. */
+  stamp?: string;
 }
 
 /** Something held in memory for as long as its database is, and never shared with another. */
@@ -20,7 +22,7 @@ export function perDatabase<T>(make: () => T): (ctx: Context) => T {
   };
 }
 
-const KINDERGARTENS_KEPT = 1000;
+const KINDERGARTENS_KEPT = 250;
 
 /** Runs a query again only after a change to the kindergarten's quality data, or on a new day. */
 export function untilChanged<T>(
@@ -31,10 +33,12 @@ export function untilChanged<T>(
   );
   return async (ctx, moment) => {
     const answers = answersIn(ctx);
-    const kept = answers.get(moment.kindergartenId);
-    if (kept?.revision === moment.revision && kept.today === moment.today) return kept.answer;
+    const { kindergartenId, revision, today, stamp } = moment;
+    const kept = answers.get(kindergartenId);
+    if (kept?.revision === revision && kept.today === today && kept.stamp === stamp)
+      return kept.answer;
     const answer = await query(ctx.db, moment);
-    answers.set(moment.kindergartenId, { ...moment, answer });
+    answers.set(kindergartenId, { ...moment, answer });
     return answer;
   };
 }

@@ -5,7 +5,7 @@ import { presentRecord, selectRecords } from './records/store';
 import { catchUp } from './schedule/checks';
 import { overdueChecks, selectWaitingChecks } from './schedule/overdue';
 import { can, findReach, within, type Reach } from '../access';
-import { todayAt, type Context } from '../kernel/context';
+import type { Context } from '../kernel/context';
 
 /** Of scheduled checks, and of the caller's own drafts. */
 const MOST_SHOWN = 20;
@@ -44,14 +44,12 @@ export async function qualityTasks(ctx: Context, kindergartenId: string): Promis
   const reach = findReach(ctx.caller, 'quality.read', kindergartenId);
   if (!reach)
     return { records: [], overdueCount: 0, actionItems: { open: 0, late: 0, nextDueOn: null } };
-  const today = todayAt(ctx, kindergartenId);
-  const revision = await catchUp(ctx, kindergartenId, today);
+  const moment = await catchUp(ctx, kindergartenId);
+  const { today } = moment;
   const [scheduled, own, backlog] = await Promise.all([
     scheduledFor(ctx, reach, today),
     ownDrafts(ctx, reach, today),
-    backlogOf(ctx, { kindergartenId, revision, today }, classId =>
-      can(ctx.caller, 'quality.read', { kindergartenId, classId })
-    ),
+    backlogOf(ctx, moment, classId => can(ctx.caller, 'quality.read', { kindergartenId, classId })),
   ]);
   return { records: [...scheduled, ...own], ...backlog };
 }

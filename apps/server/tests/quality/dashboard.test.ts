@@ -86,7 +86,7 @@ test('another server process sees each change at once, and a fresh one reads the
   const { backend, api, principal, kindergartenId, submit, rescore } = await setUpQuality();
   // What a process holds in memory belongs to its database handle.
   const startProcess = () =>
-    localApi({ ...backend.services, database: { ...backend.services.database } }, principal.token);
+    localApi({ ...backend.services, database: { ...backend.services.database } }, principal);
   const other = startProcess();
   const room = async () => (await other.getQualityDashboard({ kindergartenId })).cells[0]?.percent;
 
@@ -248,4 +248,25 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
     }),
     { numRuns: 25 }
   );
+});
+
+test('a rename or a score on an overdue check shows in the very next answer', async () => {
+  const { api, teacher, classId, selfCheck, dashboard } = await setUpQuality();
+  const once = { firstDueOn: '2027-02-01', repeat: 'none' as const };
+  await api.createAssignment({ templateId: selfCheck.id, classIds: [classId], ...once });
+  const check = async () => (await dashboard()).overdue[0]!;
+  const { id } = await check();
+
+  await api.updateClass({ id: classId, name: 'Daisy' });
+  expect((await check()).className).toBe('Daisy');
+  await api.updateQualityTemplate({ id: selfCheck.id, name: 'Renamed' });
+  expect((await check()).templateName).toBe('Renamed');
+  for (const a of [1, 2]) {
+    await teacher.api.updateQualityRecord({ id, scores: scoresOf({ a }) });
+    expect((await check()).scores).toEqual(scoresOf({ a }));
+  }
+  await teacher.api.updateMe({ displayName: 'Tessa' });
+  expect((await check()).raterName).toBe('Tessa');
+  await api.updateClass({ id: classId, archived: true });
+  expect(await dashboard()).toMatchObject({ overdue: [], overdueCount: 0 });
 });

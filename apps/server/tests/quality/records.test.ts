@@ -81,7 +81,7 @@ describe('versions', () => {
 
     const offline = { templateId: visit.id, classId, scores: scoresOf({ a: 5, b: 5, c: 5 }) };
     const late = await api.createQualityRecord({ ...offline, templateVersion: 1 });
-    expect((await api.submitQualityRecord(late)).record.percent).toBe(50);
+    expect((await api.submitQualityRecord({ id: late.id })).record.percent).toBe(50);
     expect(await statusOf(api.createQualityRecord({ ...offline, templateVersion: 3 }))).toBe(400);
   });
 

@@ -227,7 +227,7 @@ export const qualityOperations = {
 
   listActionItems: get(
     '/action-items',
-    'Action items: open ones by due date, others newest first',
+    'Action items: open ones earliest due first, done ones latest due first, all newest first',
     kindergartenPage.extend({
       classId: idField.optional(),
       status: actionStatus.optional(),

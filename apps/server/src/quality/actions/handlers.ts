@@ -31,7 +31,8 @@ export const actionHandlers = {
       if (late) query = query.where('a.status', '=', 'open').where('a.dueOn', '<', today);
       else if (late === false)
         query = query.where(eb => eb('a.status', '=', 'done').or('a.dueOn', '>=', today));
-      const ordering = status === 'open' || late ? BY_DUE_DATE : newestFirst('a');
+      const ordering =
+        status || late ? { ...BY_DUE_DATE, descending: status === 'done' } : newestFirst('a');
       return mapPage(await fetchPage(query, page, ordering), row => presentAction(row, today));
     },
   }),

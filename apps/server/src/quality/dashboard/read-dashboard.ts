@@ -1,39 +1,17 @@
-import { LIMITS, type ParsedInputOf, type QualityDashboard } from '@sprout/core';
+import type { ParsedInputOf, QualityDashboard } from '@sprout/core';
 
+import { frameAt } from './frame';
 import { scoreIndexAt } from './score-index';
 import { dayNumber } from './sheet';
 import { figuresOf, type TemplateFigures, type View } from './template-figures';
 import { demand, openIn } from '../../access';
-import { precompiled } from '../../db/precompiled';
-import { todayAt, type Context } from '../../kernel/context';
+import type { Context } from '../../kernel/context';
 import { actionsByMonth, backlogOf } from '../backlog';
 import { boundsOf } from '../list-scope';
 import { catchUp } from '../schedule/checks';
-import { overdueChecks } from '../schedule/overdue';
-import { closestMatch, openTemplate, type TemplateRow } from '../templates';
+import { closestMatch, openTemplate } from '../templates';
 
 type DashboardInput = ParsedInputOf<'getQualityDashboard'>;
-
-const selectClasses = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
-  db
-    .selectFrom('classes')
-    .select(['id', 'name', 'archived'])
-    .where('kindergartenId', '=', kindergartenId)
-    .orderBy('sortName')
-    .orderBy('id')
-    .compile()
-);
-
-const selectTemplates = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
-  db
-    .selectFrom('forms')
-    .select(['id as templateId', 'name', 'kind', 'version', 'archived', 'seq'])
-    .where('kindergartenId', '=', kindergartenId)
-    .where('kind', '!=', 'framework')
-    .orderBy('seq')
-    .$narrowType<Pick<TemplateRow, 'kind'>>()
-    .compile()
-);
 
 export async function allowDashboard(
   ctx: Context,
@@ -60,18 +38,9 @@ export async function readDashboard(
 ): Promise<QualityDashboard> {
   const { kindergartenId, templateId: onlyId, trendClassId } = input;
   const [from, to] = boundsOf(input);
-  const today = todayAt(ctx, kindergartenId);
-  const moment = { kindergartenId, today, revision: await catchUp(ctx, kindergartenId, today) };
-  const [classes, templates, { overdueCount, actionItems }, byMonth] = await Promise.all([
-    selectClasses(ctx.db, { kindergartenId }),
-    selectTemplates(ctx.db, { kindergartenId }),
-    backlogOf(ctx, moment),
-    actionsByMonth(ctx, moment),
-  ]);
-  const overdue =
-    overdueCount > 0
-      ? await overdueChecks(ctx.db, { kindergartenId, today, limit: LIMITS.page })
-      : [];
+  const moment = await catchUp(ctx, kindergartenId);
+  const [{ classes, templates, overdue }, { overdueCount, actionItems }, byMonth] =
+    await Promise.all([frameAt(ctx, moment), backlogOf(ctx, moment), actionsByMonth(ctx, moment)]);
   const index = await scoreIndexAt(ctx, moment, templates);
 
   const view: View = {

@@ -9,7 +9,10 @@ import type { TemplateVersion } from '../templates';
 /** A date as the number YYYYMMDD. */
 export const dayNumber = (date: string): number => Number(date.replaceAll('-', ''));
 
-export const dateOfDay = (day: number): string => String(day).replace(/(....)(..)/, '$1-$2-');
+export const dateOfDay = (day: number): string => {
+  const digits = String(day);
+  return `${digits.slice(0, 4)}-${digits.slice(4, 6)}-${digits.slice(6)}`;
+};
 
 /** The first and last day, as numbers. */
 export type DaySpan = readonly [number, number];

@@ -26,7 +26,6 @@ export function percentFrom({ total, count }: Tally, exactRatios: () => Ratio[])
 
 export interface SheetSums {
   sheet: Sheet;
-  /** 0 if the period holds no row. */
   lastDay: number;
   /** Overall, then for each dimension. */
   shares: Tally[];
@@ -35,39 +34,71 @@ export interface SheetSums {
   scored: number[];
 }
 
-/** Sums a sheet's rows in a period, and adds their overall shares to `months` (by YYYYMM) if given. */
-export function sumSheet(sheet: Sheet, span: DaySpan, months?: Map<number, Tally>): SheetSums {
-  const { rows, days, totals, totalsWidth, marks } = sheet;
-  const [from, to] = span;
-  const itemCount = sheet.layout.items.length;
-  const shares = Array.from({ length: totalsWidth / 2 }, () => ({ total: 0, count: 0 }));
-  const points = new Array<number>(itemCount).fill(0);
-  const skipped = new Array<number>(itemCount).fill(0);
-  let lastDay = 0;
+/** The rows of the sheet being summed that fall in the period. Reused, since summing never waits. */
+const chosen: number[] = [];
 
-  for (let row = 0; row < rows; row++) {
+function sumShares({ totals, totalsWidth }: Sheet, rows: number, column: number): Tally {
+  let total = 0;
+  let count = 0;
+  for (let at = 0; at < rows; at++) {
+    const cell = chosen[at]! * totalsWidth + column;
+    const of = totals[cell + 1]!;
+    if (of === 0) continue;
+    total += totals[cell]! / of;
+    count += 1;
+  }
+  return { total, count };
+}
+
+function addToMonths(
+  { days, totals, totalsWidth }: Sheet,
+  rows: number,
+  months: Map<number, Tally>
+): void {
+  let month = 0;
+  let tally: Tally | undefined;
+  for (let at = 0; at < rows; at++) {
+    const row = chosen[at]!;
+    const own = (days[row]! / 100) | 0;
+    if (!tally || own !== month) tally = tallyFor(months, (month = own));
+    tally.total += totals[row * totalsWidth]! / totals[row * totalsWidth + 1]!;
+    tally.count += 1;
+  }
+}
+
+/** Sums a sheet's rows in a period, if it has any, and adds their overall shares to `months` (by YYYYMM). */
+export function sumSheet(
+  sheet: Sheet,
+  [from, to]: DaySpan,
+  months?: Map<number, Tally>
+): SheetSums | undefined {
+  const { days, marks, totalsWidth } = sheet;
+  let rows = 0;
+  let lastDay = 0;
+  for (let row = 0; row < sheet.rows; row++) {
     const day = days[row]!;
     if (day < from || day > to) continue;
+    chosen[rows++] = row;
     if (day > lastDay) lastDay = day;
-    const first = row * totalsWidth;
-    for (let column = 0, at = first; column < shares.length; column++, at += 2) {
-      const of = totals[at + 1]!;
-      if (of === 0) continue;
-      const tally = shares[column]!;
-      tally.total += totals[at]! / of;
-      tally.count += 1;
-    }
-    for (let item = 0, at = row * itemCount; item < itemCount; item++, at++) {
-      const mark = marks[at]!;
-      if (mark === NOT_APPLICABLE) skipped[item]! += 1;
-      else points[item]! += mark;
-    }
-    if (months) {
-      const tally = tallyFor(months, Math.trunc(day / 100));
-      tally.total += totals[first]! / totals[first + 1]!;
-      tally.count += 1;
-    }
   }
-  const records = shares[0]!.count;
-  return { sheet, lastDay, shares, points, scored: skipped.map(count => records - count) };
+  if (rows === 0) return undefined;
+
+  const sums: SheetSums = { sheet, lastDay, shares: [], points: [], scored: [] };
+  for (let column = 0; column < totalsWidth; column += 2)
+    sums.shares.push(sumShares(sheet, rows, column));
+  if (months) addToMonths(sheet, rows, months);
+  const width = sheet.layout.items.length;
+  for (let item = 0; item < width; item++) {
+    let total = 0;
+    let skipped = 0;
+    for (let at = 0; at < rows; at++) {
+      const mark = marks[chosen[at]! * width + item]!;
+      total += mark;
+      // Only that mark has its top bit set, so it is counted without a branch.
+      skipped += mark >> 7;
+    }
+    sums.points.push(total - skipped * NOT_APPLICABLE);
+    sums.scored.push(rows - skipped);
+  }
+  return sums;
 }

@@ -73,7 +73,7 @@ export function figuresOf(
   const layoutSet = new Set([latest]);
   for (const sheet of sheets) {
     const sums = sumSheet(sheet, span, inTrend(sheet) ? months : undefined);
-    if (sums.lastDay === 0) continue;
+    if (!sums) continue;
     byClass.get(sheet.classId)?.push(sums);
     layoutSet.add(sheet.layout);
   }

@@ -3,7 +3,6 @@ import { IN_TIME, presentRecord, readRecord, selectRecords } from './store';
 import { can, open } from '../../access';
 import { fetchPage, mapPage } from '../../db/paging';
 import { fromJson } from '../../db/tables/common';
-import { todayAt } from '../../kernel/context';
 import { read } from '../../kernel/handler';
 import { allowList, boundsOf } from '../list-scope';
 import { catchUp } from '../schedule/checks';
@@ -12,8 +11,7 @@ export const readingHandlers = {
   ...read('listQualityRecords', {
     allow: (ctx, input) => allowList(ctx, 'r', input),
     async run(ctx, { kindergartenId, templateId, kind, status, from, to, ...page }, inScope) {
-      const today = todayAt(ctx, kindergartenId);
-      await catchUp(ctx, kindergartenId, today);
+      const { today } = await catchUp(ctx, kindergartenId);
       let query = selectRecords(ctx.db).where(inScope);
       if (!can(ctx.caller, 'inspection.write', { kindergartenId }))
         query = query.where(eb => eb('r.kind', '=', 'selfcheck').or('r.status', '=', 'submitted'));

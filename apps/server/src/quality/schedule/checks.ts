@@ -17,6 +17,7 @@ import {
   type Context,
   type WriteContext,
 } from '../../kernel/context';
+import type { Moment } from '../memory';
 import { beginChange } from '../revision';
 
 // No timer makes the scheduled checks. Whoever reads or changes them first makes all that are owed,
@@ -121,17 +122,15 @@ const selectState = precompiled((db, { kindergartenId }: { kindergartenId: strin
     from "qualityRevisions" where "kindergartenId" = ${kindergartenId}`.compile(db)
 );
 
-/** Comes before any read of scheduled checks, and answers the kindergarten's present revision. */
-export async function catchUp(
-  ctx: Context,
-  kindergartenId: string,
-  today: string
-): Promise<number> {
+/** Comes before any read of scheduled checks, and answers the state that the kindergarten is then in. */
+export async function catchUp(ctx: Context, kindergartenId: string): Promise<Moment> {
+  const today = todayAt(ctx, kindergartenId);
   const [state] = await selectState(ctx.db, { kindergartenId });
-  if (!state?.pendingFrom || state.pendingFrom > today) return state?.revision ?? 0;
+  if (!state?.pendingFrom || state.pendingFrom > today)
+    return { kindergartenId, today, revision: state?.revision ?? 0 };
   return transact(ctx, async inside => {
     const revision = await beginChange(inside.db, kindergartenId);
     await makeOwedChecks(inside, kindergartenId);
-    return revision;
+    return { kindergartenId, today, revision };
   });
 }

@@ -2,7 +2,6 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { catchUp } from './checks';
 import { demandReach, within } from '../../access';
-import { todayAt } from '../../kernel/context';
 import { read } from '../../kernel/handler';
 import { boundsOf } from '../list-scope';
 
@@ -13,9 +12,8 @@ export const punctualityHandlers = read('getPunctuality', {
   allow: (ctx, { kindergartenId }) => demandReach(ctx.caller, 'quality.read', kindergartenId),
   async run(ctx, { kindergartenId, ...period }, reach) {
     const { db } = ctx;
-    const today = todayAt(ctx, kindergartenId);
     const [from, to] = boundsOf(period);
-    await catchUp(ctx, kindergartenId, today);
+    const { today } = await catchUp(ctx, kindergartenId);
     const inPeriod = sql<boolean>`"kindergartenId" = ${kindergartenId} and "dueOn" between ${from} and ${to}`;
 
     const checks = await db

@@ -1,0 +1,37 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { dueDatesFrom, nextDueDate, plusDays, type Schedule } from '../../src';
+
+const monthly: Schedule = { firstDueOn: '2027-12-31', repeat: 'monthly', endsOn: null, pauses: [] };
+
+test('the 31st falls back to a month’s last day and returns', () => {
+  expect(dueDatesFrom(monthly, '2027-01-01', '2028-03-01')).toEqual([
+    '2027-12-31',
+    '2028-01-31',
+    '2028-02-29',
+    '2028-03-31',
+  ]);
+});
+
+test('a check is next until its day has passed; ends and pauses include their last day', () => {
+  expect(nextDueDate({ ...monthly, repeat: 'none' }, '2027-12-31')).toBe('2027-12-31');
+  expect(nextDueDate({ ...monthly, repeat: 'none' }, '2028-01-01')).toBeNull();
+  expect(nextDueDate({ ...monthly, endsOn: '2028-01-31' }, '2028-01-01')).toBe('2028-01-31');
+  const pausedTo = (to: string) => ({ ...monthly, pauses: [{ from: '2027-12-31', to }] });
+  expect(nextDueDate(pausedTo('2028-01-31'), '2027-12-01')).toBe('2028-02-29');
+  expect(nextDueDate(pausedTo('2199-12-31'), '2027-12-01')).toBeNull();
+});
+
+test('starting part of the way through gives the rest of the same dates', () => {
+  const day = fc.nat(4000).map(days => plusDays('2020-01-01', days));
+  const repeats = fc.constantFrom('none' as const, 'weekly' as const, 'monthly' as const);
+  fc.assert(
+    fc.property(day, repeats, day, fc.nat(400), (firstDueOn, repeat, from, days) => {
+      const schedule = { ...monthly, firstDueOn, repeat };
+      const today = plusDays(from, days);
+      const whole = dueDatesFrom(schedule, firstDueOn, today);
+      expect(dueDatesFrom(schedule, from, today)).toEqual(whole.filter(date => date >= from));
+    })
+  );
+});
