@@ -39,9 +39,9 @@ export const kindOf = (form: AnyForm): FormKind => ('domains' in form ? 'framewo
 
 export const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
 
-/** "5 dimensions · 30 items". */
+/** "5 dimensions · 30 items", in which no line ends between a number and its word. */
 export const sizeText = (kind: FormKind, groups: FormGroup[]): string =>
   dotted(
     countOf(groups.length, FORM_WORDS[kind].group),
     countOf(itemCountOf(groups), FORM_WORDS[kind].item)
-  );
+  ).replace(/(\d) /g, '$1\u00a0');
