@@ -1,10 +1,10 @@
 import type { QualityRecord, QualityTasks } from '@sprout/core';
 
 import { backlogOf } from './backlog';
+import { can, findReach, within, type Reach } from '../access';
 import { presentRecord, selectRecords } from './records/store';
 import { catchUp } from './schedule/checks';
 import { overdueChecks, selectWaitingChecks } from './schedule/overdue';
-import { can, findReach, within, type Reach } from '../access';
 import type { Context } from '../kernel/context';
 
 /** Of scheduled checks, and of the caller's own drafts. */

@@ -24,7 +24,7 @@ import { qualityRecordSchema } from './quality';
 const repeatField = z.enum(['none', 'weekly', 'monthly']);
 export type Repeat = z.infer<typeof repeatField>;
 
-export const pauseField = z
+const pauseField = z
   .object({ from: dateField, to: dateField })
   .refine(pause => pause.from <= pause.to, { path: ['to'], error: 'Must not be before the start' });
 

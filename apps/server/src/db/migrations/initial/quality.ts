@@ -73,6 +73,7 @@ export async function createQualityTables(db: Db): Promise<void> {
         ['kindergartenId', 'status', 'dueOn', 'seq'],
         ['classId', 'day', 'seq', 'id'],
         ['classId', 'status', 'day', 'seq', 'id'],
+        ['classId', 'templateId', 'day', 'seq', 'id'],
         ['classId', 'templateId', 'status', 'day', 'seq', 'id'],
         ['templateId', 'day', 'seq', 'id'],
       ],
