@@ -13,9 +13,12 @@ export const loadScreen = async (name: RouteName): Promise<void> => {
 };
 
 /**
- * Fetches every screen's code, so that a browser which loses its connection can still open them.
+ * Fetches every screen's code and the charts', so that a browser which loses its connection can still open them.
  * One that fails here is fetched again when it is opened.
  */
 export const loadAllScreens = async (): Promise<void> => {
-  await Promise.allSettled((Object.keys(ROUTES) as RouteName[]).map(loadScreen));
+  await Promise.allSettled([
+    ...(Object.keys(ROUTES) as RouteName[]).map(loadScreen),
+    import('@/components/common/charts/kit'),
+  ]);
 };

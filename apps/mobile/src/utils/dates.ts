@@ -1,6 +1,7 @@
-import { ageOn, daysBetween } from '@sprout/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+
+import { ageOn, daysBetween } from '@sprout/core';
 
 // These take a calendar date, which reads the same everywhere, or an instant, which is shown in the device's time zone.
 

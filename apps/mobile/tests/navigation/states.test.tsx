@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { refreshQueries } from '@/services/sync/query-client';
 
 import { gone, press, renderApp, restartApp, setOnline, startSchool } from '../support/app';
 
@@ -44,5 +46,21 @@ test('offline, a list shows its cache under the banner and one never loaded says
   await screen.findByText('Not saved on this device yet');
   await setOnline(true);
   expect(await screen.findByText('Tess Teacher')).toBeOnTheScreen();
+  await gone('Offline');
+});
+
+test('a failed refresh keeps the cached list, says so, and offers Retry', async () => {
+  const { backend, principal, addClass } = await startSchool();
+  await renderApp(principal, { path: 'classes' });
+  await screen.findByText('Sunflower');
+  backend.addFault({ on: 'listClasses', fail: 'server_error' });
+  await act(() => refreshQueries());
+  await screen.findByText('Showing what was last loaded');
+  expect(screen.getByText('Sunflower')).toBeOnTheScreen();
+
+  backend.clearFaults();
+  await addClass('Maple');
+  await press('Retry loading');
+  await screen.findByText('Maple');
   await gone('Offline');
 });

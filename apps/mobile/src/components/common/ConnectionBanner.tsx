@@ -1,15 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
-import { useLasting } from '@/hooks/useLasting';
+import { Button, Icon, Text } from '@/components/ui';
+import { useRefreshFailed } from '@/hooks/useRefreshFailed';
+import { refreshQueries } from '@/services/sync/query-client';
 import { useOffline } from '@/store/connection';
 import { useQueueSummary } from '@/store/queue';
 import { useActiveMembership } from '@/store/session';
 import { countOf } from '@/utils/wording';
-
-/** Every tap waits for a moment; only a longer wait means that the server is failing. */
-const STALLED_MS = 15_000;
 
 /** Says when the server is out of reach, how much waits for it, and when a draft needs a decision. */
 export const ConnectionBanner = () => {
@@ -17,26 +15,32 @@ export const ConnectionBanner = () => {
   const route = useRoute();
   const offline = useOffline();
   const { waiting, attention, storageFailed } = useQueueSummary();
-  const stalled = useLasting(waiting > 0 && !offline, STALLED_MS);
-  const drafts = countOf(waiting, 'draft');
-  const offlineText =
-    waiting > 0 ? `${drafts} will sync when you reconnect` : 'Showing what was last loaded';
+  const refreshFailed = useRefreshFailed();
+  const when = offline ? 'you reconnect' : 'the server answers';
   if (!useActiveMembership()) return null;
 
   return (
     <>
-      {(offline || stalled) && (
-        <View
-          role="status"
-          className="flex-row items-center justify-center gap-2 bg-mid-tint px-4 py-2.5"
-        >
+      {(offline || refreshFailed || waiting > 0) && (
+        <View role="status" className="flex-row items-center justify-center gap-2 bg-mid-tint px-4">
           <Icon name="cloud-offline-outline" size={18} color="mid" />
           <Text variant="label" color="mid">
-            {offline ? 'Offline' : 'Still sending'}
+            Offline
           </Text>
-          <Text variant="caption" color="mid" className="shrink">
-            {offline ? offlineText : `${drafts} safe on this device`}
+          <Text variant="caption" color="mid" className="shrink py-2.5">
+            {waiting > 0
+              ? `${countOf(waiting, 'draft')} will sync when ${when}`
+              : 'Showing what was last loaded'}
           </Text>
+          {refreshFailed && (
+            <Button
+              title="Retry"
+              label="Retry loading"
+              variant="plain"
+              compact
+              onPress={() => void refreshQueries()}
+            />
+          )}
         </View>
       )}
       {(attention > 0 || storageFailed) && route.name !== 'NeedsAttention' && (

@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { dateIn, plusDays } from '@sprout/core';
-
 import { editEntry } from '@/services/sync/drafts';
 import { newId } from '@/utils/ids';
+import { dateIn, plusDays } from '@sprout/core';
 
 import { press, renderApp, restartApp, setOnline, startSchool } from '../../support/app';
 
