@@ -49,4 +49,26 @@ describe('exportTable', () => {
     expect(xml).toContain('<v>44621</v>');
     expect(xml).not.toContain('<f>');
   });
+
+  it.each([499, 1200])(
+    'writes all of %d wide rows that are made as they are needed',
+    async count => {
+      const header = Array.from({ length: 60 }, (_, column) => `<${column}> & more`);
+      const rows = Array.from({ length: count }, (_, row) =>
+        header.map((_, column) => row * column)
+      );
+      const write = format =>
+        exportTable({
+          title: 'Long',
+          format,
+          sheets: [{ name: 'Long', header, rows: rows.values() }],
+        });
+
+      const [{ data }] = await readExcelFile(Buffer.from((await write('xlsx')).bytes));
+      expect(data).toEqual([header, ...rows]);
+      expect(Buffer.from((await write('csv')).bytes).toString()).toBe(
+        `\ufeff${[header, ...rows].join('\r\n')}\r\n`
+      );
+    }
+  );
 });

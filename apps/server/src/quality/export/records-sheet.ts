@@ -1,6 +1,6 @@
-import type { QualityDashboard } from '@sprout/core';
+import type { QualityDashboard, QualityItem } from '@sprout/core';
 
-import type { Cell, Sheet } from '../../files/export-table';
+import type { Cell, LongSheet } from '../../files/export-table';
 import { KIND_NAMES } from '../kind-names';
 import { itemsOf, versionKey, type TemplateVersion } from '../templates';
 
@@ -68,18 +68,49 @@ function addColumns(
   return columns;
 }
 
+interface Plan {
+  template: Template;
+  version: TemplateVersion;
+  items: QualityItem[];
+  columns: Columns;
+}
+
+function rowOf(record: ExportedRecord, plan: Plan, width: number): Cell[] {
+  const { template, version, columns } = plan;
+  const row: Cell[] = [
+    record.className,
+    template.name,
+    KIND_NAMES[template.kind],
+    record.version,
+    { date: record.completedOn },
+    record.dueOn === null ? null : { date: record.dueOn },
+    record.raterName,
+    decimal(record.percent),
+    ...new Array<Cell>(width - FIXED_COLUMNS.length).fill(null),
+  ];
+  const put = (column: number | undefined, cell: Cell): void => {
+    if (column !== undefined) row[column] = cell;
+  };
+  version.dimensions.forEach(({ id }, at) =>
+    put(columns.percent.get(id), decimal(record.percents[at]))
+  );
+  plan.items.forEach(({ id, maxScore }, at) => {
+    put(columns.item.get(id)?.score, record.marks[at] ?? 'N/A');
+    put(columns.item.get(id)?.max, maxScore);
+  });
+  for (const [itemId, note] of record.notes) put(columns.item.get(itemId)?.note, note);
+  return row;
+}
+
 /** A row per record. What a record's version lacks stays empty. */
 export function recordsSheet(
   records: ExportedRecord[],
   versions: TemplateVersion[],
   templates: Template[]
-): Sheet {
+): LongSheet {
   const header = [...FIXED_COLUMNS];
   const used = templates.filter(({ id }) => versions.some(each => each.templateId === id));
-  const plans = new Map<
-    string,
-    { template: Template; version: TemplateVersion; columns: Columns }
-  >();
+  const plans = new Map<string, Plan>();
   for (const template of used) {
     const own = versions
       .filter(each => each.templateId === template.id)
@@ -94,36 +125,19 @@ export function recordsSheet(
       new Set(noted)
     );
     for (const version of own)
-      plans.set(versionKey(template.id, version.version), { template, version, columns });
+      plans.set(versionKey(template.id, version.version), {
+        template,
+        version,
+        items: itemsOf(version.dimensions),
+        columns,
+      });
   }
 
-  const rows = records.flatMap(record => {
-    const plan = plans.get(versionKey(record.templateId, record.version));
-    if (!plan) return [];
-    const { template, version, columns } = plan;
-    const row: Cell[] = [
-      record.className,
-      template.name,
-      KIND_NAMES[template.kind],
-      record.version,
-      { date: record.completedOn },
-      record.dueOn === null ? null : { date: record.dueOn },
-      record.raterName,
-      decimal(record.percent),
-      ...new Array<Cell>(header.length - FIXED_COLUMNS.length).fill(null),
-    ];
-    const put = (column: number | undefined, cell: Cell): void => {
-      if (column !== undefined) row[column] = cell;
-    };
-    version.dimensions.forEach(({ id }, at) =>
-      put(columns.percent.get(id), decimal(record.percents[at]))
-    );
-    itemsOf(version.dimensions).forEach(({ id, maxScore }, at) => {
-      put(columns.item.get(id)?.score, record.marks[at] ?? 'N/A');
-      put(columns.item.get(id)?.max, maxScore);
-    });
-    for (const [itemId, note] of record.notes) put(columns.item.get(itemId)?.note, note);
-    return [row];
-  });
-  return { name: 'Records', header, rows };
+  function* rows(): Generator<Cell[]> {
+    for (const record of records) {
+      const plan = plans.get(versionKey(record.templateId, record.version));
+      if (plan) yield rowOf(record, plan, header.length);
+    }
+  }
+  return { name: 'Records', header, rows: rows() };
 }

@@ -6,7 +6,8 @@ import type { Cell, Sheet } from '../../files/export-table';
 type Template = QualityDashboard['templates'][number];
 
 /** The heat map. Templates that name a dimension alike share its column, each on rows of its own. */
-function scoresSheet({ templates, classes, cells }: QualityDashboard): Sheet {
+function scoresSheet({ classes, cells, ...dashboard }: QualityDashboard): Sheet {
+  const templates = dashboard.templates.filter(template => template.records > 0);
   const percents = new Map(
     cells.map(cell => [cell.templateId + cell.classId + cell.dimensionId, cell.percent])
   );
