@@ -1,13 +1,13 @@
-import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, ButtonRow, DateField, FormField, InlineMessage, Sheet } from '@/components/ui';
+import { FormDate, optionalDate, requiredDate } from '@/components/common/FormDate';
+import { Button, ButtonRow, FormField, InlineMessage, Sheet } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { useToday } from '@/hooks/useToday';
 import { confirm } from '@/store/overlays';
 import { useMembership } from '@/store/session';
-import { dateField, nameField, plusDays, type Term } from '@sprout/core';
+import { nameField, plusDays, type Term } from '@sprout/core';
 
 interface TermSheetProps {
   /** Absent for a new one. */
@@ -17,23 +17,7 @@ interface TermSheetProps {
   onClose: () => void;
 }
 
-const schema = z.object({
-  name: nameField,
-  startsOn: z.string().min(1, 'Required').pipe(dateField),
-  endsOn: z
-    .string()
-    .transform(date => date || null)
-    .pipe(dateField.nullable()),
-});
-
-const DATES = [
-  { name: 'startsOn', label: 'First day', hint: undefined },
-  {
-    name: 'endsOn',
-    label: 'Last day (optional)',
-    hint: 'Without one, it runs until the next term starts.',
-  },
-] as const;
+const schema = z.object({ name: nameField, startsOn: requiredDate, endsOn: optionalDate });
 
 export const TermSheet = ({ term, previous, onClose }: TermSheetProps) => {
   const { kindergartenId } = useMembership();
@@ -92,15 +76,13 @@ export const TermSheet = ({ term, previous, onClose }: TermSheetProps) => {
         hint="Families see it on reports."
         autoFocus={!term}
       />
-      {DATES.map(({ name, ...texts }) => (
-        <Controller
-          key={name}
-          {...{ control, name }}
-          render={({ field: { value, onChange }, fieldState }) => (
-            <DateField {...texts} {...{ value, onChange }} error={fieldState.error?.message} />
-          )}
-        />
-      ))}
+      <FormDate control={control} name="startsOn" label="First day" />
+      <FormDate
+        control={control}
+        name="endsOn"
+        label="Last day (optional)"
+        hint="Without one, it runs until the next term starts."
+      />
     </Sheet>
   );
 };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { startQuality } from './support';
-import { gone, press, renderApp } from '../../support/app';
+import { gone, press, renderApp, setOnline } from '../../support/app';
 
 const playCells = () =>
   screen.getAllByRole('button', { name: /, Play: / }).map(cell => cell.props.accessibilityLabel);
@@ -63,4 +63,22 @@ test('self-checks and inspections are never mixed, and a period narrows both', a
   await screen.findByText('No scores in this period');
   await gone('30.0 apart');
   expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+});
+
+test('the trend narrows to one class, and the dashboard outlasts its failure', async () => {
+  const { principal, submit, addClass } = await startQuality();
+  await submit([9, 9, 9]);
+  await submit([7, 7, 7], { classId: (await addClass('Willow')).id });
+  await renderApp(principal, { path: 'quality' });
+
+  await screen.findByText(/^80\.0% in /);
+  await press('Trend of: All classes');
+  await press('Willow', 'radio');
+  await screen.findByText(/^70\.0% in /);
+
+  await setOnline(false);
+  await press('Trend of: Willow');
+  await press('Sunflower', 'radio');
+  await screen.findByText('Not saved on this device yet');
+  expect(playCells()).toHaveLength(2);
 });

@@ -1,4 +1,3 @@
-import type { ActionItem, Term } from '@sprout/core';
 import fc from 'fast-check';
 
 import { groupRepeats } from '@/screens/quality/actions/groups';
@@ -6,6 +5,7 @@ import { monthsOf, type TemplateFigures } from '@/screens/quality/dashboard/figu
 import { heatLayoutOf } from '@/screens/quality/dashboard/heatLayout';
 import { rhythmText } from '@/screens/quality/selfchecks/schedule';
 import { periodChoices } from '@/screens/quality/usePeriod';
+import type { ActionItem, Term } from '@sprout/core';
 
 test('a heat map cell is never narrower than a thumb or its figure', () => {
   fc.assert(

@@ -13,8 +13,8 @@ import { dateIn } from '@sprout/core';
 import { Remark } from '../parts/Remark';
 import { dueMarker, type Marker, pointsText } from '../wording';
 import type { ActionTask } from './ActionSheets';
-import { Occurrences } from './Occurrences';
 import type { ActionGroup } from './groups';
+import { Occurrences } from './Occurrences';
 
 interface ActionCardProps {
   group: ActionGroup;

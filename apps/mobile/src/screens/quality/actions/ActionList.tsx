@@ -7,10 +7,10 @@ import { Chip, ChipRow } from '@/components/ui';
 import { usePagedList, useWholeList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
 
-import { ClassChip } from '../parts/ClassChip';
 import { ActionCard } from './ActionCard';
 import { type ActionTask, ActionSheets } from './ActionSheets';
 import { groupOfOne, groupRepeats } from './groups';
+import { ClassChip } from '../parts/ClassChip';
 
 interface ActionListProps {
   /** The class that it opens on. */

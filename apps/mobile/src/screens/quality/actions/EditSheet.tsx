@@ -2,12 +2,12 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormSheet } from '@/components/common';
+import { FormDate, requiredDate } from '@/components/common/FormDate';
 import { FormField, InlineMessage, SelectField } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { formRules } from '@sprout/core';
 
-import { FormDate, requiredDate } from '../parts/FormDate';
 import type { ActionGroup } from './groups';
 import { useAssignees } from './useAssignees';
 

@@ -10,19 +10,19 @@ import { Columns } from '../parts/Columns';
 import type { QualityPart } from '../routes';
 import { ALL_TIME } from '../usePeriod';
 import { ClassGaps } from './ClassGaps';
-import { DashboardSkeleton } from './DashboardSkeleton';
 import { ExportButton } from './ExportButton';
 import type { TemplateFigures } from './figures';
 import { Headlines } from './Headlines';
 import { HeatMap } from './HeatMap';
+import { LoadingFigures } from './LoadingFigures';
 import { MonthlyTrend } from './MonthlyTrend';
 import { OverdueChecks } from './OverdueChecks';
 import { UnvisitedClasses } from './UnvisitedClasses';
-import type { DashboardView } from './useDashboard';
+import type { QualityOverview } from './useDashboard';
 import { WeakestItems } from './WeakestItems';
 
 interface DashboardProps {
-  view: DashboardView;
+  view: QualityOverview;
   onShow: (part: QualityPart) => void;
 }
 
@@ -44,7 +44,7 @@ export const Dashboard = ({ view, onShow }: DashboardProps) => {
         }
         second={
           <>
-            <MonthlyTrend view={view} template={figures} />
+            <MonthlyTrend template={figures} range={range} />
             <ClassGaps {...{ dashboard, range }} template={figures} />
           </>
         }
@@ -86,7 +86,7 @@ export const Dashboard = ({ view, onShow }: DashboardProps) => {
         {range && <SelectChip {...picker} />}
         <ExportButton view={view} />
       </ChipRow>
-      <QueryView query={query} placeholder={<DashboardSkeleton />}>
+      <QueryView query={query} placeholder={<LoadingFigures />}>
         {dashboard => (
           <View aria-busy={view.outdated} className={`gap-3 ${view.outdated ? 'opacity-50' : ''}`}>
             <Headlines

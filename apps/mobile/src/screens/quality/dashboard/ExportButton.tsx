@@ -5,10 +5,10 @@ import { useDownload } from '@/hooks/useDownload';
 import { useMembership } from '@/store/session';
 import { countOf, dotted } from '@/utils/wording';
 
-import type { DashboardView } from './useDashboard';
+import type { QualityOverview } from './useDashboard';
 
 interface ExportButtonProps {
-  view: DashboardView;
+  view: QualityOverview;
 }
 
 const FORMATS = [

@@ -1,55 +1,42 @@
-import { TrendLines } from '@/components/common/charts/TrendLines';
-import { Card, Text, Titled } from '@/components/ui';
-import { usePalette } from '@/config/theme';
-import { changeBetween, formatChange, formatPercent } from '@sprout/core';
+import { useState } from 'react';
+
+import { QueryView } from '@/components/common';
+import { Titled } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useMembership } from '@/store/session';
 
 import { ClassChip } from '../parts/ClassChip';
-import { monthText } from '../wording';
-import { monthsOf, type TemplateFigures } from './figures';
-import type { DashboardView } from './useDashboard';
+import type { DateRange } from '../usePeriod';
+import type { TemplateFigures } from './figures';
+import { TrendCard } from './TrendCard';
 
 interface MonthlyTrendProps {
-  view: DashboardView;
   template: TemplateFigures;
+  range: DateRange | undefined;
 }
 
-export const MonthlyTrend = ({ view, template }: MonthlyTrendProps) => {
-  const { action } = usePalette();
-  const months = monthsOf(template);
-  const [latest, before] = template.trend.slice(-2).reverse();
-  const pattern = months.length > 12 ? 'MMM yyyy' : 'MMM';
+/** One class's trend is read by itself, so that a failure leaves the rest of the dashboard. */
+export const MonthlyTrend = ({ template, range }: MonthlyTrendProps) => {
+  const { kindergartenId } = useMembership();
+  const [trendClassId, setTrendClassId] = useState<string>();
+  const ofClass = useApiQuery(
+    'getQualityDashboard',
+    trendClassId ? { kindergartenId, templateId: template.id, ...range, trendClassId } : null,
+    { keepPrevious: true }
+  );
 
   return (
     <Titled
       title="Trend by month"
-      action={
-        <ClassChip label="Trend of" classId={view.trendClassId} onChange={view.setTrendClassId} />
-      }
+      action={<ClassChip label="Trend of" classId={trendClassId} onChange={setTrendClassId} />}
     >
-      <Card>
-        {latest ? (
-          <Text color="muted">
-            <Text variant="title">{formatPercent(latest.percent)}</Text>
-            {` in ${monthText(latest.month)}`}
-            {before &&
-              `, ${formatChange(changeBetween(before.percent, latest.percent))} on ${monthText(before.month)}`}
-          </Text>
-        ) : (
-          <Text color="muted">This class has no record in the period.</Text>
-        )}
-        {latest && !before && (
-          <Text variant="caption">Choose a longer period to compare it with other months.</Text>
-        )}
-        {before && (
-          <TrendLines
-            label={`${template.name}: average score by month`}
-            categories={months.map(({ month }) => monthText(month, pattern))}
-            series={[{ label: 'Average', color: action, values: months.map(m => m.percent) }]}
-            max={100}
-            format={formatPercent}
-          />
-        )}
-      </Card>
+      {trendClassId ? (
+        <QueryView query={ofClass}>
+          {({ templates: [figures] }) => figures && <TrendCard template={figures} />}
+        </QueryView>
+      ) : (
+        <TrendCard template={template} />
+      )}
     </Titled>
   );
 };

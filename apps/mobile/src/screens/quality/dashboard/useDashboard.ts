@@ -10,33 +10,30 @@ import type { QualityDashboard } from '@sprout/core';
 import { type Period, usePeriod } from '../usePeriod';
 import { openingTemplate, type TemplateFigures } from './figures';
 
-export interface DashboardView {
+export interface QualityOverview {
   query: QueryState<QualityDashboard>;
-  /** The figures are still those of the last choice of period or class. */
+  /** The figures are still those of the last period. */
   outdated: boolean;
   period: Period;
   template: TemplateFigures | undefined;
   setTemplateId: (templateId: string) => void;
-  trendClassId: string | undefined;
-  setTrendClassId: (classId: string | undefined) => void;
   lastVisitText: (templateId: string, classId: string) => string | undefined;
 }
 
 /** One request holds every template's figures, so changing the template needs no other. */
-export function useDashboard(): DashboardView {
+export function useDashboard(): QualityOverview {
   const { kindergartenId } = useMembership();
   const period = usePeriod();
   const today = useToday();
   const [templateId, setTemplateId] = useState<string>();
-  const [trendClassId, setTrendClassId] = useState<string>();
   const query = useApiQuery(
     'getQualityDashboard',
-    period.range ? { kindergartenId, ...period.range, trendClassId } : null,
+    period.range ? { kindergartenId, ...period.range } : null,
     { keepPrevious: true }
   );
   const templates = query.data?.templates ?? [];
 
-  const lastVisitText: DashboardView['lastVisitText'] = (visitedWith, classId) => {
+  const lastVisitText: QualityOverview['lastVisitText'] = (visitedWith, classId) => {
     const scores = templates.find(({ id }) => id === visitedWith)?.classScores;
     // A period that has ended says nothing of the visits since.
     if (!scores || (period.range?.to ?? today) < today) return undefined;
@@ -51,8 +48,6 @@ export function useDashboard(): DashboardView {
     period,
     template: templates.find(({ id }) => id === templateId) ?? openingTemplate(templates),
     setTemplateId,
-    trendClassId,
-    setTrendClassId,
     lastVisitText,
   };
 }

@@ -2,6 +2,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormSheet } from '@/components/common';
+import { FormDate, optionalDate, requiredDate } from '@/components/common/FormDate';
 import { Segmented, SelectField } from '@/components/ui';
 import { choicesOf, namedChoices } from '@/config/labels';
 import { useApiWrite } from '@/hooks/useApiWrite';
@@ -11,7 +12,6 @@ import { toast } from '@/store/overlays';
 import { countOf } from '@/utils/wording';
 import { dateField, operations } from '@sprout/core';
 
-import { FormDate, optionalDate, requiredDate } from '../parts/FormDate';
 import { useTemplates } from '../useTemplates';
 import { ClassTicks } from './ClassTicks';
 import { REPEAT_LABELS, rhythmText } from './schedule';
@@ -89,7 +89,11 @@ export const AssignSheet = ({ templateId, classId, onClose }: AssignSheetProps) 
         control={control}
         name="repeat"
         render={({ field: { value, onChange } }) => (
-          <Segmented label="How often" options={choicesOf(REPEAT_LABELS)} {...{ value, onChange }} />
+          <Segmented
+            label="How often"
+            options={choicesOf(REPEAT_LABELS)}
+            {...{ value, onChange }}
+          />
         )}
       />
       <FormDate

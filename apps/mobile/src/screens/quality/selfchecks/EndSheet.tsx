@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
 import { FormSheet } from '@/components/common';
+import { FormDate, requiredDate } from '@/components/common/FormDate';
 import { Text } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { useToday } from '@/hooks/useToday';
 import type { SelfCheckAssignment } from '@sprout/core';
-
-import { FormDate, requiredDate } from '../parts/FormDate';
 
 interface EndSheetProps {
   assignment: SelfCheckAssignment;

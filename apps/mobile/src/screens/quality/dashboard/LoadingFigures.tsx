@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { LoadingRows } from '@/components/common';
 
-export const DashboardSkeleton = () => (
+export const LoadingFigures = () => (
   <>
     <View aria-hidden className="flex-row gap-2">
       <View className="h-16 flex-1 rounded-xl bg-card" />
