@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { addNetworkStateListener } from 'expo-network';
 import { Linking } from 'react-native';
 
@@ -16,7 +23,7 @@ import { connectAppTo } from './in-memory-api';
 let running: Backend | undefined;
 
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await resetServices();
   useOverlays.setState(useOverlays.getInitialState());
 }
