@@ -28,11 +28,8 @@ export async function openSummary(
   return { framework, reach: { ...reach, everything: false, classIds: [classId] } };
 }
 
-export type Submission = Pick<
-  Tables['assessments'],
-  'childId' | 'classId' | 'frameworkVersion' | 'scores'
-> &
-  Pick<Tables['reports'], 'totals' | 'createdAt'>;
+export type Submission = Pick<Tables['assessments'], 'childId' | 'classId' | 'frameworkVersion'> &
+  Pick<Tables['reports'], 'totals' | 'levels' | 'createdAt'>;
 
 export interface CohortClass {
   classId: string;
@@ -83,8 +80,8 @@ export async function cohortOf(
     ? await db
         .selectFrom('assessments')
         .innerJoin('reports', 'reports.assessmentId', 'assessments.id')
-        .select(['assessments.childId', 'classId', 'frameworkVersion', 'scores'])
-        .select(['totals', 'reports.createdAt'])
+        .select(['assessments.childId', 'classId', 'frameworkVersion'])
+        .select(['totals', 'levels', 'reports.createdAt'])
         .where('termId', '=', term.id)
         .where('frameworkId', '=', framework.id)
         .where(within(reach, 'classId'))

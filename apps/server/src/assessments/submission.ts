@@ -10,6 +10,7 @@ import {
 import { placeOfTerm } from './calendar';
 import { readReport } from './report-store';
 import { openToChange, readAssessment } from './store';
+import { indicatorIdsOf } from './versions';
 import type { Located } from '../access';
 import { fromJson, toJson } from '../db/tables/common';
 import { frameworkAt } from '../forms/versions';
@@ -25,7 +26,8 @@ async function classMadeIn(ctx: WriteContext, draft: Located<'assessments'>): Pr
 }
 
 async function submit(ctx: WriteContext, draft: Located<'assessments'>): Promise<void> {
-  const { domains } = await frameworkAt(ctx.db, draft.frameworkId, draft.frameworkVersion);
+  const framework = await frameworkAt(ctx.db, draft.frameworkId, draft.frameworkVersion);
+  const { domains } = framework;
   const entries = entriesOf(fromJson(draft.scores));
   const missing = unscoredIds(domains, entries);
   if (missing.length > 0)
@@ -36,6 +38,9 @@ async function submit(ctx: WriteContext, draft: Located<'assessments'>): Promise
     assessmentId: draft.id,
     childId: draft.childId,
     domainScores: toJson(domainScoresOf(domains, entries)),
+    levels: indicatorIdsOf(framework)
+      .map(id => entries.get(id)?.mark)
+      .join(''),
     totals: toJson(
       domains.map(({ id, indicators }) => ({ domainId: id, ...levelTotal(indicators, entries) }))
     ),

@@ -1,6 +1,7 @@
 import { averageOf, dateIn, type AssessmentSummary } from '@sprout/core';
 
 import type { Cohort, Submission, SummarySubject } from './cohort';
+import { forEachLevel } from './tally';
 import { outlineOf, type Outline } from './versions';
 import { demandReach, within } from '../access';
 import { fromJson } from '../db/tables/common';
@@ -9,11 +10,12 @@ import { timeZoneOf, type Context } from '../kernel/context';
 
 const figureCell = (decimal: number | null): Cell => (decimal === null ? null : { decimal });
 
-function resultCells({ domains, indicators }: Outline, submission: Submission | undefined): Cell[] {
+function resultCells(outline: Outline, submission: Submission | undefined): Cell[] {
+  const { domains, indicators } = outline;
   const totals = submission ? fromJson(submission.totals) : [];
-  const scores = submission ? fromJson(submission.scores) : [];
   const averages = new Map(totals.map(total => [total.domainId, averageOf(total)]));
-  const values = new Map(scores.map(score => [score.indicatorId, score.value]));
+  const values = new Map<string, number>();
+  if (submission) forEachLevel(outline, submission, (id, level) => values.set(id, level));
   return [
     ...domains.map(({ id }) => figureCell(averages.get(id) ?? null)),
     ...indicators.map(({ id }) => values.get(id) ?? null),

@@ -1,20 +1,7 @@
 import type { AssessmentSummary, SummaryFigures, Term } from '@sprout/core';
 
-import {
-  byClass,
-  type Cohort,
-  type CohortClass,
-  type Submission,
-  type SummarySubject,
-} from './cohort';
-import {
-  addCounts,
-  averagesOf,
-  countLevels,
-  domainMeans,
-  spreadOf,
-  type LevelCounts,
-} from './tally';
+import { byClass, type Cohort, type Submission, type SummarySubject } from './cohort';
+import { addCounts, averagesOf, countLevels, domainMeans, joinAverages, spreadOf } from './tally';
 import { outlineOf } from './versions';
 import { within } from '../access';
 import type { Db } from '../db/database';
@@ -53,31 +40,33 @@ export async function summarise(
 ): Promise<AssessmentSummary> {
   const outline = outlineOf(versions);
   const previous = await previousRound(db, subject, earlier);
-  const before = byClass(previous.reports);
+  const earlierReports = byClass(previous.reports);
 
-  const figuresOf = (group: readonly CohortClass[], counts: LevelCounts): SummaryFigures => {
-    const submissions = group.flatMap(each => each.submissions);
-    const earlierReports = group.flatMap(each => before.get(each.classId) ?? []);
-    return {
-      childCount: new Set(group.flatMap(each => each.childIds)).size,
-      submitted: submissions.length,
-      domainScores: domainMeans(outline, averagesOf(submissions), averagesOf(earlierReports)),
-      spread: spreadOf(outline, counts),
-    };
-  };
+  const tallies = classes.map(each => ({
+    ...each,
+    now: averagesOf(each.submissions),
+    before: averagesOf(earlierReports.get(each.classId) ?? []),
+    counts: countLevels(outline, each.submissions),
+  }));
+  const figuresOf = (group: typeof tallies): SummaryFigures => ({
+    childCount: new Set(group.flatMap(each => each.childIds)).size,
+    submitted: group.reduce((sum, each) => sum + each.submissions.length, 0),
+    domainScores: domainMeans(
+      outline,
+      joinAverages(group.map(each => each.now)),
+      joinAverages(group.map(each => each.before))
+    ),
+    spread: spreadOf(outline, addCounts(group.map(each => each.counts))),
+  });
 
-  const counted = classes.map(each => ({ each, counts: countLevels(each.submissions) }));
   return {
     previousTerm: previous.term?.name ?? null,
-    classes: counted.map(({ each, counts }) => ({
+    classes: tallies.map(each => ({
       classId: each.classId,
       className: each.className,
       usesFramework: each.usesFramework,
-      ...figuresOf([each], counts),
+      ...figuresOf([each]),
     })),
-    overall: figuresOf(
-      classes.filter(each => each.usesFramework),
-      addCounts(counted.map(({ counts }) => counts))
-    ),
+    overall: figuresOf(tallies.filter(each => each.usesFramework)),
   };
 }

@@ -4,15 +4,27 @@ import type { Submission } from './cohort';
 import type { Outline } from './versions';
 import { fromJson } from '../db/tables/common';
 
-/** By domain id, each child's unrounded average. */
+/** By domain id, the children's unrounded averages. */
 export type Averages = Map<string, Ratio[]>;
+
+function append(averages: Averages, domainId: string, ratio: Ratio): void {
+  const others = averages.get(domainId);
+  if (others) others.push(ratio);
+  else averages.set(domainId, [ratio]);
+}
 
 export function averagesOf(reports: readonly Pick<Submission, 'totals'>[]): Averages {
   const averages: Averages = new Map();
-  for (const total of reports.flatMap(report => fromJson(report.totals))) {
-    const others = averages.get(total.domainId);
-    if (others) others.push(total);
-    else averages.set(total.domainId, [total]);
+  for (const report of reports)
+    for (const total of fromJson(report.totals)) append(averages, total.domainId, total);
+  return averages;
+}
+
+export function joinAverages(parts: readonly Averages[]): Averages {
+  const averages: Averages = new Map();
+  for (const part of parts) {
+    for (const [domainId, ratios] of part)
+      for (const ratio of ratios) append(averages, domainId, ratio);
   }
   return averages;
 }
@@ -41,12 +53,19 @@ function addTo(tally: LevelCounts, indicatorId: string, at: number, count: numbe
   counts[at] = (counts[at] ?? 0) + count;
 }
 
-export function countLevels(submissions: readonly Pick<Submission, 'scores'>[]): LevelCounts {
+/** Calls `visit` with each of a submission's scores. */
+export function forEachLevel(
+  { orders }: Outline,
+  { frameworkVersion, levels }: Submission,
+  visit: (indicatorId: string, level: number) => void
+): void {
+  orders.get(frameworkVersion)?.forEach((id, place) => visit(id, Number(levels[place])));
+}
+
+export function countLevels(outline: Outline, submissions: readonly Submission[]): LevelCounts {
   const tally: LevelCounts = new Map();
-  for (const submission of submissions) {
-    for (const { indicatorId, value } of fromJson(submission.scores))
-      if (value !== null) addTo(tally, indicatorId, value - 1, 1);
-  }
+  for (const submission of submissions)
+    forEachLevel(outline, submission, (id, level) => addTo(tally, id, level - 1, 1));
   return tally;
 }
 

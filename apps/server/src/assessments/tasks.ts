@@ -6,36 +6,42 @@ import {
   type Term,
 } from '@sprout/core';
 
+import { byClass } from './cohort';
 import { frameworksInUse } from './versions';
-import { findReach, within, type Reach } from '../access';
+import { findReach, within } from '../access';
 import type { Db } from '../db/database';
 import { todayAt, type Context } from '../kernel/context';
 
 type Progress = Pick<AssessmentTask, 'frameworkId' | 'submitted' | 'drafts'>;
 
 /** By class, how far its present children are on each framework that any of them has been started on. */
-async function progressOf(db: Db, reach: Reach, termId: string): Promise<Map<string, Progress[]>> {
+async function progressOf(
+  db: Db,
+  classIds: string[],
+  termId: string
+): Promise<Map<string, Progress[]>> {
+  // The left join makes the database start from these classes, and not from everybody's assessments.
   const rows = await db
-    .selectFrom('assessments')
-    .innerJoin('children', 'children.id', 'childId')
+    .selectFrom('children')
+    .leftJoin('assessments', join =>
+      join.onRef('childId', '=', 'children.id').on('termId', '=', termId)
+    )
     .select(eb => [
       'children.classId',
       'frameworkId',
       eb.fn.count<number>('submittedAt').as('submitted'),
       eb.fn.countAll<number>().as('started'),
     ])
-    .where('termId', '=', termId)
+    .where('children.classId', 'in', classIds)
     .where('archived', '=', 0)
-    .where(within(reach, 'children.classId'))
     .groupBy(['children.classId', 'frameworkId'])
     .orderBy('frameworkId')
     .execute();
-  const progress = new Map<string, Progress[]>();
-  for (const { classId, frameworkId, submitted, started } of rows) {
-    const others = progress.get(classId) ?? [];
-    progress.set(classId, [...others, { frameworkId, submitted, drafts: started - submitted }]);
-  }
-  return progress;
+  return byClass(
+    rows.flatMap(({ classId, frameworkId, submitted, started }) =>
+      frameworkId === null ? [] : { classId, frameworkId, submitted, drafts: started - submitted }
+    )
+  );
 }
 
 /** The caller's classes whose assessments are unfinished in the current term. Empty for a parent. */
@@ -67,8 +73,13 @@ export async function assessmentTasks(
     .where(within(reach, 'id'))
     .orderBy('sortName')
     .execute();
+  if (classes.length === 0) return [];
   const frameworks = await frameworksInUse(db, kindergartenId);
-  const progress = await progressOf(db, reach, term.id);
+  const progress = await progressOf(
+    db,
+    classes.map(({ id }) => id),
+    term.id
+  );
   const ended = hasEnded(terms, term, today);
   const takesNewDrafts = (frameworkId: string): boolean =>
     !ended && frameworks.some(framework => framework.id === frameworkId);

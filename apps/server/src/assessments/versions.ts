@@ -33,6 +33,8 @@ export const indicatorIdsOf = ({ domains }: Framework): string[] =>
 export interface Outline {
   domains: { id: string; name: string }[];
   indicators: { id: string; text: string; domainId: string }[];
+  /** By version, the ids of its indicators in its own order. */
+  orders: Map<number, string[]>;
 }
 
 /** Several versions as one form, matched on id. The first version to have a part words and places it. */
@@ -44,5 +46,9 @@ export function outlineOf(versions: readonly Framework[]): Outline {
     for (const { id, text } of domain.indicators)
       if (!indicators.has(id)) indicators.set(id, { id, text, domainId: domain.id });
   }
-  return { domains: [...domains.values()], indicators: [...indicators.values()] };
+  return {
+    domains: [...domains.values()],
+    indicators: [...indicators.values()],
+    orders: new Map(versions.map(each => [each.version, indicatorIdsOf(each)])),
+  };
 }

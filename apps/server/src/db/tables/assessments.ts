@@ -31,6 +31,8 @@ export interface AssessmentTables {
     domainScores: Json<DomainScore[]>;
     /** The unrounded averages, which summaries are made from. */
     totals: Json<DomainTotal[]>;
+    /** A digit per indicator, in the order of the assessment's version, so that summaries need not read the notes. */
+    levels: string;
   };
 }
 

@@ -25,7 +25,12 @@ export async function createAssessmentTables(db: Db): Promise<void> {
     },
     {
       unique: [['childId', 'frameworkId', 'termId']],
-      indexes: [['classId', 'seq', 'id'], ['frameworkId'], ['termId', 'frameworkId', 'classId']],
+      indexes: [
+        ['childId', 'termId', 'frameworkId', 'submittedAt'],
+        ['classId', 'seq', 'id'],
+        ['frameworkId'],
+        ['termId', 'frameworkId', 'classId'],
+      ],
     }
   );
   await createTable(
@@ -43,6 +48,7 @@ export async function createAssessmentTables(db: Db): Promise<void> {
       childId,
       domainScores: text,
       totals: text,
+      levels: text,
       createdBy: text,
       createdAt: text,
       seq: integer,
