@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { IconButton } from '@/components/ui';
 
 interface ClearButtonProps {
@@ -6,11 +8,12 @@ interface ClearButtonProps {
 }
 
 /** A button of its own, because clearing on a second tap would let a double tap lose a score. */
-export const ClearButton = ({ subject, onClear }: ClearButtonProps) => (
+export const ClearButton = memo(({ subject, onClear }: ClearButtonProps) => (
   <IconButton
     icon="backspace-outline"
     label={`Clear the score: ${subject}`}
     color="muted"
     onPress={() => onClear(null)}
   />
-);
+));
+ClearButton.displayName = 'ClearButton';

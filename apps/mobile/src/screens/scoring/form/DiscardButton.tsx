@@ -6,6 +6,7 @@ import { useDraftValue } from '@/hooks/useDraft';
 import { discardDraft } from '@/services/sync/drafts';
 import type { DraftTarget } from '@/services/sync/queue/draft';
 import { confirm, toast } from '@/store/overlays';
+import { useMembership } from '@/store/session';
 import { failureText, statusOf } from '@/utils/failure';
 
 interface DiscardButtonProps {
@@ -31,6 +32,7 @@ const NOT_YOURS = 'It holds a colleague’s work, so only a principal can discar
 
 export const DiscardButton = ({ target, excuses = false }: DiscardButtonProps) => {
   const navigation = useNavigation();
+  const isPrincipal = useMembership().role === 'principal';
   const [busy, setBusy] = useState(false);
   const started = useDraftValue([target], ([view]) => view?.status.started);
   const { button, ...question } = excuses ? EXCUSE : DISCARD;
@@ -46,7 +48,8 @@ export const DiscardButton = ({ target, excuses = false }: DiscardButtonProps) =
       navigation.goBack();
     } catch (error) {
       const why = statusOf(error) === 403 ? NOT_YOURS : failureText(error);
-      toast(`Not discarded. ${why}`, 'failed');
+      const advice = statusOf(error) === 409 && !isPrincipal ? '. Ask your principal.' : '';
+      toast(`Not discarded. ${why}${advice}`, 'failed');
       setBusy(false);
     }
   };

@@ -2,7 +2,6 @@ import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useEntries } from '@/hooks/useDraft';
 import {
   averageOf,
   type Entries,
@@ -17,6 +16,7 @@ import {
 
 import { GroupChip } from './GroupChip';
 import { ScoredCount } from './ScoredCount';
+import { useDraftsSummary } from './useDraftState';
 import type { Group, ScoredFormHandle } from './useScoredForm';
 
 interface FormTotalsProps {
@@ -35,10 +35,18 @@ function figureOf(group: Group, entries: Entries): string | null {
   return average === null ? null : formatFigure(average);
 }
 
+function totalsOf(group: Group, entries: Entries) {
+  const total = linesOf(group).length;
+  const scored = total - unscoredIds([group], entries).length;
+  return { name: group.name, figure: figureOf(group, entries), scored, total };
+}
+
 /** The progress bar, and a chip per group that shows its running figure and jumps to it. */
 export const FormTotals = ({ form }: FormTotalsProps) => {
   const { groups, starts, cursor, ids, jumpTo } = form;
-  const entries = useEntries(form.target);
+  const totals = useDraftsSummary([form.target], ([view]) =>
+    view ? groups.map(group => totalsOf(group, view.entries)) : []
+  );
   const blocked = useStore(cursor, state => state.blocked);
   const current = useStore(cursor, ({ line }) =>
     starts.findLastIndex(start => start <= Math.max(line, 0))
@@ -52,11 +60,12 @@ export const FormTotals = ({ form }: FormTotalsProps) => {
     chips.current?.scrollTo({ x: Math.max(0, (places.current[current] ?? 0) - PEEK) });
   }, [current]);
 
-  const unscored = groups.map(group => unscoredIds([group], entries).length);
-
   return (
     <>
-      <ScoredCount scored={unscored.reduce((left, n) => left - n, ids.length)} total={ids.length} />
+      <ScoredCount
+        scored={totals.reduce((sum, { scored }) => sum + scored, 0)}
+        total={ids.length}
+      />
       <ScrollView
         ref={chips}
         horizontal
@@ -65,16 +74,13 @@ export const FormTotals = ({ form }: FormTotalsProps) => {
         className="-mx-4 -mb-2 -mt-1 shrink-0 grow-0"
         contentContainerClassName="gap-2 px-4"
       >
-        {groups.map((group, index) => (
+        {totals.map((group, index) => (
           <GroupChip
-            key={group.id}
+            key={index}
             index={index}
-            name={group.name}
-            figure={figureOf(group, entries)}
-            scored={linesOf(group).length - (unscored[index] ?? 0)}
-            total={linesOf(group).length}
+            {...group}
             current={index === current}
-            wanting={blocked && unscored[index] !== 0}
+            wanting={blocked && group.scored < group.total}
             onPress={open}
             onPlaced={place}
           />

@@ -23,11 +23,11 @@ export const useSubmitState = (target: DraftTarget): SubmitState =>
 export const useIsComplete = ({ target, groups }: ScoredFormHandle): boolean =>
   useDraftValue([target], ([view]) => !!view && unscoredIds(groups, view.entries).length === 0);
 
-const SUMMARY_DELAY_MS = 120;
+const SUMMARY_DELAY_MS = 80;
 
 /**
- * A value worked out from many drafts. It follows a moment after a tap, and not at all behind
- * another screen, so that the size of a class never slows the tap itself.
+ * A total over one draft or many. It follows a moment after a tap, and not at all behind another
+ * screen, so that the tapped score is painted first however large the form or the class.
  */
 export function useDraftsSummary<Value>(
   targets: readonly DraftTarget[],

@@ -1,10 +1,11 @@
 import { memo, useState } from 'react';
 
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { IconButton, InlineMessage, Text } from '@/components/ui';
+import { InlineMessage, Text } from '@/components/ui';
 import { isLow, type Mark, type QualityItem } from '@sprout/core';
 
 import { NotApplicableToggle } from './NotApplicableToggle';
+import { PhotosButton } from './PhotosButton';
 import { ClearButton } from '../form/ClearButton';
 import { NoteButton } from '../form/NoteButton';
 import { ScoreButtons } from '../form/ScoreButtons';
@@ -52,12 +53,7 @@ export const QualityLine = memo(({ form, item, lastMark, locked }: QualityLinePr
               note={note}
               onChange={setNote}
             />
-            <IconButton
-              icon={photoUrls.length > 0 ? 'camera' : 'camera-outline'}
-              label={`Photos: ${item.text}`}
-              color={photoUrls.length > 0 ? 'action' : 'muted'}
-              onPress={() => setAddingPhotos(!addingPhotos)}
-            />
+            <PhotosButton subject={item.text} open={addingPhotos} onToggle={setAddingPhotos} />
             <NotApplicableToggle subject={item.text} checked={skipped} onChange={setMark} />
           </>
         )

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import type { QueryState } from '@/components/common/QueryView';
 import { useWholeList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useLocalDrafts } from '@/hooks/useDraft';
+import { useQueueValue } from '@/hooks/useQueueValue';
+import { ownDrafts } from '@/services/sync/draft-views';
 import type { QualityTarget } from '@/services/sync/queue/draft';
 import { useMembership } from '@/store/session';
 import { statusOf } from '@/utils/failure';
@@ -32,17 +33,21 @@ const outlineOf = (record: QualityRecord) => ({
   version: record.raterId === null ? undefined : record.templateVersion,
 });
 
+const useDraftTarget = (recordId: string | null): QualityTarget | undefined =>
+  useQueueValue(() =>
+    ownDrafts()
+      .flatMap(({ target }) => (target.kind === 'quality' ? [target] : []))
+      .find(target => target.recordId === recordId)
+  );
+
 /** What a record's form is drawn from, whether the server has heard of the record or not. */
 export function useChecklist(params: ScoringParams['QualityForm']): QueryState<Checklist> {
   const { recordId } = params;
   const { kindergartenId } = useMembership();
   const record = useApiQuery('getQualityRecord', { id: recordId }, { select: outlineOf });
   const templates = useWholeList('listQualityTemplates', { kindergartenId });
-  const local = useLocalDrafts()
-    .map(draft => draft.target)
-    .find(
-      (target): target is QualityTarget => target.kind === 'quality' && target.recordId === recordId
-    );
+  // Read only until the server knows the version: a draft comes and goes with every save.
+  const local = useDraftTarget(record.data?.version ? null : recordId);
 
   const { templateId, classId } = record.data ?? local ?? params;
   const latest = templates.data?.find(({ id }) => id === templateId);

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+
+import { useEntry } from '@/hooks/useDraft';
+
+import { score, withChecklist, withFramework } from './forms';
+import { press, renderApp } from '../../support/app';
+
+// A row reads its entry once each time that it is drawn.
+jest.mock('@/hooks/useDraft', () => {
+  const actual = jest.requireActual('@/hooks/useDraft');
+  return { ...actual, useEntry: jest.fn(actual.useEntry) };
+});
+
+/** The rows drawn from a tap until the server has answered it. */
+async function rowsDrawnBy(line: string, value: number) {
+  await screen.findByText('Saved');
+  jest.mocked(useEntry).mockClear();
+  await score(line, value);
+  await screen.findByText('Saving');
+  await screen.findByText('Saved');
+  return jest.mocked(useEntry).mock.calls;
+}
+
+test('a tap on an inspection draws its own row once', async () => {
+  const { principal, path } = await withChecklist();
+  await renderApp(principal, { path });
+  await score('Exits', 8);
+  expect(await rowsDrawnBy('Floor', 2)).toEqual([[expect.anything(), 'floor']]);
+});
+
+test('a tap on a child’s assessment draws its own row once', async () => {
+  const { teacher, formPath } = await withFramework();
+  await renderApp(teacher, { path: formPath });
+  await score('Runs', 3);
+  expect(await rowsDrawnBy('Jumps', 2)).toEqual([[expect.anything(), 'Jumps']]);
+});
+
+test('a tap that starts a child’s draft by indicator draws that child’s row once', async () => {
+  const { benId, openClass } = await withFramework();
+  await openClass();
+  await press('By indicator', 'tab');
+  await score('Amara O.', 3);
+  expect(await rowsDrawnBy('Ben K.', 2)).toEqual([
+    [expect.objectContaining({ childId: benId }), 'Runs'],
+  ]);
+});
