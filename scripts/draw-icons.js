@@ -1,9 +1,10 @@
 // Draws the app's icon, Android's adaptive layer and the splash logo from the leaf on Sign in.
 import { Buffer } from 'node:buffer';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
-import { openSync } from 'fontkit';
+import { create } from 'fontkit';
 import sharp from 'sharp';
 
 const require = createRequire(import.meta.url);
@@ -12,7 +13,7 @@ const SIDE = 1024;
 
 const { light } = require('../apps/mobile/src/config/palette.json');
 const font = /** @type {import('fontkit').Font} */ (
-  openSync(require.resolve(`${ICONS}/Fonts/Ionicons.ttf`))
+  create(readFileSync(require.resolve(`${ICONS}/Fonts/Ionicons.ttf`)))
 );
 const { path, bbox } = font.glyphForCodePoint(require(`${ICONS}/glyphmaps/Ionicons.json`).leaf);
 
