@@ -29,7 +29,7 @@ import {
   withdrawn,
 } from './queue/user-steps';
 import { runningQueue } from './running-queue';
-import { putAssessment } from './server-copy';
+import { putAssessment, putOpenCheck } from './server-copy';
 
 // What screens do to drafts. Each action shows at once, and is stored before anything is sent.
 
@@ -109,7 +109,10 @@ export async function discardDraft(target: DraftTarget): Promise<void> {
       if (asApiError(error).code !== 'not_found') throw error;
     });
   }
-  if (target.kind === 'assessment') putAssessment(scopeOf(useSession.getState()), target, null);
+  const scope = scopeOf(useSession.getState());
+  if (target.kind === 'assessment') putAssessment(scope, target, null);
+  else if (record && 'kindergartenId' in record)
+    putOpenCheck(scope, record.kindergartenId, record.id, null);
   await discardUnsent(target);
   void refreshQueries();
 }

@@ -66,6 +66,22 @@ export function putAssessment(
   }
 }
 
+/** Keeps the list of open checks true, since it is the way back into one when there is no signal. */
+export function putOpenCheck(
+  scope: string,
+  kindergartenId: string,
+  id: string,
+  draft: QualityRecord | null
+): void {
+  const key: CacheKey = [scope, 'listQualityRecords', 'all', { kindergartenId, status: 'draft' }];
+  markOvertaken(key);
+  queryClient.setQueryData<QualityRecord[]>(key, listed => {
+    if (!listed) return undefined;
+    if (draft && !listed.some(record => record.id === id)) return [draft, ...listed];
+    return listed.flatMap(record => (record.id === id ? (draft ?? []) : record));
+  });
+}
+
 /** Puts what the server answered into the cache at once, and reloads what follows from it. */
 export function applyReceipt(receipt: Receipt): void {
   const { target, outcome, assessment, report, record } = receipt;
@@ -73,6 +89,12 @@ export function applyReceipt(receipt: Receipt): void {
   if (record) {
     markOvertaken(recordKey(scope, record.id));
     queryClient.setQueryData(recordKey(scope, record.id), record);
+    putOpenCheck(
+      scope,
+      receipt.kindergartenId,
+      record.id,
+      record.status === 'draft' ? record : null
+    );
   }
   if (target.kind === 'assessment') {
     const known = serverCopyOf(scope, target) as Assessment | null;

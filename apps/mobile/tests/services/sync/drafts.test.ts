@@ -116,6 +116,47 @@ test('an old draft leaves a finished assessment alone, is kept, and holds back n
   ]);
 });
 
+test('a conflict learnt from a repeat is judged by what the server holds now', async () => {
+  const phone = await teachersPhone();
+  const { api } = phone.principal;
+  await waitFor(async () =>
+    expect((await storedValues()).join()).toContain(phone.place.frameworkId + '","term')
+  );
+  const { id } = await api.createAssessment({
+    ...phone.place,
+    scores: [{ indicatorId: 'a', value: 4 }],
+  });
+  phone.backend.addFault({ on: 'createAssessment', fail: 'server_error', afterEffect: true });
+  editEntry(phone.target, 'a', { mark: 2 });
+  await saveState(phone.target, 'onDevice');
+  editEntry(phone.target, 'a', { mark: 4 });
+  await api.updateAssessment({ id, scores: [{ indicatorId: 'a', value: 3 }] });
+
+  phone.backend.clearFaults();
+  await held();
+
+  expect(ownDrafts()).toMatchObject([{ conflicts: [{ stored: 3, sent: 4 }] }]);
+});
+
+test('a check begun with signal can be found again without, until it is submitted', async () => {
+  const phone = await teachersPhone();
+  const target = await selfCheckOn(phone);
+  const openChecks = () =>
+    cachedQueries(scopeOf(useSession.getState()), 'listQualityRecords')[0]?.state.data;
+  await waitFor(() => expect(openChecks()).toEqual([]));
+  editEntry(target, 'tidy', { mark: 5 });
+  await allSent();
+
+  phone.loseSignal();
+  await restartApp();
+  expect(openChecks()).toMatchObject([{ id: target.recordId, scores: [{ value: 5 }] }]);
+
+  submitDraft(target);
+  phone.regainSignal();
+  await allSent();
+  expect(openChecks()).toEqual([]);
+});
+
 test('an observation with two photos outlasts a 500, a 401 and a restart, and is sent once', async () => {
   const phone = await teachersPhone();
   phone.backend.addFault({ on: 'createUpload', fail: 'server_error', afterEffect: true, times: 1 });

@@ -4,6 +4,8 @@ import {
   type Assessment,
   assessmentEditOf,
   type CallOptions,
+  EMPTY_ENTRY,
+  entriesOf,
   qualityEditOf,
   type QualityRecord,
   type Report,
@@ -24,10 +26,16 @@ export type Answer = Acceptance & Answered;
 
 type Frozen = NonNullable<ScoredDraft['frozen']>;
 
-const conflictOf = ({ indicatorId, itemId, ...rest }: ScoreConflict): Conflict => ({
-  id: indicatorId ?? itemId ?? null,
-  ...rest,
-});
+/** A repeated request is answered with its first conflicts, whose values may have changed again. */
+function conflictsIn(record: Assessment | QualityRecord, conflicts: ScoreConflict[]): Conflict[] {
+  const entries = entriesOf(record.scores);
+  const comment = 'comment' in record ? record.comment : '';
+  return conflicts.map(({ indicatorId, itemId, field, reason, sent }) => {
+    const id = indicatorId ?? itemId ?? null;
+    const { mark, note } = entries.get(id ?? '') ?? EMPTY_ENTRY;
+    return { id, field, reason, sent, stored: { score: mark, note, comment }[field] };
+  });
+}
 
 /** A repeated request is answered with nothing if its record has since been deleted. */
 function existing<Saved>(saved: Saved | undefined): Saved {
@@ -58,7 +66,7 @@ async function sendAssessment(
       ? api.createAssessment({ ...edits, ...place }, options)
       : api.updateAssessment(edits, options))
   );
-  return { serverId: assessment.id, conflicts: conflicts.map(conflictOf), assessment };
+  return { serverId: assessment.id, conflicts: conflictsIn(assessment, conflicts), assessment };
 }
 
 async function sendQuality(
@@ -79,7 +87,7 @@ async function sendQuality(
       ? api.createQualityRecord({ id, templateId, classId, templateVersion }, options)
       : api.updateQualityRecord({ id, templateVersion, scores }, options))
   );
-  return { serverId: id, conflicts: conflicts.map(conflictOf), record };
+  return { serverId: id, conflicts: conflictsIn(record, conflicts), record };
 }
 
 /** Sends a draft's frozen request. */

@@ -71,11 +71,12 @@ export const withdrawn: DraftChange = draft =>
     : draft;
 
 export const settled =
-  ({ id, field }: Conflict, keep: 'mine' | 'theirs'): DraftChange =>
+  ({ id, field, stored, sent }: Conflict, keep: 'mine' | 'theirs'): DraftChange =>
   draft => {
     if (draft?.kind !== 'scored') return draft;
     const conflict = draft.conflicts.find(other => other.id === id && other.field === field);
-    if (!conflict) return draft;
+    // Another tab may have settled it, or met a newer one than the user chose between.
+    if (conflict?.stored !== stored || conflict.sent !== sent) return draft;
     return unlessDone({
       ...draft,
       conflicts: draft.conflicts.filter(other => other !== conflict),

@@ -48,9 +48,13 @@ export class Ledger {
   tap(tab: Tab, key: string, field: string, value: unknown, over: unknown) {
     const tap: Tap = { tab, key, field, value, madeAt: this.tick(), blind: tab.isBlind };
     this.taps.push(tap);
-    this.seen.add(`${tab.device.name} ${field} ${over}`);
+    this.saw(tab.device, field, over);
     if (this.valueOf(field) === value && !isUnique(field)) tap.givenUp = true;
     return tap;
+  }
+
+  saw(device: Device, field: string, value: unknown) {
+    this.seen.add(`${device.name} ${field} ${value}`);
   }
 
   giveUp(device: Device, matches: (tap: Tap) => boolean) {
