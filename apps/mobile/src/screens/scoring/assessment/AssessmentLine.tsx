@@ -48,7 +48,6 @@ export const AssessmentLine = memo(
           )
         }
       >
-        {evidence && <Evidence childId={pupil.child.id} subject={subject} evidence={evidence} />}
         <ScoreButtons
           label={subject}
           {...LEVEL_RANGE}
@@ -58,6 +57,7 @@ export const AssessmentLine = memo(
           onChange={setMark}
         />
         {!!note && <Text numberOfLines={locked ? undefined : 4}>{note}</Text>}
+        {evidence && <Evidence childId={pupil.child.id} subject={subject} evidence={evidence} />}
       </ScoreCard>
     );
   }

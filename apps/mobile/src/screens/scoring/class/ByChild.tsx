@@ -39,9 +39,10 @@ export const ByChild = memo(
     const at = (stage: Standing['stage']): Pupil[] =>
       rows.filter(row => row.standing.stage === stage).map(row => row.pupil);
 
-    const complete = at('complete').filter(isPresent);
-    const begun = at('draft').find(isPresent);
-    const next = begun ?? at('notStarted').find(isPresent);
+    const { archived } = round.schoolClass;
+    const isOpen = (pupil: Pupil): boolean => !archived && isPresent(pupil);
+    const complete = at('complete').filter(isOpen);
+    const next = at('draft').find(isOpen) ?? at('notStarted').find(isOpen);
 
     const submitAll = async () => {
       const sure = await confirm({
@@ -84,6 +85,12 @@ export const ByChild = memo(
           header={
             <>
               <RoundPickers round={round} />
+              {archived && (
+                <InlineMessage
+                  tone="mid"
+                  text="This class is archived, so it takes no new assessments."
+                />
+              )}
               {partial && (
                 <InlineMessage
                   tone="mid"

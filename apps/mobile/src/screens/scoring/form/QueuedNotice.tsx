@@ -28,7 +28,7 @@ export const QueuedNotice = ({ target }: QueuedNoticeProps) => {
         waiting && (
           <Button
             title="Edit"
-            label="Keep editing"
+            label="Edit the draft"
             variant="plain"
             compact
             onPress={() => withdrawSubmit(target)}
