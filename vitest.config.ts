@@ -1,6 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 const SERVER_TESTS = 'apps/server/tests/**/*.test.ts';
+const PROCESS_TESTS = 'apps/server/tests/processes/**/*.test.ts';
 
 export default defineConfig({
   test: {
@@ -11,13 +12,26 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['packages/core/tests/**/*.test.ts', SERVER_TESTS] },
+        test: {
+          name: 'unit',
+          include: ['packages/core/tests/**/*.test.ts', SERVER_TESTS],
+          exclude: [PROCESS_TESTS],
+        },
       },
       {
         extends: true,
         test: {
           name: 'postgres',
           include: process.env.TEST_DATABASE_URL ? [SERVER_TESTS] : [],
+          exclude: [PROCESS_TESTS],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'processes',
+          include: process.env.TEST_DATABASE_URL ? [PROCESS_TESTS] : [],
+          globalSetup: ['./apps/server/tests/processes/global-setup.ts'],
         },
       },
       {

@@ -5,7 +5,9 @@ import { findChromium } from './lib/programs.js';
 
 /** @param {string} url */
 const testOnPostgres = url =>
-  runTool('vitest', ['run', '--project=postgres'], { env: { TEST_DATABASE_URL: url } });
+  runTool('vitest', ['run', '--project=postgres', '--project=processes'], {
+    env: { TEST_DATABASE_URL: url },
+  });
 
 await main(async () => {
   const givenUrl = process.env.TEST_DATABASE_URL;

@@ -4,6 +4,8 @@ import pg from 'pg';
 import type { Database, Db } from './database';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const SILENCE_MS = 10_000;
+const ABANDONED_MS = 5 * 60_000;
 const ATTEMPTS = 5;
 // A unique or foreign key violation, or a deadlock: another transaction got there first.
 const LOST_A_RACE = new Set(['23505', '23503', '40P01']);
@@ -16,6 +18,10 @@ export function openPostgres(url: string): Database {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A machine that vanishes closes nothing. These two free its connections, and its locks.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: SILENCE_MS,
+    idle_in_transaction_session_timeout: ABANDONED_MS,
     types,
   });
   // A lost connection fails its query and leaves the pool. Unheard, the event would end the process.

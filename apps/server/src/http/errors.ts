@@ -1,17 +1,26 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { NoResultError } from 'kysely';
 
-import { ApiError, LIMITS } from '@sprout/core';
+import { ApiError, LIMITS, notFound } from '@sprout/core';
 
 import { tooLarge } from '../uploads/file-input';
 
 function asApiError(error: FastifyError): ApiError | undefined {
   if (error instanceof ApiError) return error;
+  // Deleted between the access check and the read that followed it.
+  if (error instanceof NoResultError) return notFound('record');
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge('A JSON body', LIMITS.jsonBytes);
   if (error.statusCode === 413) return new ApiError('too_large', error.message);
   if (error.statusCode !== undefined && error.statusCode < 500)
     return new ApiError('bad_input', error.message);
   return undefined;
 }
+
+/** What may be logged of a failure. Parsers and databases quote the data that they fail on. */
+export const loggable = ({ code, stack }: Error & { code?: string }): object => ({
+  code,
+  stack: stack?.replace(/".*"/s, '"…"'),
+});
 
 export function sendError(
   error: FastifyError,
@@ -20,15 +29,9 @@ export function sendError(
 ): FastifyReply {
   let known = asApiError(error);
   if (!known) {
-    // A database error's other properties quote the row, and an address may hold what was searched for.
-    request.log.error(
-      {
-        route: `${request.method} ${request.routeOptions.url}`,
-        code: error.code,
-        stack: error.stack,
-      },
-      'request failed'
-    );
+    // The route and not the address, which may hold what was searched for.
+    const route = `${request.method} ${request.routeOptions.url}`;
+    request.log.error({ route, ...loggable(error) }, 'request failed');
     known = new ApiError('server_error', 'The server could not do that. Try again.');
   }
   const { status, code, message, details } = known;

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { badField, HOUR_MS, LIMITS, notFound } from '@sprout/core';
 
-import { sendError } from './errors';
+import { loggable, sendError } from './errors';
 import { openApiDocument } from './openapi';
 import { addOperationRoutes } from './routes';
 import { serveWebApp } from './web-app';
@@ -41,7 +41,7 @@ function tidyHourly(app: FastifyInstance, services: Services): void {
   let running = Promise.resolve();
   const run = (): void => {
     running = tidy(services).catch((error: Error) =>
-      app.log.error({ stack: error.stack }, 'tidying failed')
+      app.log.error(loggable(error), 'tidying failed')
     );
   };
   const timer = setInterval(run, HOUR_MS).unref();

@@ -58,8 +58,8 @@ export async function scratchPostgres(baseUrl: string) {
 /** With this set, the same tests run on PostgreSQL. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
-async function scratchDatabase(): Promise<Database> {
-  if (!postgresUrl) return openSqlite(':memory:');
+async function scratchDatabase(sqlite: boolean): Promise<Database> {
+  if (sqlite || !postgresUrl) return openSqlite(':memory:');
   const { url, drop } = await scratchPostgres(postgresUrl);
   const database = (await import('../../src/db/postgres')).openPostgres(url);
   return { ...database, close: () => database.close().then(drop) };
@@ -69,13 +69,16 @@ const overTheWire = (value: unknown) =>
   value === undefined ? undefined : JSON.parse(JSON.stringify(value));
 
 /** The real feature code on a throw-away database, with a clock to move and faults to set. */
-export async function createBackend({ startAt }: { startAt?: string } = {}) {
+export async function createBackend({
+  startAt,
+  sqlite = false,
+}: { startAt?: string; sqlite?: boolean } = {}) {
   // Without `startAt` the clock runs with the real one, which the app under test also reads.
   let frozenAt = startAt === undefined ? undefined : Date.parse(startAt);
   const clock = () => frozenAt ?? Date.now();
   const files = memoryFileStore();
   const services = await startServices({
-    database: await scratchDatabase(),
+    database: await scratchDatabase(sqlite),
     files,
     jobs: inlineJobs(),
     clock,

@@ -7,7 +7,7 @@ import { fileURLToPath } from 'node:url';
 
 import { onTestFinished } from 'vitest';
 
-import { apiOver, download, type FileData, hasBody, operations } from '@sprout/core';
+import { ApiError, apiOver, download, type FileData, hasBody, operations } from '@sprout/core';
 
 import type { Connector } from './people';
 
@@ -28,13 +28,15 @@ function multipart({ bytes, contentType, name }: FileData): FormData {
 
 /** The API of the server at `url`, called as an outside client would. */
 export const overHttp = (url: string): Connector => ({
-  connect: ({ token } = {}) =>
-    apiOver(async (name, input) => {
+  connect: ({ token, role } = {}) =>
+    apiOver(async (name, input, { idempotencyKey }) => {
       const operation = operations[name];
       const { id, ...rest } = input as Record<string, never>;
       const fields = operation.path.includes(':id') ? rest : (input as Record<string, never>);
       const address = new URL(operation.path.replace(':id', id), url);
       const headers = new Headers(token ? { authorization: `Bearer ${token}` } : {});
+      if (role) headers.set('x-role', role);
+      if (idempotencyKey) headers.set('idempotency-key', idempotencyKey);
       let body;
       if (operation.uploadBytes) body = multipart(fields.file);
       else if (hasBody(operation)) {
@@ -44,7 +46,10 @@ export const overHttp = (url: string): Connector => ({
 
       const response = await fetch(address, { method: operation.method, headers, body });
       const bytes = Buffer.from(await response.arrayBuffer());
-      if (!response.ok) throw new Error(`${name}: ${response.status} ${bytes}`);
+      if (!response.ok) {
+        const { code, message, details } = JSON.parse(bytes.toString());
+        throw Object.assign(new ApiError(code, message, details), { status: response.status });
+      }
       if (operation.output === download) return { bytes };
       return bytes.length > 0 ? JSON.parse(bytes.toString()) : undefined;
     }),
@@ -62,8 +67,8 @@ export function sproutCommand([program, ...leading]: string[], cwd?: string) {
     child.stdout.setEncoding('utf8').on('data', text => (output.stdout += text));
     child.stderr.setEncoding('utf8').on('data', text => (output.stderr += text));
     const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
-    const stop = () => {
-      child.kill();
+    const stop = (signal?: NodeJS.Signals) => {
+      child.kill(signal);
       return ended;
     };
     onTestFinished(async () => void (await stop()));
@@ -78,7 +83,7 @@ export function sproutCommand([program, ...leading]: string[], cwd?: string) {
       await Promise.race([once(child.stdout, 'data'), ended]);
       const url = /running at (\S+)\/app\//.exec(output.stdout)?.[1];
       if (!url) throw new Error(`The server did not start: ${output.stdout}${output.stderr}`);
-      return { url, output, stop, ...overHttp(url) };
+      return { url, pid: child.pid!, output, stop, ...overHttp(url) };
     },
   };
 }
