@@ -39,7 +39,7 @@ export const QualityScreen = ({ route, navigation }: RouteProps<'Quality'>) => {
       scroll={part !== 'actions'}
       scrollRef={scrollRef}
       onRefresh={() => refreshQueries()}
-      action={<Button title="Inspect" icon="add" compact onPress={inspect} />}
+      action={<Button title="Inspect" compact onPress={inspect} />}
       toolbar={<Segmented options={PARTS} value={part} onChange={show} />}
     >
       {part === 'dashboard' && <Dashboard view={view} onShow={show} />}

@@ -2,15 +2,8 @@ import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/common';
-import {
-  Button,
-  Card,
-  DateField,
-  FormField,
-  InlineMessage,
-  Segmented,
-  SelectField,
-} from '@/components/ui';
+import { FormDate } from '@/components/common/FormDate';
+import { Button, Card, FormField, InlineMessage, Segmented, SelectField } from '@/components/ui';
 import { choicesOf, namedChoices, SEX_LABELS } from '@/config/labels';
 import { useToday } from '@/hooks/useToday';
 import type { Child } from '@sprout/core';
@@ -73,19 +66,7 @@ export const ChildForm = ({ child, classId }: ChildFormProps) => {
           autoComplete="off"
           autoCorrect={false}
         />
-        <Controller
-          control={control}
-          name="birthDate"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Birth date"
-              max={today}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormDate control={control} name="birthDate" label="Birth date" max={today} />
         <Controller
           control={control}
           name="sex"

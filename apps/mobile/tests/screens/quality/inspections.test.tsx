@@ -103,3 +103,17 @@ test('a new visit is never scored over a reopened one', async () => {
     expect((await api.listQualityRecords({ kindergartenId })).items).toHaveLength(2)
   );
 });
+
+test('a draft that reached the server can be resumed after a restart with no signal', async () => {
+  const { principal } = await startQuality();
+  await renderApp(principal, { path: 'quality?part=checklists' });
+  await press('Inspect Room walk');
+  await press(/^Sunflower/);
+  await score('Exits are clear', '7');
+  await screen.findByText('Saved');
+
+  await setOnline(false);
+  await restartApp('quality?part=checklists');
+  await press(/Started by you/);
+  await screen.findByRole('radio', { name: '7', checked: true });
+});
