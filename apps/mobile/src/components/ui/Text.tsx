@@ -10,7 +10,8 @@ const VARIANTS = {
   label: 'font-semibold text-small',
   caption: 'font-normal text-small',
   tiny: 'font-semibold text-tiny',
-  axis: 'font-normal text-tiny tracking-tighter',
+  /** Under a chart, whose drawing does not grow with a browser's text size. */
+  axis: 'font-normal text-[11px] leading-[14px] tracking-tight',
   overline: 'font-semibold text-tiny uppercase tracking-wider',
 };
 

@@ -1,22 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
-import { RowText } from '@/components/ui/RowText';
-import { formatFigure } from '@sprout/core';
+import { Icon } from '@/components/ui';
 
-import { ChangeBadge } from './ChangeBadge';
+import { DomainFigure, type DomainFigureProps } from './DomainFigure';
 
-interface DomainRowProps {
-  name: string;
-  subtitle?: string;
-  avg: number | null;
-  change: number | null;
+interface DomainRowProps extends DomainFigureProps {
   /** What it opens to. */
   children: ReactNode;
 }
 
-export const DomainRow = ({ name, subtitle, avg, change, children }: DomainRowProps) => {
+export const DomainRow = ({ children, ...figure }: DomainRowProps) => {
   const [open, setOpen] = useState(false);
 
   return (
@@ -27,11 +21,9 @@ export const DomainRow = ({ name, subtitle, avg, change, children }: DomainRowPr
         onPress={() => setOpen(!open)}
         className="min-h-12 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
       >
-        <RowText title={name} subtitle={subtitle} color="ink" />
-        <ChangeBadge change={change} />
-        <Text variant="title" className="min-w-8 text-right">
-          {formatFigure(avg)}
-        </Text>
+        <View className="flex-1">
+          <DomainFigure {...figure} />
+        </View>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
       </Pressable>
       {open && <View className="gap-3.5 pb-3.5">{children}</View>}

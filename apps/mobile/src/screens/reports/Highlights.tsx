@@ -16,9 +16,9 @@ export const Highlights = ({ strengths, nextSteps }: HighlightsProps) => {
     <Titled title="Strengths and next steps">
       <RowGroup>
         {rows.map(({ line, kind, tone }) => (
-          <View key={line.id} className="flex-row items-center gap-2.5 py-3">
+          <View key={line.id} className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-3">
             <Badge text={kind} tone={tone} className="min-w-20" />
-            <Text className="flex-1">{line.text}</Text>
+            <Text className="shrink grow basis-[9rem]">{line.text}</Text>
           </View>
         ))}
       </RowGroup>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card, RowGroup, Text } from '@/components/ui';
-import { longDay } from '@/utils/dates';
+import { ageText, longDay } from '@/utils/dates';
 import { countOf } from '@/utils/wording';
 import { averagesNote, outlineReport, REPORT_CAVEAT, type ReportContent } from '@sprout/core';
 
@@ -17,7 +17,7 @@ interface ReportBodyProps {
 
 /** A report as the family sees it. It neither scrolls nor fetches. */
 export const ReportBody = ({ content }: ReportBodyProps) => {
-  const { report, framework, assessorName, date } = content;
+  const { report, child, framework, assessorName, date } = content;
   const { chart, domains, strengths, nextSteps } = outlineReport(content);
 
   return (
@@ -50,7 +50,7 @@ export const ReportBody = ({ content }: ReportBodyProps) => {
       <Highlights strengths={strengths} nextSteps={nextSteps} />
       <View className="gap-1.5 px-1 pt-1">
         <Text variant="caption">
-          {`${framework.name}\nAssessed by ${assessorName} on ${longDay(date)}`}
+          {`${framework.name}\nAssessed by ${assessorName} on ${longDay(date)}, at ${ageText(child.birthDate, date)}`}
         </Text>
         <Text variant="caption">{REPORT_CAVEAT}</Text>
       </View>

@@ -16,7 +16,7 @@ const MARGIN = { top: 18, right: 14, bottom: 34, left: 10 };
 const DIGIT = 6.2;
 const SCALE_GAP = 8;
 /** Below this a category's name no longer fits under its bars, and the chart scrolls. */
-const NARROWEST_GROUP = 56;
+const NARROWEST_GROUP = 52;
 
 /** One group of bars per category, with one bar per series. */
 export const GroupedBars = ({ label, categories, series, max, format }: ChartProps) => {

@@ -3,15 +3,9 @@ import { View } from 'react-native';
 
 import { Button, Card, ProgressBar, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import {
-  averagesNote,
-  formatFigure,
-  TOP_LEVEL,
-  type TrendTable,
-  type TrendTerm,
-} from '@sprout/core';
+import { averagesNote, TOP_LEVEL, type TrendTable, type TrendTerm } from '@sprout/core';
 
-import { ChangeBadge } from '../ChangeBadge';
+import { DomainFigure } from '../DomainFigure';
 
 interface LatestReportProps {
   latest: TrendTerm;
@@ -34,13 +28,7 @@ export const LatestReport = ({ latest, table }: LatestReportProps) => {
       </View>
       {domainScores.map(({ domainId, name, avg }, at) => (
         <View key={domainId} className="gap-1">
-          <View className="min-h-6 flex-row items-center gap-2">
-            <Text className="flex-1">{name}</Text>
-            <ChangeBadge change={table.domains[at]?.change ?? null} />
-            <Text variant="strong" className="min-w-7 text-right">
-              {formatFigure(avg)}
-            </Text>
-          </View>
+          <DomainFigure name={name} avg={avg} change={table.domains[at]?.change ?? null} />
           <ProgressBar value={avg} max={TOP_LEVEL} label={name} />
         </View>
       ))}
