@@ -1,12 +1,15 @@
 import { noAccess, notFound } from '@sprout/core';
 
-import type { Caller } from './caller';
+import { can, type Caller } from './caller';
 import { locate, type RecordKind } from './locate';
 import { mayRead } from './records';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 
-/** An attached upload is for whoever may read a record that holds it; a loose one is its uploader's alone. */
+/**
+ * A loose upload is its uploader's alone. An attached one is for whoever may read a record that
+ * holds it, and for its uploader while they have access to that record's child or kindergarten.
+ */
 export async function openUpload(
   { db, caller }: { db: Db; caller: Caller },
   id: string
@@ -20,11 +23,16 @@ export async function openUpload(
     .execute();
   if (rows.length === 0) throw notFound('file');
   for (const { recordKind, recordId, ...upload } of rows) {
+    const own = upload.createdBy === caller.userId;
     if (recordId === null) {
-      if (upload.createdBy === caller.userId && caller.grants.length > 0) return upload;
+      if (own && caller.grants.length > 0) return upload;
     } else {
       const record = await locate(db, recordKind as RecordKind, recordId);
-      if (record && mayRead(caller, recordKind as RecordKind, record)) return upload;
+      if (!record) continue;
+      const { scope } = record;
+      if (own && can(caller, scope.childId ? 'child.read' : 'kindergarten.read', scope))
+        return upload;
+      if (mayRead(caller, recordKind as RecordKind, record)) return upload;
     }
   }
   throw noAccess();

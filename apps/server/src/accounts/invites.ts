@@ -8,6 +8,7 @@ import { withPresentGrants } from './sessions';
 import { demand, locate, open, openIn } from '../access';
 import type { Db } from '../db/database';
 import { fetchPage, mapPage, newestFirst } from '../db/paging';
+import { audit } from '../kernel/audit';
 import { instantOf, nextSeq, type Context } from '../kernel/context';
 import { anyone, read, write } from '../kernel/handler';
 import { linkGuardian } from '../roster/guardians';
@@ -139,7 +140,11 @@ export const inviteHandlers = {
         invite.childId === null ? undefined : await locate(db, 'children', invite.childId);
       if (child)
         await linkGuardian(ctx, child, { userId: caller.userId, membershipId, relation: 'Parent' });
-      else if (invite.classId) await addToClasses(db, membershipId, [invite.classId]);
+      else if (invite.classId) {
+        await addToClasses(db, membershipId, [invite.classId]);
+        const detail = JSON.stringify({ addedClassId: invite.classId });
+        await audit(ctx, invite.kindergartenId, 'membership.change', membershipId, detail);
+      }
       return { membership: await readMembership(db, membershipId) };
     },
     receiptId: ({ membership }) => membership.id,

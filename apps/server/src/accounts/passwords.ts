@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { loginKey, notFound, parseInput, passwordField } from '@sprout/core';
 
-import type { Db } from '../db/database';
+import { lock, type Db } from '../db/database';
 import type { Services } from '../kernel/context';
 
 // The same password typed on two keyboards can arrive composed in two ways.
@@ -18,6 +18,9 @@ export const passwordMatches = (stored: string | undefined, password: string): P
   stored === undefined
     ? hashPassword(password).then(() => false)
     : verify(stored, normalised(password));
+
+/** Sign-ins and changes of password take turns, so that no token outlives the password behind it. */
+export const lockPassword = (db: Db, key: string): Promise<void> => lock(db, `password ${key}`);
 
 /** Stores a new hash, and ends every token but the one named. */
 export async function storePassword(
@@ -43,10 +46,13 @@ export async function resetPassword(
   parseInput(z.object({ password: passwordField }), { password });
   const user = await database.reader
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'loginKey'])
     .where('loginKey', '=', loginKey(phoneOrEmail) ?? '')
     .executeTakeFirst();
   if (!user) throw notFound('account');
   const passwordHash = await hashPassword(password);
-  await database.write(db => storePassword(db, user.id, passwordHash));
+  await database.write(async db => {
+    await lockPassword(db, user.loginKey);
+    await storePassword(db, user.id, passwordHash);
+  });
 }

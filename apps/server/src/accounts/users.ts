@@ -4,9 +4,9 @@ import { ApiError, loginKey, type OutputOf, type User } from '@sprout/core';
 
 import { countGuess, passwordLimit, refuseIfOver } from './attempts';
 import { activeMembershipsOf } from './memberships';
-import { hashPassword, passwordMatches, storePassword } from './passwords';
+import { hashPassword, lockPassword, passwordMatches, storePassword } from './passwords';
 import { startSession } from './sessions';
-import { lock } from '../db/database';
+import { openUser } from '../access';
 import type { Tables } from '../db/tables';
 import { instantOf, type Context } from '../kernel/context';
 import { anyone, read, write } from '../kernel/handler';
@@ -70,7 +70,7 @@ export const userHandlers = {
     allow: anyone,
     async run(ctx, _input, _subject, { key, limit, provenHash }) {
       // The password may have been changed while the hash was being checked.
-      await lock(ctx.db, `password ${key}`);
+      await lockPassword(ctx.db, key);
       const user = await findUser(ctx, key);
       const right = user !== undefined && user.passwordHash === provenHash;
       await countGuess(ctx, [limit], right);
@@ -97,7 +97,7 @@ export const userHandlers = {
     },
     allow: anyone,
     async run(ctx, _input, _subject, { user, limit, newHash }) {
-      await lock(ctx.db, `password ${user.loginKey}`);
+      await lockPassword(ctx.db, user.loginKey);
       const right = newHash !== undefined && (await ownRow(ctx)).passwordHash === user.passwordHash;
       await countGuess(ctx, [limit], right);
       if (!right) {
@@ -109,6 +109,11 @@ export const userHandlers = {
   }),
 
   ...read('getMe', { allow: anyone, run: describeCaller }),
+
+  ...read('getUser', {
+    allow: (ctx, { id }) => openUser(ctx, id),
+    run: (_ctx, _input, user) => presentUser(user),
+  }),
 
   ...write('updateMe', {
     allow: anyone,

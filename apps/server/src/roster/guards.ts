@@ -10,6 +10,17 @@ export function refuseArchived(record: { archived: Flag | boolean }, what: strin
   if (record.archived) throw wrongState(`This ${what} is archived`);
 }
 
+/** For a new record about a child. */
+export async function refuseArchivedClassOf(db: Db, childId: string): Promise<void> {
+  const schoolClass = await db
+    .selectFrom('children')
+    .innerJoin('classes', 'classes.id', 'children.classId')
+    .select('classes.archived')
+    .where('children.id', '=', childId)
+    .executeTakeFirstOrThrow();
+  refuseArchived(schoolClass, 'class');
+}
+
 /** Checks in one query that ids from a body are all classes of this kindergarten. */
 export async function demandClassesOf(
   db: Db,

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 
-import type { ApiError } from '@sprout/core';
+import { ApiError } from '@sprout/core';
 
 import { createBackend, createSchool } from './index';
 
@@ -16,6 +16,17 @@ export const refusal = (call: Promise<unknown>): Promise<ApiError> =>
   call.then(
     () => Promise.reject(new Error('The call was expected to be refused')),
     (error: ApiError) => error
+  );
+
+/** A call's answer or its refusal, with any success counted as 200. */
+export const outcomeOf = (call: Promise<unknown>) =>
+  call.then(
+    body => ({ status: 200, body }),
+    error => {
+      if (!(error instanceof ApiError)) throw error;
+      const { status, code, message, details } = error;
+      return { status, body: { code, message, details } };
+    }
   );
 
 export const statusOf = async (call: Promise<unknown>): Promise<number> =>

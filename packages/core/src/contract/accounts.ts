@@ -114,6 +114,13 @@ export const accountOperations = {
     meSchema
   ),
 
+  getUser: get(
+    '/users/:id',
+    'Oneself, or somebody whose membership one may read',
+    byId,
+    userSchema
+  ),
+
   createKindergarten: post(
     '/kindergartens',
     'Create a kindergarten and become its principal',
