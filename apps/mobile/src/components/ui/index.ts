@@ -7,6 +7,7 @@ export { CheckRow } from './CheckRow';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
 export { DateField } from './DateField';
+export { Disclosure } from './Disclosure';
 export { Divider } from './Divider';
 export { Field } from './Field';
 export { FormField } from './FormField';

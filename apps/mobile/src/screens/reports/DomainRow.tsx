@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Icon } from '@/components/ui';
+import { Disclosure } from '@/components/ui';
 
 import { DomainFigure, type DomainFigureProps } from './DomainFigure';
 
@@ -10,23 +10,8 @@ interface DomainRowProps extends DomainFigureProps {
   children: ReactNode;
 }
 
-export const DomainRow = ({ children, ...figure }: DomainRowProps) => {
-  const [open, setOpen] = useState(false);
-
-  return (
-    <View>
-      <Pressable
-        role="button"
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        className="min-h-12 flex-row items-center gap-2.5 py-2.5 active:opacity-60"
-      >
-        <View className="flex-1">
-          <DomainFigure {...figure} />
-        </View>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
-      </Pressable>
-      {open && <View className="gap-3.5 pb-3.5">{children}</View>}
-    </View>
-  );
-};
+export const DomainRow = ({ children, ...figure }: DomainRowProps) => (
+  <Disclosure summary={<DomainFigure {...figure} />} className="py-3">
+    <View className="gap-3.5 pb-3.5">{children}</View>
+  </Disclosure>
+);

@@ -1,36 +1,21 @@
-import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import { Disclosure, Text } from '@/components/ui';
 
 interface ChartFiguresProps {
   rows: readonly { title: string; figures: string }[];
 }
 
 /** A chart's figures as text, on request. */
-export const ChartFigures = ({ rows }: ChartFiguresProps) => {
-  const [open, setOpen] = useState(false);
-
-  return (
-    <View className={open ? 'gap-2' : '-mb-2.5'}>
-      <Pressable
-        role="button"
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        className="min-h-11 flex-row items-center justify-center gap-1 active:opacity-60"
-      >
-        <Text variant="label" color="action">
-          {open ? 'Hide figures' : 'Show figures'}
-        </Text>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color="action" />
-      </Pressable>
-      {open &&
-        rows.map(({ title, figures }, at) => (
-          <View key={at}>
-            <Text variant="label">{title}</Text>
-            <Text variant="caption">{figures}</Text>
-          </View>
-        ))}
-    </View>
-  );
-};
+export const ChartFigures = ({ rows }: ChartFiguresProps) => (
+  <View className="-mb-2.5">
+    <Disclosure summary="Show figures" className="justify-center">
+      {rows.map(({ title, figures }, at) => (
+        <View key={at} className="pb-2.5">
+          <Text variant="label">{title}</Text>
+          <Text variant="caption">{figures}</Text>
+        </View>
+      ))}
+    </Disclosure>
+  </View>
+);
