@@ -1,24 +1,7 @@
 import sanitizeHtml from 'sanitize-html';
 
-const BLOCK_TAGS = [
-  'p',
-  'br',
-  'hr',
-  'h1',
-  'h2',
-  'h3',
-  'h4',
-  'ul',
-  'ol',
-  'li',
-  'blockquote',
-  'table',
-  'thead',
-  'tbody',
-  'tr',
-  'th',
-  'td',
-];
+import { BLOCK_TAGS } from '@sprout/core';
+
 const INLINE_TAGS = ['b', 'strong', 'i', 'em', 'u', 's', 'code', 'a'];
 const BLOCK_TAG = new RegExp(`</?(${BLOCK_TAGS.join('|')})\\b[^>]*>`, 'g');
 

@@ -39,6 +39,11 @@ const evidenceSchema = z.object({
 });
 export type IndicatorEvidence = z.infer<typeof evidenceSchema>;
 
+export const noteOrPhoto = z.refine<{ text: string; photoUrls: string[] }>(
+  input => input.text.trim() !== '' || input.photoUrls.length > 0,
+  { path: ['text'], error: 'Write a note or add a photo' }
+);
+
 export const observationOperations = {
   createObservation: post(
     '/observations',
@@ -52,10 +57,7 @@ export const observationOperations = {
         photoUrls: photoUrlsField.default([]),
         indicatorIds: listOf(idField, LIMITS.formItems, 'indicators').default([]),
       })
-      .refine(input => input.text.trim() !== '' || input.photoUrls.length > 0, {
-        path: ['text'],
-        error: 'Write a note or add a photo',
-      }),
+      .check(noteOrPhoto),
     observationSchema
   ),
   listObservations: get(

@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Divider } from '@/components/ui';
+import { Divider } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { isRefusal } from '@/utils/failure';
 
 import type { EmptyStateProps } from './EmptyState';
 import { type QueryState, QueryView } from './QueryView';
+import { ShowMore } from './ShowMore';
 
 /** A list's query. The paging part is absent from one that is read whole. */
 interface PagedState<Item> extends QueryState<Item[]> {
@@ -37,7 +38,6 @@ export const PagedList = <Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(query.refetch);
   const items = isRefusal(query.error) ? [] : (query.data ?? []);
-  const loadMore = () => void query.fetchNextPage?.();
 
   const frame = (item: Item, index: number) =>
     cards ? (
@@ -61,7 +61,7 @@ export const PagedList = <Item extends { id: string }>({
       refreshControl={refreshControl}
       tabIndex={0}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching && !query.error) loadMore();
+        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage?.();
       }}
       contentContainerStyle={{
         paddingHorizontal: 16,
@@ -76,16 +76,7 @@ export const PagedList = <Item extends { id: string }>({
           </QueryView>
         </View>
       }
-      ListFooterComponent={
-        query.hasNextPage && items.length > 0 ? (
-          <Button
-            title="Show more"
-            variant="plain"
-            loading={query.isFetchingNextPage}
-            onPress={loadMore}
-          />
-        ) : null
-      }
+      ListFooterComponent={items.length > 0 ? <ShowMore query={query} /> : null}
     />
   );
 };

@@ -1,3 +1,43 @@
-import { Screen } from '@/components/common';
+import { PendingScreen, Screen } from '@/components/common';
+import { IconButton } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import type { RouteProps } from '@/navigation/types';
+import { useMembership } from '@/store/session';
+import { dotted } from '@/utils/wording';
 
-export const BookScreen = () => <Screen title="Growth book">{null}</Screen>;
+import { BookButtons } from './BookButtons';
+import { pagesOf, summaryOf } from './pages';
+import { BookPages } from './reading/BookPages';
+
+export const BookScreen = ({ route, navigation }: RouteProps<'Book'>) => {
+  const { bookId } = route.params;
+  const isStaff = useMembership().role !== 'parent';
+  const query = useApiQuery('getGrowthBookContent', { id: bookId });
+  if (!query.data) return <PendingScreen title="Growth book" query={query} />;
+
+  const { book, childName } = query.data;
+  return (
+    <Screen
+      scroll={false}
+      title="Growth book"
+      subtitle={dotted(summaryOf(book), book.status === 'draft' && 'Draft, hidden from the family')}
+      action={
+        isStaff && (
+          <IconButton
+            icon="create-outline"
+            label="Edit book"
+            onPress={() => navigation.navigate('BookBuilder', { childId: book.childId, bookId })}
+          />
+        )
+      }
+      footer={isStaff && <BookButtons book={book} />}
+    >
+      <BookPages
+        childName={childName}
+        title={book.title}
+        message={book.message}
+        pages={pagesOf(query.data)}
+      />
+    </Screen>
+  );
+};

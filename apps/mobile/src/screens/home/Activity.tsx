@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/common';
 import { Badge, ListRow, RowGroup, Titled } from '@/components/ui';
+import { NoticeRow } from '@/screens/messages/notices/NoticeRow';
 import { useMembership } from '@/store/session';
-import { recentDay } from '@/utils/dates';
-import { dotted } from '@/utils/wording';
 import type { HomeSummary, Role } from '@sprout/core';
 
 import { FirstClass } from './FirstClass';
@@ -22,7 +21,7 @@ interface ActivityProps {
 
 export const Activity = ({ summary }: ActivityProps) => {
   const navigation = useNavigation();
-  const { role, userId } = useMembership();
+  const { role } = useMembership();
   const tasks = useDueTasks(summary);
   const { classCount, unreadMessages, notices } = summary;
   const needsClass = role === 'principal' && classCount === 0;
@@ -57,24 +56,9 @@ export const Activity = ({ summary }: ActivityProps) => {
       {notices.length > 0 && (
         <Titled title="Latest notices">
           <RowGroup>
-            {notices.map(
-              ({ id, title, createdAt, className, readBy, readCount, recipientCount }) => (
-                <ListRow
-                  key={id}
-                  title={title}
-                  subtitle={dotted(
-                    recentDay(createdAt),
-                    className,
-                    readCount !== undefined && `${readCount}/${recipientCount} read`
-                  )}
-                  trailing={
-                    readCount === undefined &&
-                    !readBy.includes(userId) && <Badge text="New" tone="action" />
-                  }
-                  onPress={() => navigation.navigate('Notice', { noticeId: id })}
-                />
-              )
-            )}
+            {notices.map(notice => (
+              <NoticeRow key={notice.id} notice={notice} />
+            ))}
           </RowGroup>
         </Titled>
       )}

@@ -1,3 +1,54 @@
-import { Screen } from '@/components/common';
+import { useState } from 'react';
 
-export const MessagesScreen = () => <Screen title="Messages">{null}</Screen>;
+import { Screen } from '@/components/common';
+import { Button, Segmented } from '@/components/ui';
+import { choicesOf } from '@/config/labels';
+import type { RouteProps } from '@/navigation/types';
+import { useMembership } from '@/store/session';
+
+import { NoticeList } from './notices/NoticeList';
+import { NoticeSheet } from './notices/NoticeSheet';
+import { NewThreadSheet } from './threads/NewThreadSheet';
+import { ThreadList } from './threads/ThreadList';
+
+const PARTS = choicesOf({ threads: 'Conversations', notices: 'Notices' });
+
+export const MessagesScreen = ({ route, navigation }: RouteProps<'Messages'>) => {
+  const { role } = useMembership();
+  const [writing, setWriting] = useState(false);
+  const part =
+    PARTS.find(({ value }) => value === route.params?.part)?.value ??
+    (role === 'principal' ? 'notices' : 'threads');
+  const inThreads = part === 'threads';
+  const mayWrite = role !== (inThreads ? 'principal' : 'parent');
+  const WritingSheet = inThreads ? NewThreadSheet : NoticeSheet;
+
+  return (
+    <Screen
+      title="Messages"
+      scroll={false}
+      action={
+        mayWrite && (
+          <Button
+            compact
+            variant="plain"
+            icon="add"
+            title="New"
+            label={inThreads ? 'New conversation' : 'New notice'}
+            onPress={() => setWriting(true)}
+          />
+        )
+      }
+      toolbar={
+        <Segmented
+          options={PARTS}
+          value={part}
+          onChange={next => navigation.setParams({ part: next })}
+        />
+      }
+    >
+      {inThreads ? <ThreadList /> : <NoticeList />}
+      {writing && <WritingSheet onClose={() => setWriting(false)} />}
+    </Screen>
+  );
+};

@@ -1,3 +1,82 @@
-import { Screen } from '@/components/common';
+import { useState } from 'react';
 
-export const ThreadScreen = () => <Screen title="Conversation">{null}</Screen>;
+import { PendingScreen, QueryView, Screen } from '@/components/common';
+import { InlineMessage } from '@/components/ui';
+import { usePagedList } from '@/hooks/useApiList';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { RouteProps } from '@/navigation/types';
+import { useMembership } from '@/store/session';
+
+import { THREAD_POLL_MS } from './polling';
+import { Composer, isBlank, NO_MESSAGE } from './threads/Composer';
+import { MessageList } from './threads/MessageList';
+import { useOutbox } from './threads/useOutbox';
+import { partnersOf } from './threads/wording';
+import { useMarkRead } from './useMarkRead';
+
+export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
+  const { threadId } = route.params;
+  const { userId, role } = useMembership();
+  const takesPart = role !== 'principal';
+  const threadQuery = useApiQuery('getThread', { id: threadId });
+  const query = usePagedList('listMessages', { threadId }, { pollMs: THREAD_POLL_MS });
+  const messages = query.data ?? [];
+  const outbox = useOutbox(threadId, messages);
+  const [draft, setDraft] = useState(NO_MESSAGE);
+
+  const received = messages.find(({ senderId }) => senderId !== userId);
+  useMarkRead('markThreadRead', threadId, takesPart ? received?.id : undefined);
+  useLeaveGuard(!isBlank(draft) || outbox.outgoing.some(({ state }) => state !== 'sent'));
+
+  const thread = threadQuery.data;
+  if (!thread) return <PendingScreen title="Conversation" query={threadQuery} />;
+
+  const send = () => {
+    outbox.send({ ...draft, text: draft.text.trim() });
+    setDraft(NO_MESSAGE);
+  };
+
+  return (
+    <Screen
+      scroll={false}
+      title={partnersOf(thread, userId)}
+      subtitle={`About ${thread.childName}`}
+      toolbar={
+        <InlineMessage
+          tone="action"
+          icon="eye-outline"
+          text={
+            takesPart
+              ? 'The principal can read this conversation.'
+              : 'As the principal you can read this conversation, but not write in it.'
+          }
+        />
+      }
+      footer={
+        takesPart && (
+          <Composer
+            draft={draft}
+            onChange={part => setDraft(now => ({ ...now, ...part }))}
+            onSend={send}
+          />
+        )
+      }
+    >
+      {messages.length + outbox.outgoing.length > 0 ? (
+        <MessageList thread={thread} query={query} outbox={outbox} />
+      ) : (
+        <QueryView
+          query={query}
+          empty={{
+            icon: 'chatbubble-outline',
+            title: 'No messages yet',
+            message: takesPart ? 'Write the first one below.' : undefined,
+          }}
+        >
+          {() => null}
+        </QueryView>
+      )}
+    </Screen>
+  );
+};

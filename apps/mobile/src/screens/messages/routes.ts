@@ -1,7 +1,7 @@
 import type { FeatureRoutes } from '@/navigation/types';
 
 export interface MessageParams {
-  Messages: undefined;
+  Messages: { part?: 'threads' | 'notices' } | undefined;
   Thread: { threadId: string };
   Notice: { noticeId: string };
 }

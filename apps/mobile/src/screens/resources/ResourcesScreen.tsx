@@ -1,3 +1,112 @@
-import { Screen } from '@/components/common';
+import { useEffect, useState } from 'react';
 
-export const ResourcesScreen = () => <Screen title="Resources">{null}</Screen>;
+import { PagedList, Screen } from '@/components/common';
+import { Button, Chip, ChipRow, Field, ListRow } from '@/components/ui';
+import { usePagedList } from '@/hooks/useApiList';
+import type { RouteProps } from '@/navigation/types';
+import { useMembership } from '@/store/session';
+import { shortDay } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
+import { LIMITS } from '@sprout/core';
+
+import { useCategories } from './useCategories';
+
+const TYPING_PAUSE_MS = 250;
+
+export const ResourcesScreen = ({ navigation }: RouteProps<'Resources'>) => {
+  const { kindergartenId, role } = useMembership();
+  const isStaff = role !== 'parent';
+  const categories = useCategories();
+  const [chosen, setChosen] = useState<string>();
+  // A category ends with its last resource.
+  const category = categories.find(name => name === chosen);
+  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed.trim() || undefined), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  const query = usePagedList(
+    'listResources',
+    { kindergartenId, category, q },
+    { keepPrevious: true }
+  );
+  const add = () => navigation.navigate('ResourceEditor');
+
+  return (
+    <Screen
+      title="Resources"
+      scroll={false}
+      action={
+        isStaff && (
+          <Button
+            compact
+            variant="plain"
+            icon="add"
+            title="New"
+            label="New resource"
+            onPress={add}
+          />
+        )
+      }
+      toolbar={
+        <>
+          <Field
+            label="Search resources"
+            hideLabel
+            icon="search"
+            placeholder="Search"
+            returnKeyType="search"
+            autoCapitalize="none"
+            autoCorrect={false}
+            clearButtonMode="while-editing"
+            maxLength={LIMITS.name}
+            value={typed}
+            onChangeText={setTyped}
+          />
+          {categories.length > 0 && (
+            <ChipRow scroll>
+              <Chip title="All" selected={!category} onPress={() => setChosen(undefined)} />
+              {categories.map(name => (
+                <Chip
+                  key={name}
+                  title={name}
+                  selected={name === category}
+                  onPress={() => setChosen(name)}
+                />
+              ))}
+            </ChipRow>
+          )}
+        </>
+      }
+    >
+      <PagedList
+        query={query}
+        empty={
+          q
+            ? {
+                icon: 'search-outline',
+                title: 'Nothing found',
+                message: category ? 'Try another word, or look in All.' : 'Try another word.',
+              }
+            : {
+                icon: 'library-outline',
+                title: 'No resources yet',
+                message: isStaff
+                  ? 'Tap New to share an article or a file with families and colleagues.'
+                  : 'Articles and files from the kindergarten will appear here.',
+              }
+        }
+        renderItem={resource => (
+          <ListRow
+            icon={resource.fileUrl ? 'document-attach-outline' : 'reader-outline'}
+            title={resource.title}
+            subtitle={dotted(resource.category, shortDay(resource.createdAt), resource.fileName)}
+            subtitleLines={1}
+            onPress={() => navigation.navigate('Resource', { resourceId: resource.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+};

@@ -2,6 +2,8 @@ import type { FeatureRoutes } from '@/navigation/types';
 
 export interface ResourceParams {
   Resources: undefined;
+  Resource: { resourceId: string };
+  ResourceEditor: { resourceId?: string } | undefined;
 }
 
 export const resourceRoutes: FeatureRoutes<ResourceParams> = {
@@ -9,5 +11,16 @@ export const resourceRoutes: FeatureRoutes<ResourceParams> = {
     path: 'resources',
     title: 'Resources',
     load: async () => (await import('./ResourcesScreen')).ResourcesScreen,
+  },
+  Resource: {
+    path: 'resources/:resourceId',
+    title: 'Resource',
+    load: async () => (await import('./ResourceScreen')).ResourceScreen,
+  },
+  ResourceEditor: {
+    path: 'resource-editor',
+    title: 'Resource',
+    roles: ['principal', 'teacher'],
+    load: async () => (await import('./ResourceEditorScreen')).ResourceEditorScreen,
   },
 };

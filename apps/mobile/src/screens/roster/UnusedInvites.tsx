@@ -1,5 +1,6 @@
 import { QueryView } from '@/components/common';
-import { Button, IconButton, ListRow, RowGroup, Text, Titled } from '@/components/ui';
+import { ShowMore } from '@/components/common/ShowMore';
+import { IconButton, ListRow, RowGroup, Text, Titled } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { confirm } from '@/store/overlays';
@@ -72,14 +73,7 @@ export const UnusedInvites = ({ except }: UnusedInvitesProps) => {
           </RowGroup>
         )}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          title="Show more"
-          variant="plain"
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} />
     </Titled>
   );
 };

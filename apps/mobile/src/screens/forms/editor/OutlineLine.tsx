@@ -2,11 +2,11 @@ import { type Dispatch, memo, type SetStateAction } from 'react';
 import { View } from 'react-native';
 
 import { Button, Divider, IconButton, Text } from '@/components/ui';
+import { MoveButtons } from '@/components/ui/MoveButtons';
 import { countOf } from '@/utils/wording';
 import { FORM_WORDS, type FormGroup, type FormItem, type FormKind } from '@sprout/core';
 
 import { ItemRow } from './ItemRow';
-import { MoveButtons } from './MoveButtons';
 import { moveGroup, moveItem } from './outline';
 import type { OutlineLineData } from './outlineLines';
 

@@ -1,19 +1,12 @@
+import { shifted, type Step } from '@/utils/order';
 import { type FormGroup, type FormItem, nameKey } from '@sprout/core';
 
 // Each edit answers a new outline, and leaves every item that it does not touch as it was.
-
-export type Step = -1 | 1;
 
 const upsert = <Part extends { id: string }>(parts: Part[], part: Part): Part[] =>
   parts.some(({ id }) => id === part.id)
     ? parts.map(old => (old.id === part.id ? part : old))
     : [...parts, part];
-
-function shifted<Part>(parts: Part[], from: number, step: Step): Part[] {
-  const moved = [...parts];
-  moved.splice(Math.max(0, from + step), 0, ...moved.splice(from, 1));
-  return moved;
-}
 
 const withoutItem = (group: FormGroup, id: string): FormGroup => ({
   ...group,

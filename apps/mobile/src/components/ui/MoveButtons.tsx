@@ -1,6 +1,6 @@
-import { IconButton } from '@/components/ui';
+import type { Step } from '@/utils/order';
 
-import type { Step } from './outline';
+import { IconButton } from './IconButton';
 
 interface MoveButtonsProps {
   name: string;

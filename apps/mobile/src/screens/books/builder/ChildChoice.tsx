@@ -1,0 +1,33 @@
+import { SelectField } from '@/components/ui';
+import { namedChoices } from '@/config/labels';
+import { useWholeList } from '@/hooks/useApiList';
+import { confirm } from '@/store/overlays';
+import type { Child } from '@sprout/core';
+
+interface ChildChoiceProps {
+  child: Child;
+  hasPages: boolean;
+  onChange: (child: Child) => void;
+}
+
+export const ChildChoice = ({ child, hasPages, onChange }: ChildChoiceProps) => {
+  const classmates = useWholeList('listChildren', { classId: child.classId }).data ?? [];
+  const listed = classmates.some(({ id }) => id === child.id) ? classmates : [child, ...classmates];
+
+  const choose = async (childId: string) => {
+    const chosen = listed.find(({ id }) => id === childId);
+    if (!chosen || childId === child.id) return;
+    const sure =
+      !hasPages ||
+      (await confirm({
+        title: `Make this book for ${chosen.name}?`,
+        message: `The pages that you ticked for ${child.name} are cleared.`,
+        confirmLabel: 'Change child',
+      }));
+    if (sure) onChange(chosen);
+  };
+
+  return (
+    <SelectField label="Child" options={namedChoices(listed)} value={child.id} onChange={choose} />
+  );
+};

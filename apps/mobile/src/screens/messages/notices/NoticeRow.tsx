@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Badge, ListRow } from '@/components/ui';
+import { useMembership } from '@/store/session';
+import { recentDay } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
+import type { Notice } from '@sprout/core';
+
+import { EVERYONE, isNewTo, receiptsOf } from './wording';
+
+interface NoticeRowProps {
+  notice: Notice;
+}
+
+export const NoticeRow = ({ notice }: NoticeRowProps) => {
+  const navigation = useNavigation();
+  const { userId } = useMembership();
+  const { id, title, createdAt, className } = notice;
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={dotted(recentDay(createdAt), className ?? EVERYONE, receiptsOf(notice))}
+      trailing={isNewTo(userId, notice) && <Badge text="New" tone="action" />}
+      onPress={() => navigation.navigate('Notice', { noticeId: id })}
+    />
+  );
+};

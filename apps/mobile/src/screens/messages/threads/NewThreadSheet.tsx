@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import { QueryView } from '@/components/common';
+import { SelectField, Sheet } from '@/components/ui';
+import { useWholeList } from '@/hooks/useApiList';
+import { useClasses } from '@/screens/roster/useClasses';
+import { useMembership } from '@/store/session';
+
+import { Contacts } from './Contacts';
+
+interface NewThreadSheetProps {
+  onClose: () => void;
+}
+
+export const NewThreadSheet = ({ onClose }: NewThreadSheetProps) => {
+  const { kindergartenId, role } = useMembership();
+  const { nameOf } = useClasses();
+  const query = useWholeList('listChildren', { kindergartenId });
+  const [chosenId, setChosenId] = useState<string>();
+  const childId = chosenId ?? (query.data?.length === 1 ? query.data[0]?.id : undefined);
+
+  return (
+    <Sheet visible title="New conversation" onClose={onClose}>
+      <QueryView
+        query={query}
+        empty={{
+          icon: 'people-outline',
+          title: 'No child to write about yet',
+          message:
+            role === 'parent'
+              ? 'Ask the teacher or the principal to add you as a guardian.'
+              : 'Add a child under Children first.',
+        }}
+      >
+        {children => (
+          <SelectField
+            label="About"
+            placeholder="Choose a child"
+            options={children.map(({ id, name, classId }) => ({
+              value: id,
+              label: name,
+              hint: nameOf(classId),
+            }))}
+            value={childId}
+            onChange={setChosenId}
+          />
+        )}
+      </QueryView>
+      {!!childId && <Contacts key={childId} childId={childId} onOpened={onClose} />}
+    </Sheet>
+  );
+};
