@@ -13,6 +13,7 @@ import { authored, instantOf, type Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { demandAuthor, refuseLateDeletion } from '../kernel/own-deletion';
 import { observationsByIds } from '../observations/queries';
+import { refuseArchivedClassOf } from '../roster/guards';
 
 type BookRow = Tables['growthBooks'];
 
@@ -40,6 +41,7 @@ export const bookHandlers = {
   ...write('createGrowthBook', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId, 'book.write'),
     async run(ctx, { id, childId, title, message, items }) {
+      await refuseArchivedClassOf(ctx.db, childId);
       const pages = await checkPages(ctx.db, childId, items, []);
       const row: BookRow = {
         ...authored(ctx, id),

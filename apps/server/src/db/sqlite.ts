@@ -23,6 +23,8 @@ function connect(file: string): Sqlite.Database {
   // better-sqlite3 reopens a WAL file with NORMAL, which can lose the last commits in a power cut.
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
+  // As in PostgreSQL.
+  handle.pragma('case_sensitive_like = ON');
   return handle;
 }
 

@@ -10,6 +10,7 @@ import {
   LIMITS,
   noAccess,
   notFound,
+  wrongState,
   type ParsedInputOf,
   type QualityTemplate,
   templateKindField,
@@ -29,9 +30,12 @@ import { contentOf } from '../uploads/file-input';
 
 type FormRow = Tables['forms'];
 
+const isOfKind = (kind: FormKind, row: FormRow): boolean =>
+  (row.kind === 'framework') === (kind === 'framework');
+
 /** Both kinds share a table, but each exists only under its own routes. */
 function ofKind(kind: FormKind, row: FormRow): FormRow {
-  if ((row.kind === 'framework') !== (kind === 'framework')) throw notFound(FORM_WORDS[kind].form);
+  if (!isOfKind(kind, row)) throw notFound(FORM_WORDS[kind].form);
   return row;
 }
 
@@ -42,6 +46,15 @@ const mayCreate = ({ caller }: Context, { kindergartenId }: { kindergartenId: st
 function mayImport({ caller }: Context): void {
   if (!caller.grants.some(grant => can(caller, 'form.manage', grant))) throw noAccess();
 }
+
+/** The id that a create repeats may be that of a form of the other kind. */
+const createdBefore =
+  <Form extends StoredForm>(kind: FormKind) =>
+  async (ctx: Context, { id }: { id: string }): Promise<Form> => {
+    const stored = await open(ctx, 'forms', id);
+    if (!isOfKind(kind, stored)) throw wrongState('That id is taken');
+    return formAt<Form>(ctx.db, id, stored.version);
+  };
 
 const mayRead =
   (kind: FormKind) =>
@@ -91,7 +104,7 @@ export const formHandlers = {
     run: (ctx, input) =>
       insertForm<Framework>(ctx, { ...input, kind: 'framework' }, frameworkContent(input)),
     creates: 'forms',
-    again: 'getFramework',
+    again: createdBefore<Framework>('framework'),
   }),
   ...read('listFrameworks', {
     allow: ({ caller }, { kindergartenId }) =>
@@ -116,7 +129,7 @@ export const formHandlers = {
     allow: mayCreate,
     run: (ctx, input) => insertForm<QualityTemplate>(ctx, input, templateContent(input)),
     creates: 'forms',
-    again: 'getQualityTemplate',
+    again: createdBefore<QualityTemplate>('template'),
   }),
   ...read('listQualityTemplates', {
     allow: ({ caller }, { kindergartenId }) => demand(caller, 'template.read', { kindergartenId }),

@@ -1,4 +1,7 @@
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
+
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { NoResultError } from 'kysely';
 
 import { ApiError, LIMITS, notFound } from '@sprout/core';
@@ -21,6 +24,23 @@ export const loggable = ({ code, stack }: Error & { code?: string }): object => 
   code,
   stack: stack?.replace(/".*"/s, '"…"'),
 });
+
+/** Answers, in the same form as any other error, a request that never got as far as a route. */
+export function sendUnreadable(error: ConnectionError, socket: Socket): void {
+  const { status, code, message } =
+    error.code === 'ERR_HTTP_REQUEST_TIMEOUT'
+      ? new ApiError('timeout', 'The request took too long to arrive')
+      : new ApiError('bad_input', 'The request is not valid HTTP, or its headers are over 16 KB');
+  const body = JSON.stringify({ code, message });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
+}
 
 export function sendError(
   error: FastifyError,

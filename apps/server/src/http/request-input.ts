@@ -31,12 +31,13 @@ function queryReader(
 /** Makes the function that gathers an operation's flat input from a request's path, query or body. */
 export function inputReader(operation: Operation): (request: FastifyRequest) => unknown {
   let readQuery: ReturnType<typeof queryReader> | undefined;
-  return ({ body = {}, query, params }) => {
+  return request => {
+    const { body = {}, query, params } = request;
     if (!hasBody(operation)) {
       readQuery ??= queryReader(operation);
       return { ...readQuery(query as Record<string, unknown>), ...(params as object) };
     }
-    if (typeof body !== 'object' || Array.isArray(body))
+    if (typeof body !== 'object' || Array.isArray(body) || request.isMultipart())
       throw badField('body', 'Must be a JSON object');
     return { ...body, ...(params as object) };
   };

@@ -1,3 +1,5 @@
+import { isUtf8 } from 'node:buffer';
+
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -5,7 +7,7 @@ import { sql } from 'kysely';
 
 import { badField, HOUR_MS, LIMITS, notFound } from '@sprout/core';
 
-import { loggable, sendError } from './errors';
+import { loggable, sendError, sendUnreadable } from './errors';
 import { openApiDocument } from './openapi';
 import { addOperationRoutes } from './routes';
 import { serveWebApp } from './web-app';
@@ -27,10 +29,15 @@ const REQUEST_TIMEOUT_MS = 10 * 60_000;
 /** Several writes have no input, and clients send those with a JSON content type all the same. */
 function acceptEmptyJson(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null, {}) : parse(request, body, done))
+    { parseAs: 'buffer' },
+    (request, body, done) => {
+      if (body.length === 0) done(null, {});
+      // Decoding would put a replacement mark in place of each letter of another encoding.
+      else if (!isUtf8(body)) done(badField('body', 'Must be UTF-8'));
+      else parse(request, body.toString(), done);
+    }
   );
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
     body === '' ? done(null, {}) : done(badField('body', 'Send it as application/json'))
@@ -70,6 +77,9 @@ export async function buildHttpServer(
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    clientErrorHandler: sendUnreadable,
+    // A request that arrives on an open connection while the server stops is served too.
+    return503OnClosing: false,
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {

@@ -9,6 +9,7 @@ import { toJson } from '../db/tables/common';
 import { authored } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { demandAuthor, refuseLateDeletion } from '../kernel/own-deletion';
+import { refuseArchivedClassOf } from '../roster/guards';
 import { attach, detachAll } from '../uploads/attachments';
 
 const TIMELINE = {
@@ -26,6 +27,7 @@ export const observationHandlers = {
       return 'home';
     },
     async run(ctx, { id, childId, text, observedOn, photoUrls, ...input }, type) {
+      await refuseArchivedClassOf(ctx.db, childId);
       const indicatorIds = [...new Set(input.indicatorIds)];
       const row = {
         ...authored(ctx, id),

@@ -80,8 +80,12 @@ export function sproutCommand([program, ...leading]: string[], cwd?: string) {
     /** Resolves once the server has said where it listens. */
     async serve(command: 'start' | 'demo', env: Env = {}) {
       const { child, output, ended, stop } = launch([command], env);
-      await Promise.race([once(child.stdout, 'data'), ended]);
-      const url = /running at (\S+)\/app\//.exec(output.stdout)?.[1];
+      const printedUrl = () => /running at (\S+)\/app\//.exec(output.stdout)?.[1];
+      const listening = new Promise(resolve =>
+        child.stdout.on('data', () => printedUrl() && resolve(true))
+      );
+      await Promise.race([listening, ended]);
+      const url = printedUrl();
       if (!url) throw new Error(`The server did not start: ${output.stdout}${output.stderr}`);
       return { url, pid: child.pid!, output, stop, ...overHttp(url) };
     },

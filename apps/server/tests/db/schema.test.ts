@@ -1,0 +1,57 @@
+import { mkdir } from 'node:fs/promises';
+
+import { sql } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { migrate, NewerDatabaseError, SCHEMA_VERSION } from '../../src/db/migrate';
+import { openDatabase } from '../../src/db/open';
+import { createBackend, postgresUrl } from '../support';
+import { emptyLocation, openAt } from '../support/installation';
+
+test('every foreign key is the first column of an index', async () => {
+  const backend = await createBackend({ sqlite: true });
+  onTestFinished(backend.close);
+  const { rows } = await sql<{ key: string; indexed: number }>`
+    select t.name || '.' || k."from" as key, exists (
+      select 1 from pragma_index_list(t.name) i, pragma_index_info(i.name) c
+      where c.seqno = 0 and c.name = k."from" and not i.partial
+    ) as indexed
+    from sqlite_schema t, pragma_foreign_key_list(t.name) k where t.type = 'table'
+  `.execute(backend.services.database.reader);
+
+  expect(rows.map(row => row.key)).toContain('children.classId');
+  expect(rows.filter(row => !row.indexed)).toEqual([]);
+});
+
+test('servers that start together migrate once', async () => {
+  const { dataDir, databaseUrl } = await emptyLocation();
+  await mkdir(dataDir);
+  // Two SQLite connections in one thread would block each other, so its starts share one.
+  const shared = postgresUrl ? undefined : await openDatabase(dataDir, databaseUrl);
+  const databases = await Promise.all(
+    [1, 2, 3, 4].map(() => shared ?? openDatabase(dataDir, databaseUrl))
+  );
+  for (const database of new Set(databases)) onTestFinished(() => database.close());
+
+  await Promise.all(databases.map(database => migrate(database)));
+
+  expect(await databases[0].reader.selectFrom('migrations').selectAll().execute()).toHaveLength(
+    SCHEMA_VERSION
+  );
+});
+
+test('a database from a newer version is refused, with the reason', async () => {
+  const location = await emptyLocation();
+  const { database } = (await openAt(location)).services;
+  await database.write(db =>
+    db
+      .insertInto('migrations')
+      .values({ version: SCHEMA_VERSION + 1 })
+      .execute()
+  );
+
+  const error = await openAt(location).catch(reason => reason);
+
+  expect(error).toBeInstanceOf(NewerDatabaseError);
+  expect(error.message).toContain('Upgrade Sprout');
+});
