@@ -87,7 +87,12 @@ test('the quality loop, from a spreadsheet to an export', async ({ sprout }) => 
   await room.find('button', 'Mark done: Point 1, Sunflower').click();
   await room.find('textbox', 'What was done (optional)').fill('门口已清理');
   const photo = sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } });
-  await chooseFile(room, room.find('button', 'Add photo'), 'door.png', await photo.png().toBuffer());
+  await chooseFile(
+    room,
+    room.find('button', 'Add photo'),
+    'door.png',
+    await photo.png().toBuffer()
+  );
   await room.find('button', 'Photo 1 of 1').waitFor();
   expect(await room.accessibilityFaults()).toEqual([]);
   await room.find('button', 'Mark done').click();

@@ -24,7 +24,10 @@ export const QualityItemsScreen = ({ route }: RouteProps<'QualityItems'>) => {
   const lines = query.data && (record?.status === 'submitted' ? itemLinesOf(query.data) : []);
   const shown = lines
     ?.filter(line => filter?.keeps(line))
-    .map((line, index, kept) => ({ ...line, opens: kept[index - 1]?.dimension !== line.dimension }));
+    .map((line, index, kept) => ({
+      ...line,
+      opens: kept[index - 1]?.dimension !== line.dimension,
+    }));
 
   const heading = ({ dimension }: ItemLine) => {
     const score = record?.dimensionScores.find(({ dimensionId }) => dimensionId === dimension.id);

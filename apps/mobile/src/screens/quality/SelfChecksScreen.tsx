@@ -23,7 +23,8 @@ export const SelfChecksScreen = ({ route, navigation }: RouteProps<'SelfChecks'>
   const period = usePeriod();
   const [sheet, setSheet] = useState<'start' | 'assign'>();
   const classId = route.params?.classId;
-  const part = PARTS.find(({ value }) => principal && value === route.params?.part)?.value ?? 'checks';
+  const part =
+    PARTS.find(({ value }) => principal && value === route.params?.part)?.value ?? 'checks';
   const onClose = () => setSheet(undefined);
 
   return (

@@ -41,7 +41,12 @@ test('a self-check is assigned to all classes in one step, paused, resumed and e
 
 test('a missed check is excused, and counted so', async () => {
   const { principal, api, check, classId, day } = await startQuality();
-  await api.createAssignment({ templateId: check.id, classIds: [classId], repeat: 'weekly', firstDueOn: day(-8) });
+  await api.createAssignment({
+    templateId: check.id,
+    classIds: [classId],
+    repeat: 'weekly',
+    firstDueOn: day(-8),
+  });
   await renderApp(principal, { path: 'self-checks' });
 
   await screen.findByText('8 days late');
@@ -60,7 +65,12 @@ test('a teacher sees what is due and the class’s results, and starts an extra 
   const { teacher, api, check, classId, submit, addClass, day } = await startQuality();
   const willow = await addClass('Willow');
   const classIds = [classId, willow.id];
-  await api.createAssignment({ templateId: check.id, classIds, repeat: 'none', firstDueOn: day(-1) });
+  await api.createAssignment({
+    templateId: check.id,
+    classIds,
+    repeat: 'none',
+    firstDueOn: day(-1),
+  });
   await submit([6, 7, 8]);
   await submit([9, 9, 9], { classId: willow.id });
   await renderApp(teacher, { path: 'self-checks' });

@@ -20,7 +20,9 @@ export const UnvisitedClasses = ({ dashboard, template }: UnvisitedClassesProps)
   if (classes.length === 0) return null;
 
   return (
-    <Titled title={`Not ${template.kind === 'inspection' ? 'inspected' : 'checked'} in this period`}>
+    <Titled
+      title={`Not ${template.kind === 'inspection' ? 'inspected' : 'checked'} in this period`}
+    >
       <FewRows
         items={classes}
         first={3}

@@ -34,7 +34,9 @@ export const CounterpartGaps = ({ result: { record, counterpart } }: Counterpart
           label={`Open ${counterpart.templateName} of ${shortDay(counterpart.completedOn)}`}
           variant="plain"
           compact
-          onPress={() => navigation.dispatch(StackActions.push('QualityResult', { recordId: counterpart.id }))}
+          onPress={() =>
+            navigation.dispatch(StackActions.push('QualityResult', { recordId: counterpart.id }))
+          }
         />
       }
     >

@@ -18,7 +18,12 @@ export interface ItemLine extends QualityItem {
 const byItem = (scores: QualityScore[] = []): Map<string, QualityScore> =>
   new Map(scores.map(score => [score.itemId, score]));
 
-export function itemLinesOf({ record, template, previous, counterpart }: QualityResult): ItemLine[] {
+export function itemLinesOf({
+  record,
+  template,
+  previous,
+  counterpart,
+}: QualityResult): ItemLine[] {
   const own = byItem(record.scores);
   const before = byItem(previous?.scores);
   const other = byItem(counterpart?.scores);

@@ -47,7 +47,9 @@ export const AssignmentCard = ({ assignment }: AssignmentCardProps) => {
         <Badge {...standingOf(assignment, today)} />
       </View>
       <Text variant="caption" color="ink">
-        {everyClass ? `All ${classes.open.length} classes` : classIds.map(classes.nameOf).join(', ')}
+        {everyClass
+          ? `All ${classes.open.length} classes`
+          : classIds.map(classes.nameOf).join(', ')}
       </Text>
       {pauses
         .filter(pause => pause.to >= today)

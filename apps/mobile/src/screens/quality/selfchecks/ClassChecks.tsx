@@ -47,7 +47,10 @@ export const ClassChecks = ({ classId }: ClassChecksProps) => {
       <>
         {checks.length === 0 && <InlineMessage tone="high" text="No self-check is due." />}
         {section('Overdue', checks.filter(overdue))}
-        {section('To do', checks.filter(draft => !overdue(draft)))}
+        {section(
+          'To do',
+          checks.filter(draft => !overdue(draft))
+        )}
       </>
     );
   };
@@ -66,7 +69,9 @@ export const ClassChecks = ({ classId }: ClassChecksProps) => {
         title: 'No results yet',
         message: 'Submitted self-checks and inspections are kept here.',
       }}
-      renderItem={record => <RecordRow record={record} titledBy={oneClass ? 'template' : 'class'} />}
+      renderItem={record => (
+        <RecordRow record={record} titledBy={oneClass ? 'template' : 'class'} />
+      )}
     />
   );
 };

@@ -37,7 +37,9 @@ export const ClassTicks = ({ value, onChange, error }: ClassTicksProps) => {
               title={name}
               selected={chosen}
               icon={chosen ? 'checkmark' : 'add'}
-              onPress={() => onChange(chosen ? value.filter(other => other !== id) : [...value, id])}
+              onPress={() =>
+                onChange(chosen ? value.filter(other => other !== id) : [...value, id])
+              }
             />
           );
         })}
