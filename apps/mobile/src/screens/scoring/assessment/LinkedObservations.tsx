@@ -1,9 +1,8 @@
 import { QueryView } from '@/components/common';
-import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { Button, Card, Text } from '@/components/ui';
+import { ShowMore } from '@/components/common/ShowMore';
 import { usePagedList } from '@/hooks/useApiList';
-import { shortDay } from '@/utils/dates';
-import { dotted } from '@/utils/wording';
+import { ObservationCard } from '@/screens/observations/ObservationCard';
+import { bylineOf, PLACE_ICONS } from '@/screens/observations/wording';
 
 interface LinkedObservationsProps {
   childId: string;
@@ -17,25 +16,17 @@ export const LinkedObservations = ({ childId, indicatorId }: LinkedObservationsP
     <>
       <QueryView query={query} empty={{ icon: 'eye-outline', title: 'No linked observations' }}>
         {observations =>
-          observations.map(({ id, observedOn, authorName, type, text, photoUrls }) => (
-            <Card key={id}>
-              <Text variant="caption">
-                {dotted(shortDay(observedOn), authorName, type === 'home' && 'At home')}
-              </Text>
-              {!!text && <Text>{text}</Text>}
-              {photoUrls.length > 0 && <PhotoStrip photos={photoUrls} />}
-            </Card>
+          observations.map(observation => (
+            <ObservationCard
+              key={observation.id}
+              content={observation}
+              icon={PLACE_ICONS[observation.type]}
+              byline={bylineOf(observation)}
+            />
           ))
         }
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          title="Show more"
-          variant="plain"
-          loading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <ShowMore query={query} />
     </>
   );
 };
