@@ -43,8 +43,9 @@ function serverAccount() {
 /**
  * Runs `work` with the address of a throw-away PostgreSQL on a free loopback port.
  * @param {(url: string) => Promise<unknown>} work
+ * @param {{ durable?: boolean }} [settings] whether a commit waits for the disk
  */
-export async function withPostgres(work) {
+export async function withPostgres(work, { durable = false } = {}) {
   const programs = findPostgres();
   const account = serverAccount();
   const folder = await mkdtemp(path.join(tmpdir(), 'sprout-postgres-'));
@@ -64,7 +65,7 @@ export async function withPostgres(work) {
     if (account) await chown(folder, account.uid, account.gid);
     const login = ['--username=sprout', '--pwfile=password', '--auth=scram-sha-256'];
     await postgres('initdb', [...login, '--encoding=UTF8', '--no-locale', '--no-sync']);
-    const options = `-p ${port} -h 127.0.0.1 -c unix_socket_directories= -c fsync=off -N 300`;
+    const options = `-p ${port} -h 127.0.0.1 -c unix_socket_directories= -c fsync=${durable} -N 300`;
     await postgres('pg_ctl', ['start', '--log=log', `--options=${options}`]);
     try {
       await work(`postgres://sprout:${password}@127.0.0.1:${port}/postgres`);
