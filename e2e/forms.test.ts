@@ -7,11 +7,8 @@ test('a checklist is imported, added to, exported and imported again', async ({ 
   const { principal, kindergartenId } = await createSchool(sprout);
   const visit = await sprout.open(principal, { path: 'quality?part=checklists' });
   const { page, find, see } = visit;
-  const choose = async (name: string, buffer: Buffer) => {
-    const chooser = page.waitForEvent('filechooser');
-    await find('button', 'Choose a file').click();
-    await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
-  };
+  const choose = (name: string, buffer: Buffer) =>
+    visit.chooseFile('Choose a file', { name, mimeType: 'application/octet-stream', buffer });
   const stored = async () =>
     (await principal.api.listQualityTemplates({ kindergartenId })).items.at(-1);
 

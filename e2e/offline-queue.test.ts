@@ -37,25 +37,19 @@ async function inspection(sprout: Sprout) {
 const choice = (page: Page, item: string, score: number) =>
   page.getByRole('radiogroup', { name: item }).getByRole('radio', { name: String(score) });
 
-/** Cuts off the API but not the app's own files, so that a page can still be reloaded. */
-async function cutOffApi(page: Page) {
-  await page.context().route(
-    url => !url.pathname.startsWith('/app/'),
-    route => route.abort()
-  );
-  return () => page.context().unrouteAll();
-}
-
 test('over plain HTTP, a photo queued offline survives a reload and arrives upright', async ({
   sprout,
 }) => {
   const { principal, path, scores } = await inspection(sprout);
-  const { page, find, see } = await sprout.open(principal, { path, madeUpHost: true });
+  const { page, find, see, cutOffApi, chooseFile } = await sprout.open(principal, {
+    path,
+    madeUpHost: true,
+  });
   expect(await page.evaluate('[typeof crypto.randomUUID, typeof navigator.locks]')).toEqual([
     'undefined',
     'undefined',
   ]);
-  const reconnect = await cutOffApi(page);
+  const reconnect = await cutOffApi();
   const buffer = await sharp({
     create: { width: 4000, height: 3000, channels: 3, background: 'teal' },
   })
@@ -65,11 +59,7 @@ test('over plain HTTP, a photo queued offline survives a reload and arrives upri
 
   await choice(page, ITEMS[0], 2).click();
   await find('button', `Photos: ${ITEMS[0]}`).click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    find('button', 'Add photo').click(),
-  ]);
-  await chooser.setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile('Add photo', { name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
   await find('button', 'Photo 1 of 1').waitFor();
   await see('On this device');
   await page.reload();
@@ -93,11 +83,11 @@ test('over plain HTTP, a photo queued offline survives a reload and arrives upri
 
 test('two tabs that score at the same moment lose nothing of each other’s', async ({ sprout }) => {
   const { principal, path, scores } = await inspection(sprout);
-  const { page, see } = await sprout.open(principal, { path, madeUpHost: true });
+  const { page, see, cutOffApi } = await sprout.open(principal, { path, madeUpHost: true });
   const other = await page.context().newPage();
   await other.goto(page.url());
   await choice(other, ITEMS[0], 1).waitFor();
-  const reconnect = await cutOffApi(page);
+  const reconnect = await cutOffApi();
 
   const tabs = [page, other, page, other];
   await Promise.all(

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import axe from 'axe-core';
-import type { Browser, Locator, Page } from 'playwright-core';
+import type { Browser, FileChooser, Locator, Page } from 'playwright-core';
 
 import type { Api, Role } from '@sprout/core';
 
@@ -38,6 +38,10 @@ export interface Visit {
   /** Waits until the text is visible. */
   see(text: string | RegExp): Promise<void>;
   setOffline(offline: boolean): Promise<void>;
+  /** Cuts off the API but not the app's own files, so that a page can still be reloaded. Answers how to reconnect. */
+  cutOffApi(): Promise<() => Promise<void>>;
+  /** Presses the button of that name, and gives its file chooser this file. */
+  chooseFile(button: string, file: Parameters<FileChooser['setFiles']>[0]): Promise<void>;
   setDark(dark: boolean): Promise<void>;
   download(trigger: () => Promise<unknown>): Promise<{ name: string; bytes: Buffer }>;
   /** Writes e2e/output/NAME.png, or an absolute NAME.png, and returns that path. */
@@ -110,6 +114,8 @@ export async function newVisit(
   });
   const page = await context.newPage();
   const settle = watchRequests(page);
+  const find: Visit['find'] = (kind, name) =>
+    page.getByRole(kind, { name, exact: true }).filter({ visible: true });
 
   return {
     page,
@@ -119,9 +125,23 @@ export async function newVisit(
       await page.getByRole('heading').filter({ visible: true }).first().waitFor();
       await settle();
     },
-    find: (kind, name) => page.getByRole(kind, { name, exact: true }).filter({ visible: true }),
+    find,
     see: text => page.getByText(text).filter({ visible: true }).first().waitFor(),
     setOffline: offline => context.setOffline(offline),
+    async cutOffApi() {
+      await context.route(
+        url => !url.pathname.startsWith('/app/'),
+        route => route.abort()
+      );
+      return () => context.unrouteAll();
+    },
+    async chooseFile(button, file) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        find('button', button).click(),
+      ]);
+      await chooser.setFiles(file);
+    },
     setDark: isDark => page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' }),
     async download(trigger) {
       const [file] = await Promise.all([page.waitForEvent('download'), trigger()]);

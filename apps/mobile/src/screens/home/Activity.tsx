@@ -48,7 +48,9 @@ export const Activity = ({ summary }: ActivityProps) => {
             <ListRow
               icon="chatbubbles-outline"
               title={`${unreadMessages} unread`}
-              onPress={() => navigation.navigate('Tabs', { screen: 'Messages' })}
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: 'Messages', params: { part: 'threads' } })
+              }
             />
           </RowGroup>
         </Titled>

@@ -1,10 +1,10 @@
 import { Controller } from 'react-hook-form';
 
 import { Screen } from '@/components/common';
+import { FormDate } from '@/components/common/FormDate';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button, Card, FormField, IconButton, InlineMessage, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
-import { FormDate } from '@/components/common/FormDate';
 import { useMembership } from '@/store/session';
 import { type Child, LIMITS } from '@sprout/core';
 

@@ -1,12 +1,14 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { z } from 'zod';
 
+import { requiredDate } from '@/components/common/FormDate';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useObservationDraft } from '@/hooks/useObservationDraft';
 import { type SubmitForm, useSubmitForm } from '@/hooks/useSubmitForm';
-import { requiredDate } from '@/components/common/FormDate';
 import type { ObservationContent } from '@/services/sync/queue/draft';
 import { confirm } from '@/store/overlays';
+import { useMembership } from '@/store/session';
 import { type Child, noteOrPhoto, operations, strings } from '@sprout/core';
 
 const observationInput = (today: string) =>
@@ -37,6 +39,18 @@ export function useObservationForm(child: Child, draftId: string, today: string)
     draft.content
   );
   const leave = useLeaveGuard(draft.notStored);
+  const navigation = useNavigation();
+  const { role } = useMembership();
+  // Going back is not enough: after a reload, the timeline is no longer under the editor.
+  const toTimeline = () =>
+    navigation.dispatch(
+      role === 'parent'
+        ? StackActions.popTo('Tabs', {
+            screen: 'Growth',
+            params: { childId: child.id, part: 'observations' },
+          })
+        : StackActions.popTo('ChildDetail', { childId: child.id })
+    );
 
   const keep = useEffectEvent((values: ObservationContent) => draft.update(values));
   useEffect(
@@ -51,7 +65,7 @@ export function useObservationForm(child: Child, draftId: string, today: string)
     save: () =>
       submit(async values => {
         draft.update(values);
-        if (await draft.save()) leave();
+        if (await draft.save()) leave(toTimeline);
       }),
     discard: async () => {
       const sure = await confirm({
@@ -62,7 +76,7 @@ export function useObservationForm(child: Child, draftId: string, today: string)
       });
       if (!sure) return;
       draft.discard();
-      leave();
+      leave(toTimeline);
     },
   };
 }

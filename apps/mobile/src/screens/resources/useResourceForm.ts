@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useLatestDefaults } from '@/hooks/useLatestDefaults';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { type SubmitForm, useSubmitForm } from '@/hooks/useSubmitForm';
 import { pickDocument } from '@/services/files/pick-document';
@@ -35,7 +36,9 @@ export function useResourceForm(resource: Resource | undefined): ResourceFormSta
   const create = useApiWrite('createResource');
   const update = useApiWrite('updateResource');
   const upload = useApiWrite('createUpload', { refresh: [] });
-  const state = useSubmitForm(resourceInput, valuesOf(resource));
+  const stored = valuesOf(resource);
+  const state = useSubmitForm(resourceInput, stored);
+  useLatestDefaults(state, resource, stored);
   const leave = useLeaveGuard(state.dirty || upload.busy);
 
   const send = ({ file, ...texts }: Values) => {

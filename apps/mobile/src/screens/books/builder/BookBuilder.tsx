@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
 import { Screen } from '@/components/common';
 import { Button, ButtonRow, Card, FormField, InlineMessage, Segmented } from '@/components/ui';
@@ -16,6 +17,7 @@ import { useDateRange } from './useDateRange';
 import { BookPages } from '../reading/BookPages';
 
 const STEPS = choicesOf({ choose: 'Choose', arrange: 'Arrange', preview: 'Preview' });
+type BuilderStep = (typeof STEPS)[number]['value'];
 
 interface BookBuilderProps {
   firstChild: Child;
@@ -30,10 +32,15 @@ export const BookBuilder = ({ firstChild, content }: BookBuilderProps) => {
     name: ['child', 'title', 'message', 'pages'],
   });
   const range = useDateRange();
-  const [step, setStep] = useState<(typeof STEPS)[number]['value']>('choose');
+  const scroller = useRef<ScrollView>(null);
+  const [step, showStep] = useState<BuilderStep>('choose');
   const next = STEPS[STEPS.findIndex(({ value }) => value === step) + 1];
   const isPublished = content?.book.status === 'published';
 
+  const setStep = (to: BuilderStep) => {
+    showStep(to);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  };
   const setPages = (to: BookPage[]) =>
     form.setValue('pages', to, { shouldDirty: true, shouldValidate: true });
   const finish = async (then: 'keep' | 'publish') => {
@@ -45,7 +52,7 @@ export const BookBuilder = ({ firstChild, content }: BookBuilderProps) => {
 
   return (
     <Screen
-      key={step}
+      scrollRef={scroller}
       scroll={step !== 'preview'}
       title={content ? 'Edit growth book' : 'New growth book'}
       subtitle={dotted(child.name, countOf(pages.length, 'page'))}

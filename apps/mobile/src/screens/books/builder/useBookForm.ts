@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useLatestDefaults } from '@/hooks/useLatestDefaults';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { type SubmitForm, useSubmitForm } from '@/hooks/useSubmitForm';
 import { toast } from '@/store/overlays';
@@ -30,12 +31,14 @@ export function useBookForm(firstChild: Child, content: BookContent | undefined)
   const update = useApiWrite('updateGrowthBook');
   const publish = useApiWrite('publishGrowthBook');
   const [storedId, setStoredId] = useState(content?.book.id);
-  const state = useSubmitForm(bookInput, {
+  const opened = {
     child: firstChild,
     title: content?.book.title ?? 'My growth book',
     message: content?.book.message ?? '',
     pages: content ? pagesOf(content) : [],
-  });
+  };
+  const state = useSubmitForm(bookInput, opened);
+  useLatestDefaults(state, content, opened);
   const leave = useLeaveGuard(state.dirty);
 
   const save: BookForm['save'] = then =>

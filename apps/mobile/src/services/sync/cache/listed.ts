@@ -17,13 +17,19 @@ const SOURCES: Partial<Record<OperationName, OperationName[]>> = {
   getFramework: ['listFrameworks'],
   getQualityTemplate: ['listQualityTemplates'],
   getQualityRecord: ['listQualityRecords', 'getHome'],
+  getThread: ['listThreads'],
+  getNotice: ['listNotices', 'getHome'],
+  getResource: ['listResources'],
 };
 
 function recordsIn(query: Query): Identified[] {
   const [, name, shape] = keyOf(query);
   const { data } = query.state;
   if (data === undefined) return [];
-  if (name === 'getHome') return (data as HomeSummary).quality.records;
+  if (name === 'getHome') {
+    const { quality, notices } = data as HomeSummary;
+    return [...quality.records, ...notices];
+  }
   if (name === 'getClassSheet') return (data as OutputOf<typeof name>).rows.map(row => row.child);
   if (shape === 'all') return data as Identified[];
   if (shape === 'one') return (data as Page<Identified>).items;
