@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from 'vitest/config';
 
 const SERVER_TESTS = 'apps/server/tests/**/*.test.ts';
@@ -36,6 +38,8 @@ export default defineConfig({
       },
       {
         extends: true,
+        // For the app's table of routes.
+        resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
         test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
@@ -27,6 +28,11 @@ export interface OpenOptions extends VisitOptions {
 export interface Sprout extends Connector {
   url: string;
   services: Services;
+  /** Served in place of the web build's files of these names, as after an upgrade. */
+  replacedFiles: Map<string, string>;
+  /** Refuses every connection. Unlike a page's offline mode, this holds for its service worker too. */
+  stopListening(): Promise<void>;
+  listenAgain(): Promise<void>;
   seedDemo(): Promise<Demo>;
   /** Moves the clock of the server and of every page. It runs on from there. */
   travelTo(instant: string | number): Promise<void>;
@@ -42,6 +48,12 @@ export async function startSprout(browser: Browser): Promise<Sprout> {
   const clock = movableClock();
   const services = await openServices({ dataDir, clock: clock.now, jobs: pooledJobs() });
   const server = await buildHttpServer(services, { webRoot: WEB_ROOT, logger: true });
+  const replacedFiles = new Map<string, string>();
+  server.addHook('onRequest', async (request, reply) => {
+    const text = replacedFiles.get(request.url.replace('/app/', ''));
+    const type = request.url.endsWith('.js') ? 'text/javascript' : 'text/html';
+    if (text !== undefined) await reply.type(type).send(text);
+  });
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
   const { port } = server.server.address() as AddressInfo;
 
@@ -52,6 +64,13 @@ export async function startSprout(browser: Browser): Promise<Sprout> {
   return {
     url,
     services,
+    replacedFiles,
+    async stopListening() {
+      server.server.close().closeAllConnections();
+      await once(server.server, 'close');
+    },
+    listenAgain: async () =>
+      void (await once(server.server.listen(port, '127.0.0.1'), 'listening')),
     connect: credentials => localApi(services, credentials),
     seedDemo: () => seedDemo(services, clock),
     async travelTo(instant) {

@@ -24,6 +24,8 @@ export interface VisitOptions {
   timeZone?: string;
   /** Chooses among several memberships; otherwise the first is used. */
   role?: Role;
+  /** Lets the app install its service worker, which costs time and hides requests from `route`. */
+  serviceWorker?: boolean;
 }
 
 /** One person's browser, with storage of its own. */
@@ -101,6 +103,7 @@ export async function newVisit(
     deviceScaleFactor: scale,
     colorScheme: dark ? 'dark' : 'light',
     locale: 'en-GB',
+    serviceWorkers: options.serviceWorker ? 'allow' : 'block',
     timezoneId: timeZone,
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { cp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -27,6 +28,25 @@ async function precompress(folder) {
   }
 }
 
+/**
+ * Writes the service worker, headed by the list of files that it is to keep.
+ * @param {string} folder
+ */
+async function addServiceWorker(folder) {
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  const files = entries
+    .filter(entry => entry.isFile())
+    .map(entry => path.relative(folder, path.join(entry.parentPath, entry.name)))
+    .map(file => file.replaceAll(path.sep, '/'))
+    .filter(file => /^(index\.html$|_expo\/static\/|assets\/)/.test(file))
+    .sort();
+  const page = await readFile(path.join(folder, 'index.html'));
+  const id = createHash('sha256').update(page).update(files.join()).digest('hex').slice(0, 16);
+  const source = await readFile(path.join(APP, 'service-worker.js'), 'utf8');
+  const release = `const RELEASE = ${JSON.stringify({ id, files })};\n`;
+  await writeFile(path.join(folder, 'service-worker.js'), release + source);
+}
+
 /** Exports the app for the web into dist/web. */
 export function buildWeb() {
   const inputs = [...SHARED_INPUTS, 'apps/mobile'];
@@ -38,6 +58,7 @@ export function buildWeb() {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     const exported = path.join(APP, 'dist/web');
+    await addServiceWorker(exported);
     await precompress(exported);
     await rm(WEB_ROOT, { recursive: true, force: true });
     await rename(exported, WEB_ROOT);

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 
 import { usePalette } from '@/config/theme';
+import { keepAppOnDevice } from '@/services/keep-app';
 import { dismissOverlays } from '@/store/overlays';
 import { useActiveMembership, useSession } from '@/store/session';
 
@@ -37,7 +38,7 @@ export const AppNavigation = () => {
   useEffect(() => dismissOverlays, [signedIn, membership?.id]);
 
   useEffect(() => {
-    if (signedIn && Platform.OS === 'web') void loadAllScreens();
+    if (signedIn && Platform.OS === 'web') void loadAllScreens().then(keepAppOnDevice);
   }, [signedIn]);
 
   return (

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { create } from 'zustand';
 
 import { DEFAULT_SERVER } from '@/config/server';
+import { dayIn } from '@/utils/dates';
 import { parseStored } from '@/utils/stored-text';
-import { dateIn, type Membership, membershipSchema, userSchema } from '@sprout/core';
+import { type Membership, membershipSchema, userSchema } from '@sprout/core';
 
 const STORAGE_KEY = 'sprout.session';
 
@@ -60,7 +61,7 @@ export const accountOf = ({ server, user }: Session): string | null =>
   user && `${user.id}@${encodeURIComponent(server)}`;
 
 export const todayOf = (session: Session): string =>
-  dateIn(activeMembershipOf(session)?.timeZone ?? 'UTC', Date.now());
+  dayIn(activeMembershipOf(session)?.timeZone ?? 'UTC', Date.now());
 
 export const useActiveMembership = (): Membership | null => useSession(activeMembershipOf);
 

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { ageOn, daysBetween } from '@sprout/core';
+import { ageOn, dateIn, daysBetween } from '@sprout/core';
 
 // These take a calendar date, which reads the same everywhere, or an instant, which is shown in the device's time zone.
 
@@ -15,6 +15,15 @@ export { longDay } from '@sprout/core';
 
 /** A moment's day on this device, as `YYYY-MM-DD`. */
 export const calendarDay = (moment: Date): string => format(moment, 'yyyy-MM-dd');
+
+/** The date in a time zone. A phone knows only its system's zones, and in any other takes its own. */
+export function dayIn(timeZone: string, instantMs: number): string {
+  try {
+    return dateIn(timeZone, instantMs);
+  } catch {
+    return calendarDay(new Date(instantMs));
+  }
+}
 
 /** "Today", "Yesterday" or "26 Nov". */
 export const recentDay = (date: string): string =>

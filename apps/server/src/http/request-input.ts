@@ -1,9 +1,17 @@
+import { unescape } from 'node:querystring';
+
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { ApiError, badField, hasBody, type FileData, type Operation } from '@sprout/core';
 
 import { tooLarge } from '../uploads/file-input';
+
+/** React Native sends a file's name percent-encoded, where a browser sends it as it is. */
+function fileNameOf(sent: string): string {
+  const decoded = unescape(sent);
+  return encodeURIComponent(decoded) === sent && !/[\p{Cc}/\\]/u.test(decoded) ? decoded : sent;
+}
 
 export const inputJsonSchema = (operation: Operation): z.core.JSONSchema.JSONSchema =>
   z.toJSONSchema(operation.input, { io: 'input', unrepresentable: 'any' });
@@ -56,7 +64,11 @@ export async function readFile(request: FastifyRequest, maxBytes: number): Promi
     part.file.once('limit', () => part.file.destroy(tooLarge('This file', maxBytes)));
     for await (const chunk of part.file) chunks.push(chunk as Buffer);
     if (part.file.truncated) throw tooLarge('This file', maxBytes);
-    return { name: part.filename ?? '', contentType: part.mimetype, bytes: Buffer.concat(chunks) };
+    return {
+      name: fileNameOf(part.filename ?? ''),
+      contentType: part.mimetype,
+      bytes: Buffer.concat(chunks),
+    };
   } catch (error) {
     // A client that is still sending reads the refusal only if the rest is taken and dropped.
     request.raw.unpipe().resume();

@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { operationNames } from '@sprout/core';
+import { operationNames, uploadIdOf } from '@sprout/core';
 
 import { buildHttpServer } from '../../src/http/server';
 import { setUp } from '../support/vitest';
@@ -66,6 +66,16 @@ it('serves an uploaded page as a download, and refuses an oversized file', async
     code: 'too_large',
     message: 'This file may be at most 25 MB',
   });
+});
+
+it.each([
+  [encodeURIComponent('通知 1.pdf'), '通知 1.pdf'],
+  ['100% cotton.pdf', '100% cotton.pdf'],
+  ['..%2Fup.pdf', '..%2Fup.pdf'],
+])('names an upload that was sent as %s', async (sent, name) => {
+  const { upload, principal } = await serve();
+  const { url } = await (await upload('%PDF', sent, 'application/pdf')).json();
+  expect(await principal.api.getUpload({ id: uploadIdOf(url) })).toMatchObject({ name });
 });
 
 it('describes every operation without a token', async () => {

@@ -1,5 +1,3 @@
-import { tz, tzOffset } from '@date-fns/tz';
-import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -10,25 +8,40 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const dateOf = (utcMs: number): string => new Date(utcMs).toISOString().slice(0, 10);
 
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
+// Only a year, a month and a day: on Hermes, a zone's name and offset are written in several ways.
+const newDayFormat = (timeZone: string): Intl.DateTimeFormat =>
+  new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+
 export function isTimeZone(name: string): boolean {
   try {
-    new Intl.DateTimeFormat('en', { timeZone: name }).format(0);
+    newDayFormat(name);
     return true;
   } catch {
     return false;
   }
 }
 
-/** The calendar date in a time zone at an instant. */
-export const dateIn = (timeZone: string, instantMs: number): string =>
-  dateOf(instantMs + tzOffset(timeZone, new Date(instantMs)) * 60_000);
+/** The calendar date in a time zone at an instant. Throws if this system does not know the zone. */
+export function dateIn(timeZone: string, instantMs: number): string {
+  const dayFormat = dayFormats.get(timeZone) ?? newDayFormat(timeZone);
+  dayFormats.set(timeZone, dayFormat);
+  const [month, day, year] = dayFormat.format(instantMs).split('/');
+  return `${year}-${month}-${day}`;
+}
 
 export const plusDays = (date: string, days: number): string =>
   dateOf(Date.parse(date) + days * DAY_MS);
 
 /** The 31st falls back to a shorter month's last day. */
-export const plusMonths = (date: string, months: number): string =>
-  dateOf(addMonths(Date.parse(date), months, { in: tz('UTC') }).getTime());
+export function plusMonths(date: string, months: number): string {
+  const moved = new Date(date);
+  const day = moved.getUTCDate();
+  // Day 0 of a month is the last day of the one before.
+  moved.setUTCMonth(moved.getUTCMonth() + months + 1, 0);
+  return dateOf(moved.setUTCDate(Math.min(day, moved.getUTCDate())));
+}
 
 export const daysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -1,11 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ConnectionBanner } from './ConnectionBanner';
+import { KeyboardRoom } from './KeyboardRoom';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'large'> {
@@ -40,7 +42,7 @@ export const Screen = ({
   const bottomInset = inTab ? 0 : insets.bottom;
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardRoom>
       <View
         role="main"
         className="flex-1 bg-page"
@@ -54,7 +56,7 @@ export const Screen = ({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
+            {...FIELD_SCROLLING}
             refreshControl={refreshControl}
             tabIndex={0}
             className="flex-1"
@@ -79,6 +81,6 @@ export const Screen = ({
           </View>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
 
@@ -14,8 +14,12 @@ export interface ScreenHeaderProps {
   large: boolean;
 }
 
+/** A title that needs more than this scrolls, so that the screen under it keeps its room. */
+const TALLEST = 176;
+
 export const ScreenHeader = ({ leading, title, subtitle, action, large }: ScreenHeaderProps) => {
   const navigation = useNavigation();
+  const [overflows, setOverflows] = useState(false);
 
   return (
     <View className="min-h-14 flex-row items-center gap-1 pt-3">
@@ -30,16 +34,18 @@ export const ScreenHeader = ({ leading, title, subtitle, action, large }: Screen
         />
       )}
       {leading && <View className="mr-1.5">{leading}</View>}
-      <View className={large && !subtitle ? 'max-w-full grow pr-2' : 'min-w-0 flex-1'}>
-        <Text role="heading" aria-level={1} variant={large ? 'display' : 'title'} numberOfLines={2}>
+      <ScrollView
+        tabIndex={overflows ? 0 : undefined}
+        scrollEnabled={overflows}
+        onContentSizeChange={(_, height) => setOverflows(height > TALLEST)}
+        className={large && !subtitle ? 'mr-2 max-w-full shrink-0 grow' : 'min-w-0 flex-1'}
+        style={{ maxHeight: TALLEST }}
+      >
+        <Text role="heading" aria-level={1} variant={large ? 'display' : 'title'}>
           {title}
         </Text>
-        {!!subtitle && (
-          <Text variant="caption" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
+        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+      </ScrollView>
       {action && (
         <View className="max-w-[55%] shrink flex-row items-center justify-end">{action}</View>
       )}

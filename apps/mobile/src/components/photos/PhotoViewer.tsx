@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, Text } from '@/components/ui';
 import { Layer } from '@/components/ui/Layer';
+import { Overlays } from '@/components/ui/Overlays';
 
 import { PrivateImage } from './PrivateImage';
 
@@ -63,6 +64,7 @@ export const PhotoViewer = ({ photos, index, onShow, onClose, onRemove }: PhotoV
           />
         </View>
       </View>
+      <Overlays />
     </Layer>
   );
 };

@@ -1,6 +1,8 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { textBasis } from '@/config/text-room';
+
 interface ButtonRowProps {
   children: ReactNode;
 }
@@ -8,6 +10,14 @@ interface ButtonRowProps {
 /** Buttons side by side in equal widths; they stack where there is no room. */
 export const ButtonRow = ({ children }: ButtonRowProps) => (
   <View className="flex-row flex-wrap gap-2.5">
-    {Children.map(children, child => child && <View className="grow basis-[8rem]">{child}</View>)}
+    {Children.map(
+      children,
+      child =>
+        child && (
+          <View className="grow" style={textBasis(8)}>
+            {child}
+          </View>
+        )
+    )}
   </View>
 );

@@ -26,9 +26,9 @@ export const Chip = ({ title, onPress, selected = false, icon, label = title }: 
       className="min-h-11 min-w-11 max-w-72 justify-center rounded-full active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-full border px-3.5 ${selected ? 'border-action bg-action-tint' : 'border-line bg-card'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1 rounded-[18px] border px-3.5 py-1 ${selected ? 'border-action bg-action-tint' : 'border-line bg-card'}`}
       >
-        <Text variant="label" color={ink} numberOfLines={1} className="shrink">
+        <Text variant="label" color={ink} className="shrink">
           {title}
         </Text>
         {icon && <Icon name={icon} size={14} color={ink} />}

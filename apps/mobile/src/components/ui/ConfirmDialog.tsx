@@ -4,7 +4,7 @@ import type { OpenQuestion } from '@/store/overlays';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
-import { Layer } from './Layer';
+import { DialogLayer } from './DialogLayer';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -14,7 +14,7 @@ interface ConfirmDialogProps {
 export const ConfirmDialog = ({
   question: { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer },
 }: ConfirmDialogProps) => (
-  <Layer label={title} onDismiss={() => answer(false)}>
+  <DialogLayer label={title} onDismiss={() => answer(false)}>
     <View className="flex-1 items-center justify-center bg-scrim px-5 py-16">
       <View className="w-full max-w-form shrink gap-5 rounded-2xl bg-card p-5">
         <ScrollView tabIndex={0} className="shrink grow-0" contentContainerClassName="gap-2">
@@ -33,5 +33,5 @@ export const ConfirmDialog = ({
         </ButtonRow>
       </View>
     </View>
-  </Layer>
+  </DialogLayer>
 );

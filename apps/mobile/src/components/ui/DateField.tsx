@@ -16,9 +16,11 @@ export interface DateFieldProps extends FieldTexts {
   onChange: (date: string) => void;
   min?: string;
   max?: string;
+  /** A phone's pickers cannot take a date away again, so it gets a button for that. */
+  optional?: boolean;
 }
 
-export const DateField = ({ value, onChange, min, max, ...texts }: DateFieldProps) => {
+export const DateField = ({ value, onChange, min, max, optional, ...texts }: DateFieldProps) => {
   const [spun, setSpun] = useState<Date>();
   const limits = {
     minimumDate: min ? parseISO(min) : undefined,
@@ -50,6 +52,7 @@ export const DateField = ({ value, onChange, min, max, ...texts }: DateFieldProp
         placeholder="Choose a date"
         icon="calendar-outline"
         onPress={open}
+        onClear={optional ? () => onChange('') : undefined}
       />
       {spun && (
         <Sheet

@@ -52,7 +52,7 @@ export const Field = ({
           onBlur?.(event);
         }}
         // 16 px: Safari zooms the page in on a field with smaller text.
-        className={`min-w-0 flex-1 rounded-xl py-3 pr-3.5 font-normal text-[1rem] text-ink web:outline-none ${icon ? 'pl-2.5' : 'pl-3.5'} ${multiline ? 'min-h-28' : 'min-h-12'}`}
+        className={`min-w-0 flex-1 rounded-xl py-3 pr-3.5 font-normal text-[1rem] text-ink web:outline-none ${icon ? 'pl-2.5' : 'pl-3.5'} ${multiline ? 'native:max-h-56 min-h-28' : 'min-h-12'}`}
         {...input}
       />
       {secureTextEntry && (

@@ -2,6 +2,7 @@ import { Pressable } from 'react-native';
 
 import { FieldFrame, type FieldTexts } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface FieldButtonProps extends FieldTexts {
@@ -9,10 +10,19 @@ interface FieldButtonProps extends FieldTexts {
   placeholder: string;
   icon: IconName;
   onPress: () => void;
+  /** Adds a button that empties the field. */
+  onClear?: () => void;
 }
 
 /** Looks like a field, and opens a picker. */
-export const FieldButton = ({ value, placeholder, icon, onPress, ...texts }: FieldButtonProps) => (
+export const FieldButton = ({
+  value,
+  placeholder,
+  icon,
+  onPress,
+  onClear,
+  ...texts
+}: FieldButtonProps) => (
   <FieldFrame {...texts}>
     <Pressable
       role="button"
@@ -25,5 +35,8 @@ export const FieldButton = ({ value, placeholder, icon, onPress, ...texts }: Fie
       </Text>
       <Icon name={icon} size={18} />
     </Pressable>
+    {onClear && value !== undefined && (
+      <IconButton icon="close" label={`Clear ${texts.label}`} color="muted" onPress={onClear} />
+    )}
   </FieldFrame>
 );

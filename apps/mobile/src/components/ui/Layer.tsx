@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
-interface LayerProps {
+export interface LayerProps {
   label: string;
   /** Called for Android's back button and the Escape key. */
   onDismiss: () => void;
@@ -14,7 +14,9 @@ export const Layer = ({ label, onDismiss, children }: LayerProps) => (
     transparent
     statusBarTranslucent
     navigationBarTranslucent
-    animationType="fade"
+    // iOS refuses to present anything while a modal is still fading out.
+    animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
+    supportedOrientations={['portrait', 'landscape']}
     aria-label={label}
     onRequestClose={onDismiss}
   >

@@ -7,7 +7,7 @@ import { ToastBar } from './ToastBar';
 
 /**
  * Draws the open question and toast. The app has one and so has each sheet, and only the topmost
- * draws: iOS presents a modal only from inside the one that is already showing.
+ * draws: anything outside a modal is hidden behind it.
  */
 export const Overlays = () => {
   const id = useId();

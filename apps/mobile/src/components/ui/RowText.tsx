@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 
+import { textBasis } from '@/config/text-room';
+
 import { Text, type TextColor } from './Text';
 
 interface RowTextProps {
@@ -11,7 +13,7 @@ interface RowTextProps {
 }
 
 export const RowText = ({ title, subtitle, color, subtitleLines }: RowTextProps) => (
-  <View className="min-w-0 shrink grow basis-[5.5rem]">
+  <View className="min-w-0 shrink grow" style={textBasis(5.5)}>
     <Text variant="strong" color={color}>
       {title}
     </Text>

@@ -1,5 +1,7 @@
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
+import { textBasis } from '@/config/text-room';
+
 import { choosable } from './choosable';
 import type { ChoiceProps } from './PickerSheet';
 import { Text } from './Text';
@@ -45,7 +47,8 @@ export const Segmented = <Value extends string>({
               role={label ? 'radio' : 'tab'}
               {...(label ? { 'aria-checked': chosen } : { 'aria-selected': chosen })}
               {...choosable(() => onChange(option.value))}
-              className={`min-h-11 min-w-11 max-w-full grow rounded-xl p-[3px] active:opacity-60 ${many ? manyBasis : 'basis-[5.25rem]'}`}
+              className={`min-h-11 min-w-11 max-w-full grow rounded-xl p-[3px] active:opacity-60 ${many ? manyBasis : ''}`}
+              style={many ? undefined : textBasis(5.25)}
             >
               <View
                 className={`grow items-center justify-center rounded-[9px] px-0.5 py-1 ${chosen ? 'bg-card' : 'bg-transparent'}`}

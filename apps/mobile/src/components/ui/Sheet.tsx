@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
+import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { confirmDiscard } from '@/store/overlays';
 
+import { FIELD_SCROLLING } from './fieldScrolling';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Overlays } from './Overlays';
@@ -22,11 +25,12 @@ interface SheetProps {
 /** A bottom sheet on a phone, and a centred panel on a laptop. */
 export const Sheet = ({ visible, title, onClose, dirty = false, footer, children }: SheetProps) => {
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
-
   const close = async () => {
     if (!dirty || (await confirmDiscard())) onClose();
   };
+  useBrowserBack(visible && dirty ? close : undefined);
+  useUnloadWarning(visible && dirty);
+  if (!visible) return null;
 
   return (
     <Layer label={title} onDismiss={close}>
@@ -47,7 +51,7 @@ export const Sheet = ({ visible, title, onClose, dirty = false, footer, children
               <IconButton icon="close" label="Close" color="muted" onPress={close} />
             </View>
             <ScrollView
-              keyboardShouldPersistTaps="handled"
+              {...FIELD_SCROLLING}
               tabIndex={0}
               className="shrink grow-0"
               contentContainerClassName="gap-3.5 px-4 pb-4"

@@ -1,4 +1,6 @@
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
+
+import { textBasis } from '@/config/text-room';
 
 import { Card } from './Card';
 import { Text, type TextColor } from './Text';
@@ -10,12 +12,10 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
-const SIZE = 'grow basis-[5.5rem]';
-
 /** One headline figure. Put several in a `flex-row flex-wrap gap-2` view. */
 export const StatTile = ({ value, label, color, onPress }: StatTileProps) => {
   const tile = (
-    <Card bare className={`rounded-xl px-2.5 py-2.5 ${onPress ? 'grow' : SIZE}`}>
+    <Card bare className="grow rounded-xl px-2.5 py-2.5">
       <Text variant="figure" color={color}>
         {value}
       </Text>
@@ -26,10 +26,17 @@ export const StatTile = ({ value, label, color, onPress }: StatTileProps) => {
   );
 
   return onPress ? (
-    <Pressable role="button" onPress={onPress} className={`${SIZE} rounded-xl active:opacity-60`}>
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className="grow rounded-xl active:opacity-60"
+      style={textBasis(5.5)}
+    >
       {tile}
     </Pressable>
   ) : (
-    tile
+    <View className="grow" style={textBasis(5.5)}>
+      {tile}
+    </View>
   );
 };

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, type ToastMessage } from '@/store/overlays';
@@ -17,6 +17,7 @@ interface ToastBarProps {
 
 export const ToastBar = ({ toast }: ToastBarProps) => {
   const insets = useSafeAreaInsets();
+  const keyboard = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
@@ -27,7 +28,7 @@ export const ToastBar = ({ toast }: ToastBarProps) => {
   return (
     <View
       className="pointer-events-none absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + LIFT }}
+      style={{ bottom: insets.bottom + keyboard + LIFT }}
     >
       <View
         role="alert"

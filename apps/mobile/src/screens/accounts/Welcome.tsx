@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardRoom } from '@/components/common/KeyboardRoom';
 import { Card, Icon, Text } from '@/components/ui';
+import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
 
 interface WelcomeProps {
   tagline: string;
@@ -16,10 +18,10 @@ export const Welcome = ({ tagline, links, children }: WelcomeProps) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardRoom>
       <ScrollView
         role="main"
-        keyboardShouldPersistTaps="handled"
+        {...FIELD_SCROLLING}
         className="flex-1 bg-page"
         contentContainerClassName="grow justify-center px-6"
       >
@@ -46,6 +48,6 @@ export const Welcome = ({ tagline, links, children }: WelcomeProps) => {
           </View>
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 };

@@ -7,6 +7,7 @@ import { isRefusal } from '@/utils/failure';
 import { FORM_WORDS, templateKindField } from '@sprout/core';
 
 import { FormEditor } from './editor/FormEditor';
+import { useKeptEdit } from './editor/useKeptEdit';
 import { type AnyForm, FORM_OPERATIONS } from './kinds';
 
 export const FormEditorScreen = ({ route: { params } }: RouteProps<'FormEditor'>) => {
@@ -14,12 +15,13 @@ export const FormEditorScreen = ({ route: { params } }: RouteProps<'FormEditor'>
   const sourceId = params.id ?? params.copyOf;
   const query = useApiQuery(FORM_OPERATIONS[kind].get, sourceId ? { id: sourceId } : null);
   const title = `${params.id ? 'Edit' : 'New'} ${FORM_WORDS[kind].form}`;
+  const kept = useKeptEdit([kind, params.id, params.copyOf, params.templateKind].join(' '));
 
   // Editing starts from the server's latest, and no later refresh may disturb it.
   const [source, setSource] = useState<AnyForm>();
   if (!source && query.data && !query.isFetching && !isRefusal(query.error)) setSource(query.data);
 
-  if (sourceId && !source) {
+  if (!kept || (sourceId && !source)) {
     return (
       <Screen title={title}>
         <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
@@ -28,7 +30,8 @@ export const FormEditorScreen = ({ route: { params } }: RouteProps<'FormEditor'>
   }
   return (
     <FormEditor
-      {...{ kind, title }}
+      key={kept.found ? 'restored' : 'fresh'}
+      {...{ kind, title, kept }}
       {...(params.id ? { stored: source } : { original: source })}
       templateKind={templateKindField.safeParse(params.templateKind).data}
       importFirst={params.start === 'import'}

@@ -80,6 +80,7 @@ export const TermSheet = ({ term, previous, onClose }: TermSheetProps) => {
       <FormDate
         control={control}
         name="endsOn"
+        optional
         label="Last day (optional)"
         hint="Without one, it runs until the next term starts."
       />

@@ -6,9 +6,9 @@ import { usePagedList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useForms } from '@/screens/forms/useForms';
 import { useMembership } from '@/store/session';
-import { shortDay } from '@/utils/dates';
+import { dayIn, shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
-import { type Assessment, dateIn } from '@sprout/core';
+import type { Assessment } from '@sprout/core';
 
 import { AssessButton } from './AssessButton';
 
@@ -31,7 +31,7 @@ export const ChildAssessments = ({ childId }: ChildAssessmentsProps) => {
       subtitle={dotted(
         frameworks?.find(({ id }) => id === frameworkId)?.name,
         submittedAt
-          ? shortDay(dateIn(timeZone, Date.parse(submittedAt)))
+          ? shortDay(dayIn(timeZone, Date.parse(submittedAt)))
           : `${scores.filter(({ value }) => value !== null).length} scored`
       )}
       trailing={reportId ? <Badge text="Report" tone="high" /> : <Badge text="Draft" tone="mid" />}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Badge, Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 import { formatChange, formatFigure } from '@sprout/core';
 
 export interface DomainFigureProps {
@@ -13,7 +14,7 @@ export interface DomainFigureProps {
 /** A rise is green and anything else grey: a child's score is never red. With large text the figures go below. */
 export const DomainFigure = ({ name, subtitle, avg, change }: DomainFigureProps) => (
   <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 gap-y-1">
-    <View className="min-w-0 shrink grow basis-[7rem]">
+    <View className="min-w-0 shrink grow" style={textBasis(7)}>
       <Text variant="strong">{name}</Text>
       {!!subtitle && <Text variant="caption">{subtitle}</Text>}
     </View>

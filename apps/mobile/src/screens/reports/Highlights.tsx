@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Badge, RowGroup, Text, Titled } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 import type { ReportOutline } from '@sprout/core';
 
 type HighlightsProps = Pick<ReportOutline, 'strengths' | 'nextSteps'>;
@@ -18,7 +19,9 @@ export const Highlights = ({ strengths, nextSteps }: HighlightsProps) => {
         {rows.map(({ line, kind, tone }) => (
           <View key={line.id} className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-3">
             <Badge text={kind} tone={tone} className="min-w-20" />
-            <Text className="shrink grow basis-[9rem]">{line.text}</Text>
+            <Text className="shrink grow" style={textBasis(9)}>
+              {line.text}
+            </Text>
           </View>
         ))}
       </RowGroup>

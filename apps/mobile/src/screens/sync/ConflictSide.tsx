@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 
 interface ConflictSideProps {
   heading: string;
@@ -12,7 +13,7 @@ interface ConflictSideProps {
 }
 
 export const ConflictSide = ({ heading, value, choice, about, onChoose }: ConflictSideProps) => (
-  <View className="grow basis-[8rem] gap-1 rounded-xl bg-page p-2.5">
+  <View className="grow gap-1 rounded-xl bg-page p-2.5" style={textBasis(8)}>
     <Text variant="overline">{heading}</Text>
     <Text selectable variant="strong" className="grow pb-1">
       {value}

@@ -2,7 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 
-import { fillIn, gone, press, renderApp, setOnline, startSchool } from '../../support/app';
+import {
+  fillIn,
+  gone,
+  press,
+  renderApp,
+  restartApp,
+  setOnline,
+  startSchool,
+} from '../../support/app';
 import { connectAppTo } from '../../support/in-memory-api';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -142,4 +150,41 @@ it('draws only the first of 500 items, and offers no 501st', async () => {
   await editTemplate(Array.from({ length: 500 }, (_, index) => `Line ${index}`));
   expect(screen.getAllByText(/^Line \d+$/).length).toBeLessThan(60);
   screen.getByText('A checklist holds at most 30 dimensions and 500 items.');
+});
+
+it('brings back unsaved changes after the app was killed, on the version they were made to', async () => {
+  const { api, template, stored } = await editTemplate();
+  const reopen = () => restartApp(`editor/template?id=${template.id}`);
+  await fillIn('Name', 'Mine');
+  await press('Exits');
+  await fillIn('Item', 'Exits are clear');
+  await press('Done');
+  await api.updateQualityTemplate({ id: template.id, name: 'Theirs' });
+
+  await reopen();
+  await screen.findByText(/had not saved last time/);
+  await press('Save');
+  await press('Save mine');
+  await screen.findByText('Saved');
+  expect(await stored()).toMatchObject({
+    name: 'Mine',
+    dimensions: [{ items: [{ text: 'Exits are clear' }, { text: 'Gates' }] }],
+  });
+
+  await reopen();
+  await screen.findByText(/Saving makes version 4/);
+  expect(screen.queryByText(/had not saved last time/)).toBeNull();
+});
+
+it.each(['Start over', 'Back'])('forgets unsaved changes that %s discards', async way => {
+  const { template } = await editTemplate();
+  const reopen = () => restartApp(`editor/template?id=${template.id}`);
+  await fillIn('Name', 'Mine');
+  await reopen();
+  await screen.findByDisplayValue('Mine');
+  await press(way);
+  await press('Discard');
+
+  await reopen();
+  expect(await screen.findByDisplayValue('Walk')).toBeOnTheScreen();
 });

@@ -4,7 +4,8 @@ import { editEntry } from '@/services/sync/drafts';
 import { newId } from '@/utils/ids';
 import { dateIn, plusDays } from '@sprout/core';
 
-import { press, renderApp, restartApp, setOnline, startSchool } from '../../support/app';
+import { fillIn, press, renderApp, restartApp, setOnline, startSchool } from '../../support/app';
+import { pickDate } from '../../support/dates';
 
 async function startBusySchool() {
   const school = await startSchool();
@@ -79,4 +80,33 @@ test('a check started with no signal is counted, listed, and asked about at sign
   await screen.findByText('1 draft not sent yet');
   await press('Stay signed in');
   expect(screen.getByText('Tess Teacher')).toBeOnTheScreen();
+});
+
+test('once the last term has ended, a principal is led to add the next', async () => {
+  const { principal, teacher, kindergartenId } = await startSchool();
+  const today = dateIn('UTC', Date.now());
+  const [term] = (await principal.api.listTerms({ kindergartenId })).items;
+  const ended = { startsOn: plusDays(today, -100), endsOn: plusDays(today, -3) };
+  await principal.api.updateTerm({ id: term!.id, ...ended });
+
+  await renderApp(teacher);
+  await screen.findByText('No activity yet');
+  expect(screen.queryByText('Start the next term')).toBeNull();
+
+  await renderApp(principal);
+  await press('Start the next term');
+  await press('Add term');
+  await fillIn('Name', 'Next term');
+  await pickDate('Last day (optional)', today);
+  await press('Clear Last day (optional)');
+  await press('Save');
+  await screen.findByText('Current');
+  await press('Back');
+
+  await screen.findByText('Next term assessments');
+  expect(screen.queryByText('Start the next term')).toBeNull();
+  expect((await principal.api.listTerms({ kindergartenId })).items.at(-1)).toMatchObject({
+    startsOn: plusDays(today, -2),
+    endsOn: null,
+  });
 });

@@ -6,7 +6,7 @@ import { ShowMore } from '@/components/common/ShowMore';
 import { Card, CheckRow, DateField, RowGroup, Text, Titled } from '@/components/ui';
 import { usePagedList, useWholeList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
-import { dateIn } from '@sprout/core';
+import { dayIn } from '@/utils/dates';
 
 import { type BookPage, captionOf, pageKey } from '../pages';
 import type { DateRange } from './useDateRange';
@@ -28,7 +28,7 @@ export const PageChoice = ({ childId, range, pages, onChange, children }: PageCh
 
   const reportPages = (reports.data ?? [])
     .filter(({ createdAt }) => {
-      const day = dateIn(timeZone, Date.parse(createdAt));
+      const day = dayIn(timeZone, Date.parse(createdAt));
       return day >= (from ?? day) && day <= (to ?? day);
     })
     .map((record): BookPage => ({ kind: 'report', refId: record.id, record }));

@@ -3,6 +3,8 @@ import { FlatList, View } from 'react-native';
 
 import { Screen } from '@/components/common';
 import { Button, InlineMessage, Titled } from '@/components/ui';
+import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
+import { confirmDiscard } from '@/store/overlays';
 import { dotted } from '@/utils/wording';
 import { FORM_WORDS, type FormGroup, itemCountOf, LIMITS } from '@sprout/core';
 
@@ -24,14 +26,11 @@ interface FormEditorProps extends EditorStart {
 
 /** The one editor of frameworks and quality templates. */
 export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) => {
-  const { kind, stored } = start;
+  const { kind, stored, kept } = start;
   const [sheet, setSheet] = useState<OpenSheet | null>(importFirst ? { type: 'import' } : null);
   const [imports, setImports] = useState(0);
   const [reordering, setReordering] = useState(false);
-  const { details, groups, setGroups, save, saving, problem } = useFormEditor(
-    start,
-    sheet !== null && sheet.type !== 'import'
-  );
+  const { details, groups, setGroups, save, saving, problem } = useFormEditor(start);
   const lines = useMemo(() => outlineLines(groups), [groups]);
   const full = itemCountOf(groups) >= LIMITS.formItems;
   const onClose = () => setSheet(null);
@@ -46,8 +45,19 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
     onClose();
   };
 
+  const startOver = async () => {
+    if (await confirmDiscard()) kept.startOver();
+  };
+
   const header = (
     <View className="gap-3 pb-2">
+      {kept.found && (
+        <InlineMessage
+          tone="mid"
+          text="These are the changes that you had not saved last time."
+          action={<Button title="Start over" variant="plain" compact onPress={startOver} />}
+        />
+      )}
       {stored && (
         <InlineMessage
           tone="action"
@@ -109,7 +119,9 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
         )}
         initialNumToRender={20}
         windowSize={9}
-        keyboardShouldPersistTaps="handled"
+        // Android would detach the Name field, and close the keyboard, as the list shrinks.
+        removeClippedSubviews={false}
+        {...FIELD_SCROLLING}
         tabIndex={0}
         contentContainerClassName="px-4 pb-6 pt-1"
         ListHeaderComponent={header}

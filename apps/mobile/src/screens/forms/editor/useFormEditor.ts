@@ -1,4 +1,4 @@
-import { type Dispatch, type SetStateAction, useState } from 'react';
+import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { useApiWrite } from '@/hooks/useApiWrite';
@@ -17,6 +17,7 @@ import {
 } from '@sprout/core';
 
 import { type Details, detailsOf, detailsSchema, newDetails } from './details';
+import type { KeptEdit } from './useKeptEdit';
 import { type AnyForm, FORM_OPERATIONS } from '../kinds';
 
 export interface EditorStart {
@@ -26,6 +27,7 @@ export interface EditorStart {
   /** The form to copy. */
   original?: AnyForm;
   templateKind?: TemplateKind;
+  kept: KeptEdit;
 }
 
 interface FormEditing {
@@ -53,24 +55,36 @@ const mayReplaceNewer = (): Promise<boolean> =>
     cancelLabel: 'Not now',
   });
 
-/** `sheetOpen` tells that text may be waiting in a sheet, which leaving would lose too. */
-export function useFormEditor(
-  { kind, stored, original, templateKind }: EditorStart,
-  sheetOpen: boolean
-): FormEditing {
+export function useFormEditor({
+  kind,
+  stored,
+  original,
+  templateKind,
+  kept,
+}: EditorStart): FormEditing {
+  const { found, keep } = kept;
   const { kindergartenId } = useMembership();
   const source = stored ?? original;
   const [opened] = useState(() => (source ? groupsOf(source) : []));
-  const [groups, setGroups] = useState(opened);
+  const [groups, setGroups] = useState<FormGroup[]>(found?.groups ?? opened);
   const [tried, setTried] = useState(false);
   const { form, submit, saving, dirty, failure } = useSubmitForm(
     detailsSchema,
-    stored ? detailsOf(stored) : newDetails(original, templateKind)
+    found?.details ?? (stored ? detailsOf(stored) : newDetails(original, templateKind))
   );
   const create = useApiWrite(FORM_OPERATIONS[kind].create);
   const update = useApiWrite(FORM_OPERATIONS[kind].update);
-  const leave = useLeaveGuard(dirty || groups !== opened || sheetOpen);
+  const changed = dirty || groups !== opened;
+  const leave = useLeaveGuard(changed, kept.close);
   const unfinished = outlineProblem(kind, groups);
+  const version = found?.version ?? stored?.version;
+
+  useEffect(() => {
+    if (!changed) return keep(null);
+    const store = () => keep({ version, groups, details: form.getValues() });
+    store();
+    return form.subscribe({ formState: { values: true }, callback: store });
+  }, [changed, keep, version, groups, form]);
 
   const send = async ({ name, description, ageBand, levels, kind: chosenKind }: Details) => {
     const content = {
@@ -82,7 +96,7 @@ export function useFormEditor(
     };
     if (!stored) return create.run({ ...content, kindergartenId });
     const edit = { ...content, id: stored.id };
-    const outcome = await update.run({ ...edit, versionWas: stored.version });
+    const outcome = await update.run({ ...edit, versionWas: version });
     const overtaken = !outcome.ok && outcome.error.status === 409;
     return overtaken && (await mayReplaceNewer()) ? update.run(edit) : outcome;
   };

@@ -6,9 +6,8 @@ import { useApiWrite } from '@/hooks/useApiWrite';
 import { useToday } from '@/hooks/useToday';
 import { useMembership } from '@/store/session';
 import { announce } from '@/utils/announce';
-import { shortDay } from '@/utils/dates';
+import { dayIn, shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
-import { dateIn } from '@sprout/core';
 
 import { Remark } from '../parts/Remark';
 import { dueMarker, type Marker, pointsText } from '../wording';
@@ -35,7 +34,7 @@ export const ActionCard = ({ group, onTask }: ActionCardProps) => {
     ? `Mark ${items.length === 2 ? 'both' : `all ${items.length}`} done`
     : 'Mark done';
   const standing: Marker = latest.doneAt
-    ? { text: `Done ${shortDay(dateIn(timeZone, Date.parse(latest.doneAt)))}`, tone: 'high' }
+    ? { text: `Done ${shortDay(dayIn(timeZone, Date.parse(latest.doneAt)))}`, tone: 'high' }
     : dueMarker(group.dueOn, today);
 
   const reopen = async () =>

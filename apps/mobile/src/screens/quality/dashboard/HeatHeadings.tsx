@@ -33,7 +33,6 @@ export const HeatHeadings = ({ dimensions, layout }: HeatHeadingsProps) => {
             <Text
               variant="tiny"
               color="muted"
-              numberOfLines={2}
               className={`max-w-full px-0.5 text-center ${edge ? 'min-w-[66%]' : ''}`}
             >
               {name}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 import { formatChange, formatPercent } from '@sprout/core';
 
 import { toneOf } from '../wording';
@@ -19,7 +20,9 @@ export const PercentBar = ({ name, percent, change = null, note }: PercentBarPro
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-end justify-end gap-x-2">
-        <Text className="min-w-0 grow basis-[7rem]">{name}</Text>
+        <Text className="min-w-0 grow" style={textBasis(7)}>
+          {name}
+        </Text>
         <View className="flex-row items-baseline gap-2">
           {change !== null && <Text variant="caption">{formatChange(change)}</Text>}
           <Text variant="strong" color={low ? 'low' : 'ink'} className="min-w-14 text-right">

@@ -110,6 +110,7 @@ export const AssignSheet = ({ templateId, classId, onClose }: AssignSheetProps) 
         <FormDate
           control={control}
           name="endsOn"
+          optional
           label="Last day (optional)"
           hint="Without one, it runs until you end it."
           min={firstDueOn || undefined}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Button, ButtonRow, Card, InlineMessage, Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useToday } from '@/hooks/useToday';
 import { useClasses } from '@/screens/roster/useClasses';
@@ -36,7 +37,7 @@ export const AssignmentCard = ({ assignment }: AssignmentCardProps) => {
   return (
     <Card>
       <View className="flex-row flex-wrap items-start justify-between gap-x-2.5 gap-y-1">
-        <View className="min-w-0 grow basis-[9rem]">
+        <View className="min-w-0 grow" style={textBasis(9)}>
           <Text role="heading" aria-level={2} variant="strong">
             {templateName}
           </Text>

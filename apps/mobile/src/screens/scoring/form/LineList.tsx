@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
+
 import { RowPlaces } from './RowPlaces';
 
 export interface LineListHandle {
@@ -68,7 +70,7 @@ export const LineList = memo(
         maxToRenderPerBatch={3}
         windowSize={11}
         removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
+        {...FIELD_SCROLLING}
         tabIndex={0}
       />
     );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card, Icon, Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 import type { Indicator } from '@sprout/core';
 
 import { focusScore } from './radioKeys';
@@ -52,7 +53,7 @@ export const ScoreCard = ({
         </View>
         {children}
         <View className="-mr-2 -mt-1.5 mb-1.5 min-h-11 flex-row flex-wrap items-center justify-end">
-          <View className="grow basis-[5.5rem]">
+          <View className="grow" style={textBasis(5.5)}>
             {missing && (
               <View className="flex-row items-center gap-1">
                 <Icon name="alert-circle" size={15} color="low" />

@@ -1,0 +1,1 @@
+export { Layer as DialogLayer } from './Layer';
