@@ -28,13 +28,12 @@ async function copyFromPostgres(source: Db, snapshot: Database): Promise<void> {
 }
 
 /** Writes the database, as it is at one instant, to a new SQLite file. No writer has to wait. */
-export async function takeSnapshot({ reader }: Database, file: string): Promise<void> {
+export async function takeSnapshot({ reader, write }: Database, file: string): Promise<void> {
   if (isPostgres(reader)) {
-    await reader
-      .transaction()
-      .setIsolationLevel('repeatable read')
-      .setAccessMode('read only')
-      .execute(source => withSnapshot(file, snapshot => copyFromPostgres(source, snapshot)));
+    await write(async source => {
+      await sql`set transaction isolation level repeatable read, read only`.execute(source);
+      await withSnapshot(file, snapshot => copyFromPostgres(source, snapshot));
+    });
   } else {
     await sql`vacuum into ${file}`.execute(reader);
   }

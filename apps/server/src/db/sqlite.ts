@@ -1,18 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
-import {
-  Kysely,
-  SqliteAdapter,
-  SqliteIntrospector,
-  SqliteQueryCompiler,
-  type CompiledQuery,
-  type DatabaseConnection,
-  type Driver,
-  type QueryResult,
-} from 'kysely';
+import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type QueryResult } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
 import type { Database, Db } from './database';
+import { queriesThrough, transactionEnded } from './driver';
 
 const CACHED_STATEMENTS = 500;
 const WRITES_PER_COMMIT = 64;
@@ -23,50 +16,53 @@ function connect(file: string): Sqlite.Database {
   // better-sqlite3 reopens a WAL file with NORMAL, which can lose the last commits in a power cut.
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
+  // The system caches the file too, and any commit empties the reading connection's cache.
+  handle.pragma('cache_size = -4000');
   // As in PostgreSQL.
   handle.pragma('case_sensitive_like = ON');
   return handle;
 }
 
+type Prepared = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+function prepare(handle: Sqlite.Database, sql: string): Prepared {
+  const statement = handle.prepare<[readonly unknown[]], unknown[]>(sql);
+  if (!statement.reader)
+    return parameters => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+
+  // The driver's own row objects are hash tables, which are slow to make and slow to read.
+  statement.raw();
+  let names: string[] = [];
+  let blank: Record<string, unknown> = {};
+  function rowOf(values: unknown[]): unknown {
+    // The columns are read on first use, and again if a migration has changed them.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = { ...Object.fromEntries(names.map(name => [name, null])) };
+    }
+    const row = { ...blank };
+    for (let at = 0; at < values.length; at++) row[names[at]!] = values[at];
+    return row;
+  }
+  return parameters => ({ rows: statement.all(parameters).map(rowOf) });
+}
+
 /** Kysely over one connection, with its statements kept prepared. `ready` comes before each query. */
 function queriesOn(handle: Sqlite.Database, ready: () => Promise<void> | void): Db {
-  const statements = new Map<string, Sqlite.Statement<[readonly unknown[]]>>();
-  const unsupported = (): never => {
-    throw new Error('Use Database.write for a transaction, and pages in place of a stream');
-  };
-  const connection: DatabaseConnection = {
-    async executeQuery<R>({ sql, parameters }: CompiledQuery): Promise<QueryResult<R>> {
-      let statement = statements.get(sql);
-      if (!statement) {
-        if (statements.size >= CACHED_STATEMENTS) statements.clear();
-        statement = handle.prepare<[readonly unknown[]]>(sql);
-        statements.set(sql, statement);
-      }
-      if (statement.reader) return { rows: statement.all(parameters) as R[] };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-    },
-    streamQuery: unsupported,
-  };
-  const driver: Driver = {
-    init: async () => {},
-    acquireConnection: async () => {
-      await ready();
-      return connection;
-    },
-    releaseConnection: async () => {},
-    destroy: async () => {},
-    beginTransaction: unsupported,
-    commitTransaction: unsupported,
-    rollbackTransaction: unsupported,
-  };
-  return new Kysely({
-    dialect: {
-      createDriver: () => driver,
+  const statements = new LRUCache<string, Prepared>({ max: CACHED_STATEMENTS });
+  return queriesThrough(
+    {
       createAdapter: () => new SqliteAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: db => new SqliteIntrospector(db),
     },
-  });
+    async ({ sql, parameters }) => {
+      await ready();
+      let run = statements.get(sql);
+      if (!run) statements.set(sql, (run = prepare(handle, sql)));
+      return run(parameters);
+    }
+  );
 }
 
 interface WaitingWrite {
@@ -87,7 +83,7 @@ export function openSqlite(file: string): Database {
   let draining: Promise<void> | undefined;
 
   const writer = queriesOn(writeHandle, () => {
-    if (!writeHandle.inTransaction) throw new Error('The transaction has ended');
+    if (!writeHandle.inTransaction) throw transactionEnded();
   });
   const savepoint = writeHandle.prepare('savepoint write');
   const release = writeHandle.prepare('release write');

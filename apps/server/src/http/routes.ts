@@ -19,6 +19,7 @@ import { inputReader, readFile } from './request-input';
 import { authenticate, signInFirst } from '../accounts/sessions';
 import type { Services } from '../kernel/context';
 import { dispatch, type CallRequest } from '../kernel/dispatch';
+import { Serialised } from '../kernel/serialised';
 
 const callRequestOf = ({ headers, ip }: FastifyRequest): CallRequest => ({
   token: /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1],
@@ -69,6 +70,8 @@ export function addOperationRoutes(app: FastifyInstance, services: Services): vo
           : readInput(request);
         const output = await dispatch(services, name, input, callRequestOf(request));
         if (output === undefined) return reply.status(204).send();
+        if (output instanceof Serialised)
+          return reply.type('application/json; charset=utf-8').send(output.text);
         return operation.output === download ? sendFile(reply, output as FileData) : output;
       },
     });

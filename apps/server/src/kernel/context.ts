@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { LRUCache } from 'lru-cache';
+
 import { dateIn, noAccess } from '@sprout/core';
 
 import type { Caller } from '../access';
@@ -58,8 +60,17 @@ export function timeZoneOf({ caller }: Context, kindergartenId: string): string 
   return grant.timeZone;
 }
 
-export const todayAt = (ctx: Context, kindergartenId: string): string =>
-  dateIn(timeZoneOf(ctx, kindergartenId), ctx.now);
+// Asking Intl costs as much as a query, and a date changes only on a whole minute.
+const todays = new LRUCache<string, { minute: number; date: string }>({ max: 500 });
+
+export function todayAt(ctx: Context, kindergartenId: string): string {
+  const timeZone = timeZoneOf(ctx, kindergartenId);
+  const minute = Math.floor(ctx.now / 60_000);
+  let today = todays.get(timeZone);
+  if (today?.minute !== minute)
+    todays.set(timeZone, (today = { minute, date: dateIn(timeZone, ctx.now) }));
+  return today.date;
+}
 
 let lastSeq = 0;
 

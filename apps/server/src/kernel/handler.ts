@@ -1,6 +1,7 @@
 import type { ApiError, OperationName, OutputOf, ParsedInputOf, ScoreConflict } from '@sprout/core';
 
 import type { Context, WriteContext } from './context';
+import type { Serialised } from './serialised';
 import type { RecordKind } from '../access';
 
 type Awaitable<T> = T | Promise<T>;
@@ -14,7 +15,11 @@ export interface Receipt {
 export interface ReadHandler<N extends OperationName, Subject> {
   /** Checks access and nothing else, and hands what it found to `run`. */
   allow(ctx: Context, input: ParsedInputOf<N>): Awaitable<Subject>;
-  run(ctx: Context, input: ParsedInputOf<N>, subject: Subject): Awaitable<OutputOf<N>>;
+  run(
+    ctx: Context,
+    input: ParsedInputOf<N>,
+    subject: Subject
+  ): Awaitable<OutputOf<N> | Serialised<OutputOf<N>>>;
 }
 
 /** How to answer a repeat: by the operation that reads the record by its id, or by a function. */

@@ -2,6 +2,7 @@ import { apiOver, type Api } from '@sprout/core';
 
 import type { Services } from './context';
 import { dispatch } from './dispatch';
+import { Serialised } from './serialised';
 import type { Credentials } from '../accounts/sessions';
 
 /** The API without HTTP. `credentials` is read at each call. */
@@ -12,5 +13,5 @@ export const localApi = (services: Services, credentials: Credentials = {}): Api
       role: credentials.role,
       address: 'local',
       idempotencyKey,
-    })
+    }).then(answer => (answer instanceof Serialised ? answer.toJSON() : answer))
   );

@@ -3,8 +3,7 @@ import { DAY_MS, wrongState, type ScoreConflict } from '@sprout/core';
 import type { Context } from './context';
 import type { Receipt } from './handler';
 import type { Db } from '../db/database';
-import { precompiled } from '../db/precompiled';
-import type { Tables } from '../db/tables';
+import { precompiled, precompiledInsert } from '../db/precompiled';
 import { fromJson, toJson } from '../db/tables/common';
 
 const KEPT_MS = 30 * DAY_MS;
@@ -27,10 +26,7 @@ const selectReceipt = precompiled((db, { userId, key }: { userId: string; key: s
     .compile()
 );
 
-const insertReceipt = precompiled(
-  (db, { userId, key, request, recordId, atMs }: Tables['receipts']) =>
-    db.insertInto('receipts').values({ userId, key, request, recordId, atMs }).compile()
-);
+const insertReceipt = precompiledInsert('receipts');
 
 export async function findReceipt(
   { db, caller }: Context,

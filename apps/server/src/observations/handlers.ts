@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 
 import type { Observation } from '@sprout/core';
 
-import { presentObservation, selectObservations } from './queries';
+import { insertObservation, presentObservation, selectObservations, timelinePage } from './queries';
 import { can, demand, open } from '../access';
-import { fetchPage, mapPage } from '../db/paging';
+import { mapPage } from '../db/paging';
 import { toJson } from '../db/tables/common';
 import { authored } from '../kernel/context';
 import { read, write } from '../kernel/handler';
@@ -12,10 +12,6 @@ import { demandAuthor, refuseLateDeletion } from '../kernel/own-deletion';
 import { refuseArchivedClassOf } from '../roster/guards';
 import { attach, detachAll } from '../uploads/attachments';
 
-const TIMELINE = {
-  by: ['observations.observedOn', 'observations.seq', 'observations.id'],
-  descending: true,
-};
 const EXCERPT_LENGTH = 200;
 
 export const observationHandlers = {
@@ -38,7 +34,7 @@ export const observationHandlers = {
         photoUrls: toJson(photoUrls),
         indicatorIds: toJson(indicatorIds),
       };
-      await ctx.db.insertInto('observations').values(row).execute();
+      await insertObservation(ctx.db, row);
       if (indicatorIds.length > 0) {
         await ctx.db
           .insertInto('observationLinks')
@@ -56,22 +52,8 @@ export const observationHandlers = {
 
   ...read('listObservations', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId),
-    async run({ db }, { childId, indicatorId, from, to, ...page }) {
-      let query = selectObservations(db).where('childId', '=', childId);
-      if (from) query = query.where('observedOn', '>=', from);
-      if (to) query = query.where('observedOn', '<=', to);
-      if (indicatorId) {
-        query = query.where(
-          'observations.id',
-          'in',
-          db
-            .selectFrom('observationLinks')
-            .select('observationId')
-            .where(eb => eb.and({ childId, indicatorId }))
-        );
-      }
-      return mapPage(await fetchPage(query, page, TIMELINE), presentObservation);
-    },
+    run: async ({ db }, { limit, cursor, ...filter }) =>
+      mapPage(await timelinePage(db, filter, { limit, cursor }), presentObservation),
   }),
 
   ...read('getObservation', {

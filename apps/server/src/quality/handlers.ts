@@ -1,5 +1,6 @@
 import { actionHandlers } from './actions/handlers';
 import { allowDashboard, readDashboard } from './dashboard/read-dashboard';
+import { serialiseDashboard } from './dashboard/serialise';
 import { exportHandlers } from './export/handler';
 import { pdfHandlers } from './pdf/handler';
 import { draftHandlers } from './records/drafts';
@@ -18,5 +19,8 @@ export const qualityHandlers = {
   ...punctualityHandlers,
   ...pdfHandlers,
   ...exportHandlers,
-  ...read('getQualityDashboard', { allow: allowDashboard, run: readDashboard }),
+  ...read('getQualityDashboard', {
+    allow: allowDashboard,
+    run: async (ctx, input) => serialiseDashboard(await readDashboard(ctx, input)),
+  }),
 };

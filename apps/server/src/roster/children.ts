@@ -4,9 +4,9 @@ import { badField, noAccess, notFound, type Child } from '@sprout/core';
 
 import { lockRoster, refuseArchived, sortNameOf } from './guards';
 import { placeChildren } from './placement';
-import { can, demand, demandReach, locate, open, openIn, within } from '../access';
+import { can, demand, demandReach, locate, open, openIn, within, type Reach } from '../access';
 import { flag } from '../db/database';
-import { fetchPage, mapPage } from '../db/paging';
+import { mapPage, precompiledPage } from '../db/paging';
 import type { Tables } from '../db/tables';
 import { todayAt, type Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
@@ -40,6 +40,28 @@ function refuseFutureBirth(
   if (birthDate && birthDate > todayAt(ctx, kindergartenId))
     throw badField('birthDate', 'Must not be in the future');
 }
+
+type ChildFilter = Pick<Reach, keyof Reach> & {
+  classId: string | undefined;
+  archived: boolean | undefined;
+  ownChildIds: string[];
+};
+
+const childrenPage = precompiledPage({ by: ['sortName', 'id'] }, (db, filter: ChildFilter) => {
+  const { kindergartenId, classId, archived, ownChildIds } = filter;
+  return db
+    .selectFrom('children')
+    .select(['id', 'kindergartenId', 'classId', 'name', 'sortName'])
+    .select(['birthDate', 'sex', 'photoUrl', 'archived'])
+    .where(classId ? 'classId' : 'kindergartenId', '=', classId ?? kindergartenId)
+    .where(within(filter, 'classId', 'id'))
+    .where(eb => {
+      const asked = eb('archived', '=', flag(archived ?? false));
+      return archived === undefined && ownChildIds.length > 0
+        ? asked.or('id', 'in', ownChildIds)
+        : asked;
+    });
+});
 
 export const childHandlers = {
   ...write('createChild', {
@@ -96,18 +118,8 @@ export const childHandlers = {
       const ownChildIds = caller.grants.flatMap(grant =>
         grant.kindergartenId === reach.kindergartenId ? grant.childIds : []
       );
-      const query = db
-        .selectFrom('children')
-        .selectAll()
-        .where(classId ? 'classId' : 'kindergartenId', '=', classId ?? reach.kindergartenId)
-        .where(within(reach, 'classId', 'id'))
-        .where(eb => {
-          const asked = eb('archived', '=', flag(archived ?? false));
-          return archived === undefined && ownChildIds.length > 0
-            ? asked.or('id', 'in', ownChildIds)
-            : asked;
-        });
-      return mapPage(await fetchPage(query, page, { by: ['sortName', 'id'] }), presentChild);
+      const filter = { ...reach, classId, archived, ownChildIds };
+      return mapPage(await childrenPage(db, filter, page), presentChild);
     },
   }),
 

@@ -21,13 +21,18 @@ interface Keys {
   primary?: string[];
   unique?: string[][];
   indexes?: string[][];
+  /**
+   * An index that in SQLite also holds every other column, so that a page of a list is read from
+   * one place. PostgreSQL's index rows are too short for that.
+   */
+  covering?: string[];
 }
 
 export async function createTable(
   db: Db,
   name: string,
   columns: Record<string, Column>,
-  { primary = ['id'], unique = [], indexes = [] }: Keys = {}
+  { primary = ['id'], unique = [], indexes = [], covering }: Keys = {}
 ): Promise<void> {
   // The "C" collation makes PostgreSQL sort by bytes, as SQLite does.
   const types = isPostgres(db)
@@ -45,11 +50,14 @@ export async function createTable(
   }
   await table.execute();
 
-  for (const keys of [...unique, ...indexes]) {
+  const others = isPostgres(db)
+    ? []
+    : Object.keys(columns).filter(each => !covering?.includes(each));
+  for (const keys of [...unique, ...indexes, ...(covering ? [covering] : [])]) {
     const index = db.schema
       .createIndex([name, ...keys].join('_'))
       .on(name)
-      .columns(keys);
+      .columns(keys === covering ? [...keys, ...others] : keys);
     await (unique.includes(keys) ? index.unique() : index).execute();
   }
 }

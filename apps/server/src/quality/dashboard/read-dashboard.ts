@@ -26,10 +26,12 @@ function compare(
   inspections: TemplateFigures,
   selfChecks: TemplateFigures
 ): QualityDashboard['templates'][number]['comparison'] {
-  return [...inspections.classScores].flatMap(([classId, { percent: inspection }]) => {
+  const rows: ReturnType<typeof compare> = [];
+  for (const { classId, percent: inspection } of inspections.classScores.values()) {
     const selfcheck = selfChecks.classScores.get(classId)?.percent;
-    return selfcheck === undefined ? [] : [{ classId, selfcheck, inspection }];
-  });
+    if (selfcheck !== undefined) rows.push({ classId, selfcheck, inspection });
+  }
+  return rows;
 }
 
 export async function readDashboard(
@@ -58,6 +60,7 @@ export async function readDashboard(
     return figures;
   };
   const comparisonFor = (template: (typeof templates)[number]): ReturnType<typeof compare> => {
+    if (figuresFor(template).records === 0) return [];
     const match = closestMatch(
       index.layoutOf(template).items,
       templates.filter(
@@ -77,7 +80,7 @@ export async function readDashboard(
       : template.templateId === onlyId
   );
   return {
-    cells: shown.flatMap(template => figuresFor(template).cells),
+    cells: ([] as TemplateFigures['cells']).concat(...shown.map(each => figuresFor(each).cells)),
     overdue,
     overdueCount,
     actionItems: { open: actionItems.open, late: actionItems.late, byMonth },

@@ -12,7 +12,7 @@ import { itemsOf, readVersions, versionKey } from '../templates';
 /** For all kindergartens together. One that has been pushed out is read from its ledger again. */
 const MOST_BYTES = 64 * 1024 * 1024;
 /** Roughly what a sheet's objects take beside its numbers. */
-const SHEET_BYTES = 700;
+const SHEET_BYTES = 1100;
 
 type Wanted = Parameters<typeof readVersions>[1];
 

@@ -1,7 +1,7 @@
 import type { QualityDashboard, Ratio } from '@sprout/core';
 
 import { dateOfDay, type DaySpan, type Layout, type Sheet } from './sheet';
-import { percentFrom, sumSheet, tallyFor, type SheetSums, type Tally } from './tally';
+import { percentFrom, type Tally } from './tally';
 import { weakestItems } from './weakest';
 
 type TemplateView = QualityDashboard['templates'][number];
@@ -22,17 +22,22 @@ export interface View {
   trendClassId: string | undefined;
 }
 
-const ratiosIn = (
-  sheets: readonly SheetSums[],
-  dimensionId: string | null,
-  span: DaySpan
-): Ratio[] => sheets.flatMap(({ sheet }) => sheet.ratios(dimensionId, span));
+function ratiosIn(sheets: readonly Sheet[], dimensionId: string | null, span: DaySpan): Ratio[] {
+  const byMaximum = new Map<number, Ratio>();
+  for (const sheet of sheets) sheet.addPoints(dimensionId, span, byMaximum);
+  return [...byMaximum.values()];
+}
 
-function trendOf(
-  months: Map<number, Tally>,
-  sheets: readonly SheetSums[],
-  [from, to]: DaySpan
-): TemplateView['trend'] {
+function trendOf(sheets: readonly Sheet[], span: DaySpan): TemplateView['trend'] {
+  const [from, to] = span;
+  const months = new Map<number, Tally>();
+  const take = (month: number, total: number, count: number): void => {
+    const tally = months.get(month);
+    if (!tally) return void months.set(month, { total, count });
+    tally.total += total;
+    tally.count += count;
+  };
+  for (const sheet of sheets) sheet.eachMonth(span, take);
   return [...months]
     .sort(([a], [b]) => a - b)
     .map(([month, tally]) => ({
@@ -44,20 +49,17 @@ function trendOf(
     }));
 }
 
-/** One class's tallies by dimension id, and overall under null. */
-function talliesOf(sheets: readonly SheetSums[]): Map<string | null, Tally> {
-  const tallies = new Map<string | null, Tally>();
-  for (const { sheet, shares } of sheets) {
-    shares.forEach(({ total, count }, column) => {
-      const tally = tallyFor(
-        tallies,
-        column === 0 ? null : sheet.layout.dimensions[column - 1]!.id
-      );
-      tally.total += total;
-      tally.count += count;
-    });
+/** The shares of a dimension, or with null the overall ones, in sheets that have been summed. */
+function tallyOf(sheets: readonly Sheet[], dimensionId: string | null): Tally {
+  let total = 0;
+  let count = 0;
+  for (const sheet of sheets) {
+    const place = sheet.placeOf(dimensionId);
+    if (place === -1) continue;
+    total += sheet.sums[place]!;
+    count += sheet.sums[place + 1]!;
   }
-  return tallies;
+  return { total, count };
 }
 
 /** All that the dashboard shows of one template over a period. */
@@ -67,59 +69,58 @@ export function figuresOf(
   { span, classIds, trendClassId }: View
 ): TemplateFigures {
   const { templateId } = latest;
-  const months = new Map<number, Tally>();
-  const inTrend = ({ classId }: Sheet): boolean => (trendClassId ?? classId) === classId;
-  const byClass = new Map(classIds.map(id => [id, [] as SheetSums[]]));
+  const byClass = new Map<string, { own: Sheet[]; lastDay: number }>();
   const layoutSet = new Set([latest]);
   for (const sheet of sheets) {
-    const sums = sumSheet(sheet, span, inTrend(sheet) ? months : undefined);
-    if (!sums) continue;
-    byClass.get(sheet.classId)?.push(sums);
+    const lastDay = sheet.sum(span);
+    if (lastDay === undefined) continue;
+    const found = byClass.get(sheet.classId) ?? { own: [], lastDay };
+    found.own.push(sheet);
+    found.lastDay = Math.max(found.lastDay, lastDay);
+    byClass.set(sheet.classId, found);
     layoutSet.add(sheet.layout);
   }
 
   // The newest version names and orders the dimensions; those that it dropped follow.
   const layouts = [...layoutSet].sort((a, b) => b.version - a.version);
   const dimensions = new Map<string, TemplateView['dimensions'][number]>();
-  for (const { id, name } of layouts.flatMap(layout => layout.dimensions))
-    if (!dimensions.has(id)) dimensions.set(id, { id, name });
+  for (const layout of layouts)
+    for (const { id, name } of layout.dimensions)
+      if (!dimensions.has(id)) dimensions.set(id, { id, name });
 
   const cells: TemplateFigures['cells'] = [];
   const classScores: TemplateFigures['classScores'] = new Map();
-  const overall: Tally = { total: 0, count: 0 };
-  for (const [classId, own] of byClass) {
-    const tallies = talliesOf(own);
-    const whole = tallies.get(null);
-    if (!whole) continue;
-    overall.total += whole.total;
-    overall.count += whole.count;
+  const classes: Sheet[][] = [];
+  const all: Sheet[] = [];
+  for (const classId of classIds) {
+    const found = byClass.get(classId);
+    if (!found) continue;
+    const { own, lastDay } = found;
+    classes.push(own);
+    all.push(...own);
+    const whole = tallyOf(own, null);
     classScores.set(classId, {
       classId,
       percent: percentFrom(whole, () => ratiosIn(own, null, span)),
       records: whole.count,
-      lastOn: dateOfDay(Math.max(...own.map(sums => sums.lastDay))),
+      lastOn: dateOfDay(lastDay),
     });
     for (const dimensionId of dimensions.keys()) {
-      const tally = tallies.get(dimensionId);
-      if (!tally?.count) continue;
+      const tally = tallyOf(own, dimensionId);
+      if (tally.count === 0) continue;
       const percent = percentFrom(tally, () => ratiosIn(own, dimensionId, span));
       cells.push({ templateId, classId, dimensionId, percent, records: tally.count });
     }
   }
 
-  const classes = [...byClass.values()];
-  const all = classes.flat();
+  const overall = tallyOf(all, null);
   return {
     cells,
     classScores,
     dimensions: [...dimensions.values()],
     average: overall.count > 0 ? percentFrom(overall, () => ratiosIn(all, null, span)) : null,
     records: overall.count,
-    trend: trendOf(
-      months,
-      all.filter(({ sheet }) => inTrend(sheet)),
-      span
-    ),
-    weakestItems: weakestItems(layouts, classes),
+    trend: trendOf(trendClassId === undefined ? all : (byClass.get(trendClassId)?.own ?? []), span),
+    weakestItems: classes.length > 0 ? weakestItems(layouts, classes) : [],
   };
 }

@@ -1,7 +1,7 @@
 import { isLow, type QualityDashboard, type Ratio } from '@sprout/core';
 
-import type { Layout } from './sheet';
-import { percentFrom, type SheetSums, type Tally } from './tally';
+import type { Layout, Sheet } from './sheet';
+import { percentFrom, type Tally } from './tally';
 
 type WeakItem = QualityDashboard['templates'][number]['weakestItems'][number];
 
@@ -19,12 +19,9 @@ const MARGIN = 1e-11;
 
 /**
  * The items with the lowest mean share of their maximum, matched across versions by id.
- * `layouts` holds the versions in view, newest first; `classes` holds each class's sheets.
+ * `layouts` holds the versions in view, newest first; `classes` holds each class's summed sheets.
  */
-export function weakestItems(
-  layouts: readonly Layout[],
-  classes: readonly SheetSums[][]
-): WeakItem[] {
+export function weakestItems(layouts: readonly Layout[], classes: readonly Sheet[][]): WeakItem[] {
   const items: ItemTally[] = [];
   const byId = new Map<string, ItemTally>();
   const linesOf = new Map(
@@ -54,12 +51,14 @@ export function weakestItems(
   );
 
   for (const sheets of classes) {
-    for (const { sheet, points, scored } of sheets) {
-      linesOf.get(sheet.layout)?.forEach(({ item, ratio }, at) => {
-        ratio.sum += points[at]!;
-        item.classTotal += points[at]! / ratio.of;
-        item.classCount += scored[at]!;
-      });
+    for (const { layout, sums, itemsAt } of sheets) {
+      let at = itemsAt;
+      for (const { item, ratio } of linesOf.get(layout)!) {
+        ratio.sum += sums[at]!;
+        item.classTotal += sums[at]! / ratio.of;
+        item.classCount += sums[at + 1]!;
+        at += 2;
+      }
     }
     for (const item of items) {
       if (isLow(item.classTotal + MARGIN, item.classCount)) item.lowClasses += 1;

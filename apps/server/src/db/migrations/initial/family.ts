@@ -18,7 +18,7 @@ export async function createFamilyTables(db: Db): Promise<void> {
       observedOn: text,
       ...authored,
     },
-    { indexes: [['childId', 'observedOn', 'seq', 'id']] }
+    { covering: ['childId', 'observedOn', 'seq', 'id'] }
   );
   await createTable(
     db,
