@@ -28,9 +28,9 @@ export const FieldButton = ({
       role="button"
       aria-label={`${texts.label}: ${value ?? placeholder}`}
       onPress={onPress}
-      className="min-h-12 flex-1 flex-row items-center gap-2 rounded-xl px-3.5 py-2 active:opacity-60"
+      className="min-h-12 min-w-0 flex-1 flex-row items-center gap-2 rounded-xl px-3.5 py-2 active:opacity-60"
     >
-      <Text color={value ? 'ink' : 'muted'} className="flex-1">
+      <Text color={value ? 'ink' : 'muted'} className="min-w-0 flex-1">
         {value ?? placeholder}
       </Text>
       <Icon name={icon} size={18} />

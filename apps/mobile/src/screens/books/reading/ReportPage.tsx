@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 
-import { Button, ProgressBar, Text } from '@/components/ui';
-import { formatFigure, type Report, TOP_LEVEL } from '@sprout/core';
+import { Button, Text } from '@/components/ui';
+import { DomainBar } from '@/screens/reports/DomainBar';
+import { averagesNote, type Report } from '@sprout/core';
 
 interface ReportPageProps {
   report: Report;
@@ -16,16 +16,10 @@ export const ReportPage = ({ report: { id, term, domainScores, comment } }: Repo
       <Text role="heading" aria-level={3} variant="title">
         {term}
       </Text>
-      {domainScores.map(({ domainId, name, avg }) => (
-        <View key={domainId} className="gap-1">
-          <View className="flex-row gap-2">
-            <Text className="flex-1">{name}</Text>
-            <Text variant="strong">{formatFigure(avg)}</Text>
-          </View>
-          <ProgressBar value={avg} max={TOP_LEVEL} label={name} />
-        </View>
+      {domainScores.map(score => (
+        <DomainBar key={score.domainId} score={score} />
       ))}
-      <Text variant="caption">{`Averages from 1 to ${TOP_LEVEL}.`}</Text>
+      <Text variant="caption">{averagesNote(null)}</Text>
       {!!comment.trim() && <Text selectable>{comment.trim()}</Text>}
       <Button
         compact

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Button, Card, ProgressBar, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { averagesNote, TOP_LEVEL, type TrendTable, type TrendTerm } from '@sprout/core';
+import { averagesNote, type TrendTable, type TrendTerm } from '@sprout/core';
 
-import { DomainFigure } from '../DomainFigure';
+import { DomainBar } from '../DomainBar';
 
 interface LatestReportProps {
   latest: TrendTerm;
@@ -26,11 +26,8 @@ export const LatestReport = ({ latest, table }: LatestReportProps) => {
           {term}
         </Text>
       </View>
-      {domainScores.map(({ domainId, name, avg }, at) => (
-        <View key={domainId} className="gap-1">
-          <DomainFigure name={name} avg={avg} change={table.domains[at]?.change ?? null} />
-          <ProgressBar value={avg} max={TOP_LEVEL} label={name} />
-        </View>
+      {domainScores.map((score, at) => (
+        <DomainBar key={score.domainId} score={score} change={table.domains[at]?.change} />
       ))}
       <Text variant="caption">{averagesNote(table.comparedWith)}</Text>
       {!!comment && <Text numberOfLines={2}>{comment}</Text>}
