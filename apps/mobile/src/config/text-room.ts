@@ -1,12 +1,13 @@
-import { PixelRatio, Platform, type ViewStyle } from 'react-native';
+import { type DimensionValue, PixelRatio, Platform } from 'react-native';
 
 /**
- * A flex basis that grows with the reader's text size, so that a row wraps before its words break.
- * A class would not do: on a phone a rem is fixed, and only the letters grow.
+ * A width that grows with the reader's text size. A class would not do: on a phone a rem is fixed,
+ * and only the letters grow.
  */
-export const textBasis = (rems: number): Pick<ViewStyle, 'flexBasis'> => ({
-  flexBasis:
-    Platform.OS === 'web'
-      ? (`${rems}rem` as ViewStyle['flexBasis'])
-      : rems * 16 * PixelRatio.getFontScale(),
+export const textWidth = (rems: number): DimensionValue =>
+  Platform.OS === 'web' ? (`${rems}rem` as DimensionValue) : rems * 16 * PixelRatio.getFontScale();
+
+/** Makes a row wrap before its words break. */
+export const textBasis = (rems: number): { flexBasis: DimensionValue } => ({
+  flexBasis: textWidth(rems),
 });

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 
 export interface ScreenHeaderProps {
   /** Before the title, such as a child's photo. */
@@ -15,14 +16,16 @@ export interface ScreenHeaderProps {
 }
 
 /** A title that needs more than this scrolls, so that the screen under it keeps its room. */
-const TALLEST = 176;
+const TALLEST = 224;
 
 export const ScreenHeader = ({ leading, title, subtitle, action, large }: ScreenHeaderProps) => {
   const navigation = useNavigation();
   const [overflows, setOverflows] = useState(false);
+  // Where the title has too little room, the action goes under it. A tab's one word is kept whole.
+  const whole = large && !subtitle;
 
   return (
-    <View className="min-h-14 flex-row items-center gap-1 pt-3">
+    <View className="min-h-14 flex-row flex-wrap items-center gap-1 pt-3">
       {!large && navigation.canGoBack() && (
         <IconButton
           icon="chevron-back"
@@ -38,8 +41,8 @@ export const ScreenHeader = ({ leading, title, subtitle, action, large }: Screen
         tabIndex={overflows ? 0 : undefined}
         scrollEnabled={overflows}
         onContentSizeChange={(_, height) => setOverflows(height > TALLEST)}
-        className={large && !subtitle ? 'mr-2 max-w-full shrink-0 grow' : 'min-w-0 flex-1'}
-        style={{ maxHeight: TALLEST }}
+        className={whole ? 'mr-2 max-w-full shrink-0 grow' : 'min-w-0 shrink grow'}
+        style={{ maxHeight: TALLEST, ...(!whole && textBasis(6)) }}
       >
         <Text role="heading" aria-level={1} variant={large ? 'display' : 'title'}>
           {title}
@@ -47,7 +50,9 @@ export const ScreenHeader = ({ leading, title, subtitle, action, large }: Screen
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
       </ScrollView>
       {action && (
-        <View className="max-w-[55%] shrink flex-row items-center justify-end">{action}</View>
+        <View className="ml-auto max-w-[55%] shrink flex-row items-center justify-end">
+          {action}
+        </View>
       )}
     </View>
   );

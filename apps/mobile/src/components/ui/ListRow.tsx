@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { textBasis } from '@/config/text-room';
+
 import { Avatar } from './Avatar';
 import { Icon, type IconName } from './Icon';
 import { RowText } from './RowText';
@@ -20,7 +22,7 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-const LAYOUT = 'min-h-14 flex-1 flex-row items-center gap-2.5 py-2.5';
+const LAYOUT = 'min-h-14 shrink grow flex-row items-center gap-2.5 py-2.5';
 
 export const ListRow = ({
   title,
@@ -45,18 +47,21 @@ export const ListRow = ({
   );
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row flex-wrap items-center justify-end">
       {onPress ? (
         <Pressable
           role="button"
           onPress={() => onPress()}
           className={`${LAYOUT} active:opacity-60`}
+          style={textBasis(7)}
         >
           {content}
           {!actions && !danger && <Icon name="chevron-forward" size={18} />}
         </Pressable>
       ) : (
-        <View className={LAYOUT}>{content}</View>
+        <View className={LAYOUT} style={textBasis(7)}>
+          {content}
+        </View>
       )}
       {actions && <View className="-mr-2 flex-row items-center">{actions}</View>}
     </View>

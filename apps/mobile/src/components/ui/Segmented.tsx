@@ -1,9 +1,9 @@
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
-import { textBasis } from '@/config/text-room';
+import { textBasis, textWidth } from '@/config/text-room';
 
 import { choosable } from './choosable';
-import type { ChoiceProps } from './PickerSheet';
+import type { Choice, ChoiceProps } from './PickerSheet';
 import { Text } from './Text';
 
 /** Estimates, in px, of a small label's letter, a segment's padding and the screen's margins. */
@@ -29,7 +29,11 @@ export const Segmented = <Value extends string>({
     MARGINS
   );
   // Up to three share the width equally. More take what each needs, or two columns if that is too much.
-  const manyBasis = needed > width ? 'basis-[40%]' : '';
+  const sizeOf = ({ label: text }: Choice): ViewStyle => {
+    const rems = (text.length * LETTER + PADDING) / 16;
+    if (!many) return textBasis(Math.max(5.25, rems));
+    return needed > width ? { flexBasis: '40%', minWidth: textWidth(rems) } : {};
+  };
 
   return (
     <View className="gap-1.5">
@@ -47,8 +51,8 @@ export const Segmented = <Value extends string>({
               role={label ? 'radio' : 'tab'}
               {...(label ? { 'aria-checked': chosen } : { 'aria-selected': chosen })}
               {...choosable(() => onChange(option.value))}
-              className={`min-h-11 min-w-11 max-w-full grow rounded-xl p-[3px] active:opacity-60 ${many ? manyBasis : ''}`}
-              style={many ? undefined : textBasis(5.25)}
+              className="min-h-11 min-w-11 max-w-full grow rounded-xl p-[3px] active:opacity-60"
+              style={sizeOf(option)}
             >
               <View
                 className={`grow items-center justify-center rounded-[9px] px-0.5 py-1 ${chosen ? 'bg-card' : 'bg-transparent'}`}

@@ -14,6 +14,7 @@ interface StatTileProps {
 
 /** One headline figure. Put several in a `flex-row flex-wrap gap-2` view. */
 export const StatTile = ({ value, label, color, onPress }: StatTileProps) => {
+  const basis = textBasis(Math.max(5, String(value).length * 1.25));
   const tile = (
     <Card bare className="grow rounded-xl px-2.5 py-2.5">
       <Text variant="figure" color={color}>
@@ -30,12 +31,12 @@ export const StatTile = ({ value, label, color, onPress }: StatTileProps) => {
       role="button"
       onPress={onPress}
       className="grow rounded-xl active:opacity-60"
-      style={textBasis(5.5)}
+      style={basis}
     >
       {tile}
     </Pressable>
   ) : (
-    <View className="grow" style={textBasis(5.5)}>
+    <View className="grow" style={basis}>
       {tile}
     </View>
   );

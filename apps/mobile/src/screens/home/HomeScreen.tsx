@@ -16,7 +16,7 @@ export const HomeScreen = () => {
     <Screen
       title="Home"
       action={
-        <Text variant="caption" className="shrink text-right">
+        <Text variant="caption" numberOfLines={3} className="shrink text-right">
           {kindergartenName}
         </Text>
       }

@@ -102,7 +102,6 @@ export const ResourcesScreen = ({ navigation }: RouteProps<'Resources'>) => {
             icon={resource.fileUrl ? 'document-attach-outline' : 'reader-outline'}
             title={resource.title}
             subtitle={dotted(resource.category, shortDay(resource.createdAt), resource.fileName)}
-            subtitleLines={1}
             onPress={() => navigation.navigate('Resource', { resourceId: resource.id })}
           />
         )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { QueryView } from '@/components/common';
 import { ShowMore } from '@/components/common/ShowMore';
 import { Card, CheckRow, DateField, RowGroup, Text, Titled } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 import { usePagedList, useWholeList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
 import { dayIn } from '@/utils/dates';
@@ -68,21 +69,18 @@ export const PageChoice = ({ childId, range, pages, onChange, children }: PageCh
       <Card bare className="gap-4 rounded-xl p-3.5">
         {children}
         <View className="flex-row flex-wrap gap-2.5">
-          <DateField
-            label="From"
-            className="grow basis-36"
-            value={range.from}
-            max={to}
-            onChange={range.setFrom}
-          />
-          <DateField
-            label="To"
-            className="grow basis-36"
-            value={range.to}
-            min={from}
-            onChange={range.setTo}
-            error={from && to && to < from ? 'Cannot be before the start' : undefined}
-          />
+          <View className="shrink grow" style={textBasis(9)}>
+            <DateField label="From" value={range.from} max={to} onChange={range.setFrom} />
+          </View>
+          <View className="shrink grow" style={textBasis(9)}>
+            <DateField
+              label="To"
+              value={range.to}
+              min={from}
+              onChange={range.setTo}
+              error={from && to && to < from ? 'Cannot be before the start' : undefined}
+            />
+          </View>
         </View>
       </Card>
       <Titled title="Reports">

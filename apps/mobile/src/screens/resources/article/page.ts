@@ -23,7 +23,7 @@ export function articlePage(
 <meta http-equiv="x-dns-prefetch-control" content="off">
 <title>${asText(title)}</title>
 <style>
-html { background: ${card}; color: ${ink}; font: ${16 * fontScale}px/1.55 system-ui, sans-serif; }
+html { background: ${card}; color: ${ink}; font: ${100 * fontScale}%/1.55 system-ui, sans-serif; }
 body { margin: 16px; overflow-wrap: anywhere; }
 article { white-space: pre-line; }
 h1, h2, h3, h4 { margin: 1.2em 0 .4em; font-size: 1em; line-height: 1.25; }

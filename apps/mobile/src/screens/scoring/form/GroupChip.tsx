@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
+import { textWidth } from '@/config/text-room';
 
 interface GroupChipProps {
   index: number;
@@ -34,7 +35,7 @@ export const GroupChip = memo(
           className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${current ? 'border-action bg-action-tint' : 'border-line bg-card'}`}
         >
           {wanting && <Icon name="alert-circle" size={15} color="low" />}
-          <Text variant="label" color={color} numberOfLines={1} className="max-w-36">
+          <Text variant="label" color={color} numberOfLines={1} style={{ maxWidth: textWidth(10) }}>
             {name}
           </Text>
           {figure !== null && (
