@@ -1,6 +1,7 @@
 import { access, constants } from 'node:fs/promises';
 import path from 'node:path';
 
+import { keepHeapLean } from './lean-heap';
 import { print } from './output';
 import { serve } from './serve';
 import type { Settings } from './settings';
@@ -10,6 +11,7 @@ import { openServices, UPLOADS_FOLDER } from '../kernel/services';
 
 export async function start(settings: Settings): Promise<void> {
   const { dataDir, databaseUrl } = settings;
+  keepHeapLean();
   const stopped = stopSignal();
   const services = await openServices({ dataDir, databaseUrl, jobs: pooledJobs() });
   const data = databaseUrl ? `PostgreSQL, with uploads in ${dataDir}` : dataDir;

@@ -23,7 +23,7 @@ export type Layout = TemplateVersion & { items: QualityItem[] };
 const NOT_APPLICABLE = 255;
 const GROWTH = 1.25;
 /** The rows from one running total to the next. */
-const STRIDE = 8;
+const STRIDE = 4;
 
 type Numbers = Int32Array | Uint16Array | Uint8Array | Float64Array;
 
@@ -34,7 +34,7 @@ function resized<T extends Numbers>(old: T, fresh: T): T {
 
 /**
  * One class's submitted records on one version of a template, in the order of their days, at about
- * 200 bytes for 40 items. It keeps running totals, so a long period costs what a short one does.
+ * 300 bytes for 40 items. It keeps running totals, so a long period costs what a short one does.
  */
 export class Sheet {
   private rows = 0;
