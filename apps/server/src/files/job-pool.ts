@@ -34,7 +34,8 @@ export function pooledJobs(idleMs = 60_000): Jobs {
       throw new ApiError(code, message, details);
     },
     async close() {
-      await pool?.close();
+      // By now every request has been answered or cut off, so nobody waits for a job.
+      await pool?.destroy();
     },
   };
 }

@@ -55,6 +55,11 @@ export function sendError(
     known = new ApiError('server_error', 'The server could not do that. Try again.');
   }
   const { status, code, message, details } = known;
+  if (status === 413) {
+    // Fastify would close the connection, and a client still sending would see only a broken pipe.
+    reply.header('connection', 'keep-alive');
+    request.raw.resume();
+  }
   if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
   return reply.status(status).send({ code, message, details });
 }

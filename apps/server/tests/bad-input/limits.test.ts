@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { DAY_MS, HOUR_MS } from '@sprout/core';
@@ -66,9 +70,14 @@ test.for(Object.keys(LIMITS))('%s: taken at its limit, and refused past it by na
 });
 
 test('a client that is still sending a huge JSON body gets to read the refusal', async () => {
-  const { api } = await serve();
-  for (let attempt = 0; attempt < 5; attempt++)
-    expect(await statusOf(api.updateMe({ displayName: 'x'.repeat(30 * MB) }))).toBe(413);
+  const { server } = await serve();
+  const headers = { 'content-type': 'application/json', 'content-length': 30 * MB };
+  const sending = request(`${server.url}/auth/login`, { method: 'POST', headers });
+  sending.write(Buffer.alloc(MB));
+  const [response] = await once(sending, 'response');
+  await once(sending.end(Buffer.alloc(29 * MB)), 'finish');
+  expect([response.statusCode, response.headers.connection]).toEqual([413, 'keep-alive']);
+  expect(await json(response)).toMatchObject({ code: 'too_large' });
 });
 
 test('a list that is far too long is refused for its length, whatever it holds', async () => {

@@ -62,6 +62,8 @@ it('marks the page of a reopened assessment as removed', async () => {
     items: [{ kind: 'report', refId: report.id }],
   });
   await teacher.api.createGrowthBook({ childId, title: 'Without it' });
+  const misspelt = { childId, reportId: report.id.toUpperCase() };
+  expect((await teacher.api.listGrowthBooks(misspelt)).items).toEqual([]);
   await teacher.api.publishGrowthBook(book);
   expect((await parent.api.getGrowthBookContent(book)).reports).toEqual([report]);
   expect(

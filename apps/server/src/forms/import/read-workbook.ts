@@ -5,17 +5,12 @@ import { ApiError, LIMITS } from '@sprout/core';
 
 import { findHeader } from './columns';
 import { showingValues } from './shown-values';
-import { badFile, MOST_COLUMNS, MOST_ROWS, type Row } from './table';
+import { badFile, MOST_ROWS, type Row } from './table';
+import { assertModest, assertQuickToParse, tooBig } from './workbook-limits';
 
 /** Deflate packs at most about 1,000 to 1, so one slice unpacks to 4 MB at worst. */
 const SLICE_BYTES = 4096;
 const MOST_PARTS = 1000;
-/** The reader fills in every empty cell up to a sheet's last row and column. */
-const MOST_CELLS = MOST_ROWS * MOST_COLUMNS * 4;
-const MOST_FILLED_CELLS = 100_000;
-
-const tooBig = (limit: string): ApiError =>
-  badFile(`A workbook may have at most ${limit}. Copy the list alone into a new one.`);
 
 export const isZip = (bytes: Uint8Array): boolean =>
   Buffer.from(bytes.subarray(0, 4)).toString('hex') === '504b0304';
@@ -48,31 +43,9 @@ function unpack(bytes: Uint8Array): Map<string, string> {
   return parts;
 }
 
-const columnNumber = (letters: string): number =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-
-/** Refuses, before they are read, sheets that would take seconds or gigabytes to read. */
-function assertModest(sheets: string[]): void {
-  let area = 0;
-  let filled = 0;
-  for (const sheet of sheets) {
-    let rows = 0;
-    let columns = 1;
-    for (const [tag, letters = '', row] of sheet.matchAll(
-      /\sr=["']([A-Z]*)(\d+)["'][^<>]{0,200}/g
-    )) {
-      rows = Math.max(rows, Number(row));
-      if (letters === '' || tag.endsWith('/')) continue;
-      columns = Math.max(columns, columnNumber(letters));
-      if (++filled > MOST_FILLED_CELLS) throw tooBig(`${MOST_FILLED_CELLS} filled cells`);
-    }
-    area += rows * columns;
-  }
-  if (area > MOST_CELLS) throw tooBig(`${MOST_ROWS} rows and ${MOST_COLUMNS} columns`);
-}
-
 async function readSheets(bytes: Uint8Array): Promise<Row[][]> {
   const parts = unpack(bytes);
+  assertQuickToParse(parts.values());
   const show = showingValues(parts.get('xl/workbook.xml') ?? '', parts.get('xl/styles.xml') ?? '');
   const sheetParts = [...parts].filter(([, xml]) => xml.includes('sheetData'));
   assertModest(sheetParts.map(([, xml]) => xml));

@@ -88,6 +88,36 @@ describe('importing a workbook', () => {
     expect((await refusalOf(file)).message).toContain('at most 5000 rows');
   });
 
+  it.each([
+    ['<row/>', 100_000],
+    ['<a/>', 500_000],
+    ['<row r="1000000"/>', 1],
+  ])('refuses %s, %i times, before parsing it', async (element, count) => {
+    expect((await refusalOf(await withRawRows(element.repeat(count)))).message).toContain(
+      'at most'
+    );
+  });
+
+  it.each([
+    ['', ''],
+    ['<!--', '-->'],
+    ['<![CDATA[', ']]>'],
+    ['<a b="', '"/>'],
+  ])(
+    'refuses megabytes between "%s" and "%s", on which the reader would never end',
+    async (start, end) => {
+      const filler = `${' '.repeat(100_000)}${start && '<a/>'}`.repeat(50);
+      expect((await refusalOf(await withRawRows(start + filler + end))).status).toBe(400);
+    }
+  );
+
+  it('reads a workbook that unpacks to just under 20 MB', async () => {
+    const row =
+      '<row r="2"><c r="A2" t="str"><v>A</v></c><c r="B2" t="str"><v>B</v></c><c r="C2"><v>5</v></c></row>';
+    const file = await withRawRows(row + `${' '.repeat(100_000)}<a/>`.repeat(209));
+    expect(await rowsOf(file)).toHaveLength(1);
+  });
+
   it('refuses one long text that is repeated in every row', async () => {
     const file = await workbook([HEADER, ...Array(400).fill(['A', 'x'.repeat(9000), 1])]);
     expect((await refusalOf(file)).message).toContain('characters');
