@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { Button, ButtonRow, InlineMessage } from '@/components/ui';
-import { readEntries } from '@/hooks/useDraft';
+import { readEntries, useDraftValue } from '@/hooks/useDraft';
 import type { RouteProps } from '@/navigation/types';
 import { submitDraft } from '@/services/sync/drafts';
 import { toast } from '@/store/overlays';
@@ -23,6 +23,10 @@ export const QualityButtons = ({ form, recordId, submit }: QualityButtonsProps) 
   const navigation = useNavigation<RouteProps<'QualityForm'>['navigation']>();
   const focused = useIsFocused();
   const complete = useIsComplete(form);
+  const sending = useDraftValue(
+    [target],
+    ([view]) => submit === 'queued' && view?.status.save === 'saving'
+  );
 
   // A record that was already submitted when it was opened stays on screen, read-only.
   const [awaited, setAwaited] = useState(false);
@@ -41,7 +45,8 @@ export const QualityButtons = ({ form, recordId, submit }: QualityButtonsProps) 
     return (
       <>
         <QueuedNotice target={target} />
-        <Button title="Close" variant="secondary" onPress={navigation.goBack} />
+        {/* It takes the place of Submit, where a double tap would close the form before the result. */}
+        <Button title="Close" variant="secondary" disabled={sending} onPress={navigation.goBack} />
       </>
     );
   }

@@ -1,5 +1,6 @@
 import { memo, useCallback, useMemo } from 'react';
 
+import { Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMembership } from '@/store/session';
 import { shortDay } from '@/utils/dates';
@@ -36,6 +37,17 @@ export const QualityForm = memo(({ target, template, className, dueOn }: Checkli
     [form, last, locked]
   );
 
+  const { description } = template;
+  const intro = useMemo(
+    () =>
+      !!description && (
+        <Text variant="caption" className="mt-1.5 px-1">
+          {description}
+        </Text>
+      ),
+    [description]
+  );
+
   const scheduled = dueOn !== null;
   const discardable = !locked && (role === 'principal' || !scheduled);
   const outro = useMemo(
@@ -49,6 +61,7 @@ export const QualityForm = memo(({ target, template, className, dueOn }: Checkli
       title={className}
       subtitle={dotted(template.name, dueOn && `due ${shortDay(dueOn)}`)}
       renderLine={renderLine}
+      intro={intro}
       outro={outro}
       buttons={<QualityButtons form={form} recordId={target.recordId} submit={submit} />}
     />

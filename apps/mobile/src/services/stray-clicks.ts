@@ -1,0 +1,2 @@
+/** On a phone, a screen or sheet takes no taps while it slides in or out. */
+export const ignoreStrayClicks = (): (() => void) => () => undefined;
