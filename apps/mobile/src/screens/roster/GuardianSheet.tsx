@@ -2,11 +2,12 @@ import { Controller } from 'react-hook-form';
 
 import { FormSheet, QueryView } from '@/components/common';
 import { CheckRow, FormField, InlineMessage, RowGroup } from '@/components/ui';
-import { useWholeList } from '@/hooks/useApiList';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { useMembership } from '@/store/session';
 import { type Child, operations } from '@sprout/core';
+
+import { useMembers } from './useMembers';
 
 const linkInput = operations.createGuardianship.input.pick({ userId: true, relation: true });
 
@@ -18,13 +19,8 @@ interface GuardianSheetProps {
 }
 
 export const GuardianSheet = ({ child, linked, onClose }: GuardianSheetProps) => {
-  const { kindergartenId, role, userId } = useMembership();
-  const parents = useWholeList('listMemberships', {
-    kindergartenId,
-    classId: child.classId,
-    role: 'parent',
-    status: 'active',
-  });
+  const { role, userId } = useMembership();
+  const parents = useMembers({ classId: child.classId, role: 'parent', status: 'active' });
   const link = useApiWrite('createGuardianship');
   const state = useSubmitForm(linkInput, { userId: '', relation: '' });
   const save = () => state.submit(values => link.run({ ...values, childId: child.id }), onClose);

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { PagedList, Screen } from '@/components/common';
 import { Avatar, Badge, Button, ListRow, Segmented } from '@/components/ui';
 import { choicesOf, ROLE_LABELS } from '@/config/labels';
-import { usePagedList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
 import { dotted } from '@/utils/wording';
 import type { Membership } from '@sprout/core';
@@ -11,6 +10,7 @@ import type { Membership } from '@sprout/core';
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
 import { useClasses } from './useClasses';
+import { useMembers } from './useMembers';
 
 const GROUPS = {
   teacher: 'Teachers',
@@ -20,18 +20,13 @@ const GROUPS = {
 };
 
 export const MembersScreen = () => {
-  const { kindergartenId, userId } = useMembership();
+  const { userId } = useMembership();
   const { nameOf } = useClasses();
   const [group, setGroup] = useState<keyof typeof GROUPS>('teacher');
   const [opened, setOpened] = useState<Membership>();
   const [inviting, setInviting] = useState(false);
   const removed = group === 'removed';
-  const query = usePagedList(
-    'listMemberships',
-    removed
-      ? { kindergartenId, status: 'removed' }
-      : { kindergartenId, role: group, status: 'active' }
-  );
+  const query = useMembers(removed ? { status: 'removed' } : { role: group, status: 'active' });
 
   return (
     <Screen

@@ -85,3 +85,13 @@ test('the last principal is told why they cannot be removed', async () => {
   await press('Remove');
   expect(await screen.findByText(/(last|one) principal/)).toBeOnTheScreen();
 });
+
+test('members are listed by name, not by when they joined', async () => {
+  const { principal, classId, addMember } = await startSchool();
+  await addMember('teacher', 'Émile Teacher', { classId });
+  await addMember('teacher', 'anna Teacher', { classId });
+  await renderApp(principal, { path: 'members' });
+
+  const names = (await screen.findAllByText(/ Teacher$/)).map(name => name.props.children);
+  expect(names).toEqual(['anna Teacher', 'Émile Teacher', 'Tess Teacher']);
+});

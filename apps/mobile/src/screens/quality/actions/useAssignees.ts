@@ -1,14 +1,12 @@
 import type { Choice } from '@/components/ui';
 import { ROLE_LABELS } from '@/config/labels';
-import { useWholeList } from '@/hooks/useApiList';
-import { useMembership } from '@/store/session';
+import { useMembers } from '@/screens/roster/useMembers';
 import type { ActionItem } from '@sprout/core';
 
 /** Who can be asked to fix an item: its class's teachers and the principals. */
 export function useAssignees({ classId, assigneeId, assigneeName }: ActionItem): Choice[] {
-  const active = { kindergartenId: useMembership().kindergartenId, status: 'active' } as const;
-  const teachers = useWholeList('listMemberships', { ...active, role: 'teacher', classId });
-  const principals = useWholeList('listMemberships', { ...active, role: 'principal' });
+  const teachers = useMembers({ status: 'active', role: 'teacher', classId });
+  const principals = useMembers({ status: 'active', role: 'principal' });
 
   const choices = new Map<string, Omit<Choice, 'value'>>([['', { label: 'Class teachers' }]]);
   if (assigneeId && assigneeName) choices.set(assigneeId, { label: assigneeName });
