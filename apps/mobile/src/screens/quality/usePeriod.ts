@@ -4,7 +4,8 @@ import type { Choice } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useToday } from '@/hooks/useToday';
 import { useMembership } from '@/store/session';
-import { currentTerm, lastDayOf, plusDays, plusMonths, type Term } from '@sprout/core';
+import { shortDay } from '@/utils/dates';
+import { hasEnded, lastDayOf, plusDays, plusMonths, type Term } from '@sprout/core';
 
 export interface DateRange {
   from?: string;
@@ -30,12 +31,21 @@ export function periodChoices(terms: Term[], today: string): PeriodChoice[] {
     from: term.startsOn,
     to: lastDayOf(terms, term) ?? undefined,
   });
-  const current = currentTerm(terms, today);
+  const begun = terms.filter(term => term.startsOn <= today);
+  const latest = begun.at(-1);
+  const running = latest && !hasEnded(terms, latest, today) ? latest : undefined;
+  // Between terms it runs on, so that today's visit is never outside the opening period.
+  const opening = (term: Term): PeriodChoice =>
+    running
+      ? { value: THIS_TERM, label: 'This term', hint: term.name, range: rangeOf(term) }
+      : {
+          value: THIS_TERM,
+          label: `Since ${shortDay(term.startsOn)}`,
+          range: { from: term.startsOn },
+        };
   const thisMonth = `${today.slice(0, 7)}-01`;
   return [
-    ...(current
-      ? [{ value: THIS_TERM, label: 'This term', hint: current.name, range: rangeOf(current) }]
-      : []),
+    ...(latest ? [opening(latest)] : []),
     { value: 'month', label: 'This month', range: { from: thisMonth } },
     {
       value: 'lastMonth',
@@ -44,8 +54,8 @@ export function periodChoices(terms: Term[], today: string): PeriodChoice[] {
     },
     { value: 'year', label: 'Last 12 months', range: { from: plusMonths(thisMonth, -11) } },
     { value: ALL_TIME, label: 'All time', range: {} },
-    ...terms
-      .filter(term => term !== current && term.startsOn <= today)
+    ...begun
+      .filter(term => term !== running)
       .reverse()
       .map(term => ({ value: term.id, label: term.name, range: rangeOf(term) })),
   ];

@@ -85,3 +85,18 @@ test.each([
 ] as const)('%s from %s reads “%s”', (repeat, firstDueOn, text) => {
   expect(rhythmText(repeat, firstDueOn)).toBe(text);
 });
+
+test('between terms the opening period still holds today', () => {
+  const term = {
+    id: 't',
+    kindergartenId: 'k',
+    name: 'Spring',
+    startsOn: '2028-02-15',
+    endsOn: '2028-05-31',
+  };
+
+  const after = periodChoices([term], '2028-06-10');
+  expect(after[0].range).toEqual({ from: '2028-02-15' });
+  expect(after.at(-1)).toMatchObject({ label: 'Spring', range: { to: '2028-05-31' } });
+  expect(periodChoices([term], '2028-02-01').map(({ label }) => label)).not.toContain('This term');
+});
