@@ -17,14 +17,15 @@ export async function addShortFramework(school: School) {
       },
     ],
   });
-  const [{ name: term }] = (await principal.api.listTerms({ kindergartenId })).items;
+  const [{ id: termId, name: term }] = (await principal.api.listTerms({ kindergartenId })).items;
   const place = { childId, frameworkId: framework.id, term };
   const target: AssessmentTarget = {
     kind: 'assessment',
     ...place,
+    termId,
     classId,
     version: 1,
     label: 'Amara O.',
   };
-  return { place, target, sheetInput: { id: classId, frameworkId: framework.id, term } };
+  return { place, target, sheetInput: { id: classId, frameworkId: framework.id, term: termId } };
 }

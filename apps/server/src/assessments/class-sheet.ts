@@ -23,8 +23,9 @@ export async function openClassSheet(
 }
 
 /**
- * A class's children by name. Once the term has ended that includes those who were assessed in it
- * and have since moved or left, as far as the caller may still see them.
+ * A class's children by name. An archived child is there only with an assessment, which can then
+ * still be corrected. Once the term has ended it also has those who were assessed in it and have
+ * since moved, as far as the caller may still see them.
  */
 export async function classInTerm(
   ctx: Context,
@@ -38,7 +39,19 @@ export async function classInTerm(
     .selectFrom('children')
     .select('id')
     .where('classId', '=', id)
-    .where('archived', '=', 0);
+    .where(eb =>
+      eb.or([
+        eb('archived', '=', 0),
+        eb.exists(
+          eb
+            .selectFrom('assessments')
+            .select('assessments.id')
+            .whereRef('childId', '=', 'children.id')
+            .where('frameworkId', '=', frameworkId)
+            .where('termId', '=', term?.id ?? '')
+        ),
+      ])
+    );
   if (term && ended) {
     ids = ids.union(
       db

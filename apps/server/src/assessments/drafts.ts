@@ -110,7 +110,7 @@ export const draftHandlers = {
       if ((input.frameworkVersion ?? 1) > framework.version)
         throw badField('frameworkVersion', `There is no version ${input.frameworkVersion}`);
 
-      const term = await findOrAddTerm(ctx, child.kindergartenId, input.term);
+      const term = await findOrAddTerm(ctx, child.kindergartenId, input);
       const existing = await db
         .selectFrom('assessments')
         .selectAll()

@@ -44,7 +44,10 @@ async function progressOf(
   );
 }
 
-/** The caller's classes whose assessments are unfinished in the current term. Empty for a parent. */
+/**
+ * The caller's classes whose assessments are unfinished in the current term, then those with drafts
+ * left from the term before. Empty for a parent.
+ */
 export async function assessmentTasks(
   ctx: Context,
   kindergartenId: string,
@@ -75,23 +78,32 @@ export async function assessmentTasks(
     .execute();
   if (classes.length === 0) return [];
   const frameworks = await frameworksInUse(db, kindergartenId);
-  const progress = await progressOf(
-    db,
-    classes.map(({ id }) => id),
-    term.id
-  );
-  const ended = hasEnded(terms, term, today);
-  const takesNewDrafts = (frameworkId: string): boolean =>
-    !ended && frameworks.some(framework => framework.id === frameworkId);
+  const classIds = classes.map(({ id }) => id);
 
-  return classes.flatMap(({ id, name, ageBand, childCount }) => {
-    const usual = defaultFramework(frameworks, ageBand);
-    const unstarted = usual ? [{ frameworkId: usual.id, submitted: 0, drafts: 0 }] : [];
-    return (progress.get(id) ?? unstarted)
-      .filter(
-        ({ frameworkId, submitted, drafts }) =>
-          drafts > 0 || (submitted < childCount && takesNewDrafts(frameworkId))
-      )
-      .map(each => ({ classId: id, className: name, term: term.name, childCount, ...each }));
-  });
+  const tasksIn = async (during: Term): Promise<AssessmentTask[]> => {
+    const progress = await progressOf(db, classIds, during.id);
+    const open = during === term && !hasEnded(terms, term, today);
+    const takesNewDrafts = (frameworkId: string): boolean =>
+      open && frameworks.some(framework => framework.id === frameworkId);
+
+    return classes.flatMap(({ id, name, ageBand, childCount }) => {
+      const usual = defaultFramework(frameworks, ageBand);
+      const unstarted = usual ? [{ frameworkId: usual.id, submitted: 0, drafts: 0 }] : [];
+      return (progress.get(id) ?? unstarted)
+        .filter(
+          ({ frameworkId, submitted, drafts }) =>
+            drafts > 0 || (submitted < childCount && takesNewDrafts(frameworkId))
+        )
+        .map(each => ({
+          classId: id,
+          className: name,
+          term: during.name,
+          termId: during.id,
+          childCount,
+          ...each,
+        }));
+    });
+  };
+  const previous = terms[terms.indexOf(term) - 1];
+  return [...(await tasksIn(term)), ...(previous ? await tasksIn(previous) : [])];
 }

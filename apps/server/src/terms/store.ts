@@ -17,14 +17,14 @@ export const termsOf = (db: Db, kindergartenId: string): Promise<Term[]> =>
     .orderBy('seq')
     .execute();
 
-/** By its present or a former name, ignoring case and spacing. */
+/** By its id, or by its present or a former name, ignoring case and spacing. */
 export const findTerm = (db: Db, kindergartenId: string, name: string): Promise<Term | undefined> =>
   db
     .selectFrom('termNames')
     .innerJoin('terms', 'terms.id', 'termId')
     .select(TERM_COLUMNS)
     .where('termNames.kindergartenId', '=', kindergartenId)
-    .where('nameKey', '=', nameKey(name))
+    .where(eb => eb.or([eb('nameKey', '=', nameKey(name)), eb('termId', '=', name)]))
     .executeTakeFirst();
 
 /** Makes a term answer to its present name, as well as to any earlier ones. */
@@ -44,12 +44,13 @@ export async function insertTerm(ctx: WriteContext, term: Term): Promise<Term> {
   return term;
 }
 
-/** A name that matches no term adds one that starts today. */
+/** The id counts while its term exists. A name that matches no term adds one that starts today. */
 export const findOrAddTerm = async (
   ctx: WriteContext,
   kindergartenId: string,
-  name: string
+  { term: name, termId }: { term: string; termId?: string }
 ): Promise<Term> =>
+  (termId === undefined ? undefined : await findTerm(ctx.db, kindergartenId, termId)) ??
   (await findTerm(ctx.db, kindergartenId, name)) ??
   insertTerm(ctx, {
     id: randomUUID(),

@@ -147,8 +147,14 @@ test('Home shows the framework that a class is using until every child is submit
   expect(await tasksOf(parent)).toEqual([]);
 
   await assess(all(3));
-  await teacher.api.createAssessment({ ...place, childId: ben.id });
-  const task = { classId, className: 'Sunflower', term: 'Spring', frameworkId: place.frameworkId };
+  const { termId } = await teacher.api.createAssessment({ ...place, childId: ben.id });
+  const task = {
+    classId,
+    className: 'Sunflower',
+    term: 'Spring',
+    termId,
+    frameworkId: place.frameworkId,
+  };
   expect(await tasksOf(teacher)).toEqual([{ ...task, childCount: 2, submitted: 1, drafts: 1 }]);
 
   await assess(all(3), { childId: ben.id });
@@ -161,4 +167,15 @@ test('Home shows the framework that a class is using until every child is submit
   await tasksOf(teacher);
   backend.setTime('2027-07-01T08:00:00Z');
   expect(await tasksOf(teacher)).toEqual([]);
+});
+
+test('Home keeps last term while it has drafts', async () => {
+  const { teacher, kindergartenId, place, assess } = await setUpAssessments();
+  const termsDue = async () =>
+    (await teacher.api.getHome({ kindergartenId })).assessments.map(({ term }) => term);
+
+  await teacher.api.createAssessment({ ...place, term: 'Autumn' });
+  expect(await termsDue()).toEqual(['Spring', 'Autumn']);
+  await assess(all(3), { term: 'Autumn' });
+  expect(await termsDue()).toEqual(['Spring']);
 });

@@ -132,6 +132,7 @@ export const assessmentTaskSchema = z.object({
   classId: str,
   className: str,
   term: str,
+  termId: str,
   frameworkId: str,
   childCount: num,
   submitted: num,
@@ -145,6 +146,7 @@ const edits = {
   commentWas: noteField.nullish(),
 };
 const savedAssessment = assessmentSchema.extend(conflictsField);
+/** A term is given by its id, or by its present or a former name. */
 const frameworkAndTerm = { frameworkId: idField, term: nameField };
 const summaryInput = z.object({ ...frameworkAndTerm, classId: idField.optional() });
 
@@ -156,6 +158,8 @@ export const assessmentOperations = {
       id: newIdField,
       childId: idField,
       ...frameworkAndTerm,
+      /** Counts before the name, which may have passed to another term while a draft waited. */
+      termId: idField.optional(),
       frameworkVersion: versionField.optional(),
       ...edits,
     }),

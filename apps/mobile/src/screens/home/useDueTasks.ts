@@ -50,7 +50,10 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
       key: record.id,
       icon: 'clipboard-outline',
       title: record.templateName,
-      subtitle: record.className,
+      subtitle: dotted(
+        record.className,
+        record.overdue && record.dueOn && `due ${shortDay(record.dueOn)}`
+      ),
       badge: recordBadge(record, today),
       onPress: () => navigation.navigate('QualityForm', { recordId: record.id }),
     }));
@@ -71,14 +74,30 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
     ];
   });
 
-  const classes = assessments.map(({ classId, className, term, frameworkId }, index): DueTask => ({
-    key: `${classId} ${frameworkId}`,
-    icon: 'trending-up',
-    title: `${term} assessments`,
-    subtitle: dotted(className, progressOf(assessments.slice(index, index + 1))),
-    onPress: () => navigation.navigate('ClassAssessments', { classId, term, frameworkId }),
-  }));
-  const [firstClass, secondClass] = classes;
+  const classTask = (task: AssessmentTask): DueTask => {
+    const { classId, termId: term, frameworkId } = task;
+    return {
+      key: `${term} ${classId} ${frameworkId}`,
+      icon: 'trending-up',
+      title: `${task.term} assessments`,
+      subtitle: dotted(task.className, progressOf([task])),
+      onPress: () => navigation.navigate('ClassAssessments', { classId, term, frameworkId }),
+    };
+  };
+  const rounds = [...new Set(assessments.map(task => task.termId))].flatMap((term): DueTask[] => {
+    const inTerm = assessments.filter(task => task.termId === term);
+    const [first] = inTerm;
+    const classCount = new Set(inTerm.map(task => task.classId)).size;
+    if (!principal || !first || classCount === 1) return inTerm.map(classTask);
+    return [
+      {
+        ...classTask(first),
+        subtitle: dotted(`${classCount} classes to finish`, progressOf(inTerm)),
+        onPress: () =>
+          navigation.navigate('AssessmentSummary', { term, frameworkId: first.frameworkId }),
+      },
+    ];
+  });
 
   const tasks: (DueTask | false)[] = [
     termEnded && {
@@ -98,15 +117,7 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
       },
     ...records,
     ...unsent,
-    ...(principal && firstClass && secondClass
-      ? [
-          {
-            ...firstClass,
-            subtitle: dotted(countOf(classes.length, 'class', 'classes'), progressOf(assessments)),
-            onPress: () => navigation.navigate('AssessmentSummary'),
-          },
-        ]
-      : classes),
+    ...rounds,
     open > 0 && {
       key: 'actions',
       icon: 'flag-outline',

@@ -24,7 +24,7 @@ export const ChildAssessments = ({ childId }: ChildAssessmentsProps) => {
   const frameworks = useForms('framework').data;
   const mayAssess = role !== 'parent' && child !== undefined && !child.archived;
 
-  const row = ({ term, frameworkId, reportId, submittedAt, scores }: Assessment) => (
+  const row = ({ term, termId, frameworkId, reportId, submittedAt, scores }: Assessment) => (
     <ListRow
       icon={reportId ? 'document-text-outline' : 'create-outline'}
       title={term}
@@ -38,7 +38,7 @@ export const ChildAssessments = ({ childId }: ChildAssessmentsProps) => {
       onPress={() =>
         reportId
           ? navigation.navigate('Report', { reportId })
-          : navigation.navigate('AssessmentForm', { childId, frameworkId, term })
+          : navigation.navigate('AssessmentForm', { childId, frameworkId, term: termId })
       }
     />
   );

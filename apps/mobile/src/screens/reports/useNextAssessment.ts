@@ -18,8 +18,8 @@ export function useNextAssessment(
   if (typeof round !== 'object') return { title: 'Start an assessment', done: false };
 
   const { term, framework } = round;
-  const isCurrent = (each: Pick<Assessment, 'childId' | 'frameworkId' | 'term'>): boolean =>
-    each.childId === child.id && each.frameworkId === framework.id && each.term === term.name;
+  const isCurrent = (each: Pick<Assessment, 'childId' | 'frameworkId' | 'termId'>): boolean =>
+    each.childId === child.id && each.frameworkId === framework.id && each.termId === term.id;
   const stored = assessments.find(isCurrent);
   if (stored?.status === 'submitted')
     return { title: 'Assess another term or framework', done: true };

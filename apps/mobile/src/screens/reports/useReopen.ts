@@ -19,7 +19,7 @@ function consequences(books: readonly GrowthBook[]): string {
 
 /** Asks first, naming the growth books that hold the report at this moment. */
 export function useReopen(report: Report): { reopen: () => Promise<void>; busy: boolean } {
-  const { id: reportId, assessmentId, childId, frameworkId, term } = report;
+  const { id: reportId, assessmentId, childId, frameworkId, termId: term } = report;
   const navigation = useNavigation<RouteProps<'Report'>['navigation']>();
   const books = useWholeList('listGrowthBooks', { childId, reportId });
   const write = useApiWrite('reopenAssessment');

@@ -13,7 +13,7 @@ export const AssessmentFormScreen = ({ route: { params } }: RouteProps<'Assessme
   return (
     <RoundGate
       title={child.data?.name ?? 'Assessment'}
-      query={child.data ? round : firstMissing(child)}
+      query={child.data ? round : { ...firstMissing(child), settled: false }}
     >
       {found => child.data && <ChildAssessment round={found} child={child.data} />}
     </RoundGate>

@@ -7,7 +7,7 @@ import { longDay } from '@/utils/dates';
 
 import { ScoredAttention } from './ScoredAttention';
 import { useAttentionDraft } from './useAttention';
-import { KINDS } from './wording';
+import { KINDS, refusalText } from './wording';
 
 interface AttentionCardProps {
   target: Draft['target'];
@@ -34,7 +34,7 @@ export const AttentionCard = ({ target }: AttentionCardProps) => {
   return (
     <Card role="group" aria-label={target.label} className="pt-1">
       <ListRow icon={icon} title={target.label} subtitle={name} />
-      <InlineMessage text={refusal && `Not sent: ${refusal.message}`} />
+      <InlineMessage text={refusal && refusalText(refusal)} />
       {draft.kind === 'scored' ? (
         <ScoredAttention draft={draft} />
       ) : (

@@ -63,7 +63,7 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
     if (!listed) await one('getQualityTemplate', { id, version });
   }
 
-  const term = currentTerm(terms, todayOf(session))?.name;
+  const term = currentTerm(terms, todayOf(session))?.id;
   for (const group of classes.filter(({ archived }) => !archived)) {
     await Promise.all([
       all('listChildren', { classId: group.id }),

@@ -23,7 +23,7 @@ export const forgetServerCopies = (): void => offSheet.clear();
 
 const sheetKey = (
   scope: string,
-  { classId: id, frameworkId, term }: AssessmentTarget
+  { classId: id, frameworkId, termId: term }: AssessmentTarget
 ): CacheKey => [scope, 'getClassSheet', 'one', { id, frameworkId, term }];
 
 const recordKey = (scope: string, id: string): CacheKey => [
@@ -55,7 +55,7 @@ export function putAssessment(
   for (const query of cachedQueries(scope, 'getClassSheet')) {
     const key = keyOf(query);
     const { frameworkId, term } = (key[3] ?? {}) as Partial<AssessmentTarget>;
-    if (frameworkId !== target.frameworkId || term !== target.term) continue;
+    if (frameworkId !== target.frameworkId || term !== target.termId) continue;
     markOvertaken(key);
     const rows = (query.state.data as ClassSheet | undefined)?.rows;
     if (!rows?.some(({ child }) => child.id === target.childId)) continue;

@@ -16,7 +16,7 @@ interface SummaryProps {
 }
 
 export const Summary = ({ round, classId }: SummaryProps) => {
-  const input = { frameworkId: round.framework.id, term: round.term.name, classId };
+  const input = { frameworkId: round.framework.id, term: round.term.id, classId };
   const query = useApiQuery('getAssessmentSummary', input);
 
   return (

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { EmptyState, QueryView, Screen } from '@/components/common';
-import type { QueryState } from '@/components/common/QueryView';
+import type { RouteProps } from '@/navigation/types';
 import { useMembership } from '@/store/session';
 
-import type { Lack, Round } from './useRound';
+import type { Round, RoundQuery } from './useRound';
 
 interface RoundGateProps {
   title: string;
-  query: QueryState<Round | Lack>;
+  query: RoundQuery;
   children: (round: Round) => ReactNode;
 }
 
@@ -20,9 +20,16 @@ const LACKS = {
 
 /** Draws its children's screen once there is a round, and until then the reason why not. */
 export const RoundGate = ({ title, query, children }: RoundGateProps): ReactNode => {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RouteProps<'ClassAssessments'>['navigation']>();
   const mayAdd = useMembership().role === 'principal';
   const round = query.data;
+  const shown = query.settled && typeof round === 'object' ? round : undefined;
+  const [term, frameworkId] = [shown?.term.id, shown?.framework.id];
+  // The defaults become the choice, so that a new term or framework never swaps an open form.
+  useEffect(() => {
+    if (term) navigation.setParams({ term, frameworkId });
+  }, [navigation, term, frameworkId]);
+
   if (typeof round === 'object') return children(round);
 
   return (

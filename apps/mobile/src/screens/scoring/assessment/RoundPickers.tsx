@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ChipRow, SelectChip } from '@/components/ui';
+import { namedChoices } from '@/config/labels';
 import type { RouteProps } from '@/navigation/types';
 
 import type { Round } from './useRound';
@@ -17,13 +18,13 @@ export const RoundPickers = ({ round }: RoundPickersProps) => {
     <ChipRow>
       <SelectChip
         label="Term"
-        options={round.terms.map(({ name }) => ({ value: name, label: name })).reverse()}
-        value={round.term.name}
+        options={namedChoices(round.terms).reverse()}
+        value={round.term.id}
         onChange={term => navigation.setParams({ term })}
       />
       <SelectChip
         label="Framework"
-        options={round.frameworks.map(({ id, name }) => ({ value: id, label: name }))}
+        options={namedChoices(round.frameworks)}
         value={round.framework.id}
         onChange={frameworkId => navigation.setParams({ frameworkId })}
       />

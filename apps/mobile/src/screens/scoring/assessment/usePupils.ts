@@ -31,18 +31,22 @@ export const isPresent = ({ child, target }: Pupil): boolean =>
   !child.archived && child.classId === target.classId;
 
 export const formParamsOf = ({
-  target: { childId, frameworkId, term },
+  target: { childId, frameworkId, termId: term },
 }: Pupil): ScoringParams['AssessmentForm'] => ({ childId, frameworkId, term });
 
 const NO_SCORES: Pupil['lastScores'] = [];
 
-export function usePupils({ schoolClass, framework, term: { name: term } }: Round): Pupils {
+export function usePupils({
+  schoolClass,
+  framework,
+  term: { id: termId, name: term },
+}: Round): Pupils {
   const [classId, frameworkId, latest] = [schoolClass.id, framework.id, framework.version];
   const olderVersions = useQueueValue(() => {
     const versions: Record<string, number> = {};
     for (const { target } of ownDrafts()) {
       if (target.kind !== 'assessment' || target.version === latest) continue;
-      if (target.frameworkId === frameworkId && target.term === term)
+      if (target.frameworkId === frameworkId && target.termId === termId)
         versions[target.childId] = target.version;
     }
     return versions;
@@ -58,16 +62,17 @@ export function usePupils({ schoolClass, framework, term: { name: term } }: Roun
         classId,
         frameworkId,
         version: row?.assessment?.frameworkVersion ?? olderVersions[child.id] ?? latest,
+        termId,
         term,
         label: dotted(child.name, term),
       },
     }),
-    [classId, frameworkId, term, latest, olderVersions]
+    [classId, frameworkId, termId, term, latest, olderVersions]
   );
 
   const sheet = useApiQuery(
     'getClassSheet',
-    { id: classId, frameworkId, term },
+    { id: classId, frameworkId, term: termId },
     {
       select: useCallback(
         ({ rows }: { rows: ClassSheetRow[] }) => rows.map(row => pupilOf(row.child, row)),

@@ -17,6 +17,7 @@ import {
 import { firstMissing } from '../form/firstMissing';
 
 export interface RoundChoice {
+  /** Its id. An address written by hand may give its name. */
   term?: string;
   frameworkId?: string;
 }
@@ -33,11 +34,13 @@ export interface Round {
 /** What the principal has yet to add before anybody can be assessed. */
 export type Lack = 'framework' | 'term';
 
+export interface RoundQuery extends QueryState<Round | Lack> {
+  /** False while the cached terms and frameworks are being checked with the server. */
+  settled: boolean;
+}
+
 /** Unless chosen, the term is the current one and the framework that of the class's age band. */
-export function useRound(
-  classId: string | undefined,
-  choice: RoundChoice
-): QueryState<Round | Lack> {
+export function useRound(classId: string | undefined, choice: RoundChoice): RoundQuery {
   const { kindergartenId } = useMembership();
   const today = useToday();
   const room = useApiQuery('getClass', classId ? { id: classId } : null);
@@ -52,11 +55,13 @@ export function useRound(
       frameworks.find(({ id }) => id === choice.frameworkId) ??
       defaultFramework(frameworks, schoolClass.ageBand);
     const term =
-      terms.find(({ name }) => nameKey(name) === nameKey(choice.term ?? '')) ??
-      currentTerm(terms, today);
+      terms.find(
+        ({ id, name }) => id === choice.term || nameKey(name) === nameKey(choice.term ?? '')
+      ) ?? currentTerm(terms, today);
     if (!framework) return 'framework';
     return term ? { schoolClass, term, framework, terms, frameworks } : 'term';
   }, [schoolClass, terms, all, choice.frameworkId, choice.term, today]);
 
-  return { ...firstMissing(room, termList, frameworkList), data };
+  const settled = !termList.isFetching && !frameworkList.isFetching;
+  return { ...firstMissing(room, termList, frameworkList), data, settled };
 }

@@ -34,7 +34,9 @@ export const ByChild = memo(
     );
     const rows = pupils.flatMap((pupil, index) => {
       const standing = standings[index];
-      return standing ? [{ id: pupil.child.id, pupil, standing }] : [];
+      // A child who has left is no longer due, so only their report is listed.
+      const listed = standing && (!pupil.child.archived || standing.stage === 'submitted');
+      return listed ? [{ id: pupil.child.id, pupil, standing }] : [];
     });
     const at = (stage: Standing['stage']): Pupil[] =>
       rows.filter(row => row.standing.stage === stage).map(row => row.pupil);

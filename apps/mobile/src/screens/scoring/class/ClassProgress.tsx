@@ -16,7 +16,7 @@ export const ClassProgress = ({ round, submitted, total }: ClassProgressProps) =
   const navigation = useNavigation();
   const pdf = useDownload('getClassReportsPdf');
   const classId = round.schoolClass.id;
-  const chosen = { frameworkId: round.framework.id, term: round.term.name };
+  const chosen = { frameworkId: round.framework.id, term: round.term.id };
 
   return (
     <Card>

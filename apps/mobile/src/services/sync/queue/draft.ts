@@ -16,6 +16,8 @@ const targetSchema = z.discriminatedUnion('kind', [
     kind: z.literal('assessment'),
     childId: text,
     frameworkId: text,
+    termId: text,
+    /** The name that it had, which brings the term back if it is deleted while the draft waits. */
     term: text,
     ...onForm,
   }),
@@ -137,7 +139,7 @@ export const decodeDraft = (stored: string): Draft | null =>
 export function draftKey(target: Draft['target']): string {
   if (target.kind === 'observation') return `observation/${target.id}`;
   if (target.kind === 'quality') return `quality/${target.recordId}`;
-  return `assessment/${target.childId}/${target.frameworkId}/${target.term}`;
+  return `assessment/${target.childId}/${target.frameworkId}/${target.termId}`;
 }
 
 export const needsAttention = (draft: Draft): boolean =>

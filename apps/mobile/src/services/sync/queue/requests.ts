@@ -46,7 +46,7 @@ function existing<Saved>(saved: Saved | undefined): Saved {
 async function sendAssessment(
   api: Api,
   { serverId }: ScoredDraft,
-  { childId, frameworkId, term, version }: AssessmentTarget,
+  { childId, frameworkId, term, termId, version }: AssessmentTarget,
   { key, step, changes }: Frozen
 ): Promise<Answer> {
   const options: CallOptions = { idempotencyKey: key };
@@ -60,7 +60,7 @@ async function sendAssessment(
     comment: changes.comment?.to,
     commentWas: changes.comment?.was,
   };
-  const place = { childId, frameworkId, term, frameworkVersion: version };
+  const place = { childId, frameworkId, term, termId, frameworkVersion: version };
   const { conflicts, ...assessment } = existing(
     await (step === 'create'
       ? api.createAssessment({ ...edits, ...place }, options)

@@ -14,7 +14,7 @@ import { LINES, User } from './user';
 import { assertNothingLost, assertSubmitCameLast } from './verdict';
 
 const ACTIONS = 36;
-const TERM = 'Spring';
+const TERM = { term: 'Spring', termId: randomUUID() };
 
 /** A server with two teachers of one class, a framework and a self-check, for many schedules. */
 export async function createStage() {
@@ -47,7 +47,7 @@ async function play(stage: Stage, scheduler: Scheduler) {
   const recordId = randomUUID();
   const common = { classId, version: 1, label: '' };
   const targets: DraftTarget[] = [
-    { kind: 'assessment', childId, frameworkId: stage.framework.id, term: TERM, ...common },
+    { kind: 'assessment', childId, frameworkId: stage.framework.id, ...TERM, ...common },
     { kind: 'quality', recordId, templateId: stage.template.id, ...common },
   ];
   const [assessmentKey, qualityKey] = targets.map(draftKey);
