@@ -8,6 +8,7 @@ import { newId } from '@/utils/ids';
 
 import { shrinkCache } from './cache/persistence';
 import { joinOtherTabs } from './other-tabs';
+import { refreshQueries } from './query-client';
 import { draftKey, isSendable, needsAttention } from './queue/draft';
 import { DraftStore } from './queue/draft-store';
 import type { Clock, Receipt } from './queue/ports';
@@ -84,7 +85,11 @@ export async function openQueue(session: SessionState): Promise<void> {
   const prefix = `${PREFIX}${accountOf(session)}/`;
 
   const tabs = joinOtherTabs<TabNews>(prefix, news => {
-    if ('receipt' in news) return applyReceipt(news.receipt);
+    if ('receipt' in news) {
+      applyReceipt(news.receipt);
+      // Two tabs' receipts can cross, so this one may be older than what it replaced.
+      return void refreshQueries(['getQualityRecord', 'getClassSheet']);
+    }
     sender.linger(news.stored, OTHER_TAB_MS);
     void store.reread(news.stored);
   });
