@@ -1,10 +1,14 @@
+import { sql } from 'kysely';
+
 import { badField, noAccess } from '@sprout/core';
 
 import { openAssessment, presentAssessment, readAssessment, selectAssessments } from './store';
 import { demandReach, findReach, open, within } from '../access';
-import { fetchPage, mapPage, newestFirst } from '../db/paging';
+import { fetchPage, mapPage, newestFirst, pageQuery } from '../db/paging';
 import { read } from '../kernel/handler';
 import { findTerm } from '../terms/store';
+
+const NEWEST = newestFirst('assessments');
 
 export const readingHandlers = {
   ...read('getAssessment', {
@@ -31,21 +35,26 @@ export const readingHandlers = {
         .where(eb => eb.or([eb('status', '=', 'submitted'), within(writable, 'children.classId')]));
 
       if (childId !== undefined) query = query.where('assessments.childId', '=', childId);
-      if (classId !== undefined) {
-        const present = db.selectFrom('children').select('id').where('classId', '=', classId);
-        query = query.where(eb =>
-          eb.or([
-            eb('assessments.classId', '=', classId).and('status', '=', 'submitted'),
-            eb('assessments.childId', 'in', present).and('status', '=', 'draft'),
-          ])
-        );
-      }
       if (termName !== undefined) {
         const term = await findTerm(db, kindergartenId, termName);
         if (!term) return { items: [], nextCursor: null };
         query = query.where('termId', '=', term.id);
       }
-      return mapPage(await fetchPage(query, page, newestFirst('assessments')), presentAssessment);
+      if (classId !== undefined) {
+        // Each half has its own index. Joined by OR, they would read the class's whole history.
+        const ids = query.clearSelect().select('assessments.id');
+        const made = ids
+          .where('assessments.classId', '=', classId)
+          .where('status', '=', 'submitted');
+        const drafts = ids.where('children.classId', '=', classId).where('submittedAt', 'is', null);
+        query = selectAssessments(db).where(
+          sql<boolean>`assessments.id in (
+            select id from ${pageQuery(made, page, NEWEST)} made
+            union all select id from ${drafts} drafts
+          )`
+        );
+      }
+      return mapPage(await fetchPage(query, page, NEWEST), presentAssessment);
     },
   }),
 };

@@ -7,6 +7,7 @@ import { demandReach, within } from '../access';
 import { fromJson } from '../db/tables/common';
 import type { Cell, Sheet } from '../files/export-table';
 import { timeZoneOf, type Context } from '../kernel/context';
+import { mapInTurns } from '../kernel/take-turns';
 
 const figureCell = (decimal: number | null): Cell => (decimal === null ? null : { decimal });
 
@@ -61,7 +62,7 @@ export async function childrenSheet(
   const outline = outlineOf(versions);
   const timeZone = timeZoneOf(ctx, kindergartenId);
 
-  for (const { id, name, birthDate, status } of visible) {
+  await mapInTurns(visible, ({ id, name, birthDate, status }) => {
     const submission = submissions.get(id);
     const unsubmitted =
       status === 'draft' ? 'Draft' : status ? 'Assessed in another class' : 'Not started';
@@ -74,7 +75,7 @@ export async function childrenSheet(
         submission ? { date: dateIn(timeZone, Date.parse(submission.createdAt)) } : null,
         ...resultCells(outline, submission),
       ]);
-  }
+  });
 
   const names = new Map(outline.domains.map(({ id, name }) => [id, name]));
   return {

@@ -5,6 +5,7 @@ import { addCounts, averagesOf, countLevels, domainMeans, joinAverages, spreadOf
 import { outlineOf } from './versions';
 import { within } from '../access';
 import type { Db } from '../db/database';
+import { mapInTurns } from '../kernel/take-turns';
 
 /** The nearest earlier term in which the classes in view had reports on this framework, with those reports. */
 async function previousRound(
@@ -42,7 +43,7 @@ export async function summarise(
   const previous = await previousRound(db, subject, earlier);
   const earlierReports = byClass(previous.reports);
 
-  const tallies = classes.map(each => ({
+  const tallies = await mapInTurns(classes, each => ({
     ...each,
     now: averagesOf(each.submissions),
     before: averagesOf(earlierReports.get(each.classId) ?? []),
@@ -61,7 +62,7 @@ export async function summarise(
 
   return {
     previousTerm: previous.term?.name ?? null,
-    classes: tallies.map(each => ({
+    classes: await mapInTurns(tallies, each => ({
       classId: each.classId,
       className: each.className,
       usesFramework: each.usesFramework,

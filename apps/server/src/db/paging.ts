@@ -4,6 +4,8 @@ import { badField, isStorable, type Page } from '@sprout/core';
 
 import type { Db } from './database';
 import { precompiled, type QueryArgs } from './precompiled';
+import { Serialised } from './serialised';
+import { toJson, type Json } from './tables/common';
 
 export interface PageRequest {
   limit: number;
@@ -23,8 +25,11 @@ export const newestFirst = (table: string): Ordering => ({
 
 const columnName = (reference: string): string => reference.slice(reference.indexOf('.') + 1);
 
+// Stored text never holds NUL, so it can separate the values.
+const cursorAt = (key: readonly (string | number)[]): string =>
+  Buffer.from(key.join('\0')).toString('base64url');
+
 function readCursor(cursor: string, { by }: Ordering): (string | number)[] {
-  // Stored text never holds NUL, so it can separate the values.
   const parts = Buffer.from(cursor, 'base64url').toString().split('\0');
   const values = parts.map((part, index) =>
     columnName(by[index] ?? '') === 'seq' ? Number(part) : part
@@ -67,8 +72,7 @@ function pageFrom<Row>(items: Row[], { limit }: PageRequest, { by }: Ordering): 
   if (items.length <= limit) return { items, nextCursor: null };
   items.pop();
   const last = items.at(-1) as Record<string, string | number>;
-  const key = by.map(column => last[columnName(column)]).join('\0');
-  return { items, nextCursor: Buffer.from(key).toString('base64url') };
+  return { items, nextCursor: cursorAt(by.map(column => last[columnName(column)]!)) };
 }
 
 /** One page of a query, found by key, so that a late page costs what the first does. */
@@ -76,10 +80,16 @@ export const fetchPage = async <DB, TB extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, TB, Row>,
   page: PageRequest,
   ordering: Ordering
-): Promise<Page<Row>> =>
-  pageFrom(await narrow(query, windowOf(page, ordering), ordering).execute(), page, ordering);
+): Promise<Page<Row>> => pageFrom(await pageQuery(query, page, ordering).execute(), page, ordering);
 
-/** The same for a list on a hot path. `build` has the limits that `precompiled` sets. */
+/** The query for a page's rows, to be used inside another. */
+export const pageQuery = <DB, TB extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  page: PageRequest,
+  ordering: Ordering
+): SelectQueryBuilder<DB, TB, Row> => narrow(query, windowOf(page, ordering), ordering);
+
+/** `fetchPage` for a list on a hot path. `build` has the limits that `precompiled` sets. */
 export function precompiledPage<Args extends QueryArgs, DB, TB extends keyof DB, Row>(
   ordering: Ordering,
   build: (db: Db, args: Args) => SelectQueryBuilder<DB, TB, Row>
@@ -89,6 +99,37 @@ export function precompiledPage<Args extends QueryArgs, DB, TB extends keyof DB,
   );
   return async (db, args, page) =>
     pageFrom(await select(db, { ...args, ...windowOf(page, ordering) }), page, ordering);
+}
+
+// JSON text holds no line break of its own.
+const BETWEEN_ITEMS = ',\n';
+
+/**
+ * `precompiledPage` for a query that selects each row's answer as `json`. The database joins them,
+ * so a page crosses over as one text. The ordering's columns must hold no spaces.
+ */
+export function serialisedPage<Args extends QueryArgs, DB, TB extends keyof DB, Item>(
+  ordering: Ordering,
+  build: (db: Db, args: Args) => SelectQueryBuilder<DB, TB, { json: Json<Item> }>
+): (db: Db, args: Args, page: PageRequest) => Promise<Serialised<Page<Item>>> {
+  const key = sql`concat_ws(' ', ${sql.join(ordering.by.map(column => sql.ref(column)))})`;
+  const select = precompiled((db, args: Args & Window) =>
+    sql<{ items: string | null; keys: string | null }>`
+      select string_agg(json, ${sql.lit(BETWEEN_ITEMS)}) as items, string_agg(key, ' ') as keys
+      from ${narrow(build(db, args).select(key.as('key')), args, ordering)} page`.compile(db)
+  );
+  return async (db, args, page) => {
+    const [row] = await select(db, { ...args, ...windowOf(page, ordering) });
+    const keys = row?.keys?.split(' ') ?? [];
+    const end = page.limit * ordering.by.length;
+    let items = row?.items ?? '';
+    let nextCursor: string | null = null;
+    if (keys.length > end) {
+      items = items.slice(0, items.lastIndexOf(BETWEEN_ITEMS));
+      nextCursor = cursorAt(keys.slice(end - ordering.by.length, end));
+    }
+    return new Serialised(`{"items":[${items}],"nextCursor":${toJson(nextCursor)}}`);
+  };
 }
 
 export const mapPage = <Row, Item>(page: Page<Row>, present: (row: Row) => Item): Page<Item> => ({

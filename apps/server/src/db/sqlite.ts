@@ -1,7 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler, type QueryResult } from 'kysely';
+import {
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type LimitNode,
+  type QueryResult,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import type { Database, Db } from './database';
@@ -21,6 +27,14 @@ function connect(file: string): Sqlite.Database {
   // As in PostgreSQL.
   handle.pragma('case_sensitive_like = ON');
   return handle;
+}
+
+class QueryCompiler extends SqliteQueryCompiler {
+  /** SQLite plans a statement again on every run if its limit is a bare parameter. */
+  protected override visitLimit(node: LimitNode): void {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
 }
 
 type Prepared = (parameters: readonly unknown[]) => QueryResult<unknown>;
@@ -53,7 +67,7 @@ function queriesOn(handle: Sqlite.Database, ready: () => Promise<void> | void): 
   return queriesThrough(
     {
       createAdapter: () => new SqliteAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createQueryCompiler: () => new QueryCompiler(),
       createIntrospector: db => new SqliteIntrospector(db),
     },
     async ({ sql, parameters }) => {

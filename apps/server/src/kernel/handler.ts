@@ -1,7 +1,7 @@
 import type { ApiError, OperationName, OutputOf, ParsedInputOf, ScoreConflict } from '@sprout/core';
 
 import type { Context, WriteContext } from './context';
-import type { Serialised } from './serialised';
+import type { Serialised } from '../db/serialised';
 import type { RecordKind } from '../access';
 
 type Awaitable<T> = T | Promise<T>;

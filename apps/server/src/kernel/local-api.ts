@@ -2,7 +2,7 @@ import { apiOver, type Api } from '@sprout/core';
 
 import type { Services } from './context';
 import { dispatch } from './dispatch';
-import { Serialised } from './serialised';
+import { Serialised } from '../db/serialised';
 import type { Credentials } from '../accounts/sessions';
 
 /** The API without HTTP. `credentials` is read at each call. */

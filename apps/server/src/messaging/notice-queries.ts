@@ -44,11 +44,14 @@ async function recipientsOf(
   if (!notices[0]) return audiences;
   let query = selectRecipients(db, notices[0].kindergartenId, null)
     .leftJoin('memberClasses', 'membershipId', 'memberships.id')
-    .select(['userId', 'classId']);
+    .select(['classId', sql<string>`string_agg("userId", ',')`.as('userIds')])
+    .groupBy('classId');
   if (!audiences.has(null)) query = query.where('classId', 'in', [...audiences.keys()]);
-  for (const { userId, classId } of await query.execute()) {
-    audiences.get(null)?.add(userId);
-    audiences.get(classId)?.add(userId);
+  for (const { classId, userIds } of await query.execute()) {
+    for (const userId of userIds.split(',')) {
+      audiences.get(null)?.add(userId);
+      audiences.get(classId)?.add(userId);
+    }
   }
   return audiences;
 }

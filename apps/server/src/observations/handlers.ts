@@ -2,9 +2,8 @@ import { sql } from 'kysely';
 
 import type { Observation } from '@sprout/core';
 
-import { insertObservation, presentObservation, selectObservations, timelinePage } from './queries';
+import { insertObservation, readObservation, timelinePage } from './queries';
 import { can, demand, open } from '../access';
-import { mapPage } from '../db/paging';
 import { toJson } from '../db/tables/common';
 import { authored } from '../kernel/context';
 import { read, write } from '../kernel/handler';
@@ -34,7 +33,7 @@ export const observationHandlers = {
         photoUrls: toJson(photoUrls),
         indicatorIds: toJson(indicatorIds),
       };
-      await insertObservation(ctx.db, row);
+      const observation = await insertObservation(ctx.db, row);
       if (indicatorIds.length > 0) {
         await ctx.db
           .insertInto('observationLinks')
@@ -44,7 +43,7 @@ export const observationHandlers = {
           .execute();
       }
       await attach(ctx, { kind: 'observations', id: row.id, childId }, photoUrls, 'photoUrls');
-      return presentObservation({ ...row, authorName: ctx.caller.displayName });
+      return observation;
     },
     creates: 'observations',
     again: 'getObservation',
@@ -52,16 +51,12 @@ export const observationHandlers = {
 
   ...read('listObservations', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId),
-    run: async ({ db }, { limit, cursor, ...filter }) =>
-      mapPage(await timelinePage(db, filter, { limit, cursor }), presentObservation),
+    run: ({ db }, { limit, cursor, ...filter }) => timelinePage(db, filter, { limit, cursor }),
   }),
 
   ...read('getObservation', {
     allow: (ctx, { id }) => open(ctx, 'observations', id),
-    run: async ({ db }, { id }) =>
-      presentObservation(
-        await selectObservations(db).where('observations.id', '=', id).executeTakeFirstOrThrow()
-      ),
+    run: ({ db }, { id }) => readObservation(db, id),
   }),
 
   ...write('deleteObservation', {

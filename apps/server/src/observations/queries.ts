@@ -1,23 +1,37 @@
-import type { Observation, ParsedInputOf } from '@sprout/core';
+import { sql, type RawBuilder } from 'kysely';
+
+import { notFound, type Observation, type ParsedInputOf } from '@sprout/core';
 
 import type { Db } from '../db/database';
-import { precompiledPage, type PageRequest } from '../db/paging';
-import { precompiledInsert } from '../db/precompiled';
+import { jsonObject, storedJson } from '../db/json';
+import { serialisedPage, type PageRequest } from '../db/paging';
+import { precompiled } from '../db/precompiled';
 import type { Tables } from '../db/tables';
-import { fromJson } from '../db/tables/common';
+import { fromJson, type Json } from '../db/tables/common';
 
-export const selectObservations = (db: Db) =>
-  db
-    .selectFrom('observations')
-    .innerJoin('users', 'users.id', 'observations.createdBy')
-    .selectAll('observations')
-    .select('users.displayName as authorName');
+type Row = Tables['observations'];
 
-export const timelinePage = precompiledPage(
-  { by: ['observations.observedOn', 'observations.seq', 'observations.id'], descending: true },
+const answerOf = (db: Db): RawBuilder<Json<Observation>> =>
+  jsonObject<Observation>(db, {
+    id: 'observations.id',
+    childId: 'childId',
+    authorId: 'createdBy',
+    authorName: sql`(select "displayName" from users where users.id = observations."createdBy")`,
+    type: 'type',
+    text: 'text',
+    photoUrls: storedJson(db, 'photoUrls'),
+    indicatorIds: storedJson(db, 'indicatorIds'),
+    observedOn: 'observedOn',
+    createdAt: 'observations.createdAt',
+  });
+
+const selectAnswers = (db: Db) => db.selectFrom('observations').select(answerOf(db).as('json'));
+
+export const timelinePage = serialisedPage(
+  { by: ['observedOn', 'seq', 'id'], descending: true },
   (db, filter: Omit<ParsedInputOf<'listObservations'>, keyof PageRequest>) => {
     const { childId, indicatorId, from, to } = filter;
-    let query = selectObservations(db).where('childId', '=', childId);
+    let query = selectAnswers(db).where('childId', '=', childId);
     if (from) query = query.where('observedOn', '>=', from);
     if (to) query = query.where('observedOn', '<=', to);
     if (!indicatorId) return query;
@@ -26,30 +40,25 @@ export const timelinePage = precompiledPage(
       .select('observationId')
       .where('childId', '=', childId)
       .where('indicatorId', '=', indicatorId);
-    return query.where('observations.id', 'in', linked);
+    return query.where('id', 'in', linked);
   }
 );
 
-export const insertObservation = precompiledInsert('observations');
+const insertRow = precompiled((db, row: Pick<Row, keyof Row>) =>
+  db.insertInto('observations').values(row).returning(answerOf(db).as('json')).compile()
+);
 
-export const presentObservation = (
-  row: Tables['observations'] & { authorName: string }
-): Observation => ({
-  id: row.id,
-  childId: row.childId,
-  authorId: row.createdBy,
-  authorName: row.authorName,
-  type: row.type,
-  text: row.text,
-  photoUrls: fromJson(row.photoUrls),
-  indicatorIds: fromJson(row.indicatorIds),
-  observedOn: row.observedOn,
-  createdAt: row.createdAt,
-});
+export const insertObservation = async (db: Db, row: Row): Promise<Observation> =>
+  fromJson((await insertRow(db, row))[0]!.json);
 
 export async function observationsByIds(db: Db, ids: readonly string[]): Promise<Observation[]> {
   if (ids.length === 0) return [];
-  return (await selectObservations(db).where('observations.id', 'in', ids).execute()).map(
-    presentObservation
-  );
+  const rows = await selectAnswers(db).where('id', 'in', ids).execute();
+  return rows.map(row => fromJson(row.json));
+}
+
+export async function readObservation(db: Db, id: string): Promise<Observation> {
+  const [observation] = await observationsByIds(db, [id]);
+  if (!observation) throw notFound('observation');
+  return observation;
 }

@@ -111,13 +111,13 @@ export const resourceHandlers = {
   ...read('listResourceCategories', {
     allow: demandMember,
     async run({ db }, { kindergartenId }) {
-      const rows = await db
-        .selectFrom('resources')
-        .select('category')
-        .distinct()
-        .where('kindergartenId', '=', kindergartenId)
-        .orderBy('category')
-        .execute();
+      // Steps through the index from one category to the next, where DISTINCT would read every row.
+      const first = sql`select min(category) from resources where "kindergartenId" = ${kindergartenId}`;
+      const { rows } = await sql<{ category: string }>`
+        with recursive found (name) as (
+          ${first} union all select (${first} and category > name) from found where name is not null
+        )
+        select name as category from found where name is not null order by name`.execute(db);
       return { categories: rows.map(row => row.category) };
     },
   }),

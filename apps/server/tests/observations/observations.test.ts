@@ -59,3 +59,22 @@ it('lets only its author delete one, within 24 hours', async () => {
   expect(await statusOf(teacher.api.deleteObservation(second))).toBe(409);
   expect((await teacher.api.listObservations({ childId })).items).toEqual([second]);
 });
+
+it('pages a timeline at any limit, with text of any kind intact', async () => {
+  const { teacher, childId } = await setUp();
+  expect(await teacher.api.listObservations({ childId })).toEqual({ items: [], nextCursor: null });
+  const texts = ['a,\nb', '"}],\\', '[1]', 'null', '\u0001\t\u2028 积木 🧱', "$1 ? it's"];
+  const made = [];
+  for (const text of texts) {
+    const input = { childId, text, observedOn: '2027-02-20', indicatorIds: [text] };
+    made.unshift(await teacher.api.createObservation(input));
+    expect(made[0]).toMatchObject(input);
+  }
+  for (const limit of [1, 2, 5, 6, 7]) {
+    const pages = [await teacher.api.listObservations({ childId, limit })];
+    for (let cursor; (cursor = pages.at(-1).nextCursor);)
+      pages.push(await teacher.api.listObservations({ childId, limit, cursor }));
+    expect(pages.flatMap(page => page.items)).toEqual(made);
+    expect(pages).toHaveLength(Math.ceil(texts.length / limit));
+  }
+});

@@ -27,7 +27,9 @@ export async function createAssessmentTables(db: Db): Promise<void> {
       unique: [['childId', 'frameworkId', 'termId']],
       indexes: [
         ['childId', 'termId', 'frameworkId', 'submittedAt'],
+        ['childId', 'submittedAt'],
         ['classId', 'seq', 'id'],
+        ['classId', 'termId', 'seq', 'id'],
         ['frameworkId'],
         ['termId', 'frameworkId', 'classId'],
       ],

@@ -39,7 +39,12 @@ export async function createFamilyTables(db: Db): Promise<void> {
       publishedAt: optional(text),
       ...authored,
     },
-    { indexes: [['childId', 'seq', 'id']] }
+    {
+      indexes: [
+        ['childId', 'seq', 'id'],
+        ['childId', 'status', 'seq', 'id'],
+      ],
+    }
   );
   await createTable(
     db,

@@ -1,4 +1,4 @@
-import { fromJson, type Json } from '../db/tables/common';
+import { fromJson, type Json } from './tables/common';
 
 /** An answer that is JSON text already, for one that has a quicker way there than `JSON.stringify`. */
 export class Serialised<T> {
