@@ -24,6 +24,8 @@ function connect(file: string): Sqlite.Database {
   handle.pragma('foreign_keys = ON');
   // The system caches the file too, and any commit empties the reading connection's cache.
   handle.pragma('cache_size = -4000');
+  // Or a savepoint's undo log would spill into a file in the system's temporary folder.
+  handle.pragma('temp_store = MEMORY');
   // As in PostgreSQL.
   handle.pragma('case_sensitive_like = ON');
   return handle;
