@@ -8,6 +8,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { ConnectionBanner } from './ConnectionBanner';
 import { KeyboardRoom } from './KeyboardRoom';
+import { PinnedTop } from './PinnedTop';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'large'> {
@@ -49,10 +50,12 @@ export const Screen = ({
         style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
       >
         <ConnectionBanner />
-        <View className={`gap-3 px-4 pb-2 ${column}`}>
-          <ScreenHeader {...header} large={inTab} />
-          {toolbar}
-        </View>
+        <PinnedTop>
+          <View className={`gap-3 px-4 pb-2 ${column}`}>
+            <ScreenHeader {...header} large={inTab} />
+            {toolbar}
+          </View>
+        </PinnedTop>
         {scroll ? (
           <ScrollView
             ref={scrollRef}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
 import { textBasis } from '@/config/text-room';
@@ -15,12 +15,8 @@ export interface ScreenHeaderProps {
   large: boolean;
 }
 
-/** A title that needs more than this scrolls, so that the screen under it keeps its room. */
-const TALLEST = 224;
-
 export const ScreenHeader = ({ leading, title, subtitle, action, large }: ScreenHeaderProps) => {
   const navigation = useNavigation();
-  const [overflows, setOverflows] = useState(false);
   // Where the title has too little room, the action goes under it. A tab's one word is kept whole.
   const whole = large && !subtitle;
 
@@ -37,18 +33,15 @@ export const ScreenHeader = ({ leading, title, subtitle, action, large }: Screen
         />
       )}
       {leading && <View className="mr-1.5">{leading}</View>}
-      <ScrollView
-        tabIndex={overflows ? 0 : undefined}
-        scrollEnabled={overflows}
-        onContentSizeChange={(_, height) => setOverflows(height > TALLEST)}
-        className={whole ? 'mr-2 max-w-full shrink-0 grow' : 'min-w-0 shrink grow'}
-        style={{ maxHeight: TALLEST, ...(!whole && textBasis(6)) }}
+      <View
+        className={whole ? 'max-w-full grow pr-2' : 'min-w-0 shrink grow'}
+        style={!whole && textBasis(6)}
       >
         <Text role="heading" aria-level={1} variant={large ? 'display' : 'title'}>
           {title}
         </Text>
         {!!subtitle && <Text variant="caption">{subtitle}</Text>}
-      </ScrollView>
+      </View>
       {action && (
         <View className="ml-auto max-w-[55%] shrink flex-row items-center justify-end">
           {action}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { textBasis } from '@/config/text-room';
 import { type Tone, TONES } from '@/config/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -35,9 +36,16 @@ export const InlineMessage = ({
       className={`flex-row items-center gap-2 rounded-lg px-2.5 ${TONES[tone].tint}`}
     >
       <Icon name={icon} size={17} color={TONES[tone].ink} />
-      <Text variant="caption" color={TONES[tone].ink} className="flex-1 py-2.5">
-        {text}
-      </Text>
-      {action}
+      <View className="min-w-0 flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text
+          variant="caption"
+          color={TONES[tone].ink}
+          className="shrink grow py-2.5"
+          style={textBasis(7)}
+        >
+          {text}
+        </Text>
+        {action}
+      </View>
     </View>
   ) : null;

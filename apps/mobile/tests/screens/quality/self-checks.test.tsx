@@ -14,10 +14,10 @@ test('a self-check is assigned to all classes in one step, paused, resumed and e
   await screen.findByText('Choose a class');
   await press('Select all');
   await pickDate('First due', day(3));
-  await pickDate('Last day \\(optional\\)', day(1));
+  await pickDate('Last day (optional)', day(1));
   await press('Assign');
   await screen.findByText('Must not be before the first due date');
-  await pickDate('Last day \\(optional\\)', day(60));
+  await pickDate('Last day (optional)', day(60));
   await press('Assign');
   await screen.findByText('Assigned to 2 classes');
   const dueDates = async () =>

@@ -41,7 +41,7 @@ export const IndicatorHeading = ({
         onPress={() => setPicking(true)}
         className="-my-2 min-h-11 flex-row items-center gap-2 py-1 active:opacity-60"
       >
-        <Text variant="title" numberOfLines={4} className="flex-1">
+        <Text variant="title" className="flex-1">
           {text}
         </Text>
         <Icon name="chevron-down" color="action" />
