@@ -149,6 +149,20 @@ describe('from one address', () => {
     expect(notice.recipientCount).toBe(301);
   });
 
+  test('guesses that come through a trusted proxy count against the address that it names', async () => {
+    const { backend, teacher } = await setUp();
+    const server = await listen(backend.services, { trustProxy: '127.0.0.1' });
+    onTestFinished(server.close);
+    const guess = async (forwarded: string) => {
+      const headers = { 'content-type': 'application/json', 'x-forwarded-for': forwarded };
+      const body = JSON.stringify({ phoneOrEmail: teacher.phoneOrEmail, password: 'wrong' });
+      return (await fetch(`${server.url}/auth/login`, { method: 'POST', headers, body })).status;
+    };
+    // The proxy adds the last address, and the client may have made up any before it.
+    for (let claimed = 0; claimed < 10; claimed++) await guess(`198.51.100.${claimed}, 192.0.2.1`);
+    expect([await guess('192.0.2.1'), await guess('192.0.2.2')]).toEqual([429, 401]);
+  });
+
   test('200 wrong invite codes are the most in an hour, whoever sends them', async () => {
     const { backend } = await setUp();
     const people = await Promise.all(times(21, () => signUp(backend)));

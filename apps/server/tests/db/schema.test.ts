@@ -23,7 +23,7 @@ test('every foreign key is the first column of an index', async () => {
   expect(rows.filter(row => !row.indexed)).toEqual([]);
 });
 
-test('servers that start together migrate once', async () => {
+test('servers that start together take turns, and migrate once', async () => {
   const { dataDir, databaseUrl } = await emptyLocation();
   await mkdir(dataDir);
   // Two SQLite connections in one thread would block each other, so its starts share one.
@@ -33,8 +33,16 @@ test('servers that start together migrate once', async () => {
   );
   for (const database of new Set(databases)) onTestFinished(() => database.close());
 
-  await Promise.all(databases.map(database => migrate(database)));
+  // Without the lock they would collide, and the losers' transactions would be run again.
+  let transactions = 0;
+  const counting = database => ({
+    ...database,
+    write: work => database.write(db => (transactions++, work(db))),
+  });
 
+  await Promise.all(databases.map(database => migrate(counting(database))));
+
+  expect(transactions).toBe(4);
   expect(await databases[0].reader.selectFrom('migrations').selectAll().execute()).toHaveLength(
     SCHEMA_VERSION
   );

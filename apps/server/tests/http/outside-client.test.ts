@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { request } from 'node:http';
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import { describe, expect, test } from 'vitest';
