@@ -33,9 +33,13 @@ test('a self-check is assigned to all classes in one step, paused, resumed and e
   await press('Resume');
   await gone('Paused');
 
+  await press('Pause Room check');
+  await press('Pause');
+  await screen.findByText('Paused');
   await press('End Room check');
   await press('End assignment');
   await screen.findByText('Ended');
+  expect(screen.queryByText('Resume')).toBeNull();
   expect(await dueDates()).toEqual([]);
 });
 

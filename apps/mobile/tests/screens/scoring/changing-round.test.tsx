@@ -70,3 +70,17 @@ test('the report of a child who has left can be reopened, corrected and submitte
   await openClass();
   expect(await screen.findByText('0 of 1 submitted')).toBeOnTheScreen();
 });
+
+test('an archived framework lets a draft go on, and takes no scores that would be refused', async () => {
+  const { principal, teacher, childId, round, openClass } = await withFramework();
+  await teacher.api.createAssessment({ childId, ...round, scores: scoresOf(3) });
+  await principal.api.updateFramework({ id: round.frameworkId, archived: true });
+  await openClass();
+
+  await press('By indicator', 'tab');
+  await score('Amara O.', 4);
+  expect(screen.queryByText('Ben K.')).toBeNull();
+  await press('By child', 'tab');
+  await press(/Ben K/);
+  expect(await screen.findByText('This framework is archived')).toBeOnTheScreen();
+});

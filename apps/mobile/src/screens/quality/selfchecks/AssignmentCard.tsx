@@ -53,7 +53,7 @@ export const AssignmentCard = ({ assignment }: AssignmentCardProps) => {
           : classIds.map(classes.nameOf).join(', ')}
       </Text>
       {pauses
-        .filter(pause => pause.to >= today)
+        .filter(pause => pause.to >= today && (endsOn === null || endsOn > today))
         .map((pause, index) => (
           <InlineMessage
             key={index}

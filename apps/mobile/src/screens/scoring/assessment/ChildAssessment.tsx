@@ -4,7 +4,7 @@ import type { Child } from '@sprout/core';
 
 import { AssessmentForm } from './AssessmentForm';
 import { RoundPickers } from './RoundPickers';
-import { usePupils } from './usePupils';
+import { mayScore, usePupils } from './usePupils';
 import type { Round } from './useRound';
 import { firstMissing } from '../form/firstMissing';
 
@@ -22,6 +22,17 @@ export const ChildAssessment = ({ round, child }: ChildAssessmentProps) => {
   const older = useApiQuery('getFramework', wanted === version ? null : { id, version: wanted });
   const framework = wanted === version ? round.framework : older.data;
 
+  if (pupil && !mayScore(round, pupil)) {
+    return (
+      <Screen title={child.name} toolbar={<RoundPickers round={round} />}>
+        <EmptyState
+          icon="archive-outline"
+          title={`This ${round.schoolClass.archived ? 'class' : 'framework'} is archived`}
+          message="Drafts that were begun can be finished, but it takes no new assessments."
+        />
+      </Screen>
+    );
+  }
   if (pupils.data && pupil && framework) {
     return (
       <AssessmentForm

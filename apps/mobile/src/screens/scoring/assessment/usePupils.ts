@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import type { QueryState } from '@/components/common/QueryView';
 import { useWholeList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { readStatus } from '@/hooks/useDraft';
 import { useQueueValue } from '@/hooks/useQueueValue';
 import { ownDrafts } from '@/services/sync/draft-views';
 import type { AssessmentTarget } from '@/services/sync/queue/draft';
@@ -29,6 +30,10 @@ interface Pupils extends QueryState<Pupil[]> {
 
 export const isPresent = ({ child, target }: Pupil): boolean =>
   !child.archived && child.classId === target.classId;
+
+/** The server takes no new assessment on an archived framework or class, but lets drafts go on. */
+export const mayScore = ({ framework, schoolClass }: Round, { target }: Pupil): boolean =>
+  !(framework.archived || schoolClass.archived) || readStatus(target).started;
 
 export const formParamsOf = ({
   target: { childId, frameworkId, termId: term },

@@ -12,7 +12,7 @@ import { PupilRow } from './PupilRow';
 import { type Standing, standingOf } from './standing';
 import type { Versions } from './useVersions';
 import { RoundPickers } from '../assessment/RoundPickers';
-import { formParamsOf, isPresent, type Pupil } from '../assessment/usePupils';
+import { formParamsOf, isPresent, mayScore, type Pupil } from '../assessment/usePupils';
 import type { Round } from '../assessment/useRound';
 import { useDraftsSummary } from '../form/useDraftState';
 
@@ -42,7 +42,8 @@ export const ByChild = memo(
       rows.filter(row => row.standing.stage === stage).map(row => row.pupil);
 
     const { archived } = round.schoolClass;
-    const isOpen = (pupil: Pupil): boolean => !archived && isPresent(pupil);
+    const isOpen = (pupil: Pupil): boolean =>
+      !archived && isPresent(pupil) && mayScore(round, pupil);
     const complete = at('complete').filter(isOpen);
     const next = at('draft').find(isOpen) ?? at('notStarted').find(isOpen);
 

@@ -11,7 +11,7 @@ import { PupilScore } from './PupilScore';
 import { firstOpenIndicator } from './standing';
 import type { Versions } from './useVersions';
 import { LevelKey } from '../assessment/LevelKey';
-import { isPresent, type Pupil } from '../assessment/usePupils';
+import { isPresent, mayScore, type Pupil } from '../assessment/usePupils';
 import type { Round } from '../assessment/useRound';
 import { AttentionNotice } from '../form/AttentionNotice';
 import { LineList } from '../form/LineList';
@@ -30,7 +30,10 @@ export const ByIndicator = memo(
   ({ round, pupils: all, versions, tabs, onDone }: ByIndicatorProps) => {
     const { domains, levels } = round.framework;
     const indicators = useMemo(() => domains.flatMap(linesOf), [domains]);
-    const pupils = useMemo(() => all.filter(isPresent), [all]);
+    const pupils = useMemo(
+      () => all.filter(pupil => isPresent(pupil) && mayScore(round, pupil)),
+      [all, round]
+    );
     const targets = useMemo(() => pupils.map(pupil => pupil.target), [pupils]);
     const ids = useMemo(() => pupils.map(pupil => pupil.child.id), [pupils]);
 

@@ -27,7 +27,8 @@ interface PupilScoreProps {
 export const PupilScore = memo(
   ({ pupil, indicatorId, framework, first, last }: PupilScoreProps) => {
     const { value, note, setMark, setNote } = useLine(pupil.target, indicatorId);
-    const locked = useSubmitState(pupil.target) !== 'none';
+    const submit = useSubmitState(pupil.target);
+    const locked = submit !== 'none';
     const { name } = pupil.child;
     const levels = hasIndicator(framework, indicatorId) ? framework?.levels : undefined;
     const caption = levels
@@ -46,7 +47,8 @@ export const PupilScore = memo(
             <Text variant="strong">{name}</Text>
             {!!caption && <Text variant="caption">{caption}</Text>}
           </View>
-          {locked && <Badge text="Submitted" tone="high" />}
+          {submit === 'queued' && <Badge text="Waiting to send" tone="action" />}
+          {submit === 'done' && <Badge text="Submitted" tone="high" />}
           {!locked && levels && (
             <View className="-mr-2.5 flex-row">
               {value !== null && <ClearButton subject={name} onClear={setMark} />}
