@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
 import { ROUTES } from '@/navigation/routes';
@@ -94,16 +95,28 @@ function addressOf(name: RouteName, params: Record<string, string> = {}): string
 
 const FAILED = /^(No access|Not found|Could not load this|This screen could not be shown)$/;
 
-async function faultsOf(visit: Visit, name: RouteName, address: string): Promise<string[]> {
+/** Like an edited address, without the cost of loading the app again. It needs the tabs beneath. */
+const moveTo = (page: Page, address: string) =>
+  page.evaluate(to => {
+    document.documentElement.style.fontSize = '';
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/app/${address}`);
+
+async function faultsOf(
+  visit: Visit,
+  name: RouteName,
+  address: string,
+  isMember: boolean
+): Promise<string[]> {
   const { page } = visit;
   await visit.setDark(false);
-  await visit.goto(address);
-  const found: Record<string, string[]> = {};
-  const opened = (await page.title()).startsWith(ROUTES[name].title);
+  await (isMember ? moveTo(page, address) : visit.goto(address));
+  const found: Record<string, string[]> = { light: await visit.accessibilityFaults() };
+  const opened = new URL(page.url()).pathname === `/app/${address.split('?')[0]}`;
   found['not opened'] = opened
     ? await page.getByRole('heading', { name: FAILED }).allInnerTexts()
     : [page.url()];
-  found['light'] = await visit.accessibilityFaults();
   await visit.setDark(true);
   found['dark'] = await visit.accessibilityFaults();
   found['320 px'] = await layoutFaults(page, '100%');
@@ -117,7 +130,8 @@ demoTest(
   'every screen is accessible in light and dark, and fits 320 px and 200% text',
   { timeout: 600_000 },
   async ({ sprout, demo }) => {
-    const stops = await stopsIn(demo, await signUp(sprout));
+    const newcomer = await signUp(sprout);
+    const stops = await stopsIn(demo, newcomer);
     const names = Object.keys(ROUTES) as RouteName[];
     expect(names.filter(name => !stops[name]?.length)).toEqual([]);
 
@@ -126,9 +140,10 @@ demoTest(
     );
     const tours = [...new Set(tour.map(({ person }) => person))].map(async person => {
       const visit = await sprout.open(person, { width: 320, height: 640 });
+      const isMember = person !== null && person !== newcomer;
       const faults: string[] = [];
       for (const { name, params } of tour.filter(stop => stop.person === person)) {
-        faults.push(...(await faultsOf(visit, name, addressOf(name, params))));
+        faults.push(...(await faultsOf(visit, name, addressOf(name, params), isMember)));
       }
       return faults;
     });

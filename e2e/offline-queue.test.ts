@@ -104,7 +104,9 @@ test('two tabs that score at the same moment lose nothing of each other’s', as
   expect(ITEMS.map(item => stored.find(({ itemId }) => itemId === item)?.value)).toEqual([
     1, 2, 3, 4,
   ]);
-  expect([await shownIn(page), await shownIn(other)]).toEqual(Array(2).fill(['1', '2', '3', '4']));
+  await expect
+    .poll(() => Promise.all([page, other].map(shownIn)))
+    .toEqual(Array(2).fill(['1', '2', '3', '4']));
 });
 
 test('a score changed elsewhere waits under Needs attention, and Submit waits behind it', async ({
