@@ -34,10 +34,15 @@ function compare(
   return rows;
 }
 
-export async function readDashboard(
+/**
+ * `finish` takes the answer in the turn that made it. Requests that wake together would otherwise
+ * all hold their thousands of objects at once, long enough for the collector to keep them.
+ */
+export async function readDashboard<Answer>(
   ctx: Context,
-  input: DashboardInput
-): Promise<QualityDashboard> {
+  input: DashboardInput,
+  finish: (dashboard: QualityDashboard) => Answer
+): Promise<Answer> {
   const { kindergartenId, templateId: onlyId, trendClassId } = input;
   const [from, to] = boundsOf(input);
   const moment = await catchUp(ctx, kindergartenId);
@@ -79,7 +84,7 @@ export async function readDashboard(
       ? !template.archived || figuresFor(template).records > 0
       : template.templateId === onlyId
   );
-  return {
+  return finish({
     cells: ([] as TemplateFigures['cells']).concat(...shown.map(each => figuresFor(each).cells)),
     overdue,
     overdueCount,
@@ -106,5 +111,5 @@ export async function readDashboard(
         comparison: comparisonFor(template),
       };
     }),
-  };
+  });
 }
