@@ -1,11 +1,16 @@
 import { sql } from 'kysely';
-import { expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 
 import { allCases } from '../access/cases';
 import { createBackend } from '../support';
 import { createBusySchool } from '../support/busy-school';
 
 const NOW = '2027-03-01T08:00:00.000Z';
+const backend = await createBackend({ startAt: NOW });
+afterAll(backend.close);
+const school = await createBusySchool(backend);
+const { database } = backend.services;
+
 const usual = name => allCases.find(each => each.name === name)!.input;
 const linking = async s => ({ childId: s.childId, userId: s.unlinked.id, relation: 'Aunt' });
 const ownInvite = s =>
@@ -29,12 +34,8 @@ test.for([
 ])(
   '%s records who and when as %s, or does not happen',
   async ([name, action, arrange = usual(name)]) => {
-    const backend = await createBackend({ startAt: NOW });
-    onTestFinished(backend.close);
-    const school = await createBusySchool(backend);
-    const { database } = backend.services;
     const input = await arrange(school);
-    const send = () => school.principal.api[name](input, { idempotencyKey: 'once' });
+    const send = () => school.principal.api[name](input, { idempotencyKey: name });
     const rename = (from: string, to: string) =>
       database.write(db =>
         sql`alter table ${sql.table(from)} rename to ${sql.table(to)}`.execute(db)
