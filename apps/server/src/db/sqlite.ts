@@ -14,6 +14,7 @@ import type { Database, Db } from './database';
 import { queriesThrough, transactionEnded } from './driver';
 
 const CACHED_STATEMENTS = 500;
+const TURN_MS = 1;
 const WRITES_PER_COMMIT = 64;
 
 function connect(file: string): Sqlite.Database {
@@ -76,7 +77,11 @@ function queriesOn(handle: Sqlite.Database, ready: () => Promise<void> | void): 
       await ready();
       let run = statements.get(sql);
       if (!run) statements.set(sql, (run = prepare(handle, sql)));
-      return run(parameters);
+      const started = performance.now();
+      const result = run(parameters);
+      // Queries block the thread, so other requests get a turn after a long one.
+      if (performance.now() - started > TURN_MS && !handle.inTransaction) await setImmediate();
+      return result;
     }
   );
 }

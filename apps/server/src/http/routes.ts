@@ -17,9 +17,9 @@ import {
 
 import { inputReader, readFile } from './request-input';
 import { authenticate, signInFirst } from '../accounts/sessions';
+import { Serialised } from '../db/serialised';
 import type { Services } from '../kernel/context';
 import { dispatch, type CallRequest } from '../kernel/dispatch';
-import { Serialised } from '../db/serialised';
 
 const callRequestOf = ({ headers, ip }: FastifyRequest): CallRequest => ({
   token: /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1],

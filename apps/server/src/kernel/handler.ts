@@ -1,8 +1,8 @@
 import type { ApiError, OperationName, OutputOf, ParsedInputOf, ScoreConflict } from '@sprout/core';
 
 import type { Context, WriteContext } from './context';
-import type { Serialised } from '../db/serialised';
 import type { RecordKind } from '../access';
+import type { Serialised } from '../db/serialised';
 
 type Awaitable<T> = T | Promise<T>;
 

@@ -2,8 +2,8 @@ import { apiOver, type Api } from '@sprout/core';
 
 import type { Services } from './context';
 import { dispatch } from './dispatch';
-import { Serialised } from '../db/serialised';
 import type { Credentials } from '../accounts/sessions';
+import { Serialised } from '../db/serialised';
 
 /** The API without HTTP. `credentials` is read at each call. */
 export const localApi = (services: Services, credentials: Credentials = {}): Api =>

@@ -1,7 +1,7 @@
 import type { QualityDashboard } from '@sprout/core';
 
-import { toJson } from '../../db/tables/common';
 import { Serialised } from '../../db/serialised';
+import { toJson } from '../../db/tables/common';
 
 /** The same list is answered until the checks in it change. */
 const overdueTexts = new WeakMap<QualityDashboard['overdue'], string>();
