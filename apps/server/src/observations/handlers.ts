@@ -97,4 +97,18 @@ export const observationHandlers = {
       };
     },
   }),
+
+  ...read('getClassEvidence', {
+    allow: (ctx, { id }) => open(ctx, 'classes', id, 'assessment.write'),
+    run: async ({ db }, { id, indicatorId }) => ({
+      children: await db
+        .selectFrom('observationLinks')
+        .select(({ fn }) => ['childId', fn.countAll<number>().as('count')])
+        .where('childId', 'in', db.selectFrom('children').select('id').where('classId', '=', id))
+        .where('indicatorId', '=', indicatorId)
+        .groupBy('childId')
+        .orderBy('childId')
+        .execute(),
+    }),
+  }),
 };

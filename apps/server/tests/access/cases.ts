@@ -177,6 +177,7 @@ export const CASES: { [N in OperationName]: Case<N>[] } = {
   getObservation: [[FAMILY, the('observation')]],
   deleteObservation: [[['teacher'], fresh('observation')]],
   getChildEvidence: [[FAMILY, theChild]],
+  getClassEvidence: [[CLASS_STAFF, w => ({ ...theClass(w), indicatorId: 'a' })]],
   createGrowthBook: [[CLASS_STAFF, s => ({ ...ofChild(s), title: 'Book', items: [{ kind: 'report', refId: s.report.id }] })]],
   listGrowthBooks: [[FAMILY, ofChild]],
   getGrowthBook: [[FAMILY, the('book')], [CLASS_STAFF, the('draftBook')]],

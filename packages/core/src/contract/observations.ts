@@ -83,4 +83,10 @@ export const observationOperations = {
     byId,
     z.object({ indicators: z.array(evidenceSchema) })
   ),
+  getClassEvidence: get(
+    '/classes/:id/evidence',
+    'How many observations of each child are linked to one indicator',
+    byId.extend({ indicatorId: idField }),
+    z.object({ children: z.array(z.object({ childId: str, count: num })) })
+  ),
 };

@@ -101,6 +101,25 @@ test('a class is scored by indicator, and its complete drafts submitted at once'
   expect(rows.map(row => row.assessment?.status)).toEqual(['submitted', 'draft']);
 });
 
+test('an indicator opens the observations linked to it, for the children who have any', async () => {
+  const { teacher, childId, framework, openClass } = await withFramework();
+  const [first, second] = framework.domains[0]!.indicators;
+  const seen = { childId, observedOn: '2026-11-04' };
+  await teacher.api.createObservation({
+    ...seen,
+    text: 'Ran to the gate',
+    indicatorIds: [first!.id],
+  });
+  await teacher.api.createObservation({ ...seen, text: 'Other', indicatorIds: [second!.id] });
+  await openClass();
+
+  await press('By indicator', 'tab');
+  await press('1 observation: Amara O.');
+  expect(await screen.findByText('Ran to the gate')).toBeOnTheScreen();
+  expect(screen.queryByText('Other')).toBeNull();
+  expect(screen.queryByLabelText(/observations?: Ben K./)).toBeNull();
+});
+
 test('a draft stays on its version in both views', async () => {
   const { principal, teacher, childId, framework, round, openClass } = await withFramework();
   await teacher.api.createAssessment({ childId, ...round, scores: scoresOf(3) });

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon, Sheet, Text } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
 import { countOf, dotted } from '@/utils/wording';
 import type { IndicatorEvidence } from '@sprout/core';
@@ -36,10 +36,9 @@ export const Evidence = memo(({ childId, subject, evidence }: EvidenceProps) => 
         </View>
         <Icon name="chevron-forward" size={16} color="action" />
       </Pressable>
-      <Sheet visible={open} title="Observations" onClose={() => setOpen(false)}>
-        <Text color="muted">{subject}</Text>
-        <LinkedObservations childId={childId} indicatorId={indicatorId} />
-      </Sheet>
+      {open && (
+        <LinkedObservations {...{ childId, indicatorId, subject }} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 });

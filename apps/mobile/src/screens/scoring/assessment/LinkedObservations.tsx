@@ -1,5 +1,6 @@
 import { QueryView } from '@/components/common';
 import { ShowMore } from '@/components/common/ShowMore';
+import { Sheet, Text } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import { ObservationCard } from '@/screens/observations/ObservationCard';
 import { bylineOf, PLACE_ICONS } from '@/screens/observations/wording';
@@ -7,13 +8,21 @@ import { bylineOf, PLACE_ICONS } from '@/screens/observations/wording';
 interface LinkedObservationsProps {
   childId: string;
   indicatorId: string;
+  subject: string;
+  onClose: () => void;
 }
 
-export const LinkedObservations = ({ childId, indicatorId }: LinkedObservationsProps) => {
+export const LinkedObservations = ({
+  childId,
+  indicatorId,
+  subject,
+  onClose,
+}: LinkedObservationsProps) => {
   const query = usePagedList('listObservations', { childId, indicatorId });
 
   return (
-    <>
+    <Sheet visible title="Observations" onClose={onClose}>
+      <Text color="muted">{subject}</Text>
       <QueryView query={query} empty={{ icon: 'eye-outline', title: 'No linked observations' }}>
         {observations =>
           observations.map(observation => (
@@ -27,6 +36,6 @@ export const LinkedObservations = ({ childId, indicatorId }: LinkedObservationsP
         }
       </QueryView>
       <ShowMore query={query} />
-    </>
+    </Sheet>
   );
 };

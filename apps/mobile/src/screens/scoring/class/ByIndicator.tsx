@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Screen } from '@/components/common';
 import { Button, ButtonRow, Text } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { dotted } from '@/utils/wording';
 import { linesOf } from '@sprout/core';
 
@@ -44,6 +45,10 @@ export const ByIndicator = memo(
     );
     const [previous, indicator, next] = [-1, 0, 1].map(step => indicators[place + step]);
     const domain = domains.find(one => one.indicators.some(({ id }) => id === indicator?.id));
+    const evidence = useApiQuery(
+      'getClassEvidence',
+      indicator ? { id: round.schoolClass.id, indicatorId: indicator.id } : null
+    ).data?.children;
 
     // With large text on a small phone, a pinned heading would leave the class no room.
     const [toolbarHeight, setToolbarHeight] = useState(0);
@@ -59,13 +64,14 @@ export const ByIndicator = memo(
               pupil={pupil}
               indicatorId={indicator.id}
               framework={versions.get(pupil.target.version)}
+              observations={evidence?.find(({ childId }) => childId === pupil.child.id)?.count ?? 0}
               first={index === 0}
               last={index === pupils.length - 1}
             />
           )
         );
       },
-      [pupils, indicator, versions]
+      [pupils, indicator, versions, evidence]
     );
     if (!indicator) return null;
 

@@ -5,6 +5,7 @@ import { Badge, Divider, Text } from '@/components/ui';
 import { dotted } from '@/utils/wording';
 import type { Framework } from '@sprout/core';
 
+import { EvidenceButton } from './EvidenceButton';
 import { hasIndicator } from './standing';
 import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE } from '../assessment/levels';
 import type { Pupil } from '../assessment/usePupils';
@@ -19,13 +20,15 @@ interface PupilScoreProps {
   indicatorId: string;
   /** At the version of this child's draft. */
   framework: Framework | undefined;
+  /** How many of the child's observations are linked to the indicator. */
+  observations: number;
   first: boolean;
   last: boolean;
 }
 
 /** One child's row under an indicator. The rows together make one card. */
 export const PupilScore = memo(
-  ({ pupil, indicatorId, framework, first, last }: PupilScoreProps) => {
+  ({ pupil, indicatorId, framework, observations, first, last }: PupilScoreProps) => {
     const { value, note, setMark, setNote } = useLine(pupil.target, indicatorId);
     const submit = useSubmitState(pupil.target);
     const locked = submit !== 'none';
@@ -52,6 +55,14 @@ export const PupilScore = memo(
           {!locked && levels && (
             <View className="-mr-2.5 flex-row">
               {value !== null && <ClearButton subject={name} onClear={setMark} />}
+              {observations > 0 && (
+                <EvidenceButton
+                  childId={pupil.child.id}
+                  indicatorId={indicatorId}
+                  subject={name}
+                  count={observations}
+                />
+              )}
               <NoteButton subject={name} hint={FAMILY_NOTE_HINT} note={note} onChange={setNote} />
             </View>
           )}
