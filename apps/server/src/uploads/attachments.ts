@@ -1,14 +1,13 @@
 import type { DeleteQueryBuilder, DeleteResult } from 'kysely';
 
-import { badField, DAY_MS, uploadIdOf } from '@sprout/core';
+import { badField, uploadIdOf } from '@sprout/core';
 
+import { deleteLooseUploads, removeDeletedFiles } from './removal';
 import { openUpload, type RecordKind } from '../access';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import type { WriteContext } from '../kernel/context';
-
-const LOOSE_UPLOAD_MS = 30 * DAY_MS;
 
 /** A record that holds uploads. With `childId`, they go when that child is deleted. */
 export interface Holder {
@@ -17,16 +16,6 @@ export interface Holder {
   childId?: string | null | undefined;
 }
 
-const deleteLoose = (db: Db): DeleteQueryBuilder<Tables, 'uploads', { id: string }> =>
-  db
-    .deleteFrom('uploads')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(selectFrom('attachments').select('uploadId').whereRef('uploadId', '=', 'uploads.id'))
-      )
-    )
-    .returning('id');
-
 /** Removes attachments, and with them each upload that nothing else holds. */
 async function detach(
   ctx: WriteContext,
@@ -34,9 +23,9 @@ async function detach(
 ): Promise<void> {
   const detached = await removal.returning('uploadId').execute();
   for (const batch of inBatches(detached.map(row => row.uploadId))) {
-    const deleted = await deleteLoose(ctx.db).where('id', 'in', batch).execute();
-    ctx.afterCommit.push(() => ctx.services.files.remove(deleted.map(row => row.id)));
+    await deleteLooseUploads(ctx.db, ctx.db.deleteFrom('uploads').where('id', 'in', batch));
   }
+  if (detached.length > 0) ctx.afterCommit.push(() => removeDeletedFiles(ctx.services));
 }
 
 /** Attaches uploads that the record does not hold yet. The caller must be able to read each. */
@@ -107,11 +96,3 @@ export async function detachAll(
 
 export const detachFromChild = (ctx: WriteContext, childId: string): Promise<void> =>
   detach(ctx, ctx.db.deleteFrom('attachments').where('childId', '=', childId));
-
-/** Deletes the rows of old uploads that nothing holds, and answers their ids. */
-export async function dropStaleUploads(db: Db, now: number): Promise<string[]> {
-  const deleted = await deleteLoose(db)
-    .where('createdAt', '<', new Date(now - LOOSE_UPLOAD_MS).toISOString())
-    .execute();
-  return deleted.map(row => row.id);
-}

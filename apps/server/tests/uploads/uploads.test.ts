@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { DAY_MS, uploadIdOf } from '@sprout/core';
 
@@ -61,6 +61,16 @@ it('deletes a child’s files with the child, except those that another record h
   await principal.api.deleteChild({ id: childId });
   expect(backend.files.ids()).toEqual([uploadIdOf(shared)]);
   expect(await statusOf(teacher.api.getUpload(byUrl(own)))).toBe(404);
+});
+
+it('removes a deleted child’s files later if it was stopped from doing so at once', async () => {
+  const { backend, principal, childId } = await setUp();
+  await principal.api.updateChild({ id: childId, photoUrl: await uploadPhoto(principal.api) });
+  vi.spyOn(backend.files, 'remove').mockRejectedValueOnce(new Error('Stopped'));
+  await expect(principal.api.deleteChild({ id: childId })).rejects.toThrow('Stopped');
+  expect(backend.files.ids()).toHaveLength(1);
+  await tidy(backend.services);
+  expect(backend.files.ids()).toEqual([]);
 });
 
 it('clears an upload that nothing refers to after 30 days', async () => {

@@ -99,6 +99,8 @@ export interface PeopleTables {
     createdBy: string;
     createdAt: string;
   };
+  /** Uploads whose rows are gone, and whose files may still be on the disk. */
+  deletedUploads: { id: string };
   attachments: { uploadId: string; recordKind: string; recordId: string; childId: string | null };
 }
 
@@ -118,4 +120,5 @@ export const PEOPLE_TABLES = [
   'invites',
   'uploads',
   'attachments',
+  'deletedUploads',
 ] as const;

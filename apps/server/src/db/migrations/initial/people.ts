@@ -166,4 +166,5 @@ export async function createPeopleTables(db: Db): Promise<void> {
     },
     { primary: ['recordId', 'recordKind', 'uploadId'], indexes: [['uploadId'], ['childId']] }
   );
+  await createTable(db, 'deletedUploads', { id: text });
 }
