@@ -21,6 +21,6 @@ export const qualityHandlers = {
   ...exportHandlers,
   ...read('getQualityDashboard', {
     allow: allowDashboard,
-    run: (ctx, input) => readDashboard(ctx, input, serialiseDashboard),
+    run: async (ctx, input) => serialiseDashboard(await readDashboard(ctx, input)),
   }),
 };

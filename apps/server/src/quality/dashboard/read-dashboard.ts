@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { ParsedInputOf, QualityDashboard } from '@sprout/core';
 
 import { frameAt } from './frame';
@@ -34,21 +36,19 @@ function compare(
   return rows;
 }
 
-/**
- * `finish` takes the answer in the turn that made it. Requests that wake together would otherwise
- * all hold their thousands of objects at once, long enough for the collector to keep them.
- */
-export async function readDashboard<Answer>(
+export async function readDashboard(
   ctx: Context,
-  input: DashboardInput,
-  finish: (dashboard: QualityDashboard) => Answer
-): Promise<Answer> {
+  input: DashboardInput
+): Promise<QualityDashboard> {
   const { kindergartenId, templateId: onlyId, trendClassId } = input;
   const [from, to] = boundsOf(input);
   const moment = await catchUp(ctx, kindergartenId);
   const [{ classes, templates, overdue }, { overdueCount, actionItems }, byMonth] =
     await Promise.all([frameAt(ctx, moment), backlogOf(ctx, moment), actionsByMonth(ctx, moment)]);
   const index = await scoreIndexAt(ctx, moment, templates);
+  // Requests that wake together would otherwise all hold their large answers at once, long enough
+  // for the collector to keep them. This way each is made and sent before the next begins.
+  await setImmediate();
 
   const view: View = {
     span: [dayNumber(from), dayNumber(to)],
@@ -84,7 +84,7 @@ export async function readDashboard<Answer>(
       ? !template.archived || figuresFor(template).records > 0
       : template.templateId === onlyId
   );
-  return finish({
+  return {
     cells: ([] as TemplateFigures['cells']).concat(...shown.map(each => figuresFor(each).cells)),
     overdue,
     overdueCount,
@@ -111,5 +111,5 @@ export async function readDashboard<Answer>(
         comparison: comparisonFor(template),
       };
     }),
-  });
+  };
 }

@@ -74,7 +74,7 @@ export const exportHandlers = read('exportQualityDashboard', {
     const records = await readRecords(ctx.db, input);
     return ctx.services.jobs.run('qualityExport', {
       ...records,
-      dashboard: await readDashboard(ctx, input, dashboard => dashboard),
+      dashboard: await readDashboard(ctx, input),
       title: ['Quality', from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' '),
       format,
     });
