@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, Text } from '@/components/ui';
 import { Layer } from '@/components/ui/Layer';
+import { LayerHeading } from '@/components/ui/LayerHeading';
 import { Overlays } from '@/components/ui/Overlays';
 
 import { PrivateImage } from './PrivateImage';
@@ -27,12 +28,7 @@ export const PhotoViewer = ({ photos, index, onShow, onClose, onRemove }: PhotoV
         className="flex-1 bg-page"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
-        <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-          <Text role="heading" aria-level={2} variant="title" className="flex-1">
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" color="muted" onPress={onClose} />
-        </View>
+        <LayerHeading title={title} onClose={onClose} />
         <PrivateImage
           photo={photo}
           label={title}

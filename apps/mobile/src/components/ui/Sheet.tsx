@@ -7,10 +7,9 @@ import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 import { confirmDiscard } from '@/store/overlays';
 
 import { FIELD_SCROLLING } from './fieldScrolling';
-import { IconButton } from './IconButton';
 import { Layer } from './Layer';
+import { LayerHeading } from './LayerHeading';
 import { Overlays } from './Overlays';
-import { Text } from './Text';
 
 interface SheetProps {
   visible: boolean;
@@ -44,12 +43,7 @@ export const Sheet = ({ visible, title, onClose, dirty = false, footer, children
             className="w-full max-w-[560px] shrink rounded-t-2xl bg-page md:mb-6 md:rounded-b-2xl"
             style={{ paddingBottom: insets.bottom }}
           >
-            <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
-              <Text role="heading" aria-level={2} variant="title" className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" color="muted" onPress={close} />
-            </View>
+            <LayerHeading title={title} onClose={close} />
             <ScrollView
               {...FIELD_SCROLLING}
               tabIndex={0}
