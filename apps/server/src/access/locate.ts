@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { Scope } from './caller';
 import type { Db } from '../db/database';
+import { classIdsOfMember } from '../db/member-classes';
 import { precompiled } from '../db/precompiled';
 import type { Tables } from '../db/tables';
 
@@ -20,7 +21,7 @@ const withChild: Placement = {
 const PLACEMENTS = {
   kindergartens: { columns: sql`t.*, t.id as "kindergartenId"` },
   memberships: {
-    columns: sql`t.*, (select string_agg("classId", ',') from "memberClasses" where "membershipId" = t.id) as "classIds"`,
+    columns: sql`t.*, ${classIdsOfMember('t.id')} as "classIds"`,
   },
   invites: own,
   classes: { columns: sql`t.*, t.id as "classId"` },

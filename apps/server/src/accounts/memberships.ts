@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-
 import type { Membership, Role } from '@sprout/core';
 
 import type { Db } from '../db/database';
+import { classIdsOfMember } from '../db/member-classes';
 import { audit } from '../kernel/audit';
 import { nextSeq, type WriteContext } from '../kernel/context';
 
@@ -19,11 +18,7 @@ export const selectMemberships = (db: Db) =>
       'users.phoneOrEmail',
       'kindergartens.name as kindergartenName',
       'kindergartens.timeZone',
-      sql<
-        string | null
-      >`(select string_agg("classId", ',') from "memberClasses" where "membershipId" = memberships.id)`.as(
-        'classIds'
-      ),
+      classIdsOfMember('memberships.id').as('classIds'),
     ]);
 
 type MembershipRow = Omit<Membership, 'classIds'> & { classIds: string | null; seq: number };

@@ -6,6 +6,7 @@ import { ApiError, badField, DAY_MS, HOUR_MS, roleField, type Role } from '@spro
 
 import type { Caller, Grant } from '../access';
 import type { Database, Db } from '../db/database';
+import { classIdsOfMember } from '../db/member-classes';
 import { precompiled } from '../db/precompiled';
 import type { Context } from '../kernel/context';
 
@@ -45,7 +46,7 @@ interface SessionRow {
 const selectSession = precompiled((db, { tokenHash }: { tokenHash: string }) =>
   sql<SessionRow>`
     select s."userId", u."displayName", s."lastUsedMs", m."kindergartenId", k."timeZone", m.role,
-      (select string_agg("classId", ',') from "memberClasses" where "membershipId" = m.id) as "classIds",
+      ${classIdsOfMember('m.id')} as "classIds",
       case when m.role = 'parent' then (
         select string_agg(g."childId", ',') from guardianships g
         cross join children c
