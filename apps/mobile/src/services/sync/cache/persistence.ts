@@ -8,6 +8,7 @@ import { type OperationName, operations } from '@sprout/core';
 
 import { queryClient } from '../query-client';
 import { type CacheKey, cacheKeySchema, keyOf, scopeFor } from './keys';
+import { type ClassSheet, patchesBetween, withPatches } from './sheet-patches';
 import { Shelf } from './shelf';
 
 const STORED_PAGES = 4;
@@ -34,7 +35,8 @@ const storedSchema = z.object({ key: cacheKeySchema, at: z.number(), data: z.unk
 const pagesSchema = z.object({ pages: z.array(z.unknown()), pageParams: z.array(z.unknown()) });
 
 const queries = queryClient.getQueryCache();
-const lastStored = new WeakMap<Query, unknown>();
+/** What the device holds of a query, and when that was last stored whole. */
+const lastStored = new WeakMap<Query, { data: unknown; at: number }>();
 
 const shelf = new Shelf(AsyncStorage, hash => {
   const query = queries.get(hash);
@@ -58,12 +60,25 @@ function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<
   return { pages: pages.slice(0, STORED_PAGES), pageParams: pageParams.slice(0, STORED_PAGES) };
 }
 
-function store(query: Query): void {
+function store(query: Query, fetched: boolean): void {
   const key = keyOf(query);
   const { data, dataUpdatedAt: at } = query.state;
   if (queries.get(query.queryHash) !== query || !isOwned(useSession.getState(), key)) return;
-  if (lastStored.get(query) === data) return shelf.touch(query.queryHash, at);
-  lastStored.set(query, data);
+  const last = lastStored.get(query);
+  shelf.touch(query.queryHash, at);
+  if (last?.data === data) return;
+  if (last && !fetched && key[1] === 'getClassSheet') {
+    // Never earlier than the sheet, even if the clock was put back.
+    const patches = patchesBetween(
+      last.data as ClassSheet,
+      data as ClassSheet,
+      Math.max(at, last.at)
+    );
+    for (const [childId, text] of patches) void shelf.patch(query.queryHash, childId, text);
+    last.data = data;
+    return;
+  }
+  lastStored.set(query, { data, at });
   const kept = key[2] === 'pages' ? firstPages(data as InfiniteData<unknown>) : data;
   const text = JSON.stringify({ key, at, data: kept });
   void shelf.put(query.queryHash, text, { rank: rankOf(key), usedAt: at });
@@ -71,21 +86,25 @@ function store(query: Query): void {
 
 /** Brings the signed-in user's stored answers into memory, and removes anybody else's. */
 export const restoreCache = (): Promise<void> =>
-  shelf.load(text => {
+  shelf.load((text, patches) => {
     const stored = parseStored(storedSchema, text);
     if (!stored) return null;
-    const { key, at, data } = stored;
-    if (!isOwned(useSession.getState(), key) || !fitsContract(key, data)) return null;
+    const { key, at } = stored;
+    if (!isOwned(useSession.getState(), key) || !fitsContract(key, stored.data)) return null;
+    const data =
+      patches.length > 0 ? withPatches(stored.data as ClassSheet, at, patches) : stored.data;
+    if (data === null) return null;
     const query: Query = queries.build(queryClient, { queryKey: key as readonly unknown[] });
     query.setState({ status: 'success', data, dataUpdatedAt: at, isInvalidated: true });
-    lastStored.set(query, data);
+    lastStored.set(query, { data, at });
     return { rank: rankOf(key), usedAt: at };
   });
 
 /** Stores each answer as it arrives, until the returned function is called. */
 export const keepCacheStored = (): (() => void) =>
   queries.subscribe(event => {
-    if (event.type === 'updated' && event.action.type === 'success') store(event.query as Query);
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+    store(event.query as Query, !event.action.manual);
   });
 
 /** Empties a query, on the device too, without taking it from the screens that watch it. */

@@ -48,3 +48,51 @@ test('clearing takes a write that is still under way, and nothing of the queue',
   await shelf.clear();
   expect(ids()).toEqual(['sprout.queue.draft']);
 });
+
+describe('a patch', () => {
+  const placing = { rank: 0, usedAt: 1 };
+  async function patched(text = 'whole') {
+    const shelved = shelfOnDisk();
+    await shelved.shelf.put('sheet', text, placing);
+    await shelved.shelf.patch('sheet', 'ben', 'first');
+    await shelved.shelf.patch('sheet', 'ben', 'second');
+    return shelved;
+  }
+
+  test('comes back with its text, and leaves with it after a restart too', async () => {
+    const { storage, ids } = await patched();
+    const restarted = new Shelf(storage, () => {});
+    const take = jest.fn(() => placing);
+    await restarted.load(take);
+    expect(take.mock.calls).toEqual([['whole', ['second']]]);
+
+    await restarted.remove('sheet');
+    expect(ids()).toEqual([]);
+  });
+
+  test('goes when its text is replaced or gives way', async () => {
+    const { shelf, ids } = await patched();
+    await shelf.put('sheet', 'newer', placing);
+    expect(ids()).toEqual(['sheet']);
+
+    await shelf.patch('sheet', 'ben', 'third');
+    await shelf.giveWay();
+    expect(ids()).toEqual([]);
+  });
+
+  test('that cannot be stored takes its text, which would be out of date', async () => {
+    const { shelf, storage, ids } = await patched();
+    storage.setItem.mockRejectedValueOnce(new Error('full'));
+    await shelf.patch('sheet', 'amara', 'lost');
+    await shelf.patch('sheet', 'ben', 'of nothing');
+    expect(ids()).toEqual([]);
+  });
+
+  test('counts against the budget', async () => {
+    const { shelf, ids } = await patched(LARGE);
+    await shelf.put('form', LARGE, { rank: 2, usedAt: 1 });
+    await shelf.patch('sheet', 'amara', LARGE);
+    await shelf.patch('sheet', 'ben', LARGE);
+    expect(ids()).toEqual(['form']);
+  });
+});
