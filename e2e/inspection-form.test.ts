@@ -108,3 +108,33 @@ test('a score row works by keyboard, and keeps 44 px targets on a 320 px screen'
   }
   expect(await row.locator('[tabindex="0"]').count()).toBe(1);
 });
+
+test('a finger scores by a tap, and never by scrolling or on a submitted record', async ({
+  sprout,
+}) => {
+  const { principal, api, id, path } = await inspection(sprout, 8, 1, 5);
+  const visit = await sprout.open(principal, { path, touch: true });
+  const devTools = await visit.page.context().newCDPSession(visit.page);
+  const chosen = () => visit.page.getByRole('radio', { checked: true }).allTextContents();
+
+  const { x, y } = (await scoreButton(visit, 'Item 3', 1).boundingBox())!;
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...ups: number[]) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: ups.map(up => ({ x: x + 20, y: y + 20 - up })),
+    });
+  await touch('touchStart', 0);
+  for (const up of [40, 80, 120, 120]) await touch('touchMove', up);
+  await touch('touchEnd');
+  await expect.poll(() => depthOf(visit, 'Item 1')).toBeGreaterThan(80);
+  expect(await chosen()).toEqual([]);
+
+  await visit.goto(path);
+  for (let item = 1; item <= 8; item++) await scoreButton(visit, `Item ${item}`, 4).tap();
+  await visit.find('button', 'Submit').tap();
+  await expect.poll(async () => (await api.getQualityRecord({ id })).status).toBe('submitted');
+
+  await visit.goto(path);
+  await scoreButton(visit, 'Item 1', 2).tap({ force: true });
+  expect(new Set(await chosen())).toEqual(new Set(['4']));
+});

@@ -21,6 +21,8 @@ export interface VisitOptions {
   height?: number;
   /** Pixels per point in screenshots. */
   scale?: number;
+  /** A touch screen, as a phone's browser has. */
+  touch?: boolean;
   timeZone?: string;
   /** Chooses among several memberships; otherwise the first is used. */
   role?: Role;
@@ -98,11 +100,13 @@ export async function newVisit(
   person: Person | null,
   options: VisitOptions = {}
 ): Promise<Visit> {
-  const { dark, width = 390, height = 844, scale, timeZone, role } = options;
+  const { dark, width = 390, height = 844, scale, touch, timeZone, role } = options;
   const localStorage = person ? [await storedSession(person, role)] : [];
   const context = await browser.newContext({
     viewport: { width, height },
     deviceScaleFactor: scale,
+    hasTouch: touch,
+    isMobile: touch,
     colorScheme: dark ? 'dark' : 'light',
     locale: 'en-GB',
     serviceWorkers: options.serviceWorker ? 'allow' : 'block',

@@ -1,14 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
-import {
-  type DraftStatus,
-  type DraftView,
-  onViewChange,
-  ownDrafts,
-  viewOf,
-} from '@/services/sync/draft-views';
+import { type DraftStatus, type DraftView, ownDrafts, viewOf } from '@/services/sync/draft-views';
 import { draftKey, type DraftTarget, needsAttention } from '@/services/sync/queue/draft';
-import { EMPTY_ENTRY, type Entries, type Entry } from '@sprout/core';
+import { onScoreChange, onViewChange } from '@/services/sync/view-changes';
+import { EMPTY_ENTRY, type Entries, type Entry, type Mark } from '@sprout/core';
 
 import { useQueueValue } from './useQueueValue';
 
@@ -37,6 +32,10 @@ export const useEntries = (target: DraftTarget): Entries =>
 /** Renders again only when this line changes. */
 export const useEntry = (target: DraftTarget, lineId: string): Entry =>
   useSyncExternalStore(onViewChange, () => readEntries(target).get(lineId) ?? EMPTY_ENTRY);
+
+/** Unlike the rest of its line, this changes in the very frame of a tap. */
+export const useMark = (target: DraftTarget, lineId: string): Mark =>
+  useSyncExternalStore(onScoreChange, () => readEntries(target).get(lineId)?.mark ?? null);
 
 export const useComment = (target: DraftTarget): string =>
   useSyncExternalStore(onViewChange, () => viewOf(target).comment);

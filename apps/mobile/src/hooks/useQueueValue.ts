@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef, useSyncExternalStore } from 'react';
 
-import { onViewChange } from '@/services/sync/draft-views';
+import { onViewChange } from '@/services/sync/view-changes';
 
 /** Something worked out from the drafts. It renders again only when the result reads differently. */
 export function useQueueValue<T>(read: () => T): T {

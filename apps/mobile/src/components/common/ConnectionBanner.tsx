@@ -14,7 +14,9 @@ export const ConnectionBanner = () => {
   const navigation = useNavigation();
   const route = useRoute();
   const offline = useOffline();
-  const { waiting, attention, storageFailed } = useQueueSummary();
+  const waiting = useQueueSummary(summary => summary.waiting);
+  const attention = useQueueSummary(summary => summary.attention);
+  const storageFailed = useQueueSummary(summary => summary.storageFailed);
   const refreshFailed = useRefreshFailed();
   const when = offline ? 'you reconnect' : 'the server answers';
   if (!useActiveMembership()) return null;

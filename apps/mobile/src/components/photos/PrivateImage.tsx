@@ -24,7 +24,7 @@ export const PrivateImage = ({
   const { source, failed, onError } = usePhotoSource(photo);
 
   return (
-    <View className={`items-center justify-center overflow-hidden ${className}`}>
+    <View className={`layered items-center justify-center overflow-hidden ${className}`}>
       {failed && fallback}
       {!failed && source && (
         <Image

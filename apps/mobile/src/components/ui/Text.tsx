@@ -28,6 +28,9 @@ const COLORS = {
 
 export type TextColor = keyof typeof COLORS;
 
+export const textClasses = (variant: keyof typeof VARIANTS, color: TextColor): string =>
+  `${VARIANTS[variant]} ${COLORS[color]}`;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   /** Captions and overlines are muted unless told otherwise. */
@@ -39,6 +42,4 @@ export const Text = ({
   color = variant === 'caption' || variant === 'overline' ? 'muted' : 'ink',
   className = '',
   ...rest
-}: TextProps) => (
-  <NativeText className={`${VARIANTS[variant]} ${COLORS[color]} ${className}`} {...rest} />
-);
+}: TextProps) => <NativeText className={`${textClasses(variant, color)} ${className}`} {...rest} />;

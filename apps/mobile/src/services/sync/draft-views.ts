@@ -14,7 +14,8 @@ import {
 } from './queue/draft';
 import { contentOf, type FormContent } from './queue/view';
 import { isHeldUp, onQueueChange, runningQueue } from './running-queue';
-import { serverCopyOf, type ServerRecord } from './server-copy';
+import { onServerCopyChange, serverCopyOf, type ServerRecord } from './server-copy';
+import { announceChange } from './view-changes';
 
 // What screens see of a record: the cache's copy with its draft laid over it.
 
@@ -33,31 +34,28 @@ export interface DraftView extends FormContent {
   draft: ScoredDraft | null;
 }
 
-const views = new Map<string, { revision: number; view: DraftView }>();
+const views = new Map<string, DraftView>();
+/** The views that nothing has touched since they were worked out. */
+const current = new Set<string>();
+const keys = new WeakMap<DraftTarget, string>();
 const serverEntries = new WeakMap<ServerRecord['scores'], Entries>();
-const listeners = new Set<() => void>();
-let revision = 0;
 
-function invalidate(): void {
-  revision += 1;
-  listeners.forEach(listener => listener());
+function invalidate(key: string | null): void {
+  if (key === null) current.clear();
+  else current.delete(key);
+  announceChange();
 }
 
 onQueueChange(invalidate);
+onServerCopyChange(invalidate);
 useSession.subscribe(() => {
   views.clear();
-  invalidate();
+  invalidate(null);
 });
 queryClient.getQueryCache().subscribe(event => {
   // A query is added while its screen renders, when other components must not be updated.
-  if (event.type === 'added' || event.type === 'removed') revision += 1;
-  if (event.type === 'updated' && event.action.type !== 'fetch') invalidate();
+  if (event.type === 'added' || event.type === 'removed') current.clear();
 });
-
-export function onViewChange(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 function serverContentOf(record: ServerRecord | null): FormContent {
   if (!record) return { entries: new Map(), comment: '' };
@@ -94,11 +92,13 @@ function freshView(key: string, target: DraftTarget, previous?: DraftView): Draf
 
 /** Worked out once per change, however many rows ask. */
 export function viewOf(target: DraftTarget): DraftView {
-  const key = draftKey(target);
+  const key = keys.get(target) ?? draftKey(target);
+  keys.set(target, key);
   const known = views.get(key);
-  if (known?.revision === revision) return known.view;
-  const view = freshView(key, target, known?.view);
-  views.set(key, { revision, view });
+  if (known && current.has(key)) return known;
+  const view = freshView(key, target, known);
+  views.set(key, view);
+  current.add(key);
   return view;
 }
 

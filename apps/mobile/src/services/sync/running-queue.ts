@@ -38,12 +38,13 @@ const clock: Clock = {
   },
 };
 
-const listeners = new Set<() => void>();
+const listeners = new Set<(key: string | null) => void>();
 let running: RunningQueue | null = null;
 
 export const runningQueue = (): RunningQueue | null => running;
 
-export function onQueueChange(listener: () => void): () => void {
+/** The listener is told which draft changed, or null for any. */
+export function onQueueChange(listener: (key: string | null) => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -62,12 +63,12 @@ function summarise({ store }: RunningQueue): QueueSummary {
   };
 }
 
-function publish(): void {
+function publish(key: string | null = null): void {
   const summary = running ? summarise(running) : useQueueSummary.getInitialState();
   if (JSON.stringify(summary) !== JSON.stringify(useQueueSummary.getState())) {
     useQueueSummary.setState(summary);
   }
-  listeners.forEach(listener => listener());
+  listeners.forEach(listener => listener(key));
 }
 
 /** Stops sending and showing the drafts. They stay on the device for that account. */

@@ -1,9 +1,10 @@
 import { useSession } from '@/store/session';
-import type { Assessment, OperationName, OutputOf, QualityRecord } from '@sprout/core';
+import type { Assessment, OperationName, QualityRecord } from '@sprout/core';
 
 import { type CacheKey, keyOf, scopeFor } from './cache/keys';
 import { findListed } from './cache/listed';
 import { markOvertaken } from './cache/queries';
+import type { ClassSheet } from './cache/sheet-patches';
 import { cachedQueries, queryClient, refreshQueries } from './query-client';
 import { type AssessmentTarget, draftKey, type DraftTarget } from './queue/draft';
 import type { Receipt } from './queue/ports';
@@ -12,14 +13,28 @@ import type { Receipt } from './queue/ports';
 
 export type ServerRecord = Assessment | QualityRecord;
 
-type ClassSheet = OutputOf<'getClassSheet'>;
-
 const LISTS: OperationName[] = ['listAssessments', 'getAssessment', 'listQualityRecords'];
 
 /** The latest answers for children whose class sheet has not been fetched. */
 const offSheet = new Map<string, Assessment>();
 
 export const forgetServerCopies = (): void => offSheet.clear();
+
+const listeners = new Set<(key: string | null) => void>();
+const tell = (key: string | null): void => listeners.forEach(listener => listener(key));
+
+/** The listener is told the key of the draft whose server copy may have changed, or null for any. */
+export const onServerCopyChange = (listener: (key: string | null) => void): void =>
+  void listeners.add(listener);
+
+queryClient.getQueryCache().subscribe(event => {
+  if (event.type !== 'updated') return;
+  const { action, query } = event;
+  if (action.type === 'fetch' || action.type === 'invalidate') return;
+  // Only `putAssessment` writes to a class's sheet, and it names the one child concerned.
+  if (action.type === 'success' && action.manual && keyOf(query)[1] === 'getClassSheet') return;
+  tell(null);
+});
 
 const sheetKey = (
   scope: string,
@@ -64,6 +79,7 @@ export function putAssessment(
       rows: rows.map(row => (row.child.id === target.childId ? { ...row, assessment } : row)),
     }));
   }
+  tell(draftKey(target));
 }
 
 /** Keeps the list of open checks true, since it is the way back into one when there is no signal. */

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { useEntry } from '@/hooks/useDraft';
+import { useQueueSummary } from '@/store/queue';
 
-import { score, withChecklist, withFramework } from './forms';
+import { chosenIn, inLine, score, tapScore, withChecklist, withFramework } from './forms';
 import { press, renderApp } from '../../support/app';
 
 // A row reads its entry once each time that it is drawn.
@@ -43,4 +44,23 @@ test('a tap that starts a child’s draft by indicator draws that child’s row 
   expect(await rowsDrawnBy('Ben K.', 2)).toEqual([
     [expect.objectContaining({ childId: benId }), 'Runs'],
   ]);
+});
+
+test('a tapped score is in the draft and drawn at once, and the rest of its row after the frame', async () => {
+  const { teacher, formPath } = await withFramework();
+  await renderApp(teacher, { path: formPath });
+  const row = await inLine('Runs');
+  const frames: FrameRequestCallback[] = [];
+  const held = jest
+    .spyOn(global, 'requestAnimationFrame')
+    .mockImplementation(frame => frames.push(frame));
+
+  await tapScore('Runs', 3);
+  expect(useQueueSummary.getState().unsent).toBe(1);
+  expect(await chosenIn('Runs')).toBe('3');
+  expect(row.queryByText('3 · Sometimes')).toBeNull();
+
+  held.mockRestore();
+  act(() => frames.forEach(frame => frame(0)));
+  expect(await row.findByText('3 · Sometimes')).toBeTruthy();
 });

@@ -8,10 +8,10 @@ import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE } from './levels';
 import type { Pupil } from './usePupils';
 import { ClearButton } from '../form/ClearButton';
 import { NoteButton } from '../form/NoteButton';
-import { ScoreButtons } from '../form/ScoreButtons';
 import { ScoreCard } from '../form/ScoreCard';
 import { useLine } from '../form/useLine';
 import type { ScoredFormHandle } from '../form/useScoredForm';
+import { ScoreButtons } from '../score/ScoreButtons';
 
 interface AssessmentLineProps {
   form: ScoredFormHandle;
@@ -49,12 +49,12 @@ export const AssessmentLine = memo(
         }
       >
         <ScoreButtons
+          target={form.target}
+          lineId={indicator.id}
           label={subject}
           {...LEVEL_RANGE}
-          value={value}
           meanings={levels}
           disabled={locked}
-          onChange={setMark}
         />
         {!!note && <Text numberOfLines={locked ? undefined : 4}>{note}</Text>}
         {evidence && <Evidence childId={pupil.child.id} subject={subject} evidence={evidence} />}

@@ -11,9 +11,9 @@ import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE } from '../assessment/levels'
 import type { Pupil } from '../assessment/usePupils';
 import { ClearButton } from '../form/ClearButton';
 import { NoteButton } from '../form/NoteButton';
-import { ScoreButtons } from '../form/ScoreButtons';
 import { useSubmitState } from '../form/useDraftState';
 import { useLine } from '../form/useLine';
+import { ScoreButtons } from '../score/ScoreButtons';
 
 interface PupilScoreProps {
   pupil: Pupil;
@@ -69,12 +69,12 @@ export const PupilScore = memo(
         </View>
         {levels && (
           <ScoreButtons
+            target={pupil.target}
+            lineId={indicatorId}
             label={name}
             {...LEVEL_RANGE}
-            value={value}
             meanings={levels}
             disabled={locked}
-            onChange={setMark}
           />
         )}
       </View>

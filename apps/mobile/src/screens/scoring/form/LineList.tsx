@@ -2,6 +2,7 @@ import {
   memo,
   type ReactNode,
   type Ref,
+  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -12,6 +13,7 @@ import { FlatList, View } from 'react-native';
 
 import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
 
+import { LineRow } from './LineRow';
 import { RowPlaces } from './RowPlaces';
 
 export interface LineListHandle {
@@ -40,11 +42,14 @@ export const LineList = memo(
       jumpTo: index => places.jumpTo(index + 1, to => list.current?.scrollToOffset(to)),
     }));
 
-    const contentOf = (row: number): ReactNode => {
-      if (row === 0) return <View className="gap-3 pb-1 pt-1">{header}</View>;
-      if (row <= ids.length) return renderLine(row - 1);
-      return <View className="gap-3 pb-6 pt-2">{footer}</View>;
-    };
+    const contentOf = useCallback(
+      (row: number): ReactNode => {
+        if (row === 0) return <View className="gap-3 pb-1 pt-1">{header}</View>;
+        if (row <= ids.length) return renderLine(row - 1);
+        return <View className="gap-3 pb-6 pt-2">{footer}</View>;
+      },
+      [ids, header, renderLine, footer]
+    );
 
     return (
       <FlatList
@@ -52,12 +57,7 @@ export const LineList = memo(
         data={keys}
         keyExtractor={key => key}
         renderItem={({ item, index }) => (
-          <View
-            className="px-4"
-            onLayout={event => places.measure(item, event.nativeEvent.layout.height)}
-          >
-            {contentOf(index)}
-          </View>
+          <LineRow rowKey={item} row={index} places={places} contentOf={contentOf} />
         )}
         getItemLayout={(_, index) => places.layoutOf(keys, index)}
         onScroll={event => {
@@ -67,11 +67,12 @@ export const LineList = memo(
         onScrollBeginDrag={() => places.release()}
         scrollEventThrottle={50}
         initialNumToRender={8}
-        maxToRenderPerBatch={3}
-        windowSize={11}
+        maxToRenderPerBatch={2}
+        windowSize={7}
         removeClippedSubviews={false}
         {...FIELD_SCROLLING}
         tabIndex={0}
+        contentContainerClassName="line-list"
       />
     );
   }

@@ -6,8 +6,8 @@ import { Card, Icon, Text } from '@/components/ui';
 import { textBasis } from '@/config/text-room';
 import type { Indicator } from '@sprout/core';
 
-import { focusScore } from './radioKeys';
 import type { ScoredFormHandle } from './useScoredForm';
+import { focusScore } from '../score/focusScore';
 
 interface ScoreCardProps {
   form: ScoredFormHandle;

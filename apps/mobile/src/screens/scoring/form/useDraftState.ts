@@ -3,13 +3,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useRef, useSyncExternalStore } from 'react';
 
 import { useDraftValue } from '@/hooks/useDraft';
-import {
-  type DraftStatus,
-  type DraftView,
-  onViewChange,
-  viewOf,
-} from '@/services/sync/draft-views';
+import { type DraftStatus, type DraftView, viewOf } from '@/services/sync/draft-views';
 import type { DraftTarget } from '@/services/sync/queue/draft';
+import { onViewChange } from '@/services/sync/view-changes';
 import { unscoredIds } from '@sprout/core';
 
 import type { ScoredFormHandle } from './useScoredForm';

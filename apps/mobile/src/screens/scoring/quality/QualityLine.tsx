@@ -8,11 +8,11 @@ import { NotApplicableToggle } from './NotApplicableToggle';
 import { PhotosButton } from './PhotosButton';
 import { ClearButton } from '../form/ClearButton';
 import { NoteButton } from '../form/NoteButton';
-import { ScoreButtons } from '../form/ScoreButtons';
 import { ScoreCard } from '../form/ScoreCard';
-import { ScoreNumber } from '../form/ScoreNumber';
 import { useLine } from '../form/useLine';
 import type { ScoredFormHandle } from '../form/useScoredForm';
+import { ScoreButtons } from '../score/ScoreButtons';
+import { ScoreNumber } from '../score/ScoreNumber';
 
 interface QualityLineProps {
   form: ScoredFormHandle;
@@ -60,12 +60,12 @@ export const QualityLine = memo(({ form, item, lastMark, locked }: QualityLinePr
       }
     >
       <Score
+        target={form.target}
+        lineId={item.id}
         label={item.text}
         min={0}
         max={item.maxScore}
-        value={value}
         disabled={locked}
-        onChange={setMark}
       />
       {value !== null && isLow(value, item.maxScore) && (
         <InlineMessage icon="flag" text="Below 60%: raises an action item" />
