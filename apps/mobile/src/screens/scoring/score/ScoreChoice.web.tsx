@@ -13,6 +13,9 @@ const skipMouseEvents = (event: PointerEvent): void => {
 export const ScoreChoice = memo(
   ({ value, label, checked, tabStop, width, disabled, onChoose }: ScoreChoiceProps) => {
     const { box, ink } = choiceLook(checked, disabled);
+    // A colour, since opacity would make a layer.
+    const pressed =
+      checked || disabled ? '' : 'group-active:border-action group-active:bg-action-tint';
 
     return (
       <div
@@ -23,10 +26,10 @@ export const ScoreChoice = memo(
         tabIndex={tabStop ? 0 : -1}
         onPointerDown={skipMouseEvents}
         onClick={disabled ? undefined : () => onChoose(value)}
-        className={`touch-manipulation select-none ${CHOICE_TARGET} ${disabled ? '' : 'cursor-pointer active:bg-action-tint'}`}
+        className={`group select-none ${CHOICE_TARGET} ${disabled ? '' : 'cursor-pointer'}`}
         style={{ width }}
       >
-        <div className={`flex ${box} ${textClasses('strong', ink)}`}>{value}</div>
+        <div className={`flex ${box} ${textClasses('strong', ink)} ${pressed}`}>{value}</div>
       </div>
     );
   }
