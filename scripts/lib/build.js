@@ -5,9 +5,9 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-import { writeIconFont } from './icon-font.js';
 import { APP, expo, ROOT } from './process.js';
 import { buildIfStale } from './stale.js';
+import { writeWebFonts } from './web-fonts.js';
 
 const SHARED_INPUTS = ['package-lock.json', 'packages/core', 'scripts/lib/build.js'];
 
@@ -50,12 +50,12 @@ async function addServiceWorker(folder) {
 
 /** Exports the app for the web into dist/web. */
 export function buildWeb() {
-  const inputs = [...SHARED_INPUTS, 'scripts/lib/icon-font.js', 'apps/mobile'];
+  const inputs = [...SHARED_INPUTS, 'scripts/lib/web-fonts.js', 'apps/mobile'];
   return buildIfStale({ label: 'Building the web app', inputs, output: WEB_ROOT }, async () => {
     // The web app talks to the server that it came from, whatever a phone build is told.
     const env = { EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1', NODE_ENV: 'production' };
     await expo(['export', '--platform', 'web', '--output-dir', 'dist/web'], {
-      env: { ...env, SPROUT_ICON_FONT: await writeIconFont() },
+      env: { ...env, SPROUT_WEB_FONTS: await writeWebFonts() },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     const exported = path.join(APP, 'dist/web');
