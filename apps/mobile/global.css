@@ -13,7 +13,6 @@ body {
  * over and over, and visits every layer at each touch and frame. So a long form's rows are blocks,
  * and have no layers inside except under `layered`, which a part with positioned children needs.
  */
-.line-list,
 .line-list > div,
 .line-list > div > div,
 .line-list > div > div > :is([role='group'], h2) {

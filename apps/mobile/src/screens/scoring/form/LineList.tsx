@@ -72,7 +72,7 @@ export const LineList = memo(
         removeClippedSubviews={false}
         {...FIELD_SCROLLING}
         tabIndex={0}
-        contentContainerClassName="line-list web:touch-manipulation"
+        contentContainerClassName="line-list web:block web:touch-manipulation"
       />
     );
   }
