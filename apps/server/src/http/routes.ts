@@ -44,6 +44,12 @@ const sendFile = (reply: FastifyReply, { name, contentType, bytes }: FileData): 
     .header('content-security-policy', "default-src 'none'; sandbox")
     .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
 
+function sendSerialised(reply: FastifyReply, { json, release }: Serialised<unknown>): FastifyReply {
+  // By this event the system has taken all the bytes, or the connection is closed.
+  if (release) reply.raw.once('finish', release);
+  return reply.type('application/json; charset=utf-8').send(json);
+}
+
 /** Binds every operation of the table to its route. */
 export function addOperationRoutes(app: FastifyInstance, services: Services): void {
   async function readUpload(
@@ -70,8 +76,7 @@ export function addOperationRoutes(app: FastifyInstance, services: Services): vo
           : readInput(request);
         const output = await dispatch(services, name, input, callRequestOf(request));
         if (output === undefined) return reply.status(204).send();
-        if (output instanceof Serialised)
-          return reply.type('application/json; charset=utf-8').send(output.text);
+        if (output instanceof Serialised) return sendSerialised(reply, output);
         return operation.output === download ? sendFile(reply, output as FileData) : output;
       },
     });

@@ -3,6 +3,9 @@ import { expect, it, onTestFinished } from 'vitest';
 import { operationNames, uploadIdOf } from '@sprout/core';
 
 import { buildHttpServer } from '../../src/http/server';
+import { setUpQuality } from '../quality/support';
+import { listen } from '../support/http';
+import { createSchool } from '../support/people';
 import { setUp } from '../support/vitest';
 
 async function serve() {
@@ -86,4 +89,20 @@ it('describes every operation without a token', async () => {
   );
   expect(described.sort()).toEqual([...operationNames].sort());
   expect((await fetch(`${origin}/health`)).status).toBe(200);
+});
+
+it('gives each of many dashboards at once its own bytes, though their buffers are used again', async () => {
+  const { backend, principal, kindergartenId, submit } = await setUpQuality();
+  await submit({ a: 2, b: 9, c: 7 });
+  const server = await listen(backend.services);
+  onTestFinished(server.close);
+  const schools = [{ principal, kindergartenId }, await createSchool(backend)];
+  const ask = (via, { principal: { token }, kindergartenId: id }) =>
+    via.connect({ token }).getQualityDashboard({ kindergartenId: id });
+  const expected = await Promise.all(schools.map(school => ask(backend, school)));
+
+  const turns = Array.from({ length: 100 }, (_, at) => at % 2);
+  expect(await Promise.all(turns.map(at => ask(server, schools[at])))).toEqual(
+    turns.map(at => expected[at])
+  );
 });

@@ -238,7 +238,14 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
         });
         const weakest = ['a', 'b', 'c', 'd'].flatMap(itemId => {
           const percent = plainMean(inView, (_, each) => each === itemId)?.percent ?? 100;
-          return percent < 100 ? [{ itemId, percent }] : [];
+          const lowClasses = classIds.filter(one => {
+            const shares = ofClass(one)
+              .map(record => shareOf(record, (_, each) => each === itemId))
+              .filter(([, of]) => of > 0);
+            // Every maximum above divides 1680.
+            return shares.reduce((sum, [points, of]) => sum + (points * 1680) / of - 1008, 0) < 0;
+          }).length;
+          return percent < 100 ? [{ itemId, percent, lowClasses }] : [];
         });
         const shown = templates[0]!.weakestItems.toSorted((x, y) =>
           x.itemId.localeCompare(y.itemId)
@@ -248,6 +255,25 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
     }),
     { numRuns: 25 }
   );
+});
+
+test('of items that tie for the last places among the weakest, those low in more classes are shown', async () => {
+  const { addClass, addTemplate, submit, dashboard } = await setUpQuality();
+  const template = await addTemplate('inspection', {
+    room: { a: 10, b: 10, c: 10, d: 10, e: 10, f: 10, g: 10 },
+  });
+  const classId = (await addClass('Maple')).id;
+  await submit({ a: 7, b: 7, c: 7, d: 7, e: 7, f: 9, g: 8 }, { template });
+  await submit({ a: 7, b: 7, c: 7, d: 7, e: 7, f: 5, g: 5 }, { template, classId });
+
+  const [{ weakestItems }] = (await dashboard({ templateId: template.id })).templates;
+  expect(weakestItems.map(each => `${each.itemId} ${each.percent} ${each.lowClasses}`)).toEqual([
+    'g 65 1',
+    'f 70 1',
+    'a 70 0',
+    'b 70 0',
+    'c 70 0',
+  ]);
 });
 
 test('a rename or a score on an overdue check shows in the very next answer', async () => {

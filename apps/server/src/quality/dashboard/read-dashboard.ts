@@ -68,9 +68,7 @@ export async function readDashboard(
     if (figuresFor(template).records === 0) return [];
     const match = closestMatch(
       index.layoutOf(template).items,
-      templates.filter(
-        other => other.kind !== template.kind && index.sheetsOf(other.templateId).length > 0
-      ),
+      templates.filter(other => other.kind !== template.kind && index.sheetsOf(other.templateId)),
       other => index.layoutOf(other).items
     );
     if (!match) return [];

@@ -2,12 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 
 import { LRUCache } from 'lru-cache';
 
+import { layOut, type Layout } from './layout';
 import { LEDGER_PAGE, readLedger, type LedgerRow } from './ledger';
-import { Sheet, type Layout } from './sheet';
+import { Sheet } from './sheet';
 import type { Db } from '../../db/database';
 import type { Context } from '../../kernel/context';
 import { perDatabase, type Moment } from '../memory';
-import { itemsOf, readVersions, versionKey } from '../templates';
+import { readVersions, versionKey } from '../templates';
 
 /** For all kindergartens together. One that has been pushed out is read from its ledger again. */
 const MOST_BYTES = 64 * 1024 * 1024;
@@ -16,25 +17,30 @@ const SHEET_BYTES = 1100;
 
 type Wanted = Parameters<typeof readVersions>[1];
 
+/** One template's records twice over, each time with a sheet for every version that they are on. */
+export interface TemplateSheets {
+  whole: Sheet[];
+  byClass: Map<string, Sheet[]>;
+}
+
 /** A kindergarten's ledger in memory, in a form that a period can be summed over quickly. */
 export class ScoreIndex {
   private revision = 0;
   private layoutBytes = 0;
   private updating: Promise<void> = Promise.resolve();
   private readonly layouts = new Map<string, Layout>();
-  /** By template, then by version and class. */
-  private readonly sheets = new Map<string, Map<string, Sheet>>();
+  private readonly sheets = new Map<string, TemplateSheets>();
 
   constructor(private readonly kindergartenId: string) {}
 
   get bytes(): number {
-    return [...this.sheets.keys()]
-      .flatMap(templateId => this.sheetsOf(templateId))
+    return [...this.sheets.values()]
+      .flatMap(({ whole, byClass }) => whole.concat(...byClass.values()))
       .reduce((bytes, sheet) => bytes + sheet.bytes + SHEET_BYTES, this.layoutBytes + SHEET_BYTES);
   }
 
-  sheetsOf(templateId: string): Sheet[] {
-    return [...(this.sheets.get(templateId)?.values() ?? [])];
+  sheetsOf(templateId: string): TemplateSheets | undefined {
+    return this.sheets.get(templateId);
   }
 
   layoutOf({ templateId, version }: Wanted[number]): Layout {
@@ -62,9 +68,8 @@ export class ScoreIndex {
 
   private async readLayouts(db: Db, versions: Wanted): Promise<void> {
     for (const each of await readVersions(db, this.missing(versions))) {
-      const layout = { ...each, items: itemsOf(each.dimensions) };
-      this.layouts.set(versionKey(each.templateId, each.version), layout);
-      this.layoutBytes += 2 * JSON.stringify(each).length;
+      this.layouts.set(versionKey(each.templateId, each.version), layOut(each));
+      this.layoutBytes += 3 * JSON.stringify(each).length;
     }
   }
 
@@ -75,19 +80,25 @@ export class ScoreIndex {
       db,
       rows.map(row => ({ templateId: row.templateId, version: row.templateVersion }))
     );
-    for (const row of rows) this.sheetFor(row).enter(row);
+    for (const row of rows) this.enter(row);
     this.revision = rows.at(-1)?.revision ?? this.revision;
     // Not every revision enters something, so a short page also covers those up to the target.
     if (rows.length < LEDGER_PAGE) this.revision = Math.max(this.revision, target);
     else await setImmediate();
   }
 
-  private sheetFor({ templateId, templateVersion: version, classId }: LedgerRow): Sheet {
-    const sheets = this.sheets.get(templateId) ?? new Map<string, Sheet>();
-    const key = `${version} ${classId}`;
-    const sheet = sheets.get(key) ?? new Sheet(classId, this.layoutOf({ templateId, version }));
-    this.sheets.set(templateId, sheets.set(key, sheet));
-    return sheet;
+  private enter(row: LedgerRow): void {
+    const { templateId, templateVersion: version, classId } = row;
+    const layout = this.layoutOf({ templateId, version });
+    const sheets: TemplateSheets = this.sheets.get(templateId) ?? { whole: [], byClass: new Map() };
+    const own = sheets.byClass.get(classId) ?? [];
+    this.sheets.set(templateId, sheets);
+    sheets.byClass.set(classId, own);
+    for (const versions of [sheets.whole, own]) {
+      let sheet = versions.find(each => each.layout === layout);
+      if (!sheet) versions.push((sheet = new Sheet(layout)));
+      sheet.enter(row);
+    }
   }
 }
 

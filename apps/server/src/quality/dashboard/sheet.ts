@@ -1,10 +1,10 @@
 import assert from 'node:assert';
 
-import type { QualityItem, Ratio } from '@sprout/core';
+import { LIMITS, type Ratio } from '@sprout/core';
 
+import { ABSENT, type Layout } from './layout';
 import type { LedgerRow } from './ledger';
 import { fromJson } from '../../db/tables/common';
-import type { TemplateVersion } from '../templates';
 
 /** A date as the number YYYYMMDD. */
 export const dayNumber = (date: string): number => Number(date.replaceAll('-', ''));
@@ -17,13 +17,21 @@ export const dateOfDay = (day: number): string => {
 /** The first and last day, as numbers. */
 export type DaySpan = readonly [number, number];
 
-export type Layout = TemplateVersion & { items: QualityItem[] };
+/** A sheet's rows from `first` up to `end`. They hold only until the next entry, so nothing may be awaited meanwhile. */
+export interface Rows {
+  sheet: Sheet;
+  first: number;
+  end: number;
+}
 
 /** Above any maximum. */
 const NOT_APPLICABLE = 255;
 const GROWTH = 1.25;
 /** The rows from one running total to the next. */
 const STRIDE = 4;
+
+/** Totals and counts in the making, as `running` holds them, with room for any template. */
+const sums = new Float64Array(2 * (1 + LIMITS.formGroups + LIMITS.formItems));
 
 type Numbers = Int32Array | Uint16Array | Uint8Array | Float64Array;
 
@@ -33,8 +41,8 @@ function resized<T extends Numbers>(old: T, fresh: T): T {
 }
 
 /**
- * One class's submitted records on one version of a template, in the order of their days, at about
- * 300 bytes for 40 items. It keeps running totals, so a long period costs what a short one does.
+ * Submitted records on one version of a template, in the order of their days, at about 300 bytes
+ * for 40 items. It keeps running totals, so a long period costs what a short one does.
  */
 export class Sheet {
   private rows = 0;
@@ -44,29 +52,26 @@ export class Sheet {
   private totals = new Uint16Array(0);
   /** Per row: each item's score. */
   private marks = new Uint8Array(0);
-  /** The sums of the first 0, STRIDE, 2 × STRIDE... rows, of which `runningCount` are up to date. */
+  /**
+   * The sums of the first 0, STRIDE, 2 × STRIDE... rows, of which `runningCount` are up to date. Each
+   * has a total and a count for each column: of shares, or for an item of its points.
+   */
   private running: Float64Array;
   private runningCount = 1;
-  /** Where the items start in `sums`. */
-  readonly itemsAt: number;
-  /**
-   * What `sum` last found, as a total and a count in turn: the shares overall and of each
-   * dimension, then the points of each item. Nothing may be awaited between the two.
-   */
-  readonly sums: Float64Array;
+  private readonly firstItem: number;
+  private readonly columns: number;
+  private readonly maxima: number[];
 
-  constructor(
-    readonly classId: string,
-    readonly layout: Layout
-  ) {
-    this.itemsAt = 2 * (1 + layout.dimensions.length);
-    this.sums = new Float64Array(this.itemsAt + 2 * layout.items.length);
-    this.running = new Float64Array(this.sums.length);
+  constructor(readonly layout: Layout) {
+    this.firstItem = 1 + layout.dimensions.length;
+    this.columns = this.firstItem + layout.items.length;
+    this.maxima = layout.items.map(item => item.maxScore);
+    this.running = new Float64Array(2 * this.columns);
   }
 
   get bytes(): number {
-    const { days, totals, marks, running, sums } = this;
-    return [days, totals, marks, running, sums].reduce((sum, each) => sum + each.byteLength, 0);
+    const { days, totals, marks, running } = this;
+    return [days, totals, marks, running].reduce((bytes, each) => bytes + each.byteLength, 0);
   }
 
   enter(entry: LedgerRow): void {
@@ -76,60 +81,76 @@ export class Sheet {
     else this.remove(day, marks);
   }
 
-  /** Sums a period into `sums`, and answers its last day with a record, if it has any. */
-  sum(span: DaySpan): number | undefined {
-    const [first, end] = this.rowsIn(span);
-    if (first === end) return undefined;
+  rowsIn(span: DaySpan): Rows {
     this.catchUp();
-    const { sums, running } = this;
-    const most = this.runningCount - 1;
-    const low = Math.min(Math.round(first / STRIDE), most);
-    const high = Math.min(Math.round(end / STRIDE), most);
-    const width = sums.length;
-    for (let at = 0; at < width; at++)
-      sums[at] = running[high * width + at]! - running[low * width + at]!;
-    this.addRows(first, low * STRIDE);
-    this.addRows(high * STRIDE, end);
-    return this.days[end - 1];
+    return { sheet: this, first: this.rowsBefore(span[0]), end: this.rowsBefore(span[1] + 1) };
   }
 
-  /** Hands over the month, as YYYYMM, and the overall shares of each month in a period. */
-  eachMonth(span: DaySpan, take: (month: number, total: number, count: number) => void): void {
-    const { days, totals, itemsAt } = this;
-    const [first, end] = this.rowsIn(span);
+  dayOf(row: number): number {
+    return this.days[row]!;
+  }
+
+  /** Splits rows by their month, as YYYYMM. */
+  byMonth({ first, end }: Rows): [month: number, Rows][] {
+    const months: [number, Rows][] = [];
     for (let row = first; row < end;) {
-      const start = row;
-      const month = (days[row]! / 100) | 0;
-      let total = 0;
-      for (; row < end && days[row]! < (month + 1) * 100; row++)
-        total += totals[row * itemsAt]! / totals[row * itemsAt + 1]!;
-      take(month, total, row - start);
+      const month = Math.floor(this.dayOf(row) / 100);
+      const next = Math.min(end, this.rowsBefore((month + 1) * 100));
+      months.push([month, { sheet: this, first: row, end: next }]);
+      row = next;
+    }
+    return months;
+  }
+
+  /** Adds to `tallies`, for each of these columns in turn, its shares from 0 to 1 and their number. */
+  addShares({ first, end }: Rows, columns: readonly number[], tallies: Float64Array): void {
+    const { running, firstItem, maxima } = this;
+    const low = this.runningNear(first);
+    const high = this.runningNear(end);
+    const width = 2 * this.columns;
+    for (let at = 0; at < columns.length; at++) {
+      if (columns[at] === ABSENT) continue;
+      const from = low * width + 2 * columns[at]!;
+      const to = high * width + 2 * columns[at]!;
+      sums[2 * at] = running[to]! - running[from]!;
+      sums[2 * at + 1] = running[to + 1]! - running[from + 1]!;
+    }
+    this.addRows(first, low * STRIDE, columns);
+    this.addRows(high * STRIDE, end, columns);
+    for (let at = 0; at < columns.length; at++) {
+      const column = columns[at]!;
+      if (column === ABSENT) continue;
+      tallies[2 * at]! += sums[2 * at]! / (column < firstItem ? 1 : maxima[column - firstItem]!);
+      tallies[2 * at + 1]! += sums[2 * at + 1]!;
     }
   }
 
-  /** Where a dimension is in `sums`, or with null the overall share; -1 if this version lacks it. */
-  placeOf(dimensionId: string | null): number {
-    if (dimensionId === null) return 0;
-    const index = this.layout.dimensions.findIndex(({ id }) => id === dimensionId);
-    return index === -1 ? -1 : 2 * (index + 1);
-  }
-
-  /** Adds the exact points of a dimension, or with null the overall ones, to those of their maximum. */
-  addPoints(dimensionId: string | null, span: DaySpan, byMaximum: Map<number, Ratio>): void {
-    const place = this.placeOf(dimensionId);
-    if (place === -1) return;
-    const [first, end] = this.rowsIn(span);
+  /** Adds a column's exact points to those of their maximum. */
+  addPoints({ first, end }: Rows, column: number, byMaximum: Map<number, Ratio>): void {
     for (let row = first; row < end; row++) {
-      const sum = this.totals[row * this.itemsAt + place]!;
-      const of = this.totals[row * this.itemsAt + place + 1]!;
+      const of = this.maximumAt(row, column);
       const ratio = byMaximum.get(of);
-      if (ratio) ratio.sum += sum;
-      else if (of > 0) byMaximum.set(of, { sum, of });
+      if (ratio) ratio.sum += this.pointsAt(row, column);
+      else if (of > 0) byMaximum.set(of, { sum: this.pointsAt(row, column), of });
     }
   }
 
-  private rowsIn([from, to]: DaySpan): [first: number, end: number] {
-    return [this.rowsBefore(from), this.rowsBefore(to + 1)];
+  private pointsAt(row: number, column: number): number {
+    const { firstItem } = this;
+    return column < firstItem
+      ? this.totals[2 * (row * firstItem + column)]!
+      : this.marks[row * this.maxima.length + column - firstItem]!;
+  }
+
+  /** 0 where there is no score. */
+  private maximumAt(row: number, column: number): number {
+    const { firstItem } = this;
+    if (column < firstItem) return this.totals[2 * (row * firstItem + column) + 1]!;
+    return this.pointsAt(row, column) === NOT_APPLICABLE ? 0 : this.maxima[column - firstItem]!;
+  }
+
+  private runningNear(row: number): number {
+    return Math.min(Math.floor((row + STRIDE / 2) / STRIDE), this.runningCount - 1);
   }
 
   private rowsBefore(day: number): number {
@@ -143,39 +164,33 @@ export class Sheet {
   }
 
   /** Adds the rows from one up to another to `sums`, or takes them off if `to` comes first. */
-  private addRows(from: number, to: number): void {
-    const { sums, totals, marks, itemsAt } = this;
-    const items = this.layout.items.length;
+  private addRows(from: number, to: number, columns: readonly number[]): void {
     const sign = to < from ? -1 : 1;
     for (let row = Math.min(from, to), end = Math.max(from, to); row < end; row++) {
-      for (let at = 0; at < itemsAt; at += 2) {
-        const of = totals[row * itemsAt + at + 1]!;
+      for (let at = 0; at < columns.length; at++) {
+        const column = columns[at]!;
+        const of = column === ABSENT ? 0 : this.maximumAt(row, column);
         if (of === 0) continue;
-        sums[at]! += (sign * totals[row * itemsAt + at]!) / of;
-        sums[at + 1]! += sign;
-      }
-      for (let item = 0; item < items; item++) {
-        const mark = marks[row * items + item]!;
-        if (mark === NOT_APPLICABLE) continue;
-        sums[itemsAt + 2 * item]! += sign * mark;
-        sums[itemsAt + 2 * item + 1]! += sign;
+        sums[2 * at]! += sign * (this.pointsAt(row, column) / (column < this.firstItem ? of : 1));
+        sums[2 * at + 1]! += sign;
       }
     }
   }
 
   private catchUp(): void {
-    const { sums, running } = this;
+    if (this.runningCount * STRIDE > this.rows) return;
+    const all = Array.from({ length: this.columns }, (_, column) => column);
+    const width = 2 * this.columns;
+    sums.set(this.running.subarray((this.runningCount - 1) * width, this.runningCount * width));
     for (; this.runningCount * STRIDE <= this.rows; this.runningCount++) {
-      const at = this.runningCount * sums.length;
-      sums.set(running.subarray(at - sums.length, at));
-      this.addRows((this.runningCount - 1) * STRIDE, this.runningCount * STRIDE);
-      running.set(sums, at);
+      this.addRows((this.runningCount - 1) * STRIDE, this.runningCount * STRIDE, all);
+      this.running.set(sums.subarray(0, width), this.runningCount * width);
     }
   }
 
   /** Moves the rows from `row` on by one place, up or down. */
   private shift(row: number, by: 1 | -1): void {
-    const widths = [1, this.itemsAt, this.layout.items.length];
+    const widths = [1, 2 * this.firstItem, this.layout.items.length];
     [this.days, this.totals, this.marks].forEach((numbers, at) =>
       numbers.copyWithin((row + by) * widths[at]!, row * widths[at]!, this.rows * widths[at]!)
     );
@@ -187,7 +202,7 @@ export class Sheet {
   private add(day: number, totals: number[], marks: number[]): void {
     if (this.rows === this.days.length) {
       const capacity = Math.ceil(this.rows * GROWTH) + 4;
-      const runningLength = (1 + Math.floor(capacity / STRIDE)) * this.sums.length;
+      const runningLength = (1 + Math.floor(capacity / STRIDE)) * 2 * this.columns;
       this.days = resized(this.days, new Int32Array(capacity));
       this.totals = resized(this.totals, new Uint16Array(capacity * totals.length));
       this.marks = resized(this.marks, new Uint8Array(capacity * marks.length));
@@ -204,8 +219,8 @@ export class Sheet {
   private remove(day: number, marks: number[]): void {
     const differs = (row: number): boolean =>
       marks.some((mark, item) => this.marks[row * marks.length + item] !== mark);
-    const [first, end] = this.rowsIn([day, day]);
-    let row = first;
+    const end = this.rowsBefore(day + 1);
+    let row = this.rowsBefore(day);
     while (row < end && differs(row)) row++;
     assert(row < end, 'The ledger cancels an entry that it does not hold');
     this.shift(row + 1, -1);

@@ -1,7 +1,9 @@
-import type { QualityDashboard, Ratio } from '@sprout/core';
+import type { QualityDashboard } from '@sprout/core';
 
-import { dateOfDay, type DaySpan, type Layout, type Sheet } from './sheet';
-import { percentFrom, type Tally } from './tally';
+import { across, overallAnd, type Layout } from './layout';
+import type { TemplateSheets } from './score-index';
+import { dateOfDay, type DaySpan, type Rows, type Sheet } from './sheet';
+import { Tally } from './tally';
 import { weakestItems } from './weakest';
 
 type TemplateView = QualityDashboard['templates'][number];
@@ -22,105 +24,76 @@ export interface View {
   trendClassId: string | undefined;
 }
 
-function ratiosIn(sheets: readonly Sheet[], dimensionId: string | null, span: DaySpan): Ratio[] {
-  const byMaximum = new Map<number, Ratio>();
-  for (const sheet of sheets) sheet.addPoints(dimensionId, span, byMaximum);
-  return [...byMaximum.values()];
+const hasRows = ({ first, end }: Rows): boolean => first < end;
+
+function select(sheets: readonly Sheet[] = [], span: DaySpan): Rows[] {
+  const selection = sheets.map(sheet => sheet.rowsIn(span));
+  return selection.every(hasRows) ? selection : selection.filter(hasRows);
 }
 
-function trendOf(sheets: readonly Sheet[], span: DaySpan): TemplateView['trend'] {
-  const [from, to] = span;
-  const months = new Map<number, Tally>();
-  const take = (month: number, total: number, count: number): void => {
-    const tally = months.get(month);
-    if (!tally) return void months.set(month, { total, count });
-    tally.total += total;
-    tally.count += count;
-  };
-  for (const sheet of sheets) sheet.eachMonth(span, take);
+function trendOf(selection: readonly Rows[]): TemplateView['trend'] {
+  const months = new Map<number, Rows[]>();
+  for (const rows of selection) {
+    for (const [month, part] of rows.sheet.byMonth(rows))
+      months.set(month, [...(months.get(month) ?? []), part]);
+  }
+  const tally = new Tally(overallAnd([]));
   return [...months]
     .sort(([a], [b]) => a - b)
-    .map(([month, tally]) => ({
+    .map(([month, parts]) => ({
       month: dateOfDay(month * 100).slice(0, 7),
-      percent: percentFrom(tally, () =>
-        ratiosIn(sheets, null, [Math.max(from, month * 100), Math.min(to, month * 100 + 31)])
-      ),
-      records: tally.count,
+      percent: tally.over(parts).percent(0),
+      records: tally.records(0),
     }));
-}
-
-/** The shares of a dimension, or with null the overall ones, in sheets that have been summed. */
-function tallyOf(sheets: readonly Sheet[], dimensionId: string | null): Tally {
-  let total = 0;
-  let count = 0;
-  for (const sheet of sheets) {
-    const place = sheet.placeOf(dimensionId);
-    if (place === -1) continue;
-    total += sheet.sums[place]!;
-    count += sheet.sums[place + 1]!;
-  }
-  return { total, count };
 }
 
 /** All that the dashboard shows of one template over a period. */
 export function figuresOf(
   latest: Layout,
-  sheets: readonly Sheet[],
+  sheets: TemplateSheets | undefined,
   { span, classIds, trendClassId }: View
 ): TemplateFigures {
   const { templateId } = latest;
-  const byClass = new Map<string, { own: Sheet[]; lastDay: number }>();
-  const layoutSet = new Set([latest]);
-  for (const sheet of sheets) {
-    const lastDay = sheet.sum(span);
-    if (lastDay === undefined) continue;
-    const found = byClass.get(sheet.classId) ?? { own: [], lastDay };
-    found.own.push(sheet);
-    found.lastDay = Math.max(found.lastDay, lastDay);
-    byClass.set(sheet.classId, found);
-    layoutSet.add(sheet.layout);
-  }
-
-  // The newest version names and orders the dimensions; those that it dropped follow.
-  const layouts = [...layoutSet].sort((a, b) => b.version - a.version);
-  const dimensions = new Map<string, TemplateView['dimensions'][number]>();
-  for (const layout of layouts)
-    for (const { id, name } of layout.dimensions)
-      if (!dimensions.has(id)) dimensions.set(id, { id, name });
+  const whole = select(sheets?.whole, span);
+  const layouts = [...new Set([latest, ...whole.map(({ sheet }) => sheet.layout)])];
+  const dimensions = across(layouts, layout => layout.dimensions).map(({ id, name }) => ({
+    id,
+    name,
+  }));
+  const tally = new Tally(overallAnd(dimensions));
 
   const cells: TemplateFigures['cells'] = [];
   const classScores: TemplateFigures['classScores'] = new Map();
-  const classes: Sheet[][] = [];
-  const all: Sheet[] = [];
+  const classes: Rows[][] = [];
   for (const classId of classIds) {
-    const found = byClass.get(classId);
-    if (!found) continue;
-    const { own, lastDay } = found;
+    const own = select(sheets?.byClass.get(classId), span);
+    if (own.length === 0) continue;
+    tally.over(own);
     classes.push(own);
-    all.push(...own);
-    const whole = tallyOf(own, null);
+    const lastDay = own.reduce((last, { sheet, end }) => Math.max(last, sheet.dayOf(end - 1)), 0);
     classScores.set(classId, {
       classId,
-      percent: percentFrom(whole, () => ratiosIn(own, null, span)),
-      records: whole.count,
+      percent: tally.percent(0),
+      records: tally.records(0),
       lastOn: dateOfDay(lastDay),
     });
-    for (const dimensionId of dimensions.keys()) {
-      const tally = tallyOf(own, dimensionId);
-      if (tally.count === 0) continue;
-      const percent = percentFrom(tally, () => ratiosIn(own, dimensionId, span));
-      cells.push({ templateId, classId, dimensionId, percent, records: tally.count });
-    }
+    dimensions.forEach(({ id: dimensionId }, at) => {
+      const records = tally.records(1 + at);
+      if (records > 0)
+        cells.push({ templateId, classId, dimensionId, percent: tally.percent(1 + at), records });
+    });
   }
 
-  const overall = tallyOf(all, null);
+  const records = tally.over(whole).records(0);
   return {
     cells,
     classScores,
-    dimensions: [...dimensions.values()],
-    average: overall.count > 0 ? percentFrom(overall, () => ratiosIn(all, null, span)) : null,
-    records: overall.count,
-    trend: trendOf(trendClassId === undefined ? all : (byClass.get(trendClassId)?.own ?? []), span),
-    weakestItems: classes.length > 0 ? weakestItems(layouts, classes) : [],
+    dimensions,
+    average: records > 0 ? tally.percent(0) : null,
+    records,
+    trend: trendOf(
+      trendClassId === undefined ? whole : select(sheets?.byClass.get(trendClassId), span)
+    ),
+    weakestItems: weakestItems(layouts, whole, classes),
   };
 }

@@ -1,80 +1,38 @@
-import { isLow, type QualityDashboard, type Ratio } from '@sprout/core';
+import type { QualityDashboard } from '@sprout/core';
 
-import type { Layout, Sheet } from './sheet';
-import { percentFrom, type Tally } from './tally';
+import { across, theseItems, type Layout } from './layout';
+import type { Rows } from './sheet';
+import { Tally } from './tally';
 
 type WeakItem = QualityDashboard['templates'][number]['weakestItems'][number];
 
-interface ItemTally extends Tally, Omit<WeakItem, 'percent'> {
-  /** The part of the class that is being added. */
-  classTotal: number;
-  classCount: number;
-  /** Its points on each version. */
-  ratios: Ratio[];
-}
-
 const MOST_SHOWN = 5;
-/** Keeps a mean of exactly 60%, added up in floating point, from reading as just below it. */
-const MARGIN = 1e-11;
 
 /**
  * The items with the lowest mean share of their maximum, matched across versions by id.
- * `layouts` holds the versions in view, newest first; `classes` holds each class's summed sheets.
+ * `whole` holds the kindergarten's records in view, and `classes` the same by class.
  */
-export function weakestItems(layouts: readonly Layout[], classes: readonly Sheet[][]): WeakItem[] {
-  const items: ItemTally[] = [];
-  const byId = new Map<string, ItemTally>();
-  const linesOf = new Map(
-    layouts.map(layout => [
-      layout,
-      layout.items.map(({ id, text, maxScore }) => {
-        let item = byId.get(id);
-        if (!item) {
-          item = {
-            itemId: id,
-            text,
-            lowClasses: 0,
-            total: 0,
-            count: 0,
-            classTotal: 0,
-            classCount: 0,
-            ratios: [],
-          };
-          byId.set(id, item);
-          items.push(item);
-        }
-        const ratio = { sum: 0, of: maxScore };
-        item.ratios.push(ratio);
-        return { item, ratio };
-      }),
-    ])
-  );
-
-  for (const sheets of classes) {
-    for (const { layout, sums, itemsAt } of sheets) {
-      let at = itemsAt;
-      for (const { item, ratio } of linesOf.get(layout)!) {
-        ratio.sum += sums[at]!;
-        item.classTotal += sums[at]! / ratio.of;
-        item.classCount += sums[at + 1]!;
-        at += 2;
-      }
-    }
-    for (const item of items) {
-      if (isLow(item.classTotal + MARGIN, item.classCount)) item.lowClasses += 1;
-      item.total += item.classTotal;
-      item.count += item.classCount;
-      item.classTotal = item.classCount = 0;
-    }
+export function weakestItems(
+  layouts: readonly Layout[],
+  whole: readonly Rows[],
+  classes: readonly Rows[][]
+): WeakItem[] {
+  const items = across(layouts, layout => layout.items);
+  const means = new Tally(theseItems(items)).over(whole);
+  const percents = items.map((_, at) => (means.records(at) > 0 ? means.percent(at) : 100));
+  // The classes only settle ties, so they are counted just for the items that may be shown.
+  const highest = Float64Array.from(percents).sort()[MOST_SHOWN - 1] ?? 100;
+  const weak: WeakItem[] = [];
+  items.forEach(({ id: itemId, text }, at) => {
+    const percent = percents[at]!;
+    if (percent < 100 && percent <= highest) weak.push({ itemId, text, percent, lowClasses: 0 });
+  });
+  const tally = new Tally(theseItems(weak.map(({ itemId }) => ({ id: itemId }))));
+  for (const own of classes) {
+    tally.over(own);
+    weak.forEach((item, at) => (item.lowClasses += Number(tally.isLow(at))));
   }
-
-  return items
-    .filter(item => item.count > 0)
-    .map(item => {
-      const { itemId, text, lowClasses, ratios } = item;
-      return { itemId, text, percent: percentFrom(item, () => ratios), lowClasses };
-    })
-    .filter(item => item.percent < 100)
+  return weak
     .sort((a, b) => a.percent - b.percent || b.lowClasses - a.lowClasses)
     .slice(0, MOST_SHOWN);
 }
