@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Scope } from './caller';
-import type { Db } from '../db/database';
+import type { Db, Flag } from '../db/database';
 import { classIdsOfMember } from '../db/member-classes';
 import { precompiled } from '../db/precompiled';
 import type { Tables } from '../db/tables';
@@ -25,7 +25,10 @@ const PLACEMENTS = {
   },
   invites: own,
   classes: { columns: sql`t.*, t.id as "classId"` },
-  children: { columns: sql`t.*, t.id as "childId"` },
+  children: {
+    columns: sql`t.*, t.id as "childId", c.archived as "classArchived"`,
+    joins: sql`join classes c on c.id = t."classId"`,
+  },
   guardianships: withChild,
   forms: own,
   terms: own,
@@ -48,6 +51,7 @@ const PLACEMENTS = {
 export type RecordKind = keyof typeof PLACEMENTS;
 
 interface JoinedColumns {
+  children: { classArchived: Flag };
   memberships: { classIds: string | null };
   messages: Pick<Tables['threads'], 'childId' | 'teacherId' | 'guardianId'>;
 }

@@ -40,8 +40,8 @@ const needsAPage = (): ApiError =>
 export const bookHandlers = {
   ...write('createGrowthBook', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId, 'book.write'),
-    async run(ctx, { id, childId, title, message, items }) {
-      await refuseArchivedClassOf(ctx.db, childId);
+    async run(ctx, { id, childId, title, message, items }, child) {
+      refuseArchivedClassOf(child);
       const pages = await checkPages(ctx.db, childId, items, []);
       const row: BookRow = {
         ...authored(ctx, id),

@@ -43,10 +43,22 @@ function nameOf({ sql, parameters: { length } }: CompiledQuery): string | undefi
   return statementNames.get(sql);
 }
 
-async function run(client: pg.PoolClient, query: CompiledQuery): Promise<QueryResult<unknown>> {
-  const values = query.parameters as unknown[];
-  const { rows, rowCount } = await client.query({ name: nameOf(query), text: query.sql, values });
-  return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+/** Or a failure's stack would lead to the socket, and not to the code that asked. */
+function withOwnStack(error: Error): never {
+  Error.captureStackTrace(error);
+  throw error;
+}
+
+function run(client: pg.PoolClient, query: CompiledQuery): Promise<QueryResult<unknown>> {
+  return new Promise<QueryResult<unknown>>((resolve, reject) => {
+    // Given as one object of options, these would be copied in a way that costs more than sending them.
+    const statement = new pg.Query(query.sql, query.parameters as unknown[], (error, result) =>
+      error
+        ? reject(error)
+        : resolve({ rows: result.rows, numAffectedRows: BigInt(result.rowCount ?? 0) })
+    );
+    client.query(Object.assign(statement, { name: nameOf(query) }));
+  }).catch(withOwnStack);
 }
 
 /** Sends what `send` asks as one packet. A system call for each query costs more than most queries. */

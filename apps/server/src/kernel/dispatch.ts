@@ -14,11 +14,10 @@ import {
 
 import { transact, type Context, type Services, type WriteContext } from './context';
 import { handlers } from './handlers';
-import { findReceipt, saveReceipt, type KeyedRequest } from './receipts';
+import { claimKey, completeReceipt, findReceipt, releaseKey, type KeyedRequest } from './receipts';
 import { locate, type Caller, type RecordKind } from '../access';
 import type { Receipt } from './handler';
 import { authenticate, type Credentials } from '../accounts/sessions';
-import { lock } from '../db/database';
 
 export interface CallRequest extends Credentials {
   address: string;
@@ -99,25 +98,18 @@ async function runWrite(
 
   const output = await transact(ctx, async inside => {
     if (!keyed) return applyOnce(inside, handler, input, prepared);
-    await lock(inside.db, `${ctx.caller.userId} ${keyed.key}`);
-    const receipt = await findReceipt(inside, keyed);
+    const receipt = await claimKey(inside, keyed);
     if (receipt) {
       inside.afterCommit.push(discard);
       return answerRepeat(inside, handler, input, receipt);
     }
 
     const result = await applyOnce(inside, handler, input, prepared);
-    if (result instanceof ApiError) return result;
-    const { id = input.id, conflicts } = (result ?? {}) as {
-      id?: string;
-      conflicts?: ScoreConflict[];
-    };
-    await saveReceipt(
-      inside,
-      keyed,
-      handler.receiptId?.(result) ?? (id as string | undefined),
-      conflicts
-    );
+    if (result instanceof ApiError) await releaseKey(inside, keyed);
+    else {
+      const { id, conflicts } = (result ?? {}) as { id?: string; conflicts?: ScoreConflict[] };
+      await completeReceipt(inside, keyed, handler.receiptId?.(result) ?? id, conflicts);
+    }
     return result;
   }).catch(async (error: unknown) => {
     // After any other error the commit may have gone through.
@@ -155,5 +147,6 @@ export async function dispatch(
   return runWrite(ctx, handler, input, {
     key,
     request: [name, ...pathFields(operation).map(field => input[field])].join(' '),
+    recordId: typeof input.id === 'string' ? input.id : null,
   });
 }

@@ -3,7 +3,8 @@ import { DAY_MS, wrongState, type ScoreConflict } from '@sprout/core';
 import type { Context } from './context';
 import type { Receipt } from './handler';
 import type { Db } from '../db/database';
-import { precompiled, precompiledInsert } from '../db/precompiled';
+import { precompiled } from '../db/precompiled';
+import type { Tables } from '../db/tables';
 import { fromJson, toJson } from '../db/tables/common';
 
 const KEPT_MS = 30 * DAY_MS;
@@ -12,6 +13,8 @@ const KEPT_MS = 30 * DAY_MS;
 export interface KeyedRequest {
   key: string;
   request: string;
+  /** The id that the input names, which is nearly always the receipt's too. */
+  recordId: string | null;
 }
 
 const selectReceipt = precompiled((db, { userId, key }: { userId: string; key: string }) =>
@@ -26,7 +29,14 @@ const selectReceipt = precompiled((db, { userId, key }: { userId: string; key: s
     .compile()
 );
 
-const insertReceipt = precompiledInsert('receipts');
+const insertReceipt = precompiled((db, row: Tables['receipts']) =>
+  db
+    .insertInto('receipts')
+    .values(row)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('atMs')
+    .compile()
+);
 
 export async function findReceipt(
   { db, caller }: Context,
@@ -39,18 +49,48 @@ export async function findReceipt(
   return { id: row.recordId ?? '', conflicts: row.conflicts ? fromJson(row.conflicts) : [] };
 }
 
-export async function saveReceipt(
+/**
+ * Takes a key for this transaction by storing its receipt at once, or answers the receipt that it
+ * has already. The database makes a second request with the key wait here for the first to end.
+ */
+export async function claimKey(ctx: Context, keyed: KeyedRequest): Promise<Receipt | undefined> {
+  const stored = await insertReceipt(ctx.db, {
+    ...keyed,
+    userId: ctx.caller.userId,
+    atMs: ctx.now,
+  });
+  if (stored.length > 0) return undefined;
+  // The receipt that stood in the way may just have expired.
+  return (await findReceipt(ctx, keyed)) ?? claimKey(ctx, keyed);
+}
+
+/** For a refusal that commits: its repeat is tried afresh. */
+export async function releaseKey({ db, caller }: Context, { key }: KeyedRequest): Promise<void> {
+  await db
+    .deleteFrom('receipts')
+    .where(eb => eb.and({ userId: caller.userId, key }))
+    .execute();
+}
+
+/** Adds to a claimed key's receipt what only the write's answer could tell. */
+export async function completeReceipt(
   { db, caller, now }: Context,
-  { key, request }: KeyedRequest,
-  recordId: string | undefined,
+  keyed: KeyedRequest,
+  recordId: string | null = keyed.recordId,
   conflicts: ScoreConflict[] = []
 ): Promise<void> {
-  const shared = { userId: caller.userId, key, atMs: now };
-  await insertReceipt(db, { ...shared, request, recordId: recordId ?? null });
+  const own = { userId: caller.userId, key: keyed.key };
+  if (recordId !== keyed.recordId) {
+    await db
+      .updateTable('receipts')
+      .set({ recordId })
+      .where(eb => eb.and(own))
+      .execute();
+  }
   if (recordId && conflicts.length > 0) {
     await db
       .insertInto('receiptConflicts')
-      .values({ ...shared, recordId, conflicts: toJson(conflicts) })
+      .values({ ...own, atMs: now, recordId, conflicts: toJson(conflicts) })
       .execute();
   }
 }

@@ -1,7 +1,7 @@
 import { foldText, noAccess, notFound, wrongState } from '@sprout/core';
 
+import type { Located } from '../access';
 import { lock, type Db, type Flag } from '../db/database';
-import { precompiled } from '../db/precompiled';
 
 /** Changes to who belongs where take turns within a kindergarten. */
 export const lockRoster = (db: Db, kindergartenId: string): Promise<void> =>
@@ -11,20 +11,9 @@ export function refuseArchived(record: { archived: Flag | boolean }, what: strin
   if (record.archived) throw wrongState(`This ${what} is archived`);
 }
 
-const selectClassOf = precompiled((db, { childId }: { childId: string }) =>
-  db
-    .selectFrom('children')
-    .innerJoin('classes', 'classes.id', 'children.classId')
-    .select('classes.archived')
-    .where('children.id', '=', childId)
-    .compile()
-);
-
 /** For a new record about a child. */
-export async function refuseArchivedClassOf(db: Db, childId: string): Promise<void> {
-  for (const schoolClass of await selectClassOf(db, { childId }))
-    refuseArchived(schoolClass, 'class');
-}
+export const refuseArchivedClassOf = ({ classArchived }: Located<'children'>): void =>
+  refuseArchived({ archived: classArchived }, 'class');
 
 /** Checks in one query that ids from a body are all classes of this kindergarten. */
 export async function demandClassesOf(

@@ -55,3 +55,18 @@ it('answers the repeat of a write that made the membership', async () => {
   );
   expect([joined[1], made[1]]).toEqual([joined[0], made[0]]);
 });
+
+it('tries a key afresh after a refusal, also one that was stored as a wrong guess', async () => {
+  const { backend, principal, kindergartenId, classId } = await setUp();
+  const { api } = await signUp(backend);
+  const { code } = await principal.api.createInvite({ kindergartenId, role: 'teacher' });
+  const redeem = (sent: string) => api.redeemInvite({ code: sent }, { idempotencyKey: 'k' });
+  expect(await statusOf(redeem('WRONGCODE'))).toBe(410);
+  expect((await redeem(code)).membership.role).toBe('teacher');
+
+  const add = (birthDate: string) =>
+    principal.api.createChild({ ...newChild, classId, birthDate }, { idempotencyKey: 'k' });
+  expect(await statusOf(add('2030-01-01'))).toBe(400);
+  const child = await add('2022-01-01');
+  expect(await add('2022-01-01')).toEqual(child);
+});
