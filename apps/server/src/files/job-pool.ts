@@ -8,6 +8,8 @@ import type { JobReply, JobTask } from './job-worker';
 import type { JobInput, JobName, JobOutput, Jobs } from './jobs';
 
 const WORKER_FILE = import.meta.url.endsWith('.ts') ? 'job-worker-source.js' : 'job-worker.js';
+/** From when a job is asked for. Past it the job fails, and its thread is ended. */
+const TIME_LIMIT_MS = 5 * 60_000;
 
 function startPool(idleMs: number): Piscina<JobTask, JobReply> {
   return new Piscina({
@@ -28,7 +30,7 @@ export function pooledJobs(idleMs = 60_000): Jobs {
   return {
     async run<Name extends JobName>(name: Name, input: JobInput<Name>) {
       pool ??= startPool(idleMs);
-      const reply = await pool.run({ name, input });
+      const reply = await pool.run({ name, input }, { signal: AbortSignal.timeout(TIME_LIMIT_MS) });
       if ('output' in reply) return reply.output as JobOutput<Name>;
       const { code, message, details } = reply.refusal;
       throw new ApiError(code, message, details);

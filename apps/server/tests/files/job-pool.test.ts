@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { ApiError } from '@sprout/core';
 
@@ -17,6 +17,17 @@ describe('pooledJobs', { timeout: 60_000 }, () => {
     await setTimeout(200);
     expect(await jobs.run('cleanPhoto', PIXEL)).toEqual(first);
     expect(first.contentType).toBe('image/jpeg');
+  });
+
+  it('ends a job at its time limit, and runs the next one', async () => {
+    const limit = new AbortController();
+    const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(limit.signal);
+    onTestFinished(() => timeout.mockRestore());
+    const slow = jobs.run('cleanArticle', '<p>Text</p>'.repeat(100_000));
+    limit.abort();
+    await expect(slow).rejects.toThrow('aborted');
+    expect(timeout).toHaveBeenCalledWith(5 * 60_000);
+    expect((await jobs.run('cleanArticle', '<b>Next</b>')).text).toBe('Next');
   });
 
   it('passes a refusal on as an ApiError', async () => {
