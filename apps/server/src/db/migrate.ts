@@ -1,8 +1,16 @@
 import { lock, type Database, type Db } from './database';
+import { countActionItems } from './migrations/count-action-items';
 import { createInitialTables } from './migrations/initial';
+import { noteArrivingUploads } from './migrations/note-arriving-uploads';
+import { orderObservationLinks } from './migrations/order-observation-links';
 
 /** In order. A released migration is never changed: add another. */
-const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [createInitialTables];
+const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
+  createInitialTables,
+  countActionItems,
+  orderObservationLinks,
+  noteArrivingUploads,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Observation } from '@sprout/core';
 
-import { insertObservation, readObservation, timelinePage } from './queries';
+import { insertObservation, linkedPage, readObservation, timelinePage } from './queries';
 import { can, demand, open } from '../access';
 import { toJson } from '../db/tables/common';
 import { authored } from '../kernel/context';
@@ -15,14 +15,15 @@ const EXCERPT_LENGTH = 200;
 
 export const observationHandlers = {
   ...write('createObservation', {
-    async allow(ctx, { childId }): Promise<Observation['type']> {
-      const { scope } = await open(ctx, 'children', childId);
-      if (can(ctx.caller, 'observation.writeSchool', scope)) return 'school';
-      demand(ctx.caller, 'observation.writeHome', scope);
-      return 'home';
+    async allow(ctx, { childId }) {
+      const child = await open(ctx, 'children', childId);
+      const atSchool = can(ctx.caller, 'observation.writeSchool', child.scope);
+      if (!atSchool) demand(ctx.caller, 'observation.writeHome', child.scope);
+      const type: Observation['type'] = atSchool ? 'school' : 'home';
+      return { child, type };
     },
-    async run(ctx, { id, childId, text, observedOn, photoUrls, ...input }, type) {
-      await refuseArchivedClassOf(ctx.db, childId);
+    async run(ctx, { id, childId, text, observedOn, photoUrls, ...input }, { child, type }) {
+      refuseArchivedClassOf(child);
       const indicatorIds = [...new Set(input.indicatorIds)];
       const row = {
         ...authored(ctx, id),
@@ -38,7 +39,13 @@ export const observationHandlers = {
         await ctx.db
           .insertInto('observationLinks')
           .values(
-            indicatorIds.map(indicatorId => ({ childId, indicatorId, observationId: row.id }))
+            indicatorIds.map(indicatorId => ({
+              childId,
+              indicatorId,
+              observedOn,
+              seq: row.seq,
+              observationId: row.id,
+            }))
           )
           .execute();
       }
@@ -51,7 +58,10 @@ export const observationHandlers = {
 
   ...read('listObservations', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId),
-    run: ({ db }, { limit, cursor, ...filter }) => timelinePage(db, filter, { limit, cursor }),
+    run: ({ db }, { limit, cursor, indicatorId, ...filter }) =>
+      indicatorId
+        ? linkedPage(db, { ...filter, indicatorId }, { limit, cursor })
+        : timelinePage(db, filter, { limit, cursor }),
   }),
 
   ...read('getObservation', {
@@ -81,13 +91,15 @@ export const observationHandlers = {
         observedOn: string;
         text: string;
       }>`
-        select "indicatorId", "count", "observedOn", "text" from (
-          select l."indicatorId", o."observedOn", substr(o."text", 1, ${sql.lit(EXCERPT_LENGTH)}) as "text",
-            count(*) over (partition by l."indicatorId") as "count",
-            row_number() over (partition by l."indicatorId" order by o."observedOn" desc, o.seq desc) as place
-          from "observationLinks" l join observations o on o.id = l."observationId"
-          where l."childId" = ${id}
-        ) ranked where place = 1 order by "indicatorId"`.execute(db);
+        select "indicatorId", "count", o."observedOn", substr(o."text", 1, ${sql.lit(EXCERPT_LENGTH)}) as "text"
+        from (
+          select "indicatorId", count(*) as "count", (
+            select "observationId" from "observationLinks"
+            where "childId" = ${id} and "indicatorId" = l."indicatorId"
+            order by "observedOn" desc, seq desc limit 1
+          ) as "latestId"
+          from "observationLinks" l where "childId" = ${id} group by "indicatorId"
+        ) linked join observations o on o.id = "latestId" order by "indicatorId"`.execute(db);
       return {
         indicators: rows.map(({ indicatorId, count, ...latest }) => ({
           indicatorId,

@@ -27,21 +27,31 @@ const answerOf = (db: Db): RawBuilder<Json<Observation>> =>
 
 const selectAnswers = (db: Db) => db.selectFrom('observations').select(answerOf(db).as('json'));
 
+type Filter = Omit<ParsedInputOf<'listObservations'>, keyof PageRequest | 'indicatorId'>;
+
+/** For observations and their links alike. */
+const matching = ({ childId, from, to }: Filter): RawBuilder<boolean> =>
+  sql`"childId" = ${childId} ${from ? sql`and "observedOn" >= ${from}` : sql``} ${to ? sql`and "observedOn" <= ${to}` : sql``}`;
+
 export const timelinePage = serialisedPage(
   { by: ['observedOn', 'seq', 'id'], descending: true },
-  (db, filter: Omit<ParsedInputOf<'listObservations'>, keyof PageRequest>) => {
-    const { childId, indicatorId, from, to } = filter;
-    let query = selectAnswers(db).where('childId', '=', childId);
-    if (from) query = query.where('observedOn', '>=', from);
-    if (to) query = query.where('observedOn', '<=', to);
-    if (!indicatorId) return query;
-    const linked = db
+  (db, filter: Filter) => selectAnswers(db).where(matching(filter))
+);
+
+/** The part of a timeline that is linked to one indicator. */
+export const linkedPage = serialisedPage(
+  { by: ['observedOn', 'seq', 'observationId'], descending: true },
+  (db, filter: Filter & { indicatorId: string }) =>
+    db
       .selectFrom('observationLinks')
-      .select('observationId')
-      .where('childId', '=', childId)
-      .where('indicatorId', '=', indicatorId);
-    return query.where('id', 'in', linked);
-  }
+      .select(
+        selectAnswers(db)
+          .where('observations.id', '=', sql.ref<string>('observationId'))
+          .$asScalar()
+          .as('json')
+      )
+      .where(matching(filter))
+      .where('indicatorId', '=', filter.indicatorId)
 );
 
 const insertRow = precompiled((db, row: Pick<Row, keyof Row>) =>

@@ -2,23 +2,37 @@ import { sql } from 'kysely';
 
 import { plusMonths, type QualityTasks } from '@sprout/core';
 
+import { DONE } from './actions/counts';
 import { untilChanged, type Moment } from './memory';
+import { precompiled } from '../db/precompiled';
 import type { Context } from '../kernel/context';
 
 type ActionCounts = QualityTasks['actionItems'];
 
-const countByClass = untilChanged(async (db, { kindergartenId, today }) => {
-  const openItems = sql`from "actionItems" where "classId" = c.id and status = 'open'`;
-  const { rows } = await sql<ActionCounts & { id: string; overdue: number }>`
-    select c.id,
-      (select count(*) ${openItems}) as open,
-      (select count(*) ${openItems} and "dueOn" < ${today}) as late,
-      (select min("dueOn") ${openItems}) as "nextDueOn",
-      (select count(*) from "qualityRecords"
-        where "classId" = c.id and status = 'draft' and "dueOn" < ${today} and c.archived = 0) as overdue
-    from classes c where c."kindergartenId" = ${kindergartenId}`.execute(db);
-  return rows;
-});
+type Day = Pick<Moment, 'kindergartenId' | 'today'>;
+
+const selectByClass = precompiled((db, { kindergartenId, today }: Day) =>
+  sql<ActionCounts & { id: string; overdue: number }>`
+    select c.id, coalesce(a.open, 0) as open, coalesce(a.late, 0) as late, a."nextDueOn",
+      coalesce(r.overdue, 0) as overdue
+    from classes c
+    left join (
+      select "classId", sum(count) as open, min("dueOn") as "nextDueOn",
+        sum(case when "dueOn" < ${today} then count end) as late
+      from "actionCounts" where "kindergartenId" = ${kindergartenId} and "dueOn" > ${sql.lit(DONE)}
+      group by "classId"
+    ) a on a."classId" = c.id
+    left join (
+      select "classId", count(*) as overdue from "qualityRecords"
+      where "kindergartenId" = ${kindergartenId} and status = 'draft' and "dueOn" < ${today}
+      group by "classId"
+    ) r on r."classId" = c.id and c.archived = 0
+    where c."kindergartenId" = ${kindergartenId}`.compile(db)
+);
+
+const countByClass = untilChanged((db, { kindergartenId, today }) =>
+  selectByClass(db, { kindergartenId, today })
+);
 
 /** How much is open and overdue in some classes. */
 export async function backlogOf(
@@ -39,26 +53,26 @@ export async function backlogOf(
   return { overdueCount, actionItems };
 }
 
+const selectByMonth = precompiled(
+  (db, { kindergartenId, first }: { kindergartenId: string; first: string }) =>
+    db
+      .selectFrom('actionCounts')
+      .select([
+        'raisedIn as month',
+        sql<number>`sum(count)`.as('raised'),
+        sql<number>`sum(case when "dueOn" = ${sql.lit(DONE)} then count else 0 end)`.as('done'),
+      ])
+      .where('kindergartenId', '=', kindergartenId)
+      .where('raisedIn', '>=', first)
+      .groupBy('raisedIn')
+      .orderBy('raisedIn')
+      .compile()
+);
+
 /** The action items of this month and the two before, and how many of them are done. */
-export const actionsByMonth = untilChanged(async (db, { kindergartenId, today }) => {
-  const days = await db
-    .selectFrom('actionItems')
-    .select(['raisedOn', 'status', sql<number>`count(*)`.as('count')])
-    .where('kindergartenId', '=', kindergartenId)
-    .where('raisedOn', '>=', plusMonths(`${today.slice(0, 7)}-01`, -2))
-    // Grouping as the index does saves a sort.
-    .groupBy(['raisedOn', 'status'])
-    .orderBy('raisedOn')
-    .execute();
-  const months = new Map<string, { month: string; raised: number; done: number }>();
-  for (const { raisedOn, status, count } of days) {
-    const month = raisedOn.slice(0, 7);
-    const { raised = 0, done = 0 } = months.get(month) ?? {};
-    months.set(month, {
-      month,
-      raised: raised + count,
-      done: done + (status === 'done' ? count : 0),
-    });
-  }
-  return [...months.values()];
-});
+export const actionsByMonth = untilChanged((db, { kindergartenId, today }) =>
+  selectByMonth(db, {
+    kindergartenId,
+    first: plusMonths(`${today.slice(0, 7)}-01`, -2).slice(0, 7),
+  })
+);

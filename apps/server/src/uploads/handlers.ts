@@ -12,6 +12,7 @@ import {
 } from '@sprout/core';
 
 import { contentOf, tooLarge } from './file-input';
+import { confirmArrival, storeArriving } from './removal';
 import { openUpload } from '../access';
 import { flag, lock } from '../db/database';
 import { instantOf, type Context } from '../kernel/context';
@@ -70,13 +71,14 @@ export const uploadHandlers = {
                 : 'application/octet-stream',
           };
       const id = randomUUID();
-      await ctx.services.files.put(id, bytes);
+      await storeArriving(ctx, id, bytes);
       return { id, name: cleanName(file.name), contentType, isPhoto: flag(isPhoto), size };
     },
     allow: demandMembership,
     async run(ctx, _input, _subject, upload) {
       await lock(ctx.db, `uploads ${ctx.caller.userId}`);
       await refuseOverQuota(ctx, upload.size);
+      await confirmArrival(ctx.db, upload.id);
       await ctx.db
         .insertInto('uploads')
         .values({ ...upload, createdBy: ctx.caller.userId, createdAt: instantOf(ctx) })

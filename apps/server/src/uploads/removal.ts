@@ -1,16 +1,55 @@
 import type { DeleteQueryBuilder, DeleteResult } from 'kysely';
 
-import { DAY_MS } from '@sprout/core';
+import { ApiError, DAY_MS } from '@sprout/core';
 
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { Services } from '../kernel/context';
+import type { Context, Services } from '../kernel/context';
 
 // A file cannot be deleted in a transaction. So the one that deletes its row leaves a note, which
 // stays until the file is gone, and no crash can leave a deleted child's photos on the disk.
+// Likewise a note comes before a new file, and stays until its row is stored.
 
 const LOOSE_UPLOAD_MS = 30 * DAY_MS;
+/** Far longer than any request lasts. */
+const ARRIVAL_MS = DAY_MS;
+
+async function noteDeleted(db: Db, uploads: { id: string }[]): Promise<void> {
+  for (const batch of inBatches(uploads))
+    await db.insertInto('deletedUploads').values(batch).execute();
+}
+
+/** Stores a file that is deleted again unless `confirmArrival` commits. */
+export async function storeArriving(
+  { services, now }: Context,
+  id: string,
+  bytes: Uint8Array
+): Promise<void> {
+  await services.database.write(db =>
+    db.insertInto('arrivingUploads').values({ id, atMs: now }).execute()
+  );
+  await services.files.put(id, bytes);
+}
+
+export async function confirmArrival(db: Db, id: string): Promise<void> {
+  const { numDeletedRows } = await db
+    .deleteFrom('arrivingUploads')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) throw new ApiError('timeout', 'The upload took too long to store');
+}
+
+export async function dropUnconfirmedUploads(db: Db, now: number): Promise<void> {
+  await noteDeleted(
+    db,
+    await db
+      .deleteFrom('arrivingUploads')
+      .where('atMs', '<', now - ARRIVAL_MS)
+      .returning('id')
+      .execute()
+  );
+}
 
 /** Deletes those of the chosen uploads that no record holds. `removeDeletedFiles` follows the commit. */
 export async function deleteLooseUploads(
@@ -25,8 +64,7 @@ export async function deleteLooseUploads(
     )
     .returning('id')
     .execute();
-  for (const batch of inBatches(deleted))
-    await db.insertInto('deletedUploads').values(batch).execute();
+  await noteDeleted(db, deleted);
 }
 
 export const dropStaleUploads = (db: Db, now: number): Promise<void> =>

@@ -78,3 +78,27 @@ it('pages a timeline at any limit, with text of any kind intact', async () => {
     expect(pages).toHaveLength(Math.ceil(texts.length / limit));
   }
 });
+
+it('pages the observations linked to one indicator as the timeline has them, within any period', async () => {
+  const { teacher, childId, classId, addChild } = await setUp();
+  const other = await addChild(classId, 'Ben');
+  for (const [at, day] of ['03', '01', '03', '02', '01', '04', '03'].entries()) {
+    const note = { text: `${at}`, observedOn: `2027-02-${day}` };
+    await teacher.api.createObservation({
+      ...note,
+      childId,
+      indicatorIds: at % 3 ? ['a', 'b'] : ['b'],
+    });
+    await teacher.api.createObservation({ ...note, childId: other.id, indicatorIds: ['a'] });
+  }
+  const texts = async (filter: object, cursor?: string) => {
+    const page = await teacher.api.listObservations({ childId, limit: 2, cursor, ...filter });
+    const later = page.nextCursor ? await texts(filter, page.nextCursor) : '';
+    return page.items.map(item => item.text).join('') + later;
+  };
+
+  expect(await texts({ indicatorId: 'a' })).toBe('5241');
+  expect(await texts({ indicatorId: 'b' })).toBe('5620341');
+  expect(await texts({})).toBe('5620341');
+  expect(await texts({ indicatorId: 'b', from: '2027-02-02', to: '2027-02-03' })).toBe('6203');
+});

@@ -73,6 +73,35 @@ it('removes a deleted child’s files later if it was stopped from doing so at o
   expect(backend.files.ids()).toEqual([]);
 });
 
+it('clears the file of an upload that was stopped before its row was stored, and no other', async () => {
+  const { backend, teacher } = await setUp();
+  const kept = await uploadPhoto(teacher.api);
+  const { put } = backend.files;
+  vi.spyOn(backend.files, 'put').mockImplementationOnce(async (id, bytes) => {
+    await put(id, bytes);
+    throw new Error('Stopped');
+  });
+  await expect(uploadPhoto(teacher.api)).rejects.toThrow('Stopped');
+  backend.advance(DAY_MS);
+  await tidy(backend.services);
+  expect(backend.files.ids()).toHaveLength(2);
+  backend.advance(1);
+  await tidy(backend.services);
+  expect(backend.files.ids()).toEqual([uploadIdOf(kept)]);
+});
+
+it('does not acknowledge an upload whose file was cleared while it was being stored', async () => {
+  const { backend, teacher } = await setUp();
+  const { put } = backend.files;
+  vi.spyOn(backend.files, 'put').mockImplementationOnce(async (id, bytes) => {
+    await put(id, bytes);
+    backend.advance(2 * DAY_MS);
+    await tidy(backend.services);
+  });
+  expect(await statusOf(uploadPhoto(teacher.api))).toBe(408);
+  expect(backend.files.ids()).toEqual([]);
+});
+
 it('clears an upload that nothing refers to after 30 days', async () => {
   const { backend, teacher, childId } = await setUp();
   const [kept] = [await uploadPhoto(teacher.api), await uploadPhoto(teacher.api)];

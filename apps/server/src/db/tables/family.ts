@@ -13,8 +13,14 @@ export interface FamilyTables {
     indicatorIds: Json<string[]>;
     observedOn: string;
   };
-  /** Finds observations by indicator. */
-  observationLinks: { childId: string; indicatorId: string; observationId: string };
+  /** Finds observations by indicator, in the order of their timeline. */
+  observationLinks: {
+    childId: string;
+    indicatorId: string;
+    observedOn: string;
+    seq: number;
+    observationId: string;
+  };
   growthBooks: Authored & {
     childId: string;
     title: string;

@@ -99,6 +99,8 @@ export interface PeopleTables {
     createdBy: string;
     createdAt: string;
   };
+  /** Uploads that have no row yet, and whose files may already be on the disk. */
+  arrivingUploads: { id: string; atMs: number };
   /** Uploads whose rows are gone, and whose files may still be on the disk. */
   deletedUploads: { id: string };
   attachments: { uploadId: string; recordKind: string; recordId: string; childId: string | null };
@@ -120,5 +122,6 @@ export const PEOPLE_TABLES = [
   'invites',
   'uploads',
   'attachments',
+  'arrivingUploads',
   'deletedUploads',
 ] as const;

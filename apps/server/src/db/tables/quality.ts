@@ -96,6 +96,16 @@ export interface QualityTables {
     doneAt: string | null;
     seq: number;
   };
+  /** How many action items there are of each kind, so that no screen has to count them. */
+  actionCounts: {
+    kindergartenId: string;
+    /** Empty for those that are done. */
+    dueOn: string;
+    /** The month of `raisedOn`, as YYYY-MM. */
+    raisedIn: string;
+    classId: string;
+    count: number;
+  };
 }
 
 export const QUALITY_TABLES = [
@@ -105,4 +115,5 @@ export const QUALITY_TABLES = [
   'qualityRecords',
   'qualityLedger',
   'actionItems',
+  'actionCounts',
 ] as const;

@@ -1,5 +1,6 @@
 import { badField, notFound } from '@sprout/core';
 
+import { recount } from './counts';
 import { holdPhotos, presentAction, readAction, selectActions, type ActionRow } from './store';
 import { demand, mayBeGiven, open } from '../../access';
 import { fetchPage, mapPage, newestFirst, type Ordering } from '../../db/paging';
@@ -50,7 +51,7 @@ export const actionHandlers = {
     async run(ctx, { id, note, photoUrls, ...fields }, { kindergartenId, scope }) {
       const [stored] = await readForChange(ctx, kindergartenId, [id]);
       if (!stored) throw notFound('action item');
-      const { status = stored.status, assigneeId } = fields;
+      const { status = stored.status, dueOn = stored.dueOn, assigneeId } = fields;
       if (status === 'open' && stored.status === 'done')
         demand(ctx.caller, 'quality.manage', scope);
       if (
@@ -67,6 +68,7 @@ export const actionHandlers = {
         doneAt: status === 'done' ? (stored.doneAt ?? instantOf(ctx)) : null,
       };
       await ctx.db.updateTable('actionItems').set(changes).where('id', '=', id).execute();
+      await recount(ctx.db, [stored], [{ ...stored, status, dueOn }]);
       await holdPhotos(ctx, id, stored, { ...stored, photoUrls: changes.photoUrls });
       return readAction(ctx, { id });
     },
@@ -98,6 +100,11 @@ export const actionHandlers = {
         .where('id', 'in', ids)
         .where('status', '=', 'open')
         .execute();
+      await recount(
+        ctx.db,
+        closing,
+        closing.map(row => ({ ...row, status: 'done' }))
+      );
       if (!photos) return;
       for (const row of closing) await holdPhotos(ctx, row.id, row, { ...row, photoUrls: photos });
     },

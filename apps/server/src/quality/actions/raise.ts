@@ -4,6 +4,7 @@ import { sql, type DeleteQueryBuilder, type DeleteResult } from 'kysely';
 
 import { ACTION_DAYS, EMPTY_ENTRY, plusDays, type Entries, type QualityItem } from '@sprout/core';
 
+import { COUNTED_COLUMNS, recount } from './counts';
 import { holdPhotos, selectActionsOfRecord, type ActionRow } from './store';
 import { flag, type Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
@@ -21,7 +22,8 @@ export async function dropActionItems(
   ctx: WriteContext,
   removal: DeleteQueryBuilder<Tables, 'actionItems', DeleteResult>
 ): Promise<void> {
-  const dropped = await removal.returning('id').execute();
+  const dropped = await removal.returning(['id', ...COUNTED_COLUMNS]).execute();
+  await recount(ctx.db, dropped, []);
   await detachAll(
     ctx,
     'actionItems',
@@ -86,6 +88,11 @@ export async function raiseActionItems(
       }))
     )
     .execute();
+  await recount(
+    ctx.db,
+    [],
+    rows.filter(row => !kept.has(row.itemId))
+  );
   for (const row of rows) await holdPhotos(ctx, row.id, kept.get(row.itemId), row);
 }
 
