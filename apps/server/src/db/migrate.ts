@@ -1,5 +1,6 @@
 import { lock, type Database, type Db } from './database';
 import { countActionItems } from './migrations/count-action-items';
+import { indexAssessmentsByTerm } from './migrations/index-assessments-by-term';
 import { createInitialTables } from './migrations/initial';
 import { noteArrivingUploads } from './migrations/note-arriving-uploads';
 import { orderObservationLinks } from './migrations/order-observation-links';
@@ -10,6 +11,7 @@ const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
   countActionItems,
   orderObservationLinks,
   noteArrivingUploads,
+  indexAssessmentsByTerm,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

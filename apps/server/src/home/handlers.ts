@@ -15,24 +15,32 @@ export const homeHandlers = read('getHome', {
   allow: (ctx, { kindergartenId }) => demandReach(ctx.caller, 'class.read', kindergartenId),
   async run(ctx, { kindergartenId }, reach) {
     const today = todayAt(ctx, kindergartenId);
-    const terms = await termsOf(ctx.db, kindergartenId);
+    const [terms, { classCount }] = await Promise.all([
+      termsOf(ctx.db, kindergartenId),
+      ctx.db
+        .selectFrom('classes')
+        .select(({ fn }) => fn.countAll<number>().as('classCount'))
+        .where(eb => eb.and({ kindergartenId, archived: 0 }))
+        .where(within(reach, 'id'))
+        .executeTakeFirstOrThrow(),
+    ]);
+    const [assessments, quality, unreadMessages, notices] = await Promise.all([
+      assessmentTasks(ctx, kindergartenId, terms),
+      qualityTasks(ctx, kindergartenId),
+      countUnread(ctx, kindergartenId),
+      noticePage(ctx, kindergartenId, { limit: LATEST_NOTICES }),
+    ]);
     const lastTerm = terms.at(-1);
-    const { classCount } = await ctx.db
-      .selectFrom('classes')
-      .select(({ fn }) => fn.countAll<number>().as('classCount'))
-      .where(eb => eb.and({ kindergartenId, archived: 0 }))
-      .where(within(reach, 'id'))
-      .executeTakeFirstOrThrow();
     return {
       today,
       classCount,
       termEnded:
         can(ctx.caller, 'term.manage', { kindergartenId }) &&
         (!lastTerm || hasEnded(terms, lastTerm, today)),
-      assessments: await assessmentTasks(ctx, kindergartenId, terms),
-      quality: await qualityTasks(ctx, kindergartenId),
-      unreadMessages: await countUnread(ctx, kindergartenId),
-      notices: (await noticePage(ctx, kindergartenId, { limit: LATEST_NOTICES })).items,
+      assessments,
+      quality,
+      unreadMessages,
+      notices: notices.items,
     };
   },
 });
