@@ -4,6 +4,7 @@ import { notFound, type Observation, type ParsedInputOf } from '@sprout/core';
 
 import type { Db } from '../db/database';
 import { jsonObject, storedJson } from '../db/json';
+import { lookUp } from '../db/look-up';
 import { serialisedPage, type PageRequest } from '../db/paging';
 import { precompiled } from '../db/precompiled';
 import type { Tables } from '../db/tables';
@@ -16,7 +17,7 @@ const answerOf = (db: Db): RawBuilder<Json<Observation>> =>
     id: 'observations.id',
     childId: 'childId',
     authorId: 'createdBy',
-    authorName: sql`(select "displayName" from users where users.id = observations."createdBy")`,
+    authorName: lookUp('users', 'displayName', 'observations.createdBy'),
     type: 'type',
     text: 'text',
     photoUrls: storedJson(db, 'photoUrls'),
@@ -30,8 +31,12 @@ const selectAnswers = (db: Db) => db.selectFrom('observations').select(answerOf(
 type Filter = Omit<ParsedInputOf<'listObservations'>, keyof PageRequest | 'indicatorId'>;
 
 /** For observations and their links alike. */
-const matching = ({ childId, from, to }: Filter): RawBuilder<boolean> =>
-  sql`"childId" = ${childId} ${from ? sql`and "observedOn" >= ${from}` : sql``} ${to ? sql`and "observedOn" <= ${to}` : sql``}`;
+function matching({ childId, from, to }: Filter): RawBuilder<boolean> {
+  const conditions = [sql`"childId" = ${childId}`];
+  if (from) conditions.push(sql`"observedOn" >= ${from}`);
+  if (to) conditions.push(sql`"observedOn" <= ${to}`);
+  return sql`${sql.join(conditions, sql` and `)}`;
+}
 
 export const timelinePage = serialisedPage(
   { by: ['observedOn', 'seq', 'id'], descending: true },

@@ -1,6 +1,7 @@
 import { isOverdue, notFound, type ActionItem, type QualityRecord } from '@sprout/core';
 
 import type { Db } from '../../db/database';
+import { lookUp } from '../../db/look-up';
 import { precompiled } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
 import { fromJson } from '../../db/tables/common';
@@ -13,12 +14,12 @@ export type ActionRow = Tables['actionItems'];
 export const selectActions = (db: Db) =>
   db
     .selectFrom('actionItems as a')
-    .leftJoin('classes as c', 'c.id', 'a.classId')
-    .leftJoin('forms as f', 'f.id', 'a.templateId')
-    .leftJoin('users as u', 'u.id', 'a.assigneeId')
     .selectAll('a')
-    .select(['c.name as className', 'f.name as templateName', 'u.displayName as assigneeName'])
-    .$narrowType<{ className: string; templateName: string }>();
+    .select([
+      lookUp('classes', 'name', 'a.classId').as('className'),
+      lookUp('forms', 'name', 'a.templateId').as('templateName'),
+      lookUp('users', 'displayName', 'a.assigneeId').$castTo<string | null>().as('assigneeName'),
+    ]);
 
 export const presentAction = (
   row: ActionRow & Pick<ActionItem, 'className' | 'templateName' | 'assigneeName'>,

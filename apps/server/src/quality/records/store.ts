@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { isOverdue, notFound, type QualityRecord } from '@sprout/core';
 
 import type { Db } from '../../db/database';
+import { lookUp } from '../../db/look-up';
 import type { Ordering } from '../../db/paging';
 import { precompiled } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
@@ -13,27 +14,25 @@ export type RecordRow = Tables['qualityRecords'];
 
 export const IN_TIME: Ordering = { by: ['r.day', 'r.seq', 'r.id'] };
 
-/** Records as `r`, with their class as `c` and the names that go with them. */
+/** Records as `r`, with the names that go with them. */
 export const selectRecords = (db: Db) =>
   db
     .selectFrom('qualityRecords as r')
-    // Left joins keep the records as the outer loop, in the order of their index.
-    .leftJoin('classes as c', 'c.id', 'r.classId')
-    .leftJoin('forms as f', 'f.id', 'r.templateId')
-    .leftJoin('users as u', 'u.id', 'r.raterId')
     .selectAll('r')
     .select([
-      'c.name as className',
-      'f.name as templateName',
-      'f.version as latestVersion',
-      'u.displayName as raterName',
-    ])
-    .$narrowType<{ className: string; templateName: string; latestVersion: number }>();
+      lookUp('classes', 'name', 'r.classId').as('className'),
+      lookUp('forms', 'name', 'r.templateId').as('templateName'),
+      lookUp('users', 'displayName', 'r.raterId').$castTo<string | null>().as('raterName'),
+      sql<number>`coalesce(r."templateVersion", ${lookUp('forms', 'version', 'r.templateId')})`.as(
+        'shownVersion'
+      ),
+    ]);
 
 export type NamedRecordRow = RecordRow & {
   className: string;
   templateName: string;
-  latestVersion: number;
+  /** The template's latest while the record has none of its own. */
+  shownVersion: number;
   raterName: string | null;
 };
 
@@ -43,7 +42,7 @@ export function presentRecord(row: NamedRecordRow, today: string): QualityRecord
     id: row.id,
     kindergartenId: row.kindergartenId,
     templateId: row.templateId,
-    templateVersion: row.templateVersion ?? row.latestVersion,
+    templateVersion: row.shownVersion,
     templateName: row.templateName,
     kind: row.kind,
     classId: row.classId,

@@ -1,8 +1,7 @@
-import { sql } from 'kysely';
-
 import type { QualityRecord } from '@sprout/core';
 
 import type { Db } from '../../db/database';
+import { lookUp } from '../../db/look-up';
 import { precompiled } from '../../db/precompiled';
 import { presentRecord, selectRecords } from '../records/store';
 
@@ -11,7 +10,7 @@ export const selectWaitingChecks = (db: Db) =>
   selectRecords(db)
     .where('r.status', '=', 'draft')
     .where('r.dueOn', 'is not', null)
-    .where(sql<boolean>`coalesce(c.archived, 0) = 0`)
+    .where(lookUp('classes', 'archived', 'r.classId'), '=', 0)
     .orderBy('r.dueOn')
     .orderBy('r.seq');
 
