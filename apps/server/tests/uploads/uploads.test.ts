@@ -4,11 +4,20 @@ import { expect, it, vi } from 'vitest';
 import { DAY_MS, uploadIdOf } from '@sprout/core';
 
 import { tidy } from '../../src/kernel/tidy';
+import type { Backend } from '../support/backend';
 import { blankImage, uploadPhoto } from '../support/photos';
 import { setUp, statusOf } from '../support/vitest';
 
 const byUrl = (url: string) => ({ id: uploadIdOf(url) });
 const note = { text: 'Note', observedOn: '2027-02-01' };
+
+function afterNextFile({ files }: Backend, then: () => unknown): void {
+  const { put } = files;
+  vi.spyOn(files, 'put').mockImplementationOnce(async (id, bytes) => {
+    await put(id, bytes);
+    await then();
+  });
+}
 
 it('stands a portrait photo upright and drops its location, whatever type it is sent as', async () => {
   const { teacher } = await setUp();
@@ -76,25 +85,22 @@ it('removes a deleted child’s files later if it was stopped from doing so at o
 it('clears the file of an upload that was stopped before its row was stored, and no other', async () => {
   const { backend, teacher } = await setUp();
   const kept = await uploadPhoto(teacher.api);
-  const { put } = backend.files;
-  vi.spyOn(backend.files, 'put').mockImplementationOnce(async (id, bytes) => {
-    await put(id, bytes);
+  afterNextFile(backend, () => {
     throw new Error('Stopped');
   });
   await expect(uploadPhoto(teacher.api)).rejects.toThrow('Stopped');
-  backend.advance(DAY_MS);
-  await tidy(backend.services);
-  expect(backend.files.ids()).toHaveLength(2);
-  backend.advance(1);
-  await tidy(backend.services);
-  expect(backend.files.ids()).toEqual([uploadIdOf(kept)]);
+  const filesAfter = async (ms: number) => {
+    backend.advance(ms);
+    await tidy(backend.services);
+    return backend.files.ids();
+  };
+  expect(await filesAfter(DAY_MS)).toHaveLength(2);
+  expect(await filesAfter(1)).toEqual([uploadIdOf(kept)]);
 });
 
 it('does not acknowledge an upload whose file was cleared while it was being stored', async () => {
   const { backend, teacher } = await setUp();
-  const { put } = backend.files;
-  vi.spyOn(backend.files, 'put').mockImplementationOnce(async (id, bytes) => {
-    await put(id, bytes);
+  afterNextFile(backend, async () => {
     backend.advance(2 * DAY_MS);
     await tidy(backend.services);
   });
