@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { LIMITS } from '@sprout/core';
+
 import { dimensionsOf, scoresOf, setUpQuality, type Marks } from './support';
 import { localApi } from '../../src/kernel/local-api';
 import { createSchool } from '../support';
@@ -273,6 +275,27 @@ test('of items that tie for the last places among the weakest, those low in more
     'a 70 0',
     'b 70 0',
     'c 70 0',
+  ]);
+});
+
+test('the weakest item is found among more items than one version can hold', async () => {
+  const { api, visit, submit, dashboard } = await setUpQuality();
+  const full = (prefix: string) =>
+    Object.fromEntries(Array.from({ length: LIMITS.formItems }, (_, at) => [prefix + at, 10]));
+  for (const [prefix, low] of [
+    ['old', { old499: 1 }],
+    ['new', { new0: 5 }],
+  ] as const) {
+    await api.updateQualityTemplate({
+      id: visit.id,
+      dimensions: dimensionsOf({ room: full(prefix) }),
+    });
+    await submit({ ...full(prefix), ...low });
+  }
+
+  expect((await dashboard()).templates[0].weakestItems).toMatchObject([
+    { itemId: 'old499', percent: 10, lowClasses: 1 },
+    { itemId: 'new0', percent: 50, lowClasses: 1 },
   ]);
 });
 

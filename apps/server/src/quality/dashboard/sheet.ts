@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 
-import { LIMITS, type Ratio } from '@sprout/core';
+import type { Ratio } from '@sprout/core';
 
 import { ABSENT, type Layout } from './layout';
 import type { LedgerRow } from './ledger';
@@ -30,8 +30,13 @@ const GROWTH = 1.25;
 /** The rows from one running total to the next. */
 const STRIDE = 4;
 
-/** Totals and counts in the making, as `running` holds them, with room for any template. */
-const sums = new Float64Array(2 * (1 + LIMITS.formGroups + LIMITS.formItems));
+/** Totals and counts in the making, as `running` holds them. */
+let sums = new Float64Array(0);
+
+/** The columns of several versions together have no limit. */
+function makeRoomFor(columns: number): void {
+  if (sums.length < 2 * columns) sums = new Float64Array(2 * columns);
+}
 
 type Numbers = Int32Array | Uint16Array | Uint8Array | Float64Array;
 
@@ -105,6 +110,7 @@ export class Sheet {
   /** Adds to `tallies`, for each of these columns in turn, its shares from 0 to 1 and their number. */
   addShares({ first, end }: Rows, columns: readonly number[], tallies: Float64Array): void {
     const { running, firstItem, maxima } = this;
+    makeRoomFor(columns.length);
     const low = this.runningNear(first);
     const high = this.runningNear(end);
     const width = 2 * this.columns;
@@ -181,6 +187,7 @@ export class Sheet {
     if (this.runningCount * STRIDE > this.rows) return;
     const all = Array.from({ length: this.columns }, (_, column) => column);
     const width = 2 * this.columns;
+    makeRoomFor(this.columns);
     sums.set(this.running.subarray((this.runningCount - 1) * width, this.runningCount * width));
     for (; this.runningCount * STRIDE <= this.rows; this.runningCount++) {
       this.addRows((this.runningCount - 1) * STRIDE, this.runningCount * STRIDE, all);
