@@ -1,3 +1,6 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+
 import { expect, it, onTestFinished } from 'vitest';
 
 import { operationNames, uploadIdOf } from '@sprout/core';
@@ -105,4 +108,23 @@ it('gives each of many dashboards at once its own bytes, though their buffers ar
   expect(await Promise.all(turns.map(at => ask(server, schools[at])))).toEqual(
     turns.map(at => expected[at])
   );
+});
+
+it('gives a slow reader none of the dashboards that another kindergarten asks for meanwhile', async () => {
+  const { backend, origin, principal, kindergartenId, addClass } = await serve();
+  const other = await createSchool(backend);
+  // Together the answers are more than the system takes off a connection that nobody reads.
+  for (let at = 0; at < 60; at++) await addClass(`${at}${'班'.repeat(190)}`);
+  const pathOf = (id: string) => `/quality-dashboard?kindergartenId=${id}`;
+  const request = `GET ${pathOf(kindergartenId)} HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer ${principal.token}\r\n`;
+  const slow = connect(Number(new URL(origin).port), '127.0.0.1').pause();
+  slow.write(`${request}\r\n`.repeat(199) + `${request}Connection: close\r\n\r\n`);
+
+  const headers = { authorization: `Bearer ${other.principal.token}` };
+  for (let turn = 0; turn < 40; turn++)
+    await (await fetch(origin + pathOf(other.kindergartenId), { headers })).text();
+
+  const received = await text(slow);
+  expect(received.split(`"59${'班'.repeat(190)}"`)).toHaveLength(201);
+  expect(received.includes(other.classId)).toBe(false);
 });
