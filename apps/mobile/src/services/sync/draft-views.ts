@@ -4,7 +4,6 @@ import { activeMembershipOf, useSession } from '@/store/session';
 import { type Entries, entriesOf } from '@sprout/core';
 
 import { scopeOf } from './cache/keys';
-import { queryClient } from './query-client';
 import {
   type Draft,
   draftKey,
@@ -13,9 +12,9 @@ import {
   type ScoredDraft,
 } from './queue/draft';
 import { contentOf, type FormContent } from './queue/view';
-import { isHeldUp, onQueueChange, runningQueue } from './running-queue';
-import { onServerCopyChange, serverCopyOf, type ServerRecord } from './server-copy';
-import { announceChange } from './view-changes';
+import { isHeldUp, runningQueue } from './running-queue';
+import { serverCopyOf, type ServerRecord } from './server-copy';
+import { currentViews, viewChanged } from './view-changes';
 
 // What screens see of a record: the cache's copy with its draft laid over it.
 
@@ -35,26 +34,12 @@ export interface DraftView extends FormContent {
 }
 
 const views = new Map<string, DraftView>();
-/** The views that nothing has touched since they were worked out. */
-const current = new Set<string>();
 const keys = new WeakMap<DraftTarget, string>();
 const serverEntries = new WeakMap<ServerRecord['scores'], Entries>();
 
-function invalidate(key: string | null): void {
-  if (key === null) current.clear();
-  else current.delete(key);
-  announceChange();
-}
-
-onQueueChange(invalidate);
-onServerCopyChange(invalidate);
 useSession.subscribe(() => {
   views.clear();
-  invalidate(null);
-});
-queryClient.getQueryCache().subscribe(event => {
-  // A query is added while its screen renders, when other components must not be updated.
-  if (event.type === 'added' || event.type === 'removed') current.clear();
+  viewChanged(null);
 });
 
 function serverContentOf(record: ServerRecord | null): FormContent {
@@ -92,13 +77,13 @@ function freshView(key: string, target: DraftTarget, previous?: DraftView): Draf
 
 /** Worked out once per change, however many rows ask. */
 export function viewOf(target: DraftTarget): DraftView {
-  const key = keys.get(target) ?? draftKey(target);
-  keys.set(target, key);
+  let key = keys.get(target);
+  if (key === undefined) keys.set(target, (key = draftKey(target)));
   const known = views.get(key);
-  if (known && current.has(key)) return known;
+  if (known && currentViews.has(key)) return known;
   const view = freshView(key, target, known);
   views.set(key, view);
-  current.add(key);
+  currentViews.add(key);
   return view;
 }
 

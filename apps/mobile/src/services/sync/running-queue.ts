@@ -15,6 +15,7 @@ import type { Clock, Receipt } from './queue/ports';
 import { Sender } from './queue/sender';
 import { queueStorage } from './queue-storage';
 import { applyReceipt, forgetServerCopies } from './server-copy';
+import { viewChanged } from './view-changes';
 
 // The signed-in account's queue, joined to the device, the server and the cache.
 
@@ -38,16 +39,9 @@ const clock: Clock = {
   },
 };
 
-const listeners = new Set<(key: string | null) => void>();
 let running: RunningQueue | null = null;
 
 export const runningQueue = (): RunningQueue | null => running;
-
-/** The listener is told which draft changed, or null for any. */
-export function onQueueChange(listener: (key: string | null) => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 /** True of a draft that cannot be sent just now, as opposed to one that is on its way. */
 export const isHeldUp = (key: string): boolean =>
@@ -68,7 +62,7 @@ function publish(key: string | null = null): void {
   if (JSON.stringify(summary) !== JSON.stringify(useQueueSummary.getState())) {
     useQueueSummary.setState(summary);
   }
-  listeners.forEach(listener => listener(key));
+  viewChanged(key);
 }
 
 /** Stops sending and showing the drafts. They stay on the device for that account. */

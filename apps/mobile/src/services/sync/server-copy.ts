@@ -8,6 +8,7 @@ import type { ClassSheet } from './cache/sheet-patches';
 import { cachedQueries, queryClient, refreshQueries } from './query-client';
 import { type AssessmentTarget, draftKey, type DraftTarget } from './queue/draft';
 import type { Receipt } from './queue/ports';
+import { currentViews, viewChanged } from './view-changes';
 
 // The cache's copy of the records that drafts belong to.
 
@@ -20,20 +21,15 @@ const offSheet = new Map<string, Assessment>();
 
 export const forgetServerCopies = (): void => offSheet.clear();
 
-const listeners = new Set<(key: string | null) => void>();
-const tell = (key: string | null): void => listeners.forEach(listener => listener(key));
-
-/** The listener is told the key of the draft whose server copy may have changed, or null for any. */
-export const onServerCopyChange = (listener: (key: string | null) => void): void =>
-  void listeners.add(listener);
-
 queryClient.getQueryCache().subscribe(event => {
+  // A query is added while its screen renders, when other components must not be updated.
+  if (event.type === 'added' || event.type === 'removed') currentViews.clear();
   if (event.type !== 'updated') return;
   const { action, query } = event;
   if (action.type === 'fetch' || action.type === 'invalidate') return;
   // Only `putAssessment` writes to a class's sheet, and it names the one child concerned.
   if (action.type === 'success' && action.manual && keyOf(query)[1] === 'getClassSheet') return;
-  tell(null);
+  viewChanged(null);
 });
 
 const sheetKey = (
@@ -79,7 +75,7 @@ export function putAssessment(
       rows: rows.map(row => (row.child.id === target.childId ? { ...row, assessment } : row)),
     }));
   }
-  tell(draftKey(target));
+  viewChanged(draftKey(target));
 }
 
 /** Keeps the list of open checks true, since it is the way back into one when there is no signal. */

@@ -2,6 +2,9 @@
 
 type Subscribe = (listener: () => void) => () => void;
 
+/** The keys of the drafts whose views nothing has touched since they were worked out. */
+export const currentViews = new Set<string>();
+
 const scoreControls = new Set<() => void>();
 const others = new Set<() => void>();
 let painting = false;
@@ -18,9 +21,16 @@ export const onViewChange = subscribeTo(others);
 /** For the controls that take a score, which are never kept waiting. */
 export const onScoreChange = subscribeTo(scoreControls);
 
-export function announceChange(): void {
+function announceChange(): void {
   scoreControls.forEach(listener => listener());
   if (!painting) others.forEach(listener => listener());
+}
+
+/** Takes a draft's key, or null for any. */
+export function viewChanged(key: string | null): void {
+  if (key === null) currentViews.clear();
+  else currentViews.delete(key);
+  announceChange();
 }
 
 /** Until the next frame is painted, only the score controls hear of changes. The rest follows it. */
