@@ -94,7 +94,7 @@ export const reportViewSchema = z.object({
 });
 export type ReportContent = z.infer<typeof reportViewSchema>;
 
-const classSheetRowSchema = z.object({
+export const classSheetRowSchema = z.object({
   child: childSchema,
   assessment: assessmentSchema.nullable(),
   /** From the child's latest earlier term on this framework. */

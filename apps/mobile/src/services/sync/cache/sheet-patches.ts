@@ -1,16 +1,13 @@
 import { z } from 'zod';
 
 import { parseStored } from '@/utils/stored-text';
-import { operations, type OutputOf } from '@sprout/core';
+import { classSheetRowSchema, type OutputOf } from '@sprout/core';
 
 // A class's sheet holds every child's scores. A save stores only that child's row, as a patch.
 
 export type ClassSheet = OutputOf<'getClassSheet'>;
 
-const patchSchema = z.object({
-  at: z.number(),
-  row: operations.getClassSheet.output.shape.rows.element,
-});
+const patchSchema = z.object({ at: z.number(), row: classSheetRowSchema });
 
 /** The text of each row that a save has replaced, by child. */
 export const patchesBetween = (
