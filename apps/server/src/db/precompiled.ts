@@ -2,7 +2,6 @@ import type { CompiledQuery } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import { isPostgres, type Db } from './database';
-import type { Tables } from './tables';
 
 type Value = string | number | null;
 export type QueryArgs = Record<string, Value | readonly Value[] | boolean | undefined>;
@@ -60,17 +59,4 @@ export function precompiled<Args extends QueryArgs, Row>(
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
-}
-
-/** Inserts one whole row. */
-export function precompiledInsert<T extends keyof Tables>(
-  table: T
-): (db: Db, row: Tables[T]) => Promise<unknown> {
-  const insert = precompiled((db, row: QueryArgs) =>
-    db
-      .insertInto(table)
-      .values(row as never)
-      .compile()
-  );
-  return (db, row) => insert(db, row as unknown as QueryArgs);
 }
