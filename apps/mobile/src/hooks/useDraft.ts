@@ -6,6 +6,7 @@ import { onScoreChange, onViewChange } from '@/services/sync/view-changes';
 import { EMPTY_ENTRY, type Entries, type Entry, type Mark } from '@sprout/core';
 
 import { useQueueValue } from './useQueueValue';
+import { useScreenInFront } from './useWatchOptions';
 
 export type { DraftStatus, DraftView };
 
@@ -53,5 +54,5 @@ const localDrafts = (): LocalDraft[] =>
       needsAttention: needsAttention(draft),
     }));
 
-/** The active membership's scored drafts that are not yet wholly on the server. */
-export const useLocalDrafts = (): LocalDraft[] => useQueueValue(localDrafts);
+/** The active membership's scored drafts that are not yet wholly on the server. A screen behind a form does not follow its taps. */
+export const useLocalDrafts = (): LocalDraft[] => useQueueValue(localDrafts, useScreenInFront());

@@ -17,7 +17,7 @@ interface ObserverOptions {
 }
 
 /** True outside any screen, as in the tab bar. */
-function useScreenInFront(): boolean {
+export function useScreenInFront(): boolean {
   const navigation = useContext(NavigationContext);
   const subscribe = useCallback(
     (onChange: () => void) => {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { useEntry } from '@/hooks/useDraft';
+import { useDueTasks } from '@/screens/home/useDueTasks';
 import { useQueueSummary } from '@/store/queue';
 
 import { chosenIn, inLine, score, tapScore, withChecklist, withFramework } from './forms';
@@ -10,6 +11,11 @@ import { press, renderApp } from '../../support/app';
 jest.mock('@/hooks/useDraft', () => {
   const actual = jest.requireActual('@/hooks/useDraft');
   return { ...actual, useEntry: jest.fn(actual.useEntry) };
+});
+
+jest.mock('@/screens/home/useDueTasks', () => {
+  const actual = jest.requireActual('@/screens/home/useDueTasks');
+  return { ...actual, useDueTasks: jest.fn(actual.useDueTasks) };
 });
 
 /** The rows drawn from a tap until the server has answered it. */
@@ -27,6 +33,20 @@ test('a tap on an inspection draws its own row once', async () => {
   await renderApp(principal, { path });
   await score('Exits', 8);
   expect(await rowsDrawnBy('Floor', 2)).toEqual([[expect.anything(), 'floor']]);
+});
+
+test('a tap does not draw Home, which lies behind the form', async () => {
+  const { principal, classId, template, id } = await withChecklist();
+  await principal.api.createQualityRecord({ id, classId, templateId: template.id });
+  await renderApp(principal);
+  await press(/^Visit/);
+  await score('Exits', 8);
+  await screen.findByText('Saved');
+  expect(useDueTasks).toHaveBeenCalled();
+  jest.mocked(useDueTasks).mockClear();
+
+  await rowsDrawnBy('Floor', 2);
+  expect(useDueTasks).not.toHaveBeenCalled();
 });
 
 test('a tap on a child’s assessment draws its own row once', async () => {
