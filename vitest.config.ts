@@ -16,7 +16,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['packages/core/tests/**/*.test.ts', SERVER_TESTS],
+          include: ['{packages/core,scripts}/tests/**/*.test.ts', SERVER_TESTS],
           exclude: [PROCESS_TESTS],
         },
       },

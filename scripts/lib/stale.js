@@ -12,43 +12,67 @@ import path from 'node:path';
 
 import { ROOT, step } from './process.js';
 
-const NOT_SOURCE = /^(\.|(node_modules|tests|dist|coverage|android|ios)$)/;
+/** Tests, and whatever a tool writes among the source. */
+const NOT_SOURCE =
+  /^\.|^(node_modules|tests|dist|coverage|android|ios|expo-env\.d\.ts)$|\.(tsbuildinfo|log|tgz)$/;
+
+/** Waits up to ten minutes. A lock whose process was killed is free after 30 seconds. */
+const LOCK = {
+  realpath: false,
+  stale: 30_000,
+  retries: { retries: 2400, factor: 1, minTimeout: 250 },
+};
 
 /**
+ * @param {string} root
  * @param {string} entry a file or folder, relative to the root
  * @returns {string[]}
  */
-function sourceFiles(entry) {
-  const absolute = path.join(ROOT, entry);
+function sourceFiles(root, entry) {
+  const absolute = path.join(root, entry);
   if (!statSync(absolute).isDirectory()) return [entry];
   return readdirSync(absolute)
     .filter(name => !NOT_SOURCE.test(name))
     .sort()
-    .flatMap(name => sourceFiles(path.join(entry, name)));
+    .flatMap(name => sourceFiles(root, path.join(entry, name)));
 }
 
-/** @param {string[]} inputs */
-function fingerprint(inputs) {
+/**
+ * @param {string} root
+ * @param {string[]} inputs
+ */
+function fingerprint(root, inputs) {
   const hash = createHash('sha256');
-  for (const file of inputs.flatMap(sourceFiles)) {
-    hash.update(`${file}\0`).update(readFileSync(path.join(ROOT, file)));
+  for (const file of inputs.flatMap(entry => sourceFiles(root, entry))) {
+    hash.update(`${file}\0`).update(readFileSync(path.join(root, file)));
   }
   return hash.digest('hex');
 }
 
 /**
- * Builds unless `output` exists and was made from inputs with the same content.
- * @param {{ label: string, inputs: string[], output: string }} target
+ * Builds unless `output` exists and was made from inputs with the same content. Commands that ask
+ * at the same time take turns, since they would write to the same folders.
+ * @param {{ label: string, inputs: string[], output: string, root?: string }} target
  * @param {() => Promise<unknown>} build
  */
-export async function buildIfStale({ label, inputs, output }, build) {
-  const stamp = path.join(ROOT, 'dist/.stamps', path.basename(output));
-  const current = fingerprint(inputs);
-  const built = existsSync(output) && existsSync(stamp);
-  if (built && readFileSync(stamp, 'utf8') === current) return;
+export async function buildIfStale({ label, inputs, output, root = ROOT }, build) {
+  const stamp = path.join(root, 'dist/.stamps', path.basename(output));
+  const isFresh = () =>
+    existsSync(output) &&
+    existsSync(stamp) &&
+    readFileSync(stamp, 'utf8') === fingerprint(root, inputs);
+  if (isFresh()) return;
 
-  rmSync(stamp, { force: true });
   mkdirSync(path.dirname(stamp), { recursive: true });
-  await step(label, build);
-  writeFileSync(stamp, current);
+  const { default: lockfile } = await import('proper-lockfile');
+  const unlock = await lockfile.lock(stamp, LOCK);
+  try {
+    if (isFresh()) return;
+    const builtFrom = fingerprint(root, inputs);
+    rmSync(stamp, { force: true });
+    await step(label, build);
+    writeFileSync(stamp, builtFrom);
+  } finally {
+    await unlock();
+  }
 }
