@@ -5,29 +5,48 @@ import { AppState } from 'react-native';
 import { checkAccount } from '@/services/account';
 import { setOffline, useConnection } from '@/store/connection';
 
-const FIRST_PROBE_MS = 1000;
-const LAST_PROBE_MS = 15_000;
+const SHORTEST_PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 15_000;
+
+const longer = (pause: number): number => Math.min(pause * 2, LONGEST_PAUSE_MS);
 
 /**
  * Follows the device's network and the app's coming to the front. A server can be out of reach on
  * a working network, so while offline it is asked again at growing intervals.
+ *
+ * Where one request always fails and the others work, each reload looks like another reconnection.
+ * So reconnections that follow one another closely are spaced out in the same way.
  */
 export function watchConnection(onReconnect: () => void, onFront: () => void): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let last: { at: number; pause: number } | undefined;
+
   const probeAfter = (delay: number): void => {
     timer = setTimeout(() => {
-      probeAfter(Math.min(delay * 2, LAST_PROBE_MS));
+      probeAfter(longer(delay));
       if (focusManager.isFocused()) checkAccount();
     }, delay);
   };
-  if (useConnection.getState().offline) probeAfter(FIRST_PROBE_MS);
+  const reconnect = (): void => {
+    const at = performance.now();
+    const pause =
+      last && at - last.at < 2 * LONGEST_PAUSE_MS ? longer(last.pause) : SHORTEST_PAUSE_MS;
+    last = { at, pause };
+    onReconnect();
+  };
+  if (useConnection.getState().offline) probeAfter(SHORTEST_PAUSE_MS);
 
   const stopWatching = useConnection.subscribe(({ offline }) => {
     clearTimeout(timer);
-    if (offline) probeAfter(FIRST_PROBE_MS);
-    else onReconnect();
+    const wait = last ? last.at + last.pause - performance.now() : 0;
+    if (offline) probeAfter(Math.max(wait, SHORTEST_PAUSE_MS));
+    else if (wait > 0) timer = setTimeout(reconnect, wait);
+    else reconnect();
   });
-  const network = addNetworkStateListener(({ isConnected }) => setOffline(isConnected === false));
+  const network = addNetworkStateListener(({ isConnected }) => {
+    last = undefined;
+    setOffline(isConnected === false);
+  });
   const appState = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');
     if (state === 'active') onFront();
