@@ -13,8 +13,8 @@ export type { DraftStatus, DraftView };
 export interface LocalDraft {
   key: string;
   target: DraftTarget;
-  submitQueued: boolean;
-  needsAttention: boolean;
+  /** What the device still holds: edits, a Submit as well, or something that the user must settle. */
+  holds: 'changes' | 'submit' | 'attention';
 }
 
 export const readEntries = (target: DraftTarget): Entries => viewOf(target).entries;
@@ -50,8 +50,7 @@ const localDrafts = (): LocalDraft[] =>
     .map(draft => ({
       key: draftKey(draft.target),
       target: draft.target,
-      submitQueued: draft.finished,
-      needsAttention: needsAttention(draft),
+      holds: needsAttention(draft) ? 'attention' : draft.finished ? 'submit' : 'changes',
     }));
 
 /** The active membership's scored drafts that are not yet wholly on the server. A screen behind a form does not follow its taps. */

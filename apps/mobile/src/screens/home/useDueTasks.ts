@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { IconName } from '@/components/ui';
 import type { Tone } from '@/config/theme';
 import { useLocalDrafts } from '@/hooks/useDraft';
+import { LOCAL_MARKERS } from '@/screens/quality/wording';
 import { useMembership } from '@/store/session';
 import { shortDay } from '@/utils/dates';
 import { countOf, dotted } from '@/utils/wording';
@@ -44,6 +45,14 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
   const openQuality = (part: 'dashboard' | 'actions') =>
     navigation.navigate('Tabs', { screen: 'Quality', params: { part } });
 
+  // A check that was submitted here is no longer overdue or a draft, whatever the server last said.
+  const localBadge = (recordId: string): DueTask['badge'] => {
+    const holds = drafts.find(
+      ({ target }) => target.kind === 'quality' && target.recordId === recordId
+    )?.holds;
+    return holds && holds !== 'changes' ? LOCAL_MARKERS[holds] : undefined;
+  };
+
   const records = quality.records
     .filter(record => !principal || record.raterId === userId)
     .map((record): DueTask => ({
@@ -54,13 +63,13 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
         record.className,
         record.overdue && record.dueOn && `due ${shortDay(record.dueOn)}`
       ),
-      badge: recordBadge(record, today),
+      badge: localBadge(record.id) ?? recordBadge(record, today),
       onPress: () => navigation.navigate('QualityForm', { recordId: record.id }),
     }));
 
   // Started with no signal, so the server cannot list them yet.
-  const unsent = drafts.flatMap(({ key, target, submitQueued }): DueTask[] => {
-    if (target.kind !== 'quality' || submitQueued) return [];
+  const unsent = drafts.flatMap(({ key, target, holds }): DueTask[] => {
+    if (target.kind !== 'quality') return [];
     const { recordId, templateId, classId, label } = target;
     if (records.some(record => record.key === recordId)) return [];
     return [
@@ -68,7 +77,7 @@ export const useDueTasks = ({ today, termEnded, assessments, quality }: HomeSumm
         key,
         icon: 'clipboard-outline',
         title: label,
-        badge: { text: 'On this device', tone: 'mid' },
+        badge: LOCAL_MARKERS[holds],
         onPress: () => navigation.navigate('QualityForm', { recordId, templateId, classId }),
       },
     ];

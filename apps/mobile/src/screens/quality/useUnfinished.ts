@@ -1,6 +1,6 @@
 import type { QueryState } from '@/components/common/QueryView';
 import { useWholeList } from '@/hooks/useApiList';
-import { useLocalDrafts } from '@/hooks/useDraft';
+import { type LocalDraft, useLocalDrafts } from '@/hooks/useDraft';
 import { useClasses } from '@/screens/roster/useClasses';
 import { useMembership } from '@/store/session';
 import type { QualityRecord } from '@sprout/core';
@@ -16,7 +16,7 @@ export interface Unfinished extends Pick<
   /** Set on a record that was submitted and then reopened. */
   completedOn?: string | null;
   /** What this device still holds of it. */
-  local?: 'changes' | 'submit' | 'attention';
+  local?: LocalDraft['holds'];
 }
 
 const byDueDate = (a: Unfinished, b: Unfinished): number =>
@@ -30,7 +30,7 @@ export function useUnfinished(): QueryState<Unfinished[]> {
   const classes = useClasses();
   const drafts = new Map<string, Unfinished>(query.data?.map(record => [record.id, record]));
 
-  for (const { target, submitQueued, needsAttention } of useLocalDrafts()) {
+  for (const { target, holds } of useLocalDrafts()) {
     if (target.kind !== 'quality') continue;
     const template = templates.all.find(({ id }) => id === target.templateId);
     const draft =
@@ -45,8 +45,7 @@ export function useUnfinished(): QueryState<Unfinished[]> {
         dueOn: null,
         raterId: userId,
       });
-    const local = needsAttention ? 'attention' : submitQueued ? 'submit' : 'changes';
-    if (draft) drafts.set(draft.id, { ...draft, local });
+    if (draft) drafts.set(draft.id, { ...draft, local: holds });
   }
 
   const { error, isFetching, refetch } = query;

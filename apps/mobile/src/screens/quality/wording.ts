@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Tone } from '@/config/theme';
+import type { LocalDraft } from '@/hooks/useDraft';
 import { shortDay } from '@/utils/dates';
 import { countOf } from '@/utils/wording';
 import { bandOf, daysBetween, type QualityBand, type TemplateKind } from '@sprout/core';
@@ -47,3 +48,9 @@ export const firstFew = (names: string[], most = 3): string =>
   names.length > most
     ? `${names.slice(0, most).join(', ')} and ${names.length - most} more`
     : names.join(', ');
+
+export const LOCAL_MARKERS: Record<LocalDraft['holds'], Marker> = {
+  changes: { text: 'On this device', tone: 'action' },
+  submit: { text: 'Waiting to send', tone: 'action' },
+  attention: { text: 'Needs attention', tone: 'low' },
+};

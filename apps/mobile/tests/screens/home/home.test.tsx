@@ -1,10 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { editEntry } from '@/services/sync/drafts';
+import { editEntry, submitDraft } from '@/services/sync/drafts';
 import { newId } from '@/utils/ids';
 import { dateIn, plusDays } from '@sprout/core';
 
-import { fillIn, press, renderApp, restartApp, setOnline, startSchool } from '../../support/app';
+import {
+  fillIn,
+  gone,
+  press,
+  renderApp,
+  restartApp,
+  setOnline,
+  startSchool,
+} from '../../support/app';
 import { pickDate } from '../../support/dates';
 
 async function startBusySchool() {
@@ -80,6 +88,31 @@ test('a check started with no signal is counted, listed, and asked about at sign
   await screen.findByText('1 draft not sent yet');
   await press('Stay signed in');
   expect(screen.getByText('Tess Teacher')).toBeOnTheScreen();
+});
+
+test('a check submitted with no signal is waiting to send, and no longer overdue', async () => {
+  const { teacher, kindergartenId, classId, template } = await startBusySchool();
+  const [due] = (await teacher.api.getHome({ kindergartenId })).quality.records;
+  await renderApp(teacher);
+  await screen.findByText('Overdue');
+  await setOnline(false);
+
+  const submit = (recordId: string, label: string) =>
+    act(async () => {
+      const form = { templateId: template.id, classId, version: 1 };
+      const target = { kind: 'quality', recordId, label, ...form } as const;
+      editEntry(target, template.dimensions[0]!.items[0]!.id, { mark: 5 });
+      submitDraft(target);
+    });
+  await submit(due!.id, template.name);
+  await submit(newId(), 'Extra check');
+  for (const name of [template.name, 'Extra check']) {
+    expect(screen.getByRole('button', { name })).toHaveTextContent(/Waiting to send/);
+  }
+  expect(screen.queryByText('Overdue')).toBeNull();
+
+  await setOnline(true);
+  await gone(/Waiting to send|Weekly safety check|Extra check/);
 });
 
 test('once the last term has ended, a principal is led to add the next', async () => {

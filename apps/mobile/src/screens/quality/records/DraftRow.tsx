@@ -12,7 +12,7 @@ import { dotted } from '@/utils/wording';
 import { isOverdue } from '@sprout/core';
 
 import type { Unfinished } from '../useUnfinished';
-import { dueMarker, type Marker } from '../wording';
+import { dueMarker, LOCAL_MARKERS, type Marker } from '../wording';
 
 interface DraftRowProps {
   draft: Unfinished;
@@ -21,12 +21,6 @@ interface DraftRowProps {
   /** The screen names the class already. */
   oneClass?: boolean;
 }
-
-const LOCAL_MARKERS: Record<NonNullable<Unfinished['local']>, Marker> = {
-  changes: { text: 'On this device', tone: 'action' },
-  submit: { text: 'Waiting to send', tone: 'action' },
-  attention: { text: 'Needs attention', tone: 'low' },
-};
 
 export const DraftRow = ({ draft, excusable = false, oneClass = false }: DraftRowProps) => {
   const navigation = useNavigation();
