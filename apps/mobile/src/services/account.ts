@@ -27,7 +27,7 @@ export async function refreshMe(): Promise<void> {
   const session = useSession.getState();
   if (session.token !== token || request < latestAnswer) return;
   latestAnswer = request;
-  const known = { user: session.user, memberships: session.memberships };
+  const known = { user: session.user, memberships: session.memberships, terms: session.terms };
   const fresh = replaceEqualDeep(known, me);
   if (fresh === known) return;
   const stillActive = me.memberships.some(({ id }) => id === session.activeId);

@@ -17,7 +17,7 @@ export async function signIn(input: InputOf<'login'>): Promise<void> {
 
 export async function register(input: InputOf<'register'>): Promise<void> {
   const { token, user } = await accountApi(null).register(input);
-  await changeSession({ token, user, memberships: [], activeId: null });
+  await changeSession({ token, user, memberships: [], terms: [], activeId: null });
 }
 
 /** Asks first if anything is unsent, and answers whether the user went ahead. */

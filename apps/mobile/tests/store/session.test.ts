@@ -1,4 +1,6 @@
-import { todayOf, useSession } from '@/store/session';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { loadSession, todayOf, useSession } from '@/store/session';
 import { calendarDay } from '@/utils/dates';
 
 test('in a time zone that the phone does not know, today is the device’s date', () => {
@@ -6,4 +8,12 @@ test('in a time zone that the phone does not know, today is the device’s date'
   expect(todayOf({ ...useSession.getState(), memberships, activeId: 'one' })).toBe(
     calendarDay(new Date())
   );
+});
+
+test('a session stored by 0.1.0, which has no terms, stays signed in', async () => {
+  const user = { id: 'u', displayName: 'Pat', phoneOrEmail: 'pat@example.com', createdAt: '' };
+  const stored = { token: 'kept', user, memberships: [], activeId: null };
+  await AsyncStorage.setItem('sprout.session', JSON.stringify(stored));
+  await loadSession();
+  expect(useSession.getState()).toMatchObject({ ...stored, terms: [] });
 });

@@ -10,6 +10,7 @@ import { openUser } from '../access';
 import type { Tables } from '../db/tables';
 import { instantOf, type Context } from '../kernel/context';
 import { anyone, read, write } from '../kernel/handler';
+import { termsOfPrincipal } from '../terms/store';
 
 type UserRow = Tables['users'];
 
@@ -29,6 +30,7 @@ const ownRow = ({ db, caller }: Context): Promise<UserRow> =>
 const describeCaller = async (ctx: Context): Promise<OutputOf<'getMe'>> => ({
   user: presentUser(await ownRow(ctx)),
   memberships: await activeMembershipsOf(ctx.db, ctx.caller.userId),
+  terms: await termsOfPrincipal(ctx.db, ctx.caller.userId),
 });
 
 export const userHandlers = {

@@ -8,13 +8,16 @@ import { nextSeq, todayAt, type WriteContext } from '../kernel/context';
 const TERM_COLUMNS = ['terms.id', 'terms.kindergartenId', 'name', 'startsOn', 'endsOn'] as const;
 
 /** Oldest first: by start date, and then by when they were added. */
+const selectInOrder = (db: Db) =>
+  db.selectFrom('terms').select(TERM_COLUMNS).orderBy('startsOn').orderBy('terms.seq');
+
 export const termsOf = (db: Db, kindergartenId: string): Promise<Term[]> =>
-  db
-    .selectFrom('terms')
-    .select(TERM_COLUMNS)
-    .where('kindergartenId', '=', kindergartenId)
-    .orderBy('startsOn')
-    .orderBy('seq')
+  selectInOrder(db).where('kindergartenId', '=', kindergartenId).execute();
+
+export const termsOfPrincipal = (db: Db, userId: string): Promise<Term[]> =>
+  selectInOrder(db)
+    .innerJoin('memberships', 'memberships.kindergartenId', 'terms.kindergartenId')
+    .where(eb => eb.and({ userId, role: 'principal', status: 'active' }))
     .execute();
 
 /** By its id, or by its present or a former name, ignoring case and spacing. */

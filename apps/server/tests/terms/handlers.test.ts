@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { findTerm } from '../../src/terms/store';
+import { createSchool } from '../support';
 import { refusal, setUp, statusOf } from '../support/vitest';
 
 async function withTerms(options) {
@@ -84,4 +85,12 @@ it('lets the principal delete an unused term, with its names', async () => {
   await api.deleteTerm({ id });
   expect(await statusOf(api.getTerm({ id }))).toBe(404);
   expect(await idOf('Fall')).toBeUndefined();
+});
+
+it('tells a principal, and nobody else, their own terms along with their account', async () => {
+  const { api, add, list, backend, teacher, parent } = await withTerms();
+  await add('Long ago', '2001-09-01');
+  await createSchool(backend);
+  expect((await api.getMe({})).terms).toEqual(await list());
+  for (const other of [teacher, parent]) expect((await other.api.getMe({})).terms).toEqual([]);
 });

@@ -18,6 +18,7 @@ import {
   textUpTo,
 } from './fields';
 import { get, patch, post, remove } from './operation';
+import { termSchema } from './terms';
 import { isTimeZone } from '../rules/calendar';
 import { loginKey } from '../rules/login';
 
@@ -69,7 +70,12 @@ export const inviteSchema = z.object({
 export type Invite = z.infer<typeof inviteSchema>;
 
 const sessionSchema = z.object({ token: str, user: userSchema });
-const meSchema = z.object({ user: userSchema, memberships: z.array(membershipSchema) });
+const meSchema = z.object({
+  user: userSchema,
+  memberships: z.array(membershipSchema),
+  /** Of the kindergartens that the caller is a principal of, oldest first. */
+  terms: z.array(termSchema),
+});
 
 const givenPassword = textUpTo(LIMITS.passwordMax).min(1, 'Required');
 export const passwordField = textUpTo(LIMITS.passwordMax).min(

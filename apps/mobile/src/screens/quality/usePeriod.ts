@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Choice } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useToday } from '@/hooks/useToday';
-import { useMembership } from '@/store/session';
+import { useMembership, useSession } from '@/store/session';
 import { shortDay } from '@/utils/dates';
 import { hasEnded, lastDayOf, plusDays, plusMonths, type Term } from '@sprout/core';
 
@@ -17,7 +17,7 @@ interface PeriodChoice extends Choice {
 }
 
 export interface Period {
-  /** Undefined until the terms have been read. */
+  /** Undefined until the terms are known. */
   range: DateRange | undefined;
   picker: { label: string; options: Choice[]; value: string; onChange: (value: string) => void };
 }
@@ -62,12 +62,15 @@ export function periodChoices(terms: Term[], today: string): PeriodChoice[] {
 }
 
 export function usePeriod(): Period {
-  const terms = useWholeList('listTerms', { kindergartenId: useMembership().kindergartenId });
-  const options = periodChoices(terms.data ?? [], useToday());
+  const { kindergartenId } = useMembership();
+  const listed = useWholeList('listTerms', { kindergartenId });
+  const remembered = useSession(session => session.terms);
+  const terms = listed.data ?? remembered.filter(term => term.kindergartenId === kindergartenId);
+  const options = periodChoices(terms, useToday());
   const [wanted, onChange] = useState(THIS_TERM);
   const chosen = options.find(option => option.value === wanted);
   return {
-    range: terms.isPending ? undefined : (chosen?.range ?? {}),
+    range: listed.isPending && terms.length === 0 ? undefined : (chosen?.range ?? {}),
     picker: { label: 'Period', options, value: chosen?.value ?? ALL_TIME, onChange },
   };
 }

@@ -31,6 +31,16 @@ test('it opens on a checklist with records, the class that needs help first', as
   expect(playCells()[0]).toBe('Acorn, Play: no score');
 });
 
+test('with nothing cached, it shows this term without the list of terms', async () => {
+  const { backend, principal, submit } = await startQuality();
+  await submit([9, 9, 9]);
+  backend.addFault({ on: 'listTerms', fail: 'unreachable' });
+  await renderApp(principal, { path: 'quality' });
+
+  await screen.findByRole('button', { name: 'Sunflower, Play: 90.0%' });
+  expect(screen.getByRole('button', { name: 'Period: This term' })).toBeOnTheScreen();
+});
+
 test('a cell opens the records behind it, each with that dimension’s score', async () => {
   const { principal, submit, check } = await startQuality();
   await submit([8, 8, 4]);
