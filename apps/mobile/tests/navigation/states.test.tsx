@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { refreshQueries } from '@/services/sync/query-client';
+import { queryClient, refreshQueries } from '@/services/sync/query-client';
 
 import { gone, press, renderApp, restartApp, setOnline, startSchool } from '../support/app';
 
@@ -11,6 +11,20 @@ test('a 403 shows "No access" and nothing of the child', async () => {
 
   expect(await screen.findByText('No access')).toBeOnTheScreen();
   expect(screen.queryByText('Ben K.')).toBeNull();
+});
+
+test('a 403 on one part of a screen leaves the rest, and is not asked over and over', async () => {
+  const { backend, teacher, childId } = await startSchool();
+  // A fourth try would be let through.
+  backend.addFault({ on: 'listObservations', fail: 'no_access', delayMs: 5, times: 3 });
+  backend.addFault({ on: 'getChild', delayMs: 50 });
+  await renderApp(teacher, { path: `children/${childId}` });
+
+  await waitFor(() => {
+    expect(queryClient.isFetching()).toBe(0);
+    expect(screen.getByRole('heading', { name: 'Amara O.' })).toBeOnTheScreen();
+    expect(screen.getByText('No access')).toBeOnTheScreen();
+  });
 });
 
 test('another role\'s address shows "No access", with a way back to the tabs', async () => {

@@ -1,6 +1,5 @@
 import { hashKey, type InfiniteData, type UseInfiniteQueryOptions } from '@tanstack/react-query';
 
-import { checkAccount } from '@/services/account';
 import { apiFor, asApiError, call, credentialsOf } from '@/services/api';
 import type { SessionState } from '@/store/session';
 import { isRefusal } from '@/utils/failure';
@@ -13,10 +12,10 @@ import {
   type Page,
 } from '@sprout/core';
 
-import { cachedQueries, queryClient } from '../query-client';
+import { queryClient } from '../query-client';
 import { type CacheKey, scopeOf } from './keys';
 import { findListed } from './listed';
-import { forgetAnswer } from './persistence';
+import { forgetRefused } from './refusals';
 
 export type ListName = {
   [N in OperationName]: OutputOf<N> extends Page<unknown> ? N : never;
@@ -37,27 +36,6 @@ const overtaken = new Map<string, number>();
 export function markOvertaken(key: CacheKey): void {
   const hash = hashKey(key);
   overtaken.set(hash, (overtaken.get(hash) ?? 0) + 1);
-}
-
-function subjectOf(input: object | null): string | undefined {
-  const { id, childId, threadId, classId } = input as Partial<Record<string, string>>;
-  return id ?? childId ?? threadId ?? classId;
-}
-
-/** A 403 also empties every other answer that mentions the thing refused. */
-function forgetRefused(key: CacheKey, error: ApiError): void {
-  const [scope, , , input] = key;
-  const hash = hashKey(key);
-  const subject = error.code === 'no_access' ? subjectOf(input) : undefined;
-  for (const query of cachedQueries(scope)) {
-    if (query.state.data === undefined) continue;
-    if (query.queryHash === hash) forgetAnswer(query);
-    else if (subject && (query.queryHash + JSON.stringify(query.state.data)).includes(subject)) {
-      forgetAnswer(query);
-      void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
-    }
-  }
-  if (error.code === 'no_access') checkAccount();
 }
 
 async function read<N extends OperationName>(
