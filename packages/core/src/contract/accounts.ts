@@ -74,7 +74,7 @@ const meSchema = z.object({
   user: userSchema,
   memberships: z.array(membershipSchema),
   /** Of the kindergartens that the caller is a principal of, oldest first. */
-  terms: z.array(termSchema),
+  terms: z.array(termSchema).default([]),
 });
 
 const givenPassword = textUpTo(LIMITS.passwordMax).min(1, 'Required');
