@@ -57,9 +57,9 @@ export interface Visit {
 const QUIET_MS = 300;
 
 async function storedSession({ api, token }: Person, role: Role | undefined) {
-  const { user, memberships } = await api.getMe({});
-  const activeId = memberships.find(member => !role || member.role === role)?.id ?? null;
-  return { name: 'sprout.session', value: JSON.stringify({ token, user, memberships, activeId }) };
+  const me = await api.getMe({});
+  const activeId = me.memberships.find(member => !role || member.role === role)?.id ?? null;
+  return { name: 'sprout.session', value: JSON.stringify({ token, ...me, activeId }) };
 }
 
 /** Returns a wait that ends once no request has been open for a moment, or after 15 s. */
