@@ -1,21 +1,35 @@
-import { memo, type PointerEvent } from 'react';
+import { memo, type PointerEvent, useRef, useState } from 'react';
 
 import { textClasses } from '@/components/ui/Text';
 
 import { CHOICE_TARGET, choiceLook, type ScoreChoiceProps } from './common';
 
-/** A browser follows a finger's tap with a mouse's events. This leaves only the click. */
-const skipMouseEvents = (event: PointerEvent): void => {
-  if (event.pointerType === 'touch') event.preventDefault();
-};
+/** Long enough for a touch to have become a scroll, and for a lifted finger's click to arrive. */
+const PRESS_LAG_MS = 100;
+
+/** In place of `:active`, which a browser applies and paints between a quick tap and its click. */
+function usePressed(): [pressed: boolean, follow: (down: boolean) => void] {
+  const [pressed, setPressed] = useState(false);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const follow = (down: boolean): void => {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => setPressed(down), PRESS_LAG_MS);
+  };
+  return [pressed, follow];
+}
 
 /** Plain elements, since a `Pressable` renders again at each step of a tap: press, hover and focus. */
 export const ScoreChoice = memo(
   ({ value, label, checked, tabStop, width, disabled, onChoose }: ScoreChoiceProps) => {
-    const { box, ink } = choiceLook(checked, disabled);
-    // A colour, since opacity would make a layer.
-    const pressed =
-      checked || disabled ? '' : 'group-active:border-action group-active:bg-action-tint';
+    const [pressed, follow] = usePressed();
+    const { box, ink } = choiceLook(checked, disabled, pressed);
+
+    const press = (event: PointerEvent): void => {
+      // A browser follows a finger's tap with a mouse's events. This leaves only the click.
+      if (event.pointerType === 'touch') event.preventDefault();
+      follow(true);
+    };
+    const release = (): void => follow(false);
 
     return (
       <div
@@ -24,12 +38,14 @@ export const ScoreChoice = memo(
         aria-checked={checked}
         aria-disabled={disabled}
         tabIndex={tabStop ? 0 : -1}
-        onPointerDown={skipMouseEvents}
+        onPointerDown={press}
+        onPointerUp={release}
+        onPointerLeave={release}
         onClick={disabled ? undefined : () => onChoose(value)}
-        className={`group select-none ${CHOICE_TARGET} ${disabled ? '' : 'cursor-pointer'}`}
+        className={`select-none ${CHOICE_TARGET} ${disabled ? '' : 'cursor-pointer'}`}
         style={{ width }}
       >
-        <div className={`flex ${box} ${textClasses('strong', ink)} ${pressed}`}>{value}</div>
+        <div className={`flex ${box} ${textClasses('strong', ink)}`}>{value}</div>
       </div>
     );
   }

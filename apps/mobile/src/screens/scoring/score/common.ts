@@ -29,8 +29,14 @@ export const GROUP_BOX = '-m-[3px] flex-row flex-wrap';
 
 const BOX = 'min-h-11 items-center justify-center rounded-xl border-field';
 
-export function choiceLook(checked: boolean, disabled: boolean): { box: string; ink: TextColor } {
+export function choiceLook(
+  checked: boolean,
+  disabled: boolean,
+  pressed = false
+): { box: string; ink: TextColor } {
   if (checked) return { box: `${BOX} border-action bg-action`, ink: 'on-action' };
   if (disabled) return { box: `${BOX} border-page bg-page`, ink: 'muted' };
+  // A colour, since on the web opacity would make a layer.
+  if (pressed) return { box: `${BOX} border-action bg-action-tint`, ink: 'ink' };
   return { box: `${BOX} border-line bg-card`, ink: 'ink' };
 }
