@@ -123,9 +123,13 @@ test('a finger scores by a tap, and never by scrolling or on a submitted record'
       type,
       touchPoints: ups.map(up => ({ x: x + 20, y: y + 20 - up })),
     });
+  const look = () => scoreButton(visit, 'Item 3', 1).innerHTML();
+  const resting = await look();
   await touch('touchStart', 0);
+  await expect.poll(look).toContain('bg-action-tint');
   for (const up of [40, 80, 120, 120]) await touch('touchMove', up);
   await touch('touchEnd');
+  await expect.poll(look).toBe(resting);
   await expect.poll(() => depthOf(visit, 'Item 1')).toBeGreaterThan(80);
   expect(await chosen()).toEqual([]);
 
