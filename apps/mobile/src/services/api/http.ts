@@ -19,6 +19,7 @@ import {
 } from '@sprout/core';
 
 import { errorOfAnswer, failure, foreignAnswer } from './errors';
+import { afterTap } from '../tap-first';
 import { filePart } from './file-part';
 
 export interface Credentials {
@@ -117,5 +118,6 @@ export const httpApi = ({ server, token, role }: Credentials): Api =>
           isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable'
         );
       });
+    await afterTap();
     return answerOf(operation, response, idempotencyKey !== undefined);
   });

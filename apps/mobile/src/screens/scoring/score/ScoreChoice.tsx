@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
+import { expectTap } from '@/services/tap-first';
 
 import { CHOICE_TARGET, choiceLook, type ScoreChoiceProps } from './common';
 
@@ -16,6 +17,7 @@ export const ScoreChoice = memo(
         aria-checked={checked}
         tabIndex={tabStop ? 0 : -1}
         disabled={disabled}
+        onPressIn={expectTap}
         onPress={() => onChoose(value)}
         className={`active:opacity-60 ${CHOICE_TARGET}`}
         style={{ width }}

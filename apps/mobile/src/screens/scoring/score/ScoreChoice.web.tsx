@@ -1,11 +1,12 @@
 import { memo, type PointerEvent, useRef, useState } from 'react';
 
 import { textClasses } from '@/components/ui/Text';
+import { expectTap } from '@/services/tap-first';
 
 import { CHOICE_TARGET, choiceLook, type ScoreChoiceProps } from './common';
 
-/** Long enough for a touch to have become a scroll, and for a lifted finger's click to arrive. */
-const PRESS_LAG_MS = 100;
+/** By then a touch has become a scroll, or a quick tap has its score. */
+const PRESS_LAG_MS = 150;
 
 /** In place of `:active`, which a browser applies and paints between a quick tap and its click. */
 function usePressed(): [pressed: boolean, follow: (down: boolean) => void] {
@@ -27,6 +28,7 @@ export const ScoreChoice = memo(
     const press = (event: PointerEvent): void => {
       // A browser follows a finger's tap with a mouse's events. This leaves only the click.
       if (event.pointerType === 'touch') event.preventDefault();
+      expectTap();
       follow(true);
     };
     const release = (): void => follow(false);
