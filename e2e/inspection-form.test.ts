@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { addTemplate, scoreButton } from './support/scoring';
 import type { Sprout } from './support/sprout';
 import { test } from './support/test';
-import type { Visit } from './support/visit';
+import { isApi, type Visit } from './support/visit';
 import { createSchool } from '../apps/server/tests/support';
 
 async function inspection(sprout: Sprout, items: number, groups: number, maxScore: number) {
@@ -30,7 +30,6 @@ test('an inspection is scored with no signal, survives a restart, and raises an 
   const { principal, api, id, path } = await inspection(sprout, 4, 2, 10);
   const visit = await sprout.open(principal, { path });
   // The app's own files still load, as they do on a phone.
-  const isApi = (url: URL) => !url.pathname.startsWith('/app/');
   await visit.page.route(isApi, route => route.abort());
 
   await scoreButton(visit, 'Item 1', 5).click();

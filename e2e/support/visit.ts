@@ -54,6 +54,8 @@ export interface Visit {
   accessibilityFaults(): Promise<string[]>;
 }
 
+export const isApi = (url: URL): boolean => !url.pathname.startsWith('/app/');
+
 const QUIET_MS = 300;
 
 async function storedSession({ api, token }: Person, role: Role | undefined) {
@@ -138,10 +140,7 @@ export async function newVisit(
     see: text => page.getByText(text).filter({ visible: true }).first().waitFor(),
     setOffline: offline => context.setOffline(offline),
     async cutOffApi() {
-      await context.route(
-        url => !url.pathname.startsWith('/app/'),
-        route => route.abort()
-      );
+      await context.route(isApi, route => route.abort());
       return () => context.unrouteAll();
     },
     async chooseFile(button, file) {
