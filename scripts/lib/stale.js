@@ -57,10 +57,9 @@ function fingerprint(root, inputs) {
  */
 export async function buildIfStale({ label, inputs, output, root = ROOT }, build) {
   const stamp = path.join(root, 'dist/.stamps', path.basename(output));
+  const current = fingerprint(root, inputs);
   const isFresh = () =>
-    existsSync(output) &&
-    existsSync(stamp) &&
-    readFileSync(stamp, 'utf8') === fingerprint(root, inputs);
+    existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current;
   if (isFresh()) return;
 
   mkdirSync(path.dirname(stamp), { recursive: true });
@@ -68,10 +67,9 @@ export async function buildIfStale({ label, inputs, output, root = ROOT }, build
   const unlock = await lockfile.lock(stamp, LOCK);
   try {
     if (isFresh()) return;
-    const builtFrom = fingerprint(root, inputs);
     rmSync(stamp, { force: true });
     await step(label, build);
-    writeFileSync(stamp, builtFrom);
+    writeFileSync(stamp, current);
   } finally {
     await unlock();
   }
