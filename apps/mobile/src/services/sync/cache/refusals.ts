@@ -39,13 +39,10 @@ export function forgetRefused(key: CacheKey, error: ApiError): void {
   if (refused && isRepeat(refused)) return;
 
   const subject = subjectOf(input);
+  if (!subject) return;
   for (const query of cachedQueries(scope)) {
     const { data } = query.state;
-    if (
-      subject &&
-      data !== undefined &&
-      (query.queryHash + JSON.stringify(data)).includes(subject)
-    ) {
+    if (data !== undefined && (query.queryHash + JSON.stringify(data)).includes(subject)) {
       forgetAnswer(query);
       void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     }
