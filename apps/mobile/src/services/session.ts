@@ -1,7 +1,7 @@
 import { parseServerAddress } from '@/config/server';
 import { confirm } from '@/store/overlays';
 import { useQueueSummary } from '@/store/queue';
-import { changeSession, endSession, useSession } from '@/store/session';
+import { changeSession, endSession, SIGNED_OUT, useSession } from '@/store/session';
 import { countOf } from '@/utils/wording';
 import type { InputOf } from '@sprout/core';
 
@@ -17,7 +17,7 @@ export async function signIn(input: InputOf<'login'>): Promise<void> {
 
 export async function register(input: InputOf<'register'>): Promise<void> {
   const { token, user } = await accountApi(null).register(input);
-  await changeSession({ token, user, memberships: [], terms: [], activeId: null });
+  await changeSession({ ...SIGNED_OUT, token, user });
 }
 
 /** Asks first if anything is unsent, and answers whether the user went ahead. */

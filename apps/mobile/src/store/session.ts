@@ -27,7 +27,7 @@ export interface SessionState extends Session {
   hydrated: boolean;
 }
 
-const SIGNED_OUT = { token: null, user: null, memberships: [], terms: [], activeId: null };
+export const SIGNED_OUT = { token: null, user: null, memberships: [], terms: [], activeId: null };
 
 export const useSession = create<SessionState>(() => ({
   hydrated: false,
