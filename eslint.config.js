@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 
@@ -17,6 +19,25 @@ const noDirectData = {
   regex: '^axios$|(^|/)services/api(/|$)',
   allowTypeImports: true,
   message: 'Screens and components reach data through hooks.',
+};
+
+const GROUND = ['access', 'db', 'files', 'kernel'];
+const ENTRANCES = ['backup', 'cli', 'demo', 'http', 'wiring'];
+const FEATURES = readdirSync(new URL('apps/server/src', import.meta.url)).filter(
+  name => !GROUND.includes(name) && !ENTRANCES.includes(name)
+);
+const anyOf = folders => `^(\\.\\./)+(${folders.join('|')})(/|$)`;
+const noFeature = {
+  regex: anyOf(FEATURES),
+  message: 'The ground that features stand on imports none of them.',
+};
+const noWiring = {
+  regex: anyOf(ENTRANCES),
+  message: 'The wiring imports the features, never the other way.',
+};
+const noScreens = {
+  regex: '^@/screens/(?!\\w+/routes$)',
+  message: 'What two features share belongs in components, hooks or utils.',
 };
 
 const COLOUR = '/(^|[^\\w&])#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl)a?\\(/i';
@@ -75,8 +96,13 @@ export default defineConfig([
 
   forbidImports(['packages/core/src/**'], [noServer, noApp, noNode]),
   forbidImports(['apps/server/src/**'], [noApp]),
-  forbidImports([`${APP}/src/**`, `${APP}/{App.tsx,index.ts}`], [noServer, noNode]),
-  forbidImports([`${APP}/src/{screens,components}/**/*.tsx`], [noServer, noNode, noDirectData]),
+  forbidImports([`apps/server/src/{${FEATURES}}/**`], [noApp, noWiring]),
+  forbidImports([`apps/server/src/{${GROUND}}/**`], [noApp, noWiring, noFeature]),
+  forbidImports([`${APP}/src/**`, `${APP}/{App.tsx,index.ts}`], [noServer, noNode, noScreens]),
+  forbidImports(
+    [`${APP}/src/{screens,components}/**/*.tsx`],
+    [noServer, noNode, noScreens, noDirectData]
+  ),
 
   {
     files: [`${APP}/src/**`, `${APP}/App.tsx`],

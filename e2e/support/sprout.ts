@@ -11,11 +11,11 @@ import { newVisit, type Person, type Visit, type VisitOptions } from './visit';
 import { seedDemo } from '../../apps/server/src/demo';
 import { movableClock } from '../../apps/server/src/demo/movable-clock';
 import type { Demo } from '../../apps/server/src/demo/types';
-import { pooledJobs } from '../../apps/server/src/files/job-pool';
 import { buildHttpServer } from '../../apps/server/src/http/server';
 import type { Services } from '../../apps/server/src/kernel/context';
-import { localApi } from '../../apps/server/src/kernel/local-api';
-import { openServices } from '../../apps/server/src/kernel/services';
+import { pooledJobs } from '../../apps/server/src/wiring/job-pool';
+import { localApi } from '../../apps/server/src/wiring/local-api';
+import { openServices } from '../../apps/server/src/wiring/services';
 import type { Connector } from '../../apps/server/tests/support';
 import { buildWeb, WEB_ROOT } from '../../scripts/lib/build.js';
 

@@ -90,7 +90,7 @@ async function bundleServer() {
     absWorkingDir: ROOT,
     entryPoints: {
       sprout: 'apps/server/src/cli/main.ts',
-      'job-worker': 'apps/server/src/files/job-worker.ts',
+      'job-worker': 'apps/server/src/wiring/job-worker.ts',
     },
     outdir: path.dirname(SERVER_ENTRY),
     bundle: true,

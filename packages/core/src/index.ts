@@ -17,6 +17,7 @@ export * from './contract/uploads';
 export * from './errors';
 export * from './limits';
 export * from './operations';
+export * from './rights';
 export * from './rules/article';
 export * from './rules/calendar';
 export * from './rules/deletion';

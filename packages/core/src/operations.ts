@@ -34,6 +34,12 @@ export const operations = {
 export type OperationName = keyof typeof operations;
 export const operationNames = Object.keys(operations) as OperationName[];
 
+/** The reads whose answers a write may have changed. */
+export const outdatedBy = (write: OperationName): OperationName[] =>
+  operationNames.filter(read =>
+    operations[read].shows.some(topic => operations[write].outdates.includes(topic))
+  );
+
 /** What a caller sends. */
 export type InputOf<N extends OperationName> = z.input<(typeof operations)[N]['input']>;
 /** The same once checked, with its defaults. */

@@ -7,12 +7,13 @@ import { withUploadedPhotos } from '@/services/photos/upload';
 import { refreshQueries } from '@/services/sync/query-client';
 import { failureText } from '@/utils/failure';
 import { newId } from '@/utils/ids';
-import type { ApiError, InputOf, OperationName, OutputOf } from '@sprout/core';
-
-interface WriteOptions {
-  /** The reads to reload afterwards; all of them unless given. */
-  refresh?: readonly OperationName[];
-}
+import {
+  type ApiError,
+  type InputOf,
+  type OperationName,
+  outdatedBy,
+  type OutputOf,
+} from '@sprout/core';
 
 export type WriteOutcome<Data> = { ok: true; data: Data } | { ok: false; error: ApiError };
 
@@ -26,10 +27,7 @@ export interface ApiWrite<N extends OperationName> {
 }
 
 /** A write that needs a connection. Trying the same input again can never store it twice. */
-export function useApiWrite<N extends OperationName>(
-  name: N,
-  { refresh }: WriteOptions = {}
-): ApiWrite<N> {
+export function useApiWrite<N extends OperationName>(name: N): ApiWrite<N> {
   const [running, setRunning] = useState(0);
   const [error, showError] = useState<ApiError | null>(null);
   const unansweredKeys = useRef(new Map<string, string>());
@@ -44,7 +42,7 @@ export function useApiWrite<N extends OperationName>(
     try {
       const data = await call(api, name, await withUploadedPhotos(input), { idempotencyKey });
       keys.delete(request);
-      void refreshQueries(refresh);
+      void refreshQueries(outdatedBy(name));
       return { ok: true, data };
     } catch (thrown) {
       const failure = asApiError(thrown);

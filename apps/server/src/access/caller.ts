@@ -1,8 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import { noAccess, type Role } from '@sprout/core';
-
-import { extentOf, type Action } from './actions';
+import { noAccess, type Role, extentOf, type Action } from '@sprout/core';
 
 /** One active membership. */
 export interface Grant {

@@ -1,6 +1,6 @@
 import { noAccess, notFound } from '@sprout/core';
+import { extentOf, type Action } from '@sprout/core';
 
-import { extentOf, type Action } from './actions';
 import type { Caller, Scope } from './caller';
 import { locate } from './locate';
 import { mayRead } from './records';

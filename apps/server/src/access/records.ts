@@ -1,8 +1,13 @@
 import { noAccess, notFound } from '@sprout/core';
+import type { Action } from '@sprout/core';
 
-import type { Action } from './actions';
-import { can, demand, type Caller, type Scope } from './caller';
+import { assessmentRules } from './assessments';
+import { demand, type Caller } from './caller';
+import { familyRules } from './family';
 import { locate, type Located, type RecordKind } from './locate';
+import { peopleRules } from './people';
+import { qualityRules } from './quality';
+import type { ReadRules } from './read-rule';
 import { lock, type Db } from '../db/database';
 
 interface Asker {
@@ -10,83 +15,11 @@ interface Asker {
   caller: Caller;
 }
 
-type Participants = Pick<Located<'threads'>, 'teacherId' | 'guardianId' | 'scope'>;
-
-/** The side of a thread on which the caller may still take part. */
-export function sideIn(
-  caller: Caller,
-  { teacherId, guardianId, scope }: Participants
-): 'teacher' | 'guardian' | undefined {
-  if (caller.userId === teacherId && can(caller, 'thread.joinAsTeacher', scope)) return 'teacher';
-  if (caller.userId === guardianId && can(caller, 'thread.joinAsGuardian', scope))
-    return 'guardian';
-  return undefined;
-}
-
-const needs =
-  (action: Action) =>
-  (caller: Caller, { scope }: { scope: Scope }): boolean =>
-    can(caller, action, scope);
-
-const mayFollow = (caller: Caller, thread: Participants): boolean =>
-  sideIn(caller, thread) !== undefined || can(caller, 'thread.oversee', thread.scope);
-
-const READ_RULES: {
-  [K in RecordKind]: [noun: string, rule: (caller: Caller, record: Located<K>) => boolean];
-} = {
-  kindergartens: ['kindergarten', needs('kindergarten.read')],
-  memberships: [
-    'membership',
-    (caller, { userId, role, status, classIds, scope }) =>
-      can(caller, 'member.manage', scope) ||
-      (userId === caller.userId && can(caller, 'kindergarten.read', scope)) ||
-      (role === 'parent' &&
-        status === 'active' &&
-        (classIds?.split(',') ?? []).some(classId =>
-          can(caller, 'member.seeParents', { ...scope, classId })
-        )),
-  ],
-  invites: ['invite', needs('member.manage')],
-  classes: ['class', needs('class.read')],
-  children: ['child', needs('child.read')],
-  guardianships: ['guardianship', needs('child.read')],
-  forms: [
-    'framework or template',
-    (caller, { kind, scope }) =>
-      can(caller, kind === 'framework' ? 'kindergarten.read' : 'template.read', scope),
-  ],
-  terms: ['term', needs('kindergarten.read')],
-  assessments: [
-    'assessment',
-    (caller, { status, scope }) =>
-      can(caller, status === 'draft' ? 'assessment.write' : 'child.read', scope),
-  ],
-  reports: ['report', needs('child.read')],
-  assignments: ['assignment', needs('quality.manage')],
-  qualityRecords: [
-    'record',
-    (caller, { kind, status, scope }) =>
-      can(
-        caller,
-        kind === 'inspection' && status === 'draft' ? 'inspection.write' : 'quality.read',
-        scope
-      ),
-  ],
-  actionItems: ['action item', needs('quality.read')],
-  observations: ['observation', needs('child.read')],
-  growthBooks: [
-    'growth book',
-    (caller, { status, scope }) =>
-      can(caller, status === 'draft' ? 'book.write' : 'child.read', scope),
-  ],
-  threads: ['thread', mayFollow],
-  messages: ['message', mayFollow],
-  notices: [
-    'notice',
-    (caller, { classId, scope }) =>
-      can(caller, classId === null ? 'kindergarten.read' : 'class.read', scope),
-  ],
-  resources: ['resource', needs('kindergarten.read')],
+const READ_RULES: ReadRules<RecordKind> = {
+  ...peopleRules,
+  ...assessmentRules,
+  ...qualityRules,
+  ...familyRules,
 };
 
 export const mayRead = <K extends RecordKind>(

@@ -1,6 +1,7 @@
 import { cohortOf, openSummary } from './cohort';
 import { summarise } from './summary';
 import { childrenSheet, figureSheets } from './summary-sheets';
+import { exportTableJob } from '../files/file-jobs';
 import { read } from '../kernel/handler';
 
 export const monitoringHandlers = {
@@ -19,7 +20,7 @@ export const monitoringHandlers = {
         format === 'csv' ? [] : figureSheets(await summarise(ctx.db, subject, cohort));
       const className =
         input.classId === undefined ? [] : cohort.classes.map(each => each.className);
-      return ctx.services.jobs.run('exportTable', {
+      return ctx.services.jobs.run(exportTableJob, {
         title: [...className, subject.framework.name, cohort.term?.name ?? input.term].join(' '),
         format,
         sheets: [children, ...figures],

@@ -1,6 +1,7 @@
 import { wrongState, type ReportContent } from '@sprout/core';
 
 import { classInTerm, openClassSheet } from './class-sheet';
+import { reportPdfJob } from './jobs';
 import { reportContents } from './report-content';
 import { contentOfReport, openReport } from './reports';
 import { inBatches } from '../db/batches';
@@ -11,7 +12,7 @@ export const printingHandlers = {
     allow: openReport,
     async run(ctx, _input, report) {
       const content = await contentOfReport(ctx, report);
-      return ctx.services.jobs.run('reportPdf', {
+      return ctx.services.jobs.run(reportPdfJob, {
         title: `${content.child.name} Report ${content.report.term}`,
         reports: [content],
       });
@@ -28,7 +29,10 @@ export const printingHandlers = {
         reports.push(...(await reportContents(ctx, kindergartenId, batch, selection)));
       if (!term || reports.length === 0)
         throw wrongState('No report has been submitted for this class and term yet');
-      return ctx.services.jobs.run('reportPdf', { title: `${name} Reports ${term.name}`, reports });
+      return ctx.services.jobs.run(reportPdfJob, {
+        title: `${name} Reports ${term.name}`,
+        reports,
+      });
     },
   }),
 };

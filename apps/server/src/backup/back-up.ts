@@ -8,7 +8,7 @@ import { type DataLocation, storedVersion, withStoredData } from './stored-data'
 import { OperatorError } from '../cli/operator-error';
 import { withScratchFolder } from '../cli/scratch-folder';
 import type { Database } from '../db/database';
-import { UPLOADS_FOLDER } from '../kernel/services';
+import { UPLOADS_FOLDER } from '../wiring/services';
 
 export type Stage = (label: string) => void;
 

@@ -15,7 +15,7 @@ import { migrate } from '../db/migrate';
 import { TABLE_NAMES } from '../db/tables';
 import { inlineJobs } from '../files/jobs';
 import type { Services } from '../kernel/context';
-import { openServices, UPLOADS_FOLDER } from '../kernel/services';
+import { openServices, UPLOADS_FOLDER } from '../wiring/services';
 
 const FILES_AT_ONCE = 8;
 

@@ -6,8 +6,8 @@ import { print } from './output';
 import { serve } from './serve';
 import type { Settings } from './settings';
 import { stopSignal } from './stop-signal';
-import { pooledJobs } from '../files/job-pool';
-import { openServices, UPLOADS_FOLDER } from '../kernel/services';
+import { pooledJobs } from '../wiring/job-pool';
+import { openServices, UPLOADS_FOLDER } from '../wiring/services';
 
 export async function start(settings: Settings): Promise<void> {
   const { dataDir, databaseUrl } = settings;

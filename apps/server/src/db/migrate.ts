@@ -1,9 +1,16 @@
 import { lock, type Database, type Db } from './database';
+import { closeQualityLoop } from './migrations/close-quality-loop';
 import { countActionItems } from './migrations/count-action-items';
+import { extendFamilyRecords } from './migrations/extend-family-records';
+import { followMembers } from './migrations/follow-members';
 import { indexAssessmentsByTerm } from './migrations/index-assessments-by-term';
 import { createInitialTables } from './migrations/initial';
+import { keepPhotoCopies } from './migrations/keep-photo-copies';
 import { noteArrivingUploads } from './migrations/note-arriving-uploads';
 import { orderObservationLinks } from './migrations/order-observation-links';
+import { planMonitoring } from './migrations/plan-monitoring';
+import { reviewReports } from './migrations/review-reports';
+import { runSchoolYear } from './migrations/run-school-year';
 
 /** In order. A released migration is never changed: add another. */
 const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
@@ -12,6 +19,13 @@ const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
   orderObservationLinks,
   noteArrivingUploads,
   indexAssessmentsByTerm,
+  followMembers,
+  extendFamilyRecords,
+  planMonitoring,
+  closeQualityLoop,
+  reviewReports,
+  runSchoolYear,
+  keepPhotoCopies,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -1,36 +1,27 @@
 /**
- * The work that is too heavy for the main thread. A job is a pure function of one argument, whose
- * input and output survive `structuredClone`. Each is imported on first use, so the server starts
- * without the libraries behind them.
+ * Work that is too heavy for the main thread: a pure function of one argument, whose input and
+ * output survive `structuredClone`. It is imported on first use, so the server starts without the
+ * libraries behind it.
  */
-const jobTable = {
-  cleanArticle: async () => (await import('../resources/clean-article')).cleanArticle,
-  cleanPhoto: async () => (await import('./clean-photo')).cleanPhoto,
-  exportTable: async () => (await import('./export-table')).exportTable,
-  qualityExport: async () => (await import('../quality/export/job')).qualityExport,
-  qualityPdf: async () => (await import('../quality/pdf/record-pdf')).qualityPdf,
-  readForm: async () => (await import('../forms/import/read-form')).readForm,
-  reportPdf: async () => (await import('../assessments/pdf/report-pdf')).reportPdf,
-};
+export interface Job<Input, Output> {
+  name: string;
+  load(): Promise<(input: Input) => Output | Promise<Output>>;
+}
 
-export type JobName = keyof typeof jobTable;
-type Job<Name extends JobName> = Awaited<ReturnType<(typeof jobTable)[Name]>>;
-export type JobInput<Name extends JobName> = Parameters<Job<Name>>[0];
-export type JobOutput<Name extends JobName> = Awaited<ReturnType<Job<Name>>>;
+/** A feature declares these in its `jobs.ts`, where the worker threads find them by name. */
+export const job = <Input, Output>(
+  name: string,
+  load: Job<Input, Output>['load']
+): Job<Input, Output> => ({ name, load });
 
 export interface Jobs {
   /** Never call this inside a transaction. An `ApiError` thrown by the job arrives as one. */
-  run<Name extends JobName>(name: Name, input: JobInput<Name>): Promise<JobOutput<Name>>;
+  run<Input, Output>(job: Job<Input, Output>, input: NoInfer<Input>): Promise<Output>;
   close(): Promise<void>;
 }
 
 /** Runs jobs on the calling thread. */
-export function inlineJobs(): Jobs {
-  return {
-    async run<Name extends JobName>(name: Name, input: JobInput<Name>): Promise<JobOutput<Name>> {
-      const job = (await jobTable[name]()) as (input: JobInput<Name>) => Promise<JobOutput<Name>>;
-      return await job(input);
-    },
-    close: () => Promise.resolve(),
-  };
-}
+export const inlineJobs = (): Jobs => ({
+  run: async ({ load }, input) => (await load())(input),
+  close: () => Promise.resolve(),
+});

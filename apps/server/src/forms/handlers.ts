@@ -18,11 +18,13 @@ import {
 
 import { frameworkContent, templateContent } from './content';
 import { formSheet } from './form-sheet';
+import { readFormJob } from './jobs';
 import { insertForm, pageOfForms, reviseForm } from './store';
 import { formAt, type StoredForm } from './versions';
 import { can, demand, open, openLocked } from '../access';
 import { flag } from '../db/database';
 import type { Tables } from '../db/tables';
+import { exportTableJob } from '../files/file-jobs';
 import type { Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { settleScheduleFor } from '../quality/class-changes';
@@ -80,7 +82,7 @@ const preview = (
   kind: FormKind,
   { file }: ParsedInputOf<'importFramework'>
 ): Promise<FormGroup[]> =>
-  services.jobs.run('readForm', { kind, bytes: contentOf(file, LIMITS.importBytes).bytes });
+  services.jobs.run(readFormJob, { kind, bytes: contentOf(file, LIMITS.importBytes).bytes });
 
 const exporting = (kind: FormKind) => ({
   allow: mayRead(kind),
@@ -90,7 +92,7 @@ const exporting = (kind: FormKind) => ({
     stored: FormRow
   ): Promise<FileData> {
     const form = await readVersion(ctx, input, stored);
-    return ctx.services.jobs.run('exportTable', {
+    return ctx.services.jobs.run(exportTableJob, {
       title: form.name,
       format: input.format,
       sheets: [formSheet(kind, groupsOf(form))],

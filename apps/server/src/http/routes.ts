@@ -19,7 +19,7 @@ import { inputReader, readFile } from './request-input';
 import { authenticate, signInFirst } from '../accounts/sessions';
 import { Serialised } from '../db/serialised';
 import type { Services } from '../kernel/context';
-import { dispatch, type CallRequest } from '../kernel/dispatch';
+import { dispatch, type CallRequest } from '../wiring/dispatch';
 
 const callRequestOf = ({ headers, ip }: FastifyRequest): CallRequest => ({
   token: /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1],

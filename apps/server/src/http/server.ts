@@ -13,7 +13,7 @@ import { addOperationRoutes } from './routes';
 import { serveWebApp } from './web-app';
 import manifest from '../../../../package.json';
 import type { Services } from '../kernel/context';
-import { tidy } from '../kernel/tidy';
+import { tidy } from '../wiring/tidy';
 
 export interface HttpSettings {
   /** The folder of the web build. Without it, only the API is served. */

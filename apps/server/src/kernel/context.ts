@@ -7,8 +7,8 @@ import { dateIn, noAccess } from '@sprout/core';
 import type { Caller } from '../access';
 import type { Database, Db } from '../db/database';
 import type { Authored } from '../db/tables/common';
+import type { FileStore } from '../files/file-store';
 import type { Jobs } from '../files/jobs';
-import type { FileStore } from '../uploads/file-store';
 
 /** Milliseconds since the epoch. */
 export type Clock = () => number;

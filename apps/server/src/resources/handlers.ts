@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { foldText, noAccess, uploadUrl, type Resource } from '@sprout/core';
 
 import { can, demand, open, openLocked, type Located } from '../access';
+import { cleanArticleJob } from './jobs';
 import type { Db } from '../db/database';
 import { fetchPage, mapPage, newestFirst } from '../db/paging';
 import { containing } from '../db/text-search';
@@ -44,7 +45,7 @@ async function clean(
   { services }: Context,
   body: string
 ): Promise<{ body: string; bodyText: string }> {
-  const { html, text } = await services.jobs.run('cleanArticle', body);
+  const { html, text } = await services.jobs.run(cleanArticleJob, body);
   return { body: html, bodyText: searchable(text) };
 }
 

@@ -15,6 +15,7 @@ import { contentOf, tooLarge } from './file-input';
 import { confirmArrival, storeArriving } from './removal';
 import { openUpload } from '../access';
 import { flag, lock } from '../db/database';
+import { cleanPhotoJob } from '../files/file-jobs';
 import { instantOf, type Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 
@@ -62,7 +63,7 @@ export const uploadHandlers = {
 
       // Whatever type the sender claims, only a PDF or a re-encoded photo is served under its own.
       const { bytes, contentType } = isPhoto
-        ? await ctx.services.jobs.run('cleanPhoto', file.bytes)
+        ? await ctx.services.jobs.run(cleanPhotoJob, file.bytes)
         : {
             bytes: file.bytes,
             contentType:

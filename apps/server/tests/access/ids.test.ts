@@ -6,7 +6,7 @@ import { DAY_MS, operations } from '@sprout/core';
 
 import { allCases } from './cases';
 import { twoSchools } from './support';
-import { tidy } from '../../src/kernel/tidy';
+import { tidy } from '../../src/wiring/tidy';
 import { MARKS } from '../support/busy-school';
 import { uploadPhoto } from '../support/photos';
 import { outcomeOf, statusOf } from '../support/vitest';

@@ -5,7 +5,7 @@ import { currentTerm, hasEnded } from '@sprout/core';
 import { seedDemo } from '../../src/demo';
 import { movableClock } from '../../src/demo/movable-clock';
 import type { Demo } from '../../src/demo/types';
-import { localApi } from '../../src/kernel/local-api';
+import { localApi } from '../../src/wiring/local-api';
 import { type Backend, createBackend } from '../support';
 
 let backend: Backend;

@@ -4,7 +4,9 @@ import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { ApiError } from '@sprout/core';
 
-import { pooledJobs } from '../../src/files/job-pool';
+import { cleanPhotoJob } from '../../src/files/file-jobs';
+import { cleanArticleJob } from '../../src/resources/jobs';
+import { pooledJobs } from '../../src/wiring/job-pool';
 
 const PIXEL = Buffer.from('R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7', 'base64');
 
@@ -13,9 +15,9 @@ describe('pooledJobs', { timeout: 60_000 }, () => {
   afterAll(() => jobs.close());
 
   it('runs a job again after its thread was released', async () => {
-    const first = await jobs.run('cleanPhoto', PIXEL);
+    const first = await jobs.run(cleanPhotoJob, PIXEL);
     await setTimeout(200);
-    expect(await jobs.run('cleanPhoto', PIXEL)).toEqual(first);
+    expect(await jobs.run(cleanPhotoJob, PIXEL)).toEqual(first);
     expect(first.contentType).toBe('image/jpeg');
   });
 
@@ -23,15 +25,15 @@ describe('pooledJobs', { timeout: 60_000 }, () => {
     const limit = new AbortController();
     const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(limit.signal);
     onTestFinished(() => timeout.mockRestore());
-    const slow = jobs.run('cleanArticle', '<p>Text</p>'.repeat(100_000));
+    const slow = jobs.run(cleanArticleJob, '<p>Text</p>'.repeat(100_000));
     limit.abort();
     await expect(slow).rejects.toThrow('aborted');
     expect(timeout).toHaveBeenCalledWith(5 * 60_000);
-    expect((await jobs.run('cleanArticle', '<b>Next</b>')).text).toBe('Next');
+    expect((await jobs.run(cleanArticleJob, '<b>Next</b>')).text).toBe('Next');
   });
 
   it('passes a refusal on as an ApiError', async () => {
-    const error = await jobs.run('cleanPhoto', Buffer.from('hello')).catch(thrown => thrown);
+    const error = await jobs.run(cleanPhotoJob, Buffer.from('hello')).catch(thrown => thrown);
     expect(error).toBeInstanceOf(ApiError);
     expect(error).toMatchObject({ status: 400, message: expect.stringContaining('damaged') });
   });

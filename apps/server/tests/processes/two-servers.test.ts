@@ -4,8 +4,8 @@ import { DAY_MS, uploadIdOf } from '@sprout/core';
 
 import { inTurn, startAt, writerFor } from './support';
 import { inlineJobs } from '../../src/files/jobs';
-import { localApi } from '../../src/kernel/local-api';
-import { openServices } from '../../src/kernel/services';
+import { localApi } from '../../src/wiring/local-api';
+import { openServices } from '../../src/wiring/services';
 import { createBusySchool } from '../support/busy-school';
 import { emptyLocation } from '../support/installation';
 import { RACES, SCORING_RACES } from '../support/races';

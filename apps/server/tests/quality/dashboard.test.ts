@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { LIMITS } from '@sprout/core';
 
 import { dimensionsOf, scoresOf, setUpQuality, type Marks } from './support';
-import { localApi } from '../../src/kernel/local-api';
+import { localApi } from '../../src/wiring/local-api';
 import { createSchool } from '../support';
 import { statusOf } from '../support/vitest';
 

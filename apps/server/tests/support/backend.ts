@@ -14,10 +14,10 @@ import {
 import type { Credentials } from '../../src/accounts/sessions';
 import type { Database } from '../../src/db/database';
 import { openSqlite } from '../../src/db/sqlite';
+import type { FileStore } from '../../src/files/file-store';
 import { inlineJobs } from '../../src/files/jobs';
-import { dispatch } from '../../src/kernel/dispatch';
-import { startServices } from '../../src/kernel/services';
-import type { FileStore } from '../../src/uploads/file-store';
+import { dispatch } from '../../src/wiring/dispatch';
+import { startServices } from '../../src/wiring/services';
 
 export interface Fault {
   /** Which calls it hits; all of them if absent. */

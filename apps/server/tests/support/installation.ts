@@ -6,8 +6,8 @@ import { postgresUrl, scratchPostgres } from './backend';
 import { scratchFolder } from './command';
 import type { DataLocation } from '../../src/backup/stored-data';
 import { inlineJobs } from '../../src/files/jobs';
-import { localApi } from '../../src/kernel/local-api';
-import { openServices } from '../../src/kernel/services';
+import { localApi } from '../../src/wiring/local-api';
+import { openServices } from '../../src/wiring/services';
 
 export type DatabaseKind = 'SQLite' | 'PostgreSQL';
 

@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest';
 
 import { DAY_MS, uploadIdOf } from '@sprout/core';
 
-import { tidy } from '../../src/kernel/tidy';
+import { tidy } from '../../src/wiring/tidy';
 import type { Backend } from '../support/backend';
 import { blankImage, uploadPhoto } from '../support/photos';
 import { setUp, statusOf } from '../support/vitest';

@@ -17,7 +17,7 @@ import {
   strings,
   textUpTo,
 } from './fields';
-import { get, patch, post, remove } from './operation';
+import { about } from './operation';
 import { termSchema } from './terms';
 import { isTimeZone } from '../rules/calendar';
 import { loginKey } from '../rules/login';
@@ -82,6 +82,11 @@ export const passwordField = textUpTo(LIMITS.passwordMax).min(
   LIMITS.passwordMin,
   `At least ${LIMITS.passwordMin} characters`
 );
+
+const { get, patch, post, remove } = about({
+  shows: ['members', 'roster', 'terms'],
+  outdates: ['members'],
+});
 
 export const accountOperations = {
   register: post(

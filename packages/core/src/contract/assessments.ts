@@ -24,7 +24,7 @@ import {
   wholeNumber,
 } from './fields';
 import { frameworkSchema } from './forms';
-import { get, patch, post, remove } from './operation';
+import { about } from './operation';
 import { childSchema } from './roster';
 
 export const levelField = wholeNumber(1, 5);
@@ -149,6 +149,11 @@ const savedAssessment = assessmentSchema.extend(conflictsField);
 /** A term is given by its id, or by its present or a former name. */
 const frameworkAndTerm = { frameworkId: idField, term: nameField };
 const summaryInput = z.object({ ...frameworkAndTerm, classId: idField.optional() });
+
+const { get, patch, post, remove } = about({
+  shows: ['assessments', 'observations', 'forms', 'terms', 'members', 'roster'],
+  outdates: ['assessments'],
+});
 
 export const assessmentOperations = {
   createAssessment: post(

@@ -16,7 +16,7 @@ import {
   str,
 } from './fields';
 import { observationSchema } from './observations';
-import { get, patch, post, remove } from './operation';
+import { about } from './operation';
 
 const pageKind = z.enum(['report', 'observation']);
 
@@ -34,6 +34,11 @@ export const growthBookSchema = z.object({
 export type GrowthBook = z.infer<typeof growthBookSchema>;
 
 const items = listOf(z.object({ kind: pageKind, refId: idField }), LIMITS.bookPages, 'pages');
+
+const { get, patch, post, remove } = about({
+  shows: ['books', 'assessments', 'observations', 'forms', 'terms', 'members', 'roster'],
+  outdates: ['books'],
+});
 
 export const bookOperations = {
   createGrowthBook: post(

@@ -22,7 +22,7 @@ import {
   versionField,
   wholeNumber,
 } from './fields';
-import { get, patch, post } from './operation';
+import { about } from './operation';
 
 export const templateKindField = z.enum(['inspection', 'selfcheck']);
 export type TemplateKind = z.infer<typeof templateKindField>;
@@ -135,6 +135,8 @@ const versioned = byId.extend({ version: versionField.optional() });
 const exported = versioned.extend({ format: sheetFormatField });
 const imported = z.object({ file: fileField });
 const importLimit = { uploadBytes: LIMITS.importBytes };
+
+const { get, patch, post } = about({ shows: ['forms'], outdates: ['forms'] });
 
 export const formOperations = {
   createFramework: post(

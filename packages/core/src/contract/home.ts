@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { assessmentTaskSchema } from './assessments';
 import { idField, num, str } from './fields';
 import { noticeSchema } from './messaging';
-import { get } from './operation';
+import { about } from './operation';
 import { qualityTasksSchema } from './quality';
 
 export const homeSchema = z.object({
@@ -19,6 +19,21 @@ export const homeSchema = z.object({
   notices: z.array(noticeSchema),
 });
 export type HomeSummary = z.infer<typeof homeSchema>;
+
+const { get } = about({
+  shows: [
+    'assessments',
+    'quality',
+    'messages',
+    'books',
+    'observations',
+    'forms',
+    'terms',
+    'members',
+    'roster',
+  ],
+  outdates: [],
+});
 
 export const homeOperations = {
   getHome: get(

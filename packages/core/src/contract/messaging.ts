@@ -18,7 +18,7 @@ import {
   strings,
   uploadUrlField,
 } from './fields';
-import { get, post, remove } from './operation';
+import { about } from './operation';
 
 const person = z.object({ id: str, displayName: str });
 
@@ -60,6 +60,11 @@ export const noticeSchema = z.object({
   createdAt: str,
 });
 export type Notice = z.infer<typeof noticeSchema>;
+
+const { get, post, remove } = about({
+  shows: ['messages', 'members', 'roster'],
+  outdates: ['messages'],
+});
 
 export const messagingOperations = {
   listChildContacts: get(

@@ -18,7 +18,7 @@ import {
   strings,
 } from './fields';
 import { templateKindField } from './forms';
-import { get, patch, post } from './operation';
+import { about } from './operation';
 import { qualityRecordSchema } from './quality';
 
 const repeatField = z.enum(['none', 'weekly', 'monthly']);
@@ -95,6 +95,11 @@ const period = z.object({
   to: dateField.optional(),
 });
 const dashboardInput = period.extend({ templateId: idField.optional() });
+
+const { get, patch, post } = about({
+  shows: ['quality', 'forms', 'terms', 'members', 'roster'],
+  outdates: ['quality'],
+});
 
 export const monitoringOperations = {
   createAssignment: post(

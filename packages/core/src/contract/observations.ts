@@ -16,7 +16,7 @@ import {
   str,
   strings,
 } from './fields';
-import { get, post, remove } from './operation';
+import { about } from './operation';
 
 export const observationSchema = z.object({
   id: str,
@@ -43,6 +43,11 @@ export const noteOrPhoto = z.refine<{ text: string; photoUrls: string[] }>(
   input => input.text.trim() !== '' || input.photoUrls.length > 0,
   { path: ['text'], error: 'Write a note or add a photo' }
 );
+
+const { get, post, remove } = about({
+  shows: ['observations', 'terms', 'members', 'roster'],
+  outdates: ['observations'],
+});
 
 export const observationOperations = {
   createObservation: post(

@@ -25,7 +25,7 @@ import {
   wholeNumber,
 } from './fields';
 import { qualityTemplateSchema, templateKindField } from './forms';
-import { get, patch, post, remove } from './operation';
+import { about } from './operation';
 
 /** `value` is null on an item that is not applicable, or that has only a note or photos so far. */
 const qualityScoreSchema = z.object({
@@ -160,6 +160,11 @@ const edits = {
 };
 const savedRecord = qualityRecordSchema.extend(conflictsField);
 const followUp = { note: noteField.nullish(), photoUrls: photoUrlsField.optional() };
+
+const { get, patch, post, remove } = about({
+  shows: ['quality', 'forms', 'members', 'roster'],
+  outdates: ['quality'],
+});
 
 export const qualityOperations = {
   createQualityRecord: post(

@@ -15,7 +15,7 @@ import {
   textUpTo,
   uploadUrlField,
 } from './fields';
-import { get, patch, post, remove } from './operation';
+import { about } from './operation';
 
 export const resourceSchema = z.object({
   id: str,
@@ -36,6 +36,11 @@ const resourceFields = z.object({
   category: nameField,
   body: textUpTo(LIMITS.resourceBody),
   fileUrl: uploadUrlField.nullish(),
+});
+
+const { get, patch, post, remove } = about({
+  shows: ['resources', 'members'],
+  outdates: ['resources'],
 });
 
 export const resourceOperations = {

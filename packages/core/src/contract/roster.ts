@@ -19,7 +19,7 @@ import {
   str,
   uploadUrlField,
 } from './fields';
-import { get, patch, post, remove } from './operation';
+import { about } from './operation';
 
 export const classSchema = z.object({
   id: str,
@@ -63,6 +63,8 @@ const childFields = z.object({
   photoUrl: uploadUrlField.nullish(),
 });
 const archived = z.boolean().optional();
+
+const { get, patch, post, remove } = about({ shows: ['members', 'roster'], outdates: ['roster'] });
 
 export const rosterOperations = {
   createClass: post(

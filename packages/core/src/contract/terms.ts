@@ -12,7 +12,7 @@ import {
   pageOf,
   str,
 } from './fields';
-import { get, patch, post, remove } from './operation';
+import { about } from './operation';
 
 export const termSchema = z.object({
   id: str,
@@ -24,6 +24,11 @@ export const termSchema = z.object({
 export type Term = z.infer<typeof termSchema>;
 
 const termFields = z.object({ name: nameField, startsOn: dateField, endsOn: dateField.nullish() });
+
+const { get, patch, post, remove } = about({
+  shows: ['terms', 'assessments'],
+  outdates: ['terms'],
+});
 
 export const termOperations = {
   createTerm: post(

@@ -2,10 +2,12 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { byId, download, fileField, str } from './fields';
-import { get, post } from './operation';
+import { about } from './operation';
 
 export const uploadUrl = (id: string): string => `/uploads/${id}`;
 export const uploadIdOf = (url: string): string => url.slice(uploadUrl('').length);
+
+const { get, post } = about({ shows: [], outdates: [] });
 
 export const uploadOperations = {
   createUpload: post(

@@ -12,7 +12,7 @@ interface PasswordSheetProps {
 }
 
 export const PasswordSheet = ({ onClose }: PasswordSheetProps) => {
-  const change = useApiWrite('changePassword', { refresh: [] });
+  const change = useApiWrite('changePassword');
   const state = useSubmitForm(operations.changePassword.input, {
     currentPassword: '',
     newPassword: '',

@@ -1,3 +1,4 @@
+import { pagesOf, summaryOf } from '@/components/books/pages';
 import { PendingScreen, Screen } from '@/components/common';
 import { IconButton } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -6,7 +7,6 @@ import { useMembership } from '@/store/session';
 import { dotted } from '@/utils/wording';
 
 import { BookButtons } from './BookButtons';
-import { pagesOf, summaryOf } from './pages';
 import { BookPages } from './reading/BookPages';
 
 export const BookScreen = ({ route, navigation }: RouteProps<'Book'>) => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { QueryView, Screen } from '@/components/common';
+import { type AnyForm, FORM_OPERATIONS } from '@/components/forms/kinds';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { RouteProps } from '@/navigation/types';
 import { isRefusal } from '@/utils/failure';
@@ -8,7 +9,6 @@ import { FORM_WORDS, templateKindField } from '@sprout/core';
 
 import { FormEditor } from './editor/FormEditor';
 import { useKeptEdit } from './editor/useKeptEdit';
-import { type AnyForm, FORM_OPERATIONS } from './kinds';
 
 export const FormEditorScreen = ({ route: { params } }: RouteProps<'FormEditor'>) => {
   const kind = params.kind === 'framework' ? 'framework' : 'template';

@@ -1,7 +1,6 @@
 import { Screen } from '@/components/common';
+import { FormLibrary } from '@/components/forms/FormLibrary';
 import { Text } from '@/components/ui';
-
-import { FormLibrary } from './FormLibrary';
 
 const SECTIONS = [{ title: 'In use', holds: () => true }];
 

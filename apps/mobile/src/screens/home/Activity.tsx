@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/common';
+import { NoticeRow } from '@/components/notices/NoticeRow';
 import { Badge, ListRow, RowGroup, Titled } from '@/components/ui';
-import { NoticeRow } from '@/screens/messages/notices/NoticeRow';
 import { useMembership } from '@/store/session';
 import type { HomeSummary, Role } from '@sprout/core';
 
 import { FirstClass } from './FirstClass';
-import { useDueTasks } from './useDueTasks';
+import { useAssessmentTasks } from './useAssessmentTasks';
+import { useQualityTasks } from './useQualityTasks';
 
 const QUIET: Record<Role, string> = {
   principal: 'Overdue checks, assessments and notices will show here.',
@@ -22,7 +23,7 @@ interface ActivityProps {
 export const Activity = ({ summary }: ActivityProps) => {
   const navigation = useNavigation();
   const { role } = useMembership();
-  const tasks = useDueTasks(summary);
+  const tasks = [...useQualityTasks(summary), ...useAssessmentTasks(summary)];
   const { classCount, unreadMessages, notices } = summary;
   const needsClass = role === 'principal' && classCount === 0;
   const quiet = tasks.length + unreadMessages + notices.length === 0;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { EmptyState } from '@/components/common';
+import { ClassSheet } from '@/components/roster/ClassSheet';
 import { Card } from '@/components/ui';
-import { ClassSheet } from '@/screens/roster/ClassSheet';
 
 export const FirstClass = () => {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { PendingScreen, Screen } from '@/components/common';
+import { EVERYONE, isNewTo } from '@/components/notices/wording';
 import { Card, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { RouteProps } from '@/navigation/types';
@@ -7,7 +8,6 @@ import { recentDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 
 import { Receipts } from './notices/Receipts';
-import { EVERYONE, isNewTo } from './notices/wording';
 import { LIST_POLL_MS } from './polling';
 import { useMarkRead } from './useMarkRead';
 

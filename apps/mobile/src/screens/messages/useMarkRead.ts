@@ -10,9 +10,7 @@ export function useMarkRead(
   unseen: string | undefined
 ): void {
   const offline = useOffline();
-  const write = useApiWrite(name, {
-    refresh: ['getHome', 'listThreads', 'listNotices', 'getNotice'],
-  });
+  const write = useApiWrite(name);
   const mark = useEffectEvent(() => void write.run({ id }));
 
   useEffect(() => {

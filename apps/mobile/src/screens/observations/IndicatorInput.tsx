@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
+import { IndicatorTags } from '@/components/observations/IndicatorTags';
 import { Button, Card, Text } from '@/components/ui';
+import { useIndicators } from '@/hooks/useIndicators';
 
 import { IndicatorSheet } from './IndicatorSheet';
-import { IndicatorTags } from './IndicatorTags';
-import { useIndicators } from './useIndicators';
 
 interface IndicatorInputProps {
   childId: string;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { QueryView } from '@/components/common';
+import { TemplateList } from '@/components/forms/TemplateList';
 import { Button, ListRow, RowGroup, Titled } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { TemplateList } from '@/screens/forms/TemplateList';
 import { useMembership } from '@/store/session';
 
 import { Columns } from './parts/Columns';

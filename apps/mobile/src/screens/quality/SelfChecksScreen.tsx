@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Screen } from '@/components/common';
 import { Button, ButtonRow, ChipRow, Segmented, SelectChip } from '@/components/ui';
 import { choicesOf } from '@/config/labels';
+import { useClasses } from '@/hooks/useClasses';
 import type { RouteProps } from '@/navigation/types';
-import { useClasses } from '@/screens/roster/useClasses';
 import { useMembership } from '@/store/session';
 
 import { ClassChip } from './parts/ClassChip';

@@ -1,7 +1,7 @@
 import type { QueryState } from '@/components/common/QueryView';
 import { useWholeList } from '@/hooks/useApiList';
+import { useClasses } from '@/hooks/useClasses';
 import { type LocalDraft, useLocalDrafts } from '@/hooks/useDraft';
-import { useClasses } from '@/screens/roster/useClasses';
 import { useMembership } from '@/store/session';
 import type { QualityRecord } from '@sprout/core';
 

@@ -1,8 +1,8 @@
 import { QueryView, Screen } from '@/components/common';
+import { RoundGate } from '@/components/reports/RoundGate';
+import { useClasses } from '@/hooks/useClasses';
+import { useRound } from '@/hooks/useRound';
 import type { RouteProps } from '@/navigation/types';
-import { useClasses } from '@/screens/roster/useClasses';
-import { RoundGate } from '@/screens/scoring/assessment/RoundGate';
-import { useRound } from '@/screens/scoring/assessment/useRound';
 
 import { Summary } from './summary/Summary';
 

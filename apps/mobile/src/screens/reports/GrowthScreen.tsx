@@ -1,10 +1,10 @@
+import { ChildBooks } from '@/components/books/ChildBooks';
 import { QueryView, Screen } from '@/components/common';
+import { ChildObservations } from '@/components/observations/ChildObservations';
 import { Segmented } from '@/components/ui';
 import { choicesOf } from '@/config/labels';
 import { useWholeList } from '@/hooks/useApiList';
 import type { RouteProps } from '@/navigation/types';
-import { ChildBooks } from '@/screens/books/ChildBooks';
-import { ChildObservations } from '@/screens/observations/ChildObservations';
 import { useMembership } from '@/store/session';
 
 import { ChildChooser } from './growth/ChildChooser';

@@ -1,4 +1,5 @@
 import { EmptyState, QueryView, Screen } from '@/components/common';
+import { ReportBody } from '@/components/reports/ReportBody';
 import { Button } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDownload } from '@/hooks/useDownload';
@@ -9,7 +10,6 @@ import { statusOf } from '@/utils/failure';
 import { dotted } from '@/utils/wording';
 
 import { ReopenButton } from './ReopenButton';
-import { ReportBody } from './ReportBody';
 
 export const ReportScreen = ({ route }: RouteProps<'Report'>) => {
   const id = route.params.reportId;

@@ -35,7 +35,7 @@ export function useResourceForm(resource: Resource | undefined): ResourceFormSta
   const { kindergartenId } = useMembership();
   const create = useApiWrite('createResource');
   const update = useApiWrite('updateResource');
-  const upload = useApiWrite('createUpload', { refresh: [] });
+  const upload = useApiWrite('createUpload');
   const stored = valuesOf(resource);
   const state = useSubmitForm(resourceInput, stored);
   useLatestDefaults(state, resource, stored);

@@ -1,19 +1,19 @@
+import { ChildBooks } from '@/components/books/ChildBooks';
 import { PendingScreen, Screen } from '@/components/common';
+import { ChildObservations } from '@/components/observations/ChildObservations';
+import { ChildAssessments } from '@/components/reports/ChildAssessments';
+import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { IconButton, Segmented } from '@/components/ui';
 import { choicesOf } from '@/config/labels';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useClasses } from '@/hooks/useClasses';
 import { useToday } from '@/hooks/useToday';
 import type { RouteProps } from '@/navigation/types';
-import { ChildBooks } from '@/screens/books/ChildBooks';
-import { ChildObservations } from '@/screens/observations/ChildObservations';
-import { ChildAssessments } from '@/screens/reports/ChildAssessments';
 import { useMembership } from '@/store/session';
 import { ageText } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 
-import { ChildAvatar } from './ChildAvatar';
 import { Guardians } from './Guardians';
-import { useClasses } from './useClasses';
 
 const TABS = choicesOf({
   observations: 'Observations',

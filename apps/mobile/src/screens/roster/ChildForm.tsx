@@ -5,13 +5,13 @@ import { Screen } from '@/components/common';
 import { FormDate } from '@/components/common/FormDate';
 import { Button, Card, FormField, InlineMessage, Segmented, SelectField } from '@/components/ui';
 import { choicesOf, namedChoices, SEX_LABELS } from '@/config/labels';
+import { useClasses } from '@/hooks/useClasses';
 import { useToday } from '@/hooks/useToday';
 import type { Child } from '@sprout/core';
 
 import { ChildPhotoInput } from './ChildPhotoInput';
 import { ChildRemoval } from './ChildRemoval';
 import { useChildForm } from './useChildForm';
-import { useClasses } from './useClasses';
 
 interface ChildFormProps {
   /** The child to edit; without one, a child is added to `classId`. */

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
 import { PhotoProblem } from '@/components/photos/PhotoProblem';
+import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { Button, IconButton } from '@/components/ui';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-
-import { ChildAvatar } from './ChildAvatar';
 
 interface ChildPhotoInputProps {
   name: string;

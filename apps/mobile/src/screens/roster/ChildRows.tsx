@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { CheckRow, ListRow, RowGroup } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { ageText } from '@/utils/dates';
 import type { Child } from '@sprout/core';
-
-import { ChildAvatar } from './ChildAvatar';
 
 interface ChildRowsProps {
   list: Child[];

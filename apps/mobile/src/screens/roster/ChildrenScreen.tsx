@@ -1,10 +1,10 @@
 import { PendingScreen } from '@/components/common';
 import { Chip, ChipRow } from '@/components/ui';
+import { useClasses } from '@/hooks/useClasses';
 import type { RouteProps } from '@/navigation/types';
 import { dotted } from '@/utils/wording';
 
 import { ClassRoster } from './ClassRoster';
-import { useClasses } from './useClasses';
 
 export const ChildrenScreen = ({ route, navigation }: RouteProps<'Children'>) => {
   const { query, all, open } = useClasses();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { PendingScreen } from '@/components/common';
+import { ClassSheet } from '@/components/roster/ClassSheet';
 import { Button, IconButton, InlineMessage } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useApiWrite } from '@/hooks/useApiWrite';
@@ -9,7 +10,6 @@ import { announce } from '@/utils/announce';
 
 import { classCaption } from './captions';
 import { ClassRoster } from './ClassRoster';
-import { ClassSheet } from './ClassSheet';
 import { InviteSheet } from './InviteSheet';
 
 export const ClassDetailScreen = ({ route }: RouteProps<'ClassDetail'>) => {

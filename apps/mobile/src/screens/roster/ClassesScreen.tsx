@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 import { QueryView, Screen } from '@/components/common';
+import { ClassSheet } from '@/components/roster/ClassSheet';
 import { Avatar, Button, ButtonRow, ListRow, RowGroup, Titled } from '@/components/ui';
+import { useClasses } from '@/hooks/useClasses';
 import type { RouteProps } from '@/navigation/types';
 import type { SchoolClass } from '@sprout/core';
 
 import { classCaption } from './captions';
-import { ClassSheet } from './ClassSheet';
 import { InviteSheet } from './InviteSheet';
-import { useClasses } from './useClasses';
 
 export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
   const { query, all, open } = useClasses();

@@ -3,11 +3,10 @@ import { Controller } from 'react-hook-form';
 import { FormSheet, QueryView } from '@/components/common';
 import { CheckRow, FormField, InlineMessage, RowGroup } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useMembers } from '@/hooks/useMembers';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { useMembership } from '@/store/session';
 import { type Child, operations } from '@sprout/core';
-
-import { useMembers } from './useMembers';
 
 const linkInput = operations.createGuardianship.input.pick({ userId: true, relation: true });
 

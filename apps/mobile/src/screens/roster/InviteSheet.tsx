@@ -4,12 +4,12 @@ import { Button, InlineMessage, Segmented, SelectField, Sheet } from '@/componen
 import { choicesOf, namedChoices, ROLE_LABELS } from '@/config/labels';
 import { useWholeList } from '@/hooks/useApiList';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useClasses } from '@/hooks/useClasses';
 import { useMembership } from '@/store/session';
 import type { Invite, Role } from '@sprout/core';
 
 import { InviteCode } from './InviteCode';
 import { UnusedInvites } from './UnusedInvites';
-import { useClasses } from './useClasses';
 
 const NO_CHILD = { value: '', label: 'Link a child later' };
 
@@ -26,7 +26,7 @@ export const InviteSheet = ({ onClose, ...start }: InviteSheetProps) => {
   const [picked, setPicked] = useState({ classId: start.classId, childId: start.childId ?? '' });
   const [created, setCreated] = useState<Invite>();
   const [classError, setClassError] = useState<string>();
-  const create = useApiWrite('createInvite', { refresh: ['listInvites'] });
+  const create = useApiWrite('createInvite');
 
   const onlyClass = open.length === 1 ? open[0]?.id : undefined;
   const classId = role === 'principal' ? undefined : (picked.classId ?? onlyClass);

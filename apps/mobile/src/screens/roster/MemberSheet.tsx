@@ -12,13 +12,12 @@ import {
 } from '@/components/ui';
 import { ROLE_LABELS } from '@/config/labels';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useClasses } from '@/hooks/useClasses';
 import { refreshMe } from '@/services/session';
 import { confirm, toast } from '@/store/overlays';
 import { useMembership } from '@/store/session';
 import { dotted } from '@/utils/wording';
 import type { Membership } from '@sprout/core';
-
-import { useClasses } from './useClasses';
 
 interface MemberSheetProps {
   member: Membership;

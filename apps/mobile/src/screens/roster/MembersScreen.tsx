@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { PagedList, Screen } from '@/components/common';
 import { Avatar, Badge, Button, ListRow, Segmented } from '@/components/ui';
 import { choicesOf, ROLE_LABELS } from '@/config/labels';
+import { useClasses } from '@/hooks/useClasses';
+import { useMembers } from '@/hooks/useMembers';
 import { useMembership } from '@/store/session';
 import { dotted } from '@/utils/wording';
 import type { Membership } from '@sprout/core';
 
 import { InviteSheet } from './InviteSheet';
 import { MemberSheet } from './MemberSheet';
-import { useClasses } from './useClasses';
-import { useMembers } from './useMembers';
 
 const GROUPS = {
   teacher: 'Teachers',

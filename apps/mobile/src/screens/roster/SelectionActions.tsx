@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Button, ButtonRow, PickerSheet, Text } from '@/components/ui';
 import { namedChoices } from '@/config/labels';
+import { useClasses } from '@/hooks/useClasses';
 
 import { childCount } from './captions';
 import { useChildMoves } from './useChildMoves';
-import { useClasses } from './useClasses';
 
 interface SelectionActionsProps {
   classId: string;

@@ -21,7 +21,7 @@ interface UnusedInvitesProps {
 export const UnusedInvites = ({ except }: UnusedInvitesProps) => {
   const { kindergartenId } = useMembership();
   const query = usePagedList('listInvites', { kindergartenId, usable: true });
-  const remove = useApiWrite('revokeInvite', { refresh: ['listInvites'] });
+  const remove = useApiWrite('revokeInvite');
   const { verb, icon, share } = useInviteSharing();
   const invites = query.data?.filter(({ id }) => id !== except);
   if (invites?.length === 0) return null;

@@ -1,10 +1,10 @@
+import { RoundGate } from '@/components/reports/RoundGate';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useRound } from '@/hooks/useRound';
 import type { RouteProps } from '@/navigation/types';
+import { firstMissing } from '@/utils/firstMissing';
 
 import { ChildAssessment } from './assessment/ChildAssessment';
-import { RoundGate } from './assessment/RoundGate';
-import { useRound } from './assessment/useRound';
-import { firstMissing } from './form/firstMissing';
 
 export const AssessmentFormScreen = ({ route: { params } }: RouteProps<'AssessmentForm'>) => {
   const child = useApiQuery('getChild', { id: params.childId });

@@ -1,7 +1,7 @@
+import { RoundGate } from '@/components/reports/RoundGate';
+import { useRound } from '@/hooks/useRound';
 import type { RouteProps } from '@/navigation/types';
 
-import { RoundGate } from './assessment/RoundGate';
-import { useRound } from './assessment/useRound';
 import { ClassRound } from './class/ClassRound';
 
 export const ClassAssessmentsScreen = ({ route: { params } }: RouteProps<'ClassAssessments'>) => (

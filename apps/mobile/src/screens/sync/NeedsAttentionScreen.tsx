@@ -1,13 +1,13 @@
+import { AttentionCard } from '@/components/attention/AttentionCard';
+import { useQueueOverview } from '@/components/attention/useAttention';
+import { KINDS } from '@/components/attention/wording';
 import { EmptyState, Screen } from '@/components/common';
 import { InlineMessage, ListRow, RowGroup, Titled } from '@/components/ui';
 import { draftKey } from '@/services/sync/queue/draft';
 import { useQueueSummary } from '@/store/queue';
 import { dotted } from '@/utils/wording';
 
-import { AttentionCard } from './AttentionCard';
 import { UnreadableCard } from './UnreadableCard';
-import { useQueueOverview } from './useAttention';
-import { KINDS } from './wording';
 
 export const NeedsAttentionScreen = () => {
   const { attention, waiting, unreadable } = useQueueOverview();

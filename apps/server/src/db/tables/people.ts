@@ -1,7 +1,6 @@
-import type { AgeBand, Child, Membership, Role, ScoreConflict } from '@sprout/core';
+import type { AgeBand, Child, Membership, Role } from '@sprout/core';
 
 import type { Flag } from '../database';
-import type { Json } from './common';
 
 export interface PeopleTables {
   users: {
@@ -14,31 +13,12 @@ export interface PeopleTables {
   };
   sessions: { tokenHash: string; userId: string; lastUsedMs: number };
   failedAttempts: { id: string; bucket: string; atMs: number };
-  /** One per `Idempotency-Key` that succeeded. */
-  receipts: { userId: string; key: string; request: string; recordId: string | null; atMs: number };
-  receiptConflicts: {
-    userId: string;
-    key: string;
-    recordId: string;
-    conflicts: Json<ScoreConflict[]>;
-    atMs: number;
-  };
   kindergartens: {
     id: string;
     name: string;
     timeZone: string;
     createdBy: string;
     createdAt: string;
-  };
-  audits: {
-    id: string;
-    kindergartenId: string;
-    userId: string;
-    action: string;
-    subjectId: string;
-    detail: string | null;
-    at: string;
-    seq: number;
   };
   memberships: {
     id: string;
@@ -90,38 +70,17 @@ export interface PeopleTables {
     createdBy: string;
     seq: number;
   };
-  uploads: {
-    id: string;
-    name: string;
-    contentType: string;
-    isPhoto: Flag;
-    size: number;
-    createdBy: string;
-    createdAt: string;
-  };
-  /** Uploads that have no row yet, and whose files may already be on the disk. */
-  arrivingUploads: { id: string; atMs: number };
-  /** Uploads whose rows are gone, and whose files may still be on the disk. */
-  deletedUploads: { id: string };
-  attachments: { uploadId: string; recordKind: string; recordId: string; childId: string | null };
 }
 
 export const PEOPLE_TABLES = [
   'users',
   'sessions',
   'failedAttempts',
-  'receipts',
-  'receiptConflicts',
   'kindergartens',
-  'audits',
   'memberships',
   'classes',
   'memberClasses',
   'children',
   'guardianships',
   'invites',
-  'uploads',
-  'attachments',
-  'arrivingUploads',
-  'deletedUploads',
 ] as const;

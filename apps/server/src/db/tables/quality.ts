@@ -3,13 +3,11 @@ import type {
   DimensionScore,
   QualityRecord,
   QualityScore,
-  Repeat,
-  Schedule,
   TemplateKind,
 } from '@sprout/core';
 
 import type { Flag } from '../database';
-import type { Authored, Json } from './common';
+import type { Json } from './common';
 
 /** What a submit works out, so that no list has to. */
 export interface RecordOutcome {
@@ -19,20 +17,6 @@ export interface RecordOutcome {
 }
 
 export interface QualityTables {
-  /** Rises with each change that monitoring can see. Its row lock makes those changes take turns. */
-  qualityRevisions: { kindergartenId: string; revision: number };
-  assignments: Authored & {
-    kindergartenId: string;
-    templateId: string;
-    classIds: Json<string[]>;
-    firstDueOn: string;
-    repeat: Repeat;
-    endsOn: string | null;
-    pauses: Json<Schedule['pauses']>;
-    /** Checks due before this date have been made. Null once there are no more to make. */
-    pendingFrom: string | null;
-  };
-  excusedChecks: { assignmentId: string; dueOn: string; classId: string; kindergartenId: string };
   qualityRecords: {
     id: string;
     kindergartenId: string;
@@ -58,20 +42,6 @@ export interface QualityTables {
     /** Null in a draft. */
     outcome: Json<RecordOutcome> | null;
     scores: Json<QualityScore[]>;
-  };
-  /** Only ever added to: a submit enters a record's figures, and a reopen enters them again to cancel them. */
-  qualityLedger: {
-    kindergartenId: string;
-    revision: number;
-    templateId: string;
-    templateVersion: number;
-    classId: string;
-    completedOn: string;
-    weight: 1 | -1;
-    /** Points and their maximum in turn: overall, then for each dimension in the version's order. */
-    totals: Json<number[]>;
-    /** Each item's score in the version's order; null where it is not applicable. */
-    marks: Json<(number | null)[]>;
   };
   actionItems: {
     id: string;
@@ -108,12 +78,4 @@ export interface QualityTables {
   };
 }
 
-export const QUALITY_TABLES = [
-  'qualityRevisions',
-  'assignments',
-  'excusedChecks',
-  'qualityRecords',
-  'qualityLedger',
-  'actionItems',
-  'actionCounts',
-] as const;
+export const QUALITY_TABLES = ['qualityRecords', 'actionItems', 'actionCounts'] as const;

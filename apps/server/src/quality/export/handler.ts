@@ -11,6 +11,7 @@ import { allowDashboard, readDashboard } from '../dashboard/read-dashboard';
 import { boundsOf } from '../list-scope';
 import { IN_TIME, selectRecords, type NamedRecordRow } from '../records/store';
 import { itemsOf, readVersions, versionKey, type TemplateVersion } from '../templates';
+import { qualityExportJob } from './jobs';
 
 /** Small enough that other requests wait about a millisecond for a page. */
 const RECORDS_PER_PAGE = 25;
@@ -72,7 +73,7 @@ export const exportHandlers = read('exportQualityDashboard', {
   async run(ctx, input) {
     const { from, to, format } = input;
     const records = await readRecords(ctx.db, input);
-    return ctx.services.jobs.run('qualityExport', {
+    return ctx.services.jobs.run(qualityExportJob, {
       ...records,
       dashboard: await readDashboard(ctx, input),
       title: ['Quality', from && `from ${from}`, to && `to ${to}`].filter(Boolean).join(' '),

@@ -1,5 +1,6 @@
 import { uploadIdOf, wrongState } from '@sprout/core';
 
+import { qualityPdfJob } from './jobs';
 import { open } from '../../access';
 import { todayAt } from '../../kernel/context';
 import { read } from '../../kernel/handler';
@@ -23,7 +24,7 @@ export const pdfHandlers = read('getQualityRecordPdf', {
     const photos = new Map<string, Uint8Array>();
     for (const url of [...urls].slice(0, MOST_PHOTOS))
       photos.set(url, await files.get(uploadIdOf(url)));
-    return jobs.run('qualityPdf', {
+    return jobs.run(qualityPdfJob, {
       ...result,
       kindergartenName: kindergarten.name,
       printedOn: todayAt(ctx, row.kindergartenId),

@@ -2,13 +2,13 @@ import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 
+import type { BookContent, BookPage } from '@/components/books/pages';
 import { Screen } from '@/components/common';
 import { Button, ButtonRow, Card, FormField, InlineMessage, Segmented } from '@/components/ui';
 import { choicesOf } from '@/config/labels';
 import { countOf, dotted } from '@/utils/wording';
 import type { Child } from '@sprout/core';
 
-import type { BookContent, BookPage } from '../pages';
 import { ChildChoice } from './ChildChoice';
 import { PageChoice } from './PageChoice';
 import { PageOrder } from './PageOrder';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type BookPage, captionOf, pageKey } from '@/components/books/pages';
 import { QueryView } from '@/components/common';
 import { ShowMore } from '@/components/common/ShowMore';
 import { Card, CheckRow, DateField, RowGroup, Text, Titled } from '@/components/ui';
@@ -9,7 +10,6 @@ import { usePagedList, useWholeList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
 import { dayIn } from '@/utils/dates';
 
-import { type BookPage, captionOf, pageKey } from '../pages';
 import type { DateRange } from './useDateRange';
 
 interface PageChoiceProps {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { type BookPage, pageKey } from '@/components/books/pages';
 import { Card, Text, Titled } from '@/components/ui';
 import { shifted } from '@/utils/order';
 
-import { type BookPage, pageKey } from '../pages';
 import { PageRow } from './PageRow';
 
 interface PageOrderProps {

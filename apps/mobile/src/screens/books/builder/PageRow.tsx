@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { type BookPage, captionOf } from '@/components/books/pages';
 import { Icon, Text } from '@/components/ui';
 import { MoveButtons } from '@/components/ui/MoveButtons';
-
-import { type BookPage, captionOf } from '../pages';
 
 /** Until the row has been measured. One line of each text keeps all rows equally high. */
 const USUAL_HEIGHT = 64;

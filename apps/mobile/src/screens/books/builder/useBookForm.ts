@@ -2,14 +2,13 @@ import { useNavigation, StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { z } from 'zod';
 
+import { type BookContent, type BookPage, pagesOf } from '@/components/books/pages';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useLatestDefaults } from '@/hooks/useLatestDefaults';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { type SubmitForm, useSubmitForm } from '@/hooks/useSubmitForm';
 import { toast } from '@/store/overlays';
 import { ApiError, type Child, LIMITS, listOf, noteField, operations } from '@sprout/core';
-
-import { type BookContent, type BookPage, pagesOf } from '../pages';
 
 const bookInput = z.object({
   child: z.custom<Child>(),

@@ -1,9 +1,9 @@
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { type BookPage, pageKey, REMOVED } from '@/components/books/pages';
 import { Card, Text } from '@/components/ui';
 
-import { type BookPage, pageKey, REMOVED } from '../pages';
 import { Cover, type CoverProps } from './Cover';
 import { ObservationPage } from './ObservationPage';
 import { ReportPage } from './ReportPage';

@@ -1,7 +1,7 @@
+import { bylineOf } from '@/components/observations/wording';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { PrivateImage } from '@/components/photos/PrivateImage';
 import { Icon, Text } from '@/components/ui';
-import { bylineOf } from '@/screens/observations/wording';
 import { longDay } from '@/utils/dates';
 import type { Observation } from '@sprout/core';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { DomainBar } from '@/components/reports/DomainBar';
 import { Button, Text } from '@/components/ui';
-import { DomainBar } from '@/screens/reports/DomainBar';
 import { averagesNote, type Report } from '@sprout/core';
 
 interface ReportPageProps {

@@ -1,11 +1,11 @@
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
+import { TEMPLATE_KIND_LABELS } from '@/components/forms/kinds';
 import { FormField, ListRow, RowGroup, Segmented, SelectField } from '@/components/ui';
 import { AGE_BAND_LABELS, choicesOf } from '@/config/labels';
 import type { FormKind } from '@sprout/core';
 
 import { type Details, WORDING_TITLES } from './details';
-import { TEMPLATE_KIND_LABELS } from '../kinds';
 
 interface DetailsFieldsProps {
   kind: FormKind;

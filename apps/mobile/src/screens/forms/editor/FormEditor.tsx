@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Screen } from '@/components/common';
+import { sizeText, TEMPLATE_KIND_LABELS } from '@/components/forms/kinds';
 import { Button, InlineMessage, Titled } from '@/components/ui';
 import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
 import { confirmDiscard } from '@/store/overlays';
@@ -17,7 +18,6 @@ import { type OpenSheet, OutlineLine } from './OutlineLine';
 import { outlineLines } from './outlineLines';
 import { type EditorStart, useFormEditor } from './useFormEditor';
 import { WordingSheet } from './WordingSheet';
-import { sizeText, TEMPLATE_KIND_LABELS } from '../kinds';
 
 interface FormEditorProps extends EditorStart {
   title: string;

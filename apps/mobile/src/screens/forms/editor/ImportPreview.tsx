@@ -1,9 +1,9 @@
+import { sizeText } from '@/components/forms/kinds';
 import { InlineMessage, RowGroup, Text, Titled } from '@/components/ui';
 import { countOf } from '@/utils/wording';
 import { FORM_WORDS, type FormGroup, type FormKind, itemCountOf } from '@sprout/core';
 
 import { ItemRow } from './ItemRow';
-import { sizeText } from '../kinds';
 
 interface ImportPreviewProps {
   kind: FormKind;

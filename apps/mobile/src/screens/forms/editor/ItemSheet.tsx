@@ -1,6 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
+import { capitalised } from '@/components/forms/kinds';
 import { Button, FormField, SelectField } from '@/components/ui';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { confirm } from '@/store/overlays';
@@ -17,7 +18,6 @@ import {
 
 import { dropItem, putItem } from './outline';
 import { PartSheet } from './PartSheet';
-import { capitalised } from '../kinds';
 
 interface ItemSheetProps {
   kind: FormKind;

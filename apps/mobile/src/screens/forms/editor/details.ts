@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { type AnyForm, TEMPLATE_KIND_LABELS } from '@/components/forms/kinds';
 import {
   ageBandField,
   DEFAULT_LEVELS,
@@ -8,8 +9,6 @@ import {
   type TemplateKind,
   templateKindField,
 } from '@sprout/core';
-
-import { type AnyForm, TEMPLATE_KIND_LABELS } from '../kinds';
 
 /** Everything about a form except its outline. Each kind uses its own share of these. */
 export const detailsSchema = z.object({

@@ -1,6 +1,7 @@
 import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
+import { type AnyForm, FORM_OPERATIONS } from '@/components/forms/kinds';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
@@ -18,7 +19,6 @@ import {
 
 import { type Details, detailsOf, detailsSchema, newDetails } from './details';
 import type { KeptEdit } from './useKeptEdit';
-import { type AnyForm, FORM_OPERATIONS } from '../kinds';
 
 export interface EditorStart {
   kind: FormKind;

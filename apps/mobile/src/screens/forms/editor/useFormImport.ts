@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import { FORM_OPERATIONS } from '@/components/forms/kinds';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { pickDocument } from '@/services/files/pick-document';
 import { type ApiError, type FormGroup, type FormKind, groupsOf } from '@sprout/core';
-
-import { FORM_OPERATIONS } from '../kinds';
 
 type Reading = { fileName: string } & ({ groups: FormGroup[] } | { error: ApiError });
 
@@ -15,7 +14,7 @@ interface FormImport {
 }
 
 export function useFormImport(kind: FormKind): FormImport {
-  const read = useApiWrite(FORM_OPERATIONS[kind].import, { refresh: [] });
+  const read = useApiWrite(FORM_OPERATIONS[kind].import);
   const [reading, setReading] = useState<Reading>();
 
   const choose = async () => {

@@ -1,9 +1,9 @@
 import { PagedList } from '@/components/common';
+import { NoticeRow } from '@/components/notices/NoticeRow';
 import { usePagedList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
 
 import { LIST_POLL_MS } from '../polling';
-import { NoticeRow } from './NoticeRow';
 
 export const NoticeList = () => {
   const { kindergartenId, role } = useMembership();

@@ -2,16 +2,15 @@ import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormSheet } from '@/components/common';
+import { EVERYONE } from '@/components/notices/wording';
 import { FormField, SelectField } from '@/components/ui';
 import { namedChoices } from '@/config/labels';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useClasses } from '@/hooks/useClasses';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
-import { useClasses } from '@/screens/roster/useClasses';
 import { toast } from '@/store/overlays';
 import { useMembership } from '@/store/session';
 import { operations } from '@sprout/core';
-
-import { EVERYONE } from './wording';
 
 const noticeInput = operations.createNotice.input
   .pick({ title: true, body: true })

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/common';
+import { receiptsOf } from '@/components/notices/wording';
 import { Avatar, Card, ListRow, ProgressBar, Titled } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import type { Notice } from '@sprout/core';
 
 import { LIST_POLL_MS } from '../polling';
-import { receiptsOf } from './wording';
 
 interface ReceiptsProps {
   notice: Notice;

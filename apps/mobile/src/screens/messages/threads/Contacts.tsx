@@ -19,7 +19,7 @@ export const Contacts = ({ childId, onOpened }: ContactsProps) => {
     { id: childId },
     { select: ({ people }) => people }
   );
-  const create = useApiWrite('createThread', { refresh: ['listThreads'] });
+  const create = useApiWrite('createThread');
 
   const open = async (participantId: string) => {
     if (create.busy) return;

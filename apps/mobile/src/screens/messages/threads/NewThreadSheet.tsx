@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { QueryView } from '@/components/common';
 import { SelectField, Sheet } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
-import { useClasses } from '@/screens/roster/useClasses';
+import { useClasses } from '@/hooks/useClasses';
 import { useMembership } from '@/store/session';
 
 import { Contacts } from './Contacts';

@@ -25,7 +25,7 @@ export interface Outbox {
 
 /** Nothing is queued. A message keeps its id through every retry, so the server stores it once. */
 export function useOutbox(threadId: string, listed: readonly Message[]): Outbox {
-  const create = useApiWrite('createMessage', { refresh: ['listMessages', 'listThreads'] });
+  const create = useApiWrite('createMessage');
   const [kept, setKept] = useState<Outgoing[]>([]);
   const outgoing = kept.filter(message => !listed.some(({ id }) => id === message.id));
   if (outgoing.length < kept.length) setKept(outgoing);

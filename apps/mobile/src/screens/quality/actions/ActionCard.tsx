@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { dueMarker, type Marker, pointsText } from '@/components/quality/wording';
 import { Badge, Button, Card, IconButton, Text } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useToday } from '@/hooks/useToday';
@@ -9,11 +10,10 @@ import { announce } from '@/utils/announce';
 import { dayIn, shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 
-import { Remark } from '../parts/Remark';
-import { dueMarker, type Marker, pointsText } from '../wording';
 import type { ActionTask } from './ActionSheets';
 import type { ActionGroup } from './groups';
 import { Occurrences } from './Occurrences';
+import { Remark } from '../parts/Remark';
 
 interface ActionCardProps {
   group: ActionGroup;

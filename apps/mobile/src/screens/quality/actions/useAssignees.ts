@@ -1,6 +1,6 @@
 import type { Choice } from '@/components/ui';
 import { ROLE_LABELS } from '@/config/labels';
-import { useMembers } from '@/screens/roster/useMembers';
+import { useMembers } from '@/hooks/useMembers';
 import type { ActionItem } from '@sprout/core';
 
 /** Who can be asked to fix an item: its class's teachers and the principals. */

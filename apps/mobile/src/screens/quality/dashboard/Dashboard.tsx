@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { EmptyState, QueryView } from '@/components/common';
+import { TEMPLATE_KIND_LABELS } from '@/components/forms/kinds';
 import { Card, ChipRow, SelectChip } from '@/components/ui';
-import { TEMPLATE_KIND_LABELS } from '@/screens/forms/kinds';
 import { countOf, dotted } from '@/utils/wording';
 import type { QualityDashboard } from '@sprout/core';
 

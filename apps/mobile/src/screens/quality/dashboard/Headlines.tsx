@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { monthText, RECORD_WORDS } from '@/components/quality/wording';
 import { Card, ProgressBar, StatTile, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { countOf } from '@/utils/wording';
 import { formatPercent, type QualityDashboard } from '@sprout/core';
 
-import { monthText, RECORD_WORDS } from '../wording';
 import { monthAfter, type TemplateFigures } from './figures';
 
 interface HeadlinesProps {

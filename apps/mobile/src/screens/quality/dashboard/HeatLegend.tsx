@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
+import { BANDS } from '@/components/quality/wording';
 import { Text } from '@/components/ui';
 import { TONES } from '@/config/theme';
-
-import { BANDS } from '../wording';
 
 export const HeatLegend = () => (
   <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">

@@ -1,10 +1,10 @@
 import { Pressable, View } from 'react-native';
 
+import { toneOf } from '@/components/quality/wording';
 import { Text } from '@/components/ui';
 import { TONES } from '@/config/theme';
 import { formatFigure, formatPercent } from '@sprout/core';
 
-import { toneOf } from '../wording';
 import type { HeatRow, TemplateFigures } from './figures';
 import { fitsBeside, type HeatLayout } from './heatLayout';
 

@@ -1,9 +1,9 @@
 import { TrendLines } from '@/components/common/charts/TrendLines';
+import { monthText } from '@/components/quality/wording';
 import { Card, Text } from '@/components/ui';
 import { usePalette } from '@/config/theme';
 import { changeBetween, formatChange, formatPercent } from '@sprout/core';
 
-import { monthText } from '../wording';
 import { monthsOf, type TemplateFigures } from './figures';
 
 interface TrendCardProps {

@@ -1,10 +1,10 @@
+import { toneOf } from '@/components/quality/wording';
 import { Badge, ListRow, Titled } from '@/components/ui';
 import { countOf } from '@/utils/wording';
 import { formatPercent } from '@sprout/core';
 
-import { FewRows } from '../parts/FewRows';
-import { toneOf } from '../wording';
 import type { TemplateFigures } from './figures';
+import { FewRows } from '../parts/FewRows';
 
 interface WeakestItemsProps {
   template: TemplateFigures;

@@ -1,6 +1,6 @@
 import { SelectChip } from '@/components/ui';
 import { namedChoices } from '@/config/labels';
-import { useClasses } from '@/screens/roster/useClasses';
+import { useClasses } from '@/hooks/useClasses';
 
 interface ClassChipProps {
   /** Undefined for all classes. */

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
+import { toneOf } from '@/components/quality/wording';
 import { ProgressBar, Text } from '@/components/ui';
 import { textBasis } from '@/config/text-room';
 import { formatChange, formatPercent } from '@sprout/core';
-
-import { toneOf } from '../wording';
 
 interface PercentBarProps {
   name: string;

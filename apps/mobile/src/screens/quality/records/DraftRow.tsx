@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { dueMarker, LOCAL_MARKERS, type Marker } from '@/components/quality/wording';
 import { Badge, Button, ListRow } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useToday } from '@/hooks/useToday';
@@ -12,7 +13,6 @@ import { dotted } from '@/utils/wording';
 import { isOverdue } from '@sprout/core';
 
 import type { Unfinished } from '../useUnfinished';
-import { dueMarker, LOCAL_MARKERS, type Marker } from '../wording';
 
 interface DraftRowProps {
   draft: Unfinished;

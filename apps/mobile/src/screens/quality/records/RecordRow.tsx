@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { toneOf } from '@/components/quality/wording';
 import { Badge, ListRow } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 import { formatPercent, isOverdue, type QualityRecord } from '@sprout/core';
-
-import { toneOf } from '../wording';
 
 interface RecordRowProps {
   record: QualityRecord;

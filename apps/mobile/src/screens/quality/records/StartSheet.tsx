@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { QueryView } from '@/components/common';
 import { Badge, Chip, ChipRow, ListRow, RowGroup, Sheet, Text, Titled } from '@/components/ui';
-import { useClasses } from '@/screens/roster/useClasses';
+import { useClasses } from '@/hooks/useClasses';
 import type { TemplateKind } from '@sprout/core';
 
 import { useTemplates } from '../useTemplates';

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
+import { pointsText } from '@/components/quality/wording';
 import { Badge, Icon, Text } from '@/components/ui';
 import { dotted } from '@/utils/wording';
 
-import { Remark } from '../parts/Remark';
-import { pointsText } from '../wording';
 import type { ItemLine } from './itemLines';
+import { Remark } from '../parts/Remark';
 
 interface ItemRowProps {
   line: ItemLine;

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { type Marker, pointsText } from '@/components/quality/wording';
 import { Badge, InlineMessage, ListRow, Titled } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
 import { countOf, dotted } from '@/utils/wording';
 import type { ActionItem } from '@sprout/core';
 
 import { FewRows } from '../parts/FewRows';
-import { type Marker, pointsText } from '../wording';
 
 interface RaisedActionsProps {
   items: ActionItem[];

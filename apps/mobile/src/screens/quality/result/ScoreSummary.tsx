@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
+import { RECORD_WORDS } from '@/components/quality/wording';
 import { Badge, Card, Text } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 import { changeBetween, formatChange, formatPercent, type QualityResult } from '@sprout/core';
 
 import { PercentBar } from '../parts/PercentBar';
-import { RECORD_WORDS } from '../wording';
 
 interface ScoreSummaryProps {
   result: QualityResult;

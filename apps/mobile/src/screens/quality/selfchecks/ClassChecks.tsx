@@ -1,8 +1,8 @@
 import { PagedList, QueryView } from '@/components/common';
 import { InlineMessage, Titled } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
+import { useClasses } from '@/hooks/useClasses';
 import { useToday } from '@/hooks/useToday';
-import { useClasses } from '@/screens/roster/useClasses';
 import { useMembership } from '@/store/session';
 import { isOverdue } from '@sprout/core';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Chip, ChipRow, InlineMessage, Text } from '@/components/ui';
-import { useClasses } from '@/screens/roster/useClasses';
+import { useClasses } from '@/hooks/useClasses';
 
 interface ClassTicksProps {
   value: string[];

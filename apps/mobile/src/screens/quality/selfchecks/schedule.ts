@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import type { Marker } from '@/components/quality/wording';
 import { shortDay } from '@/utils/dates';
 import type { Repeat, SelfCheckAssignment } from '@sprout/core';
-
-import type { Marker } from '../wording';
 
 export const REPEAT_LABELS: Record<Repeat, string> = {
   none: 'Once',

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { Chip, ChipRow } from '@/components/ui';
 import { RowText } from '@/components/ui/RowText';
+import { useClasses } from '@/hooks/useClasses';
 import { useToday } from '@/hooks/useToday';
-import { ChildAvatar } from '@/screens/roster/ChildAvatar';
-import { useClasses } from '@/screens/roster/useClasses';
 import { ageText } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 import type { Child } from '@sprout/core';

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { TrendLines } from '@/components/common/charts/TrendLines';
+import { FrameworkNote } from '@/components/reports/FrameworkNote';
 import { Card, Chip, ChipRow } from '@/components/ui';
 import { usePalette } from '@/config/theme';
 import { formatFigure, TOP_LEVEL, type TrendTable } from '@sprout/core';
-
-import { FrameworkNote } from '../FrameworkNote';
 
 interface DomainTrendProps {
   table: TrendTable;

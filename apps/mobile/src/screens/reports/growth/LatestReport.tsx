@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { DomainBar } from '@/components/reports/DomainBar';
 import { Button, Card, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { averagesNote, type TrendTable, type TrendTerm } from '@sprout/core';
-
-import { DomainBar } from '../DomainBar';
 
 interface LatestReportProps {
   latest: TrendTerm;

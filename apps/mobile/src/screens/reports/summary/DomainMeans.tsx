@@ -1,9 +1,9 @@
+import { DomainRow } from '@/components/reports/DomainRow';
 import { RowGroup, Text, Titled } from '@/components/ui';
 import { countOf } from '@/utils/wording';
 import { averagesNote, type SummaryFigures } from '@sprout/core';
 
 import { LevelSpread } from './LevelSpread';
-import { DomainRow } from '../DomainRow';
 
 interface DomainMeansProps {
   figures: SummaryFigures;

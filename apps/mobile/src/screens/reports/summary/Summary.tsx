@@ -1,7 +1,7 @@
 import { EmptyState, QueryView, Screen } from '@/components/common';
+import { RoundPickers } from '@/components/reports/RoundPickers';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { RoundPickers } from '@/screens/scoring/assessment/RoundPickers';
-import type { Round } from '@/screens/scoring/assessment/useRound';
+import type { Round } from '@/hooks/useRound';
 
 import { ClassRows } from './ClassRows';
 import { Completion } from './Completion';

@@ -1,7 +1,9 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 
+import { RoundPickers } from '@/components/reports/RoundPickers';
 import { Card } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import type { Round } from '@/hooks/useRound';
 import { dotted } from '@/utils/wording';
 import type { Domain, Framework } from '@sprout/core';
 
@@ -11,9 +13,7 @@ import { CommentCard } from './CommentCard';
 import { LevelKey } from './LevelKey';
 import { NextChildButton } from './NextChildButton';
 import { ReviewSheet } from './ReviewSheet';
-import { RoundPickers } from './RoundPickers';
 import type { Pupil } from './usePupils';
-import type { Round } from './useRound';
 import { DiscardButton } from '../form/DiscardButton';
 import { ScoredForm } from '../form/ScoredForm';
 import { useSubmitState } from '../form/useDraftState';

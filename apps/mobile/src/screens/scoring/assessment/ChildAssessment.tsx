@@ -1,12 +1,12 @@
 import { EmptyState, QueryView, Screen } from '@/components/common';
+import { RoundPickers } from '@/components/reports/RoundPickers';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import type { Round } from '@/hooks/useRound';
+import { firstMissing } from '@/utils/firstMissing';
 import type { Child } from '@sprout/core';
 
 import { AssessmentForm } from './AssessmentForm';
-import { RoundPickers } from './RoundPickers';
 import { mayScore, usePupils } from './usePupils';
-import type { Round } from './useRound';
-import { firstMissing } from '../form/firstMissing';
 
 interface ChildAssessmentProps {
   round: Round;

@@ -1,9 +1,9 @@
 import { QueryView } from '@/components/common';
 import { ShowMore } from '@/components/common/ShowMore';
+import { ObservationCard } from '@/components/observations/ObservationCard';
+import { bylineOf, PLACE_ICONS } from '@/components/observations/wording';
 import { Sheet, Text } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
-import { ObservationCard } from '@/screens/observations/ObservationCard';
-import { bylineOf, PLACE_ICONS } from '@/screens/observations/wording';
 
 interface LinkedObservationsProps {
   childId: string;

@@ -1,15 +1,14 @@
 import { useDeferredValue, useMemo } from 'react';
 
+import { ReportBody } from '@/components/reports/ReportBody';
 import { Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useComment, useEntries } from '@/hooks/useDraft';
+import type { Round } from '@/hooks/useRound';
 import { useToday } from '@/hooks/useToday';
-import { ReportBody } from '@/screens/reports/ReportBody';
 import type { DraftTarget } from '@/services/sync/queue/draft';
 import { useMembership } from '@/store/session';
 import { assessmentScoresOf, type Child, domainScoresOf, type Framework } from '@sprout/core';
-
-import type { Round } from './useRound';
 
 interface ReportPreviewProps {
   target: DraftTarget;

@@ -2,11 +2,11 @@ import { useCallback } from 'react';
 
 import { Button, Sheet, Text, Titled } from '@/components/ui';
 import { useComment } from '@/hooks/useDraft';
+import type { Round } from '@/hooks/useRound';
 import { editComment, submitDraft } from '@/services/sync/drafts';
 import type { Child, Framework } from '@sprout/core';
 
 import { ReportPreview } from './ReportPreview';
-import type { Round } from './useRound';
 import { DraftText } from '../form/DraftText';
 import { useIsComplete } from '../form/useDraftState';
 import type { ScoredFormHandle } from '../form/useScoredForm';

@@ -5,15 +5,15 @@ import { useWholeList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { readStatus } from '@/hooks/useDraft';
 import { useQueueValue } from '@/hooks/useQueueValue';
+import type { Round } from '@/hooks/useRound';
 import { ownDrafts } from '@/services/sync/draft-views';
 import type { AssessmentTarget } from '@/services/sync/queue/draft';
 import { useOffline } from '@/store/connection';
 import { isUnreachable } from '@/utils/failure';
+import { firstMissing } from '@/utils/firstMissing';
 import { dotted } from '@/utils/wording';
 import type { Child, ClassSheetRow } from '@sprout/core';
 
-import type { Round } from './useRound';
-import { firstMissing } from '../form/firstMissing';
 import type { ScoringParams } from '../routes';
 
 /** A child of the round. It holds no scores, so a saved tap leaves it as it is. */

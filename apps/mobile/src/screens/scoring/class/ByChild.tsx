@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useMemo } from 'react';
 
 import { PagedList, Screen } from '@/components/common';
+import { RoundPickers } from '@/components/reports/RoundPickers';
 import { Button, InlineMessage } from '@/components/ui';
+import type { Round } from '@/hooks/useRound';
 import { submitDraft } from '@/services/sync/drafts';
 import { confirm } from '@/store/overlays';
 import { countOf, dotted } from '@/utils/wording';
@@ -11,9 +13,7 @@ import { ClassProgress } from './ClassProgress';
 import { PupilRow } from './PupilRow';
 import { type Standing, standingOf } from './standing';
 import type { Versions } from './useVersions';
-import { RoundPickers } from '../assessment/RoundPickers';
 import { formParamsOf, isPresent, mayScore, type Pupil } from '../assessment/usePupils';
-import type { Round } from '../assessment/useRound';
 import { useDraftsSummary } from '../form/useDraftState';
 
 interface ByChildProps {

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/common';
 import { Button, ButtonRow, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import type { Round } from '@/hooks/useRound';
 import { dotted } from '@/utils/wording';
 import { linesOf } from '@sprout/core';
 
@@ -13,7 +14,6 @@ import { firstOpenIndicator } from './standing';
 import type { Versions } from './useVersions';
 import { LevelKey } from '../assessment/LevelKey';
 import { isPresent, mayScore, type Pupil } from '../assessment/usePupils';
-import type { Round } from '../assessment/useRound';
 import { AttentionNotice } from '../form/AttentionNotice';
 import { LineList } from '../form/LineList';
 import { SaveState } from '../form/SaveState';

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { Button, Card, ProgressBar, Text } from '@/components/ui';
 import { useDownload } from '@/hooks/useDownload';
-
-import type { Round } from '../assessment/useRound';
+import type { Round } from '@/hooks/useRound';
 
 interface ClassProgressProps {
   round: Round;

@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 
 import { QueryView, Screen } from '@/components/common';
+import { RoundPickers } from '@/components/reports/RoundPickers';
 import { Segmented } from '@/components/ui';
+import type { Round } from '@/hooks/useRound';
 import { dotted } from '@/utils/wording';
 
 import { ByChild } from './ByChild';
 import { ByIndicator } from './ByIndicator';
 import { useVersions } from './useVersions';
-import { RoundPickers } from '../assessment/RoundPickers';
 import { usePupils } from '../assessment/usePupils';
-import type { Round } from '../assessment/useRound';
 
 interface ClassRoundProps {
   round: Round;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import { AttentionCard } from '@/components/attention/AttentionCard';
 import { Button, InlineMessage, Sheet } from '@/components/ui';
-import { AttentionCard } from '@/screens/sync/AttentionCard';
 import { draftKey, type DraftTarget } from '@/services/sync/queue/draft';
 
 import { useDraftsSummary } from './useDraftState';

@@ -8,10 +8,10 @@ import { ownDrafts } from '@/services/sync/draft-views';
 import type { QualityTarget } from '@/services/sync/queue/draft';
 import { useMembership } from '@/store/session';
 import { statusOf } from '@/utils/failure';
+import { firstMissing } from '@/utils/firstMissing';
 import { dotted } from '@/utils/wording';
 import type { QualityRecord, QualityTemplate } from '@sprout/core';
 
-import { firstMissing } from '../form/firstMissing';
 import type { ScoringParams } from '../routes';
 
 export interface Checklist {

@@ -1,0 +1,25 @@
+import type { Flag } from '../database';
+
+export interface UploadTables {
+  uploads: {
+    id: string;
+    name: string;
+    contentType: string;
+    isPhoto: Flag;
+    size: number;
+    createdBy: string;
+    createdAt: string;
+  };
+  /** Uploads that have no row yet, and whose files may already be on the disk. */
+  arrivingUploads: { id: string; atMs: number };
+  /** Uploads whose rows are gone, and whose files may still be on the disk. */
+  deletedUploads: { id: string };
+  attachments: { uploadId: string; recordKind: string; recordId: string; childId: string | null };
+}
+
+export const UPLOAD_TABLES = [
+  'uploads',
+  'attachments',
+  'arrivingUploads',
+  'deletedUploads',
+] as const;

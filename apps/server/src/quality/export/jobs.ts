@@ -1,0 +1,6 @@
+import { job } from '../../files/jobs';
+
+export const qualityExportJob = job(
+  'qualityExport',
+  async () => (await import('./job')).qualityExport
+);

@@ -1,0 +1,158 @@
+import { z } from 'zod';
+
+import {
+  ApiError,
+  idField,
+  operations,
+  parseInput,
+  pathFields,
+  wrongState,
+  type Operation,
+  type OperationName,
+  type ScoreConflict,
+} from '@sprout/core';
+
+import { handlers } from './handlers';
+import { locate, type Caller, type RecordKind } from '../access';
+import { authenticate, type Credentials } from '../accounts/sessions';
+import { transact, type Context, type Services, type WriteContext } from '../kernel/context';
+import type { Receipt } from '../kernel/handler';
+import {
+  claimKey,
+  completeReceipt,
+  findReceipt,
+  releaseKey,
+  type KeyedRequest,
+} from '../kernel/receipts';
+
+export interface CallRequest extends Credentials {
+  address: string;
+  idempotencyKey?: string | undefined;
+}
+
+type Input = Record<string, unknown>;
+
+/** Any handler, with the types that tie it to its operation left behind. */
+interface LooseHandler {
+  kind: 'read' | 'write';
+  prepare?(ctx: Context, input: Input): Promise<unknown>;
+  discard?(ctx: Context, prepared: unknown): Promise<void>;
+  allow(ctx: Context, input: Input): unknown;
+  run(ctx: Context, input: Input, subject: unknown, prepared?: unknown): unknown;
+  creates?: RecordKind;
+  receiptId?(output: unknown): string;
+  again?: OperationName | ((ctx: Context, receipt: Receipt) => unknown) | null;
+}
+
+const NOBODY: Caller = { userId: '', displayName: '', tokenHash: '', grants: [] };
+const keyHeader = z.object({ 'Idempotency-Key': idField });
+
+const handlerOf = (name: OperationName): LooseHandler => handlers[name] as unknown as LooseHandler;
+
+const runRead = async (ctx: Context, handler: LooseHandler, input: Input): Promise<unknown> =>
+  handler.run(ctx, input, await handler.allow(ctx, input));
+
+function answerAgain(ctx: Context, { again }: LooseHandler, receipt: Receipt): unknown {
+  return typeof again === 'string'
+    ? runRead(ctx, handlerOf(again), { id: receipt.id })
+    : again?.(ctx, receipt);
+}
+
+async function answerRepeat(
+  ctx: Context,
+  handler: LooseHandler,
+  input: Input,
+  receipt: Receipt
+): Promise<unknown> {
+  try {
+    await handler.allow(ctx, input);
+    return await answerAgain(ctx, handler, receipt);
+  } catch (error) {
+    if (error instanceof ApiError && error.code === 'not_found') return undefined;
+    throw error;
+  }
+}
+
+async function applyOnce(
+  ctx: WriteContext,
+  handler: LooseHandler,
+  input: Input,
+  prepared: unknown
+): Promise<unknown> {
+  const subject = await handler.allow(ctx, input);
+  if (handler.creates && typeof input.id === 'string') {
+    const stored = await locate(ctx.db, handler.creates, input.id);
+    if (stored) {
+      if (!('createdBy' in stored) || stored.createdBy !== ctx.caller.userId)
+        throw wrongState('That id is taken');
+      return answerAgain(ctx, handler, { id: input.id, conflicts: [] });
+    }
+  }
+  return handler.run(ctx, input, subject, prepared);
+}
+
+async function runWrite(
+  ctx: Context,
+  handler: LooseHandler,
+  input: Input,
+  keyed: KeyedRequest | undefined
+): Promise<unknown> {
+  const early = keyed && handler.prepare && (await findReceipt(ctx, keyed));
+  if (early) return answerRepeat(ctx, handler, input, early);
+  const prepared = await handler.prepare?.(ctx, input);
+  const discard = async (): Promise<void> => handler.discard?.(ctx, prepared);
+
+  const output = await transact(ctx, async inside => {
+    if (!keyed) return applyOnce(inside, handler, input, prepared);
+    const receipt = await claimKey(inside, keyed);
+    if (receipt) {
+      inside.afterCommit.push(discard);
+      return answerRepeat(inside, handler, input, receipt);
+    }
+
+    const result = await applyOnce(inside, handler, input, prepared);
+    if (result instanceof ApiError) await releaseKey(inside, keyed);
+    else {
+      const { id, conflicts } = (result ?? {}) as { id?: string; conflicts?: ScoreConflict[] };
+      await completeReceipt(inside, keyed, handler.receiptId?.(result) ?? id, conflicts);
+    }
+    return result;
+  }).catch(async (error: unknown) => {
+    // After any other error the commit may have gone through.
+    if (error instanceof ApiError) await discard();
+    throw error;
+  });
+  if (output instanceof ApiError) throw output;
+  return output;
+}
+
+/** Carries out one call, however it arrived: token, input, access, then the feature's code. */
+export async function dispatch(
+  services: Services,
+  name: OperationName,
+  rawInput: unknown,
+  request: CallRequest
+): Promise<unknown> {
+  const operation: Operation = operations[name];
+  const handler = handlerOf(name);
+  const now = services.clock();
+  const caller = operation.public ? NOBODY : await authenticate(services.database, request, now);
+  const input = parseInput(operation.input, rawInput);
+  const ctx: Context = {
+    db: services.database.reader,
+    caller,
+    address: request.address,
+    now,
+    services,
+  };
+  if (handler.kind === 'read') return runRead(ctx, handler, input);
+
+  const key = operation.public ? undefined : request.idempotencyKey;
+  if (key === undefined) return runWrite(ctx, handler, input, undefined);
+  parseInput(keyHeader, { 'Idempotency-Key': key });
+  return runWrite(ctx, handler, input, {
+    key,
+    request: [name, ...pathFields(operation).map(field => input[field])].join(' '),
+    recordId: typeof input.id === 'string' ? input.id : null,
+  });
+}

@@ -1,0 +1,30 @@
+import { accountHandlers } from '../accounts/handlers';
+import { assessmentHandlers } from '../assessments/handlers';
+import { bookHandlers } from '../books/handlers';
+import { formHandlers } from '../forms/handlers';
+import { homeHandlers } from '../home/handlers';
+import type { Handlers } from '../kernel/handler';
+import { messagingHandlers } from '../messaging/handlers';
+import { observationHandlers } from '../observations/handlers';
+import { qualityHandlers } from '../quality/handlers';
+import { monitoringHandlers } from '../quality/monitoring-handlers';
+import { resourceHandlers } from '../resources/handlers';
+import { rosterHandlers } from '../roster/handlers';
+import { termHandlers } from '../terms/handlers';
+import { uploadHandlers } from '../uploads/handlers';
+
+export const handlers: Handlers = {
+  ...accountHandlers,
+  ...homeHandlers,
+  ...rosterHandlers,
+  ...uploadHandlers,
+  ...formHandlers,
+  ...termHandlers,
+  ...assessmentHandlers,
+  ...qualityHandlers,
+  ...monitoringHandlers,
+  ...observationHandlers,
+  ...bookHandlers,
+  ...messagingHandlers,
+  ...resourceHandlers,
+};

@@ -1,0 +1,12 @@
+import { PRINCIPAL, ALL_STAFF, here, the, fresh, type Cases } from './common';
+
+// prettier-ignore
+export const monitoringCases: Cases = {
+  createAssignment: [[PRINCIPAL, s => ({ templateId: s.selfCheckTemplate.id, classIds: [s.classId], firstDueOn: '2030-01-07', repeat: 'weekly' })]],
+  listAssignments: [[PRINCIPAL, here]],
+  getAssignment: [[PRINCIPAL, the('assignment')]],
+  updateAssignment: [[PRINCIPAL, fresh('assignment', { endsOn: '2031-01-01' })]],
+  getPunctuality: [[ALL_STAFF, here]],
+  getQualityDashboard: [[PRINCIPAL, s => ({ ...here(s), templateId: s.inspectionTemplate.id, trendClassId: s.classId })]],
+  exportQualityDashboard: [[PRINCIPAL, s => ({ ...here(s), templateId: s.inspectionTemplate.id, format: 'csv' })]],
+};
