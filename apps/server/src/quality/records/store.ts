@@ -7,10 +7,13 @@ import { lookUp } from '../../db/look-up';
 import type { Ordering } from '../../db/paging';
 import { precompiled } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
-import { fromJson } from '../../db/tables/common';
+import { fromJson, toJson } from '../../db/tables/common';
 import { todayAt, type Context } from '../../kernel/context';
 
 export type RecordRow = Tables['qualityRecords'];
+
+/** The columns of a record in which nobody has entered anything. */
+export const BLANK_RECORD = { scores: toJson([]), scorerIds: toJson([]) };
 
 export const IN_TIME: Ordering = { by: ['r.day', 'r.seq', 'r.id'] };
 
