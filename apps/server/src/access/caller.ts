@@ -10,6 +10,8 @@ export interface Grant {
   classIds: readonly string[];
   /** For a parent, the children linked to them. */
   childIds: readonly string[];
+  /** False for a family whose children have all left, or been unlinked. */
+  takesPart?: boolean;
 }
 
 /** Read from the database on every request, so that a removal takes effect at once. */
@@ -40,6 +42,10 @@ export const can = (caller: Caller, action: Action, scope: Scope): boolean =>
 export function demand(caller: Caller, action: Action, scope: Scope): void {
   if (!can(caller, action, scope)) throw noAccess();
 }
+
+/** Whether what is meant for the whole kindergarten, such as its notices and resources, is for the caller. */
+export const takesPart = ({ grants }: Caller, { kindergartenId }: Scope): boolean =>
+  grants.some(grant => grant.kindergartenId === kindergartenId && grant.takesPart !== false);
 
 /** The part of a kindergarten in which the caller may do something. */
 export interface Reach {

@@ -4,9 +4,12 @@ import { dateIn, type Kindergarten } from '@sprout/core';
 
 import { enrol } from './memberships';
 import { withPresentGrants } from './sessions';
-import { open } from '../access';
+import { open, openLocked } from '../access';
+import { flag } from '../db/database';
 import type { Tables } from '../db/tables';
+import { fromJson, toJson } from '../db/tables/common';
 import { furnishKindergarten } from '../forms/furnish';
+import { audit } from '../kernel/audit';
 import { instantOf } from '../kernel/context';
 import { anyone, read, write } from '../kernel/handler';
 
@@ -14,6 +17,8 @@ const present = ({
   id,
   name,
   timeZone,
+  reviewReports,
+  closedDays,
   createdBy,
   createdAt,
 }: Tables['kindergartens']): Kindergarten => ({
@@ -22,13 +27,23 @@ const present = ({
   ownerUserId: createdBy,
   timeZone,
   createdAt,
+  reviewReports: reviewReports === 1,
+  closedDays: fromJson(closedDays),
 });
 
 export const kindergartenHandlers = {
   ...write('createKindergarten', {
     allow: anyone,
     async run(ctx, { id = randomUUID(), name, timeZone }) {
-      const row = { id, name, timeZone, createdBy: ctx.caller.userId, createdAt: instantOf(ctx) };
+      const row = {
+        id,
+        name,
+        timeZone,
+        reviewReports: flag(false),
+        closedDays: toJson<Kindergarten['closedDays']>([]),
+        createdBy: ctx.caller.userId,
+        createdAt: instantOf(ctx),
+      };
       await ctx.db.insertInto('kindergartens').values(row).execute();
       await enrol(ctx, id, 'principal');
       await furnishKindergarten(ctx, id, dateIn(timeZone, ctx.now));
@@ -41,5 +56,27 @@ export const kindergartenHandlers = {
   ...read('getKindergarten', {
     allow: (ctx, { id }) => open(ctx, 'kindergartens', id),
     run: (_ctx, _input, row) => present(row),
+  }),
+  ...write('updateKindergarten', {
+    allow: (ctx, { id }) => openLocked(ctx, 'kindergartens', id, 'kindergarten.manage'),
+    async run(ctx, { id, ...changes }, stored) {
+      const before = present(stored);
+      const {
+        name = before.name,
+        timeZone = before.timeZone,
+        reviewReports = before.reviewReports,
+        closedDays = before.closedDays,
+      } = changes;
+      const row = {
+        name,
+        timeZone,
+        reviewReports: flag(reviewReports),
+        closedDays: toJson(closedDays.toSorted((a, b) => a.from.localeCompare(b.from))),
+      };
+      await ctx.db.updateTable('kindergartens').set(row).where('id', '=', id).execute();
+      await audit(ctx, id, 'kindergarten.change', id, Object.keys(changes).join(' '));
+      return present({ ...stored, ...row });
+    },
+    again: 'getKindergarten',
   }),
 };

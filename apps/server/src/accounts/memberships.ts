@@ -12,8 +12,13 @@ export const selectMemberships = (db: Db) =>
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
     .innerJoin('kindergartens', 'kindergartens.id', 'memberships.kindergartenId')
-    .selectAll('memberships')
     .select([
+      'memberships.id',
+      'memberships.kindergartenId',
+      'memberships.userId',
+      'memberships.role',
+      'memberships.status',
+      'memberships.seq',
       'users.displayName',
       'users.phoneOrEmail',
       'kindergartens.name as kindergartenName',
@@ -82,9 +87,19 @@ export async function enrol(
   if (active) return active.id;
   const { id } = await db
     .insertInto('memberships')
-    .values({ id: randomUUID(), kindergartenId, userId, role, status: 'active', seq: nextSeq(ctx) })
+    .values({
+      id: randomUUID(),
+      kindergartenId,
+      userId,
+      role,
+      status: 'active',
+      wasLinked: 0,
+      seq: nextSeq(ctx),
+    })
     .onConflict(conflict =>
-      conflict.columns(['userId', 'kindergartenId', 'role']).doUpdateSet({ status: 'active' })
+      conflict
+        .columns(['userId', 'kindergartenId', 'role'])
+        .doUpdateSet({ status: 'active', wasLinked: 0 })
     )
     .returning('id')
     .executeTakeFirstOrThrow();

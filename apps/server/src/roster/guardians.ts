@@ -53,6 +53,11 @@ export async function linkGuardian(
       seq: nextSeq(ctx),
     })
     .execute();
+  await db
+    .updateTable('memberships')
+    .set({ wasLinked: 1 })
+    .where('id', '=', membershipId)
+    .execute();
   if (!child.archived) await addToClasses(db, membershipId, [child.classId]);
   await audit(ctx, child.kindergartenId, 'guardian.link', child.id, userId);
   return id;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import {
   byId,
+  dateField,
   idField,
   kindergartenPage,
   listOf,
@@ -36,6 +37,10 @@ export const kindergartenSchema = z.object({
   ownerUserId: str,
   timeZone: str,
   createdAt: str,
+  /** Whether a submitted report waits for a principal to release it. */
+  reviewReports: z.boolean().default(false),
+  /** In order of their first day. Both ends are included. */
+  closedDays: z.array(z.object({ from: str, to: str })).default([]),
 });
 export type Kindergarten = z.infer<typeof kindergartenSchema>;
 
@@ -82,6 +87,18 @@ export const passwordField = textUpTo(LIMITS.passwordMax).min(
   LIMITS.passwordMin,
   `At least ${LIMITS.passwordMin} characters`
 );
+
+const timeZoneField = textUpTo(LIMITS.name).refine(
+  isTimeZone,
+  'Must be an IANA time zone, such as Asia/Shanghai'
+);
+const closureField = z
+  .object({ from: dateField, to: dateField })
+  .refine(({ from, to }) => from <= to, {
+    path: ['to'],
+    error: 'Must not be before the first day',
+  });
+const MOST_CLOSURES = 1000;
 
 const { get, patch, post, remove } = about({
   shows: ['members', 'roster', 'terms'],
@@ -138,13 +155,23 @@ export const accountOperations = {
     z.object({
       id: newIdField,
       name: nameField,
-      timeZone: textUpTo(LIMITS.name)
-        .refine(isTimeZone, 'Must be an IANA time zone, such as Asia/Shanghai')
-        .default('UTC'),
+      timeZone: timeZoneField.default('UTC'),
     }),
     kindergartenSchema
   ),
   getKindergarten: get('/kindergartens/:id', 'A kindergarten', byId, kindergartenSchema),
+  updateKindergarten: patch(
+    '/kindergartens/:id',
+    'Change the name, the time zone, the review of reports or the closed days',
+    byId.extend({
+      name: nameField.optional(),
+      timeZone: timeZoneField.optional(),
+      reviewReports: z.boolean().optional(),
+      closedDays: listOf(closureField, MOST_CLOSURES, 'closures').optional(),
+    }),
+    kindergartenSchema,
+    { outdates: ['members', 'terms', 'assessments', 'quality'] }
+  ),
 
   listMemberships: get(
     '/memberships',

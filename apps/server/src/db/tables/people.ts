@@ -1,5 +1,6 @@
-import type { AgeBand, Child, Membership, Role } from '@sprout/core';
+import type { AgeBand, Child, Kindergarten, Membership, Role } from '@sprout/core';
 
+import type { Json } from './common';
 import type { Flag } from '../database';
 
 export interface PeopleTables {
@@ -17,6 +18,8 @@ export interface PeopleTables {
     id: string;
     name: string;
     timeZone: string;
+    reviewReports: Flag;
+    closedDays: Json<Kindergarten['closedDays']>;
     createdBy: string;
     createdAt: string;
   };
@@ -26,6 +29,8 @@ export interface PeopleTables {
     userId: string;
     role: Role;
     status: Membership['status'];
+    /** Whether a parent has had a child linked since they joined. */
+    wasLinked: Flag;
     seq: number;
   };
   classes: {

@@ -28,6 +28,7 @@ export const peopleCases: Cases = {
   getUser: [[FAMILY, the('parent')], [[...CLASS_STAFF, 'roleNotHeld'], the('teacher')]],
   createKindergarten: [['signed in', () => ({ name: 'Mine' })]],
   getKindergarten: [[MEMBERS, s => ({ id: s.kindergartenId })]],
+  updateKindergarten: [[PRINCIPAL, s => ({ id: s.kindergartenId, reviewReports: false })]],
   listMemberships: [[ALL_STAFF, here]],
   getMembership: [[FAMILY, s => ({ id: s.parent.membership.id })], [CLASS_STAFF, s => ({ id: s.teacher.membership.id })]],
   updateMembership: [[PRINCIPAL, s => ({ id: s.otherTeacher.membership.id, classIds: [s.maple.id] })]],
