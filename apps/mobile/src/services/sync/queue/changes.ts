@@ -62,12 +62,12 @@ const PART_OF = { score: 'mark', note: 'note' } as const;
 
 /** The value that `changes` gives to a conflict's field, if any. */
 export function valueFor(changes: Changes, { id, field }: Conflict): Conflict['sent'] | undefined {
-  if (field === 'comment') return changes.comment?.to;
+  if (field !== 'score' && field !== 'note') return changes.comment?.to;
   return changes.edits.find(edit => edit.id === id)?.to[PART_OF[field]];
 }
 
 export function withoutField(changes: Changes, { id, field }: Conflict): Changes {
-  if (field === 'comment') return { edits: changes.edits };
+  if (field !== 'score' && field !== 'note') return { edits: changes.edits };
   const edits = changes.edits.flatMap(edit => {
     if (edit.id !== id) return [edit];
     const [to, was] = [{ ...edit.to }, { ...edit.was }];

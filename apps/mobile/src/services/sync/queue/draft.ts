@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { roleField } from '@sprout/core';
+import { conflictSchema as answeredConflict, roleField } from '@sprout/core';
 
 import { parseStored } from '../../../utils/stored-text';
 
@@ -52,14 +52,9 @@ const changesSchema = z.object({
 });
 export type Changes = z.infer<typeof changesSchema>;
 
-const value = z.union([z.number(), text, z.null()]);
-const conflictSchema = z.object({
-  /** The line, or null for the comment. */
+const conflictSchema = answeredConflict.omit({ indicatorId: true, itemId: true }).extend({
+  /** The line, or null for one of the record's own fields. */
   id: text.nullable(),
-  field: z.enum(['score', 'note', 'comment']),
-  reason: z.enum(['changed', 'unknown']),
-  stored: value,
-  sent: value,
 });
 export type Conflict = z.infer<typeof conflictSchema>;
 

@@ -6,6 +6,7 @@ import {
   type CallOptions,
   EMPTY_ENTRY,
   entriesOf,
+  fieldsOf,
   qualityEditOf,
   type QualityRecord,
   type Report,
@@ -29,11 +30,10 @@ type Frozen = NonNullable<ScoredDraft['frozen']>;
 /** A repeated request is answered with its first conflicts, whose values may have changed again. */
 function conflictsIn(record: Assessment | QualityRecord, conflicts: ScoreConflict[]): Conflict[] {
   const entries = entriesOf(record.scores);
-  const comment = 'comment' in record ? record.comment : '';
   return conflicts.map(({ indicatorId, itemId, field, reason, sent }) => {
     const id = indicatorId ?? itemId ?? null;
     const { mark, note } = entries.get(id ?? '') ?? EMPTY_ENTRY;
-    return { id, field, reason, sent, stored: { score: mark, note, comment }[field] };
+    return { id, field, reason, sent, stored: { ...fieldsOf(record), score: mark, note }[field] };
   });
 }
 
