@@ -87,6 +87,9 @@ async function startDraft(
     status: 'draft',
     submittedAt: null,
     everSubmitted: 0,
+    fit: 'usual',
+    picks: '{}',
+    returnNote: null,
   };
   await ctx.db.insertInto('assessments').values(row).execute();
   return { ...(await readAssessment(ctx.db, row.id)), conflicts };

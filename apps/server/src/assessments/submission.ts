@@ -15,7 +15,7 @@ import type { Located } from '../access';
 import { fromJson, toJson } from '../db/tables/common';
 import { frameworkAt } from '../forms/versions';
 import { audit } from '../kernel/audit';
-import { authored, type WriteContext } from '../kernel/context';
+import { authored, instantOf, type WriteContext } from '../kernel/context';
 import { write } from '../kernel/handler';
 
 /** A draft moves with its child while its term lasts. Once submitted it never changes class again. */
@@ -36,6 +36,8 @@ async function submit(ctx: WriteContext, draft: Located<'assessments'>): Promise
   const report = {
     ...authored(ctx),
     assessmentId: draft.id,
+    releasedAt: instantOf(ctx),
+    readsKnown: 1 as const,
     childId: draft.childId,
     domainScores: toJson(domainScoresOf(domains, entries)),
     levels: indicatorIdsOf(framework)

@@ -1,3 +1,84 @@
+import { createTable, idOf, integer, partOf, text } from './define';
 import type { Db } from '../database';
 
-export async function reviewReports(_db: Db): Promise<void> {}
+/**
+ * A framework with no age band was an extra where the class had at least half as many assessments
+ * on one with a band. Otherwise it was what the class was assessed on.
+ */
+async function markExtras(db: Db): Promise<void> {
+  const rounds = await db
+    .selectFrom('assessments')
+    .select(['classId', 'termId', 'frameworkId'])
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .groupBy(['classId', 'termId', 'frameworkId'])
+    .execute();
+  const frameworks = await db
+    .selectFrom('forms')
+    .innerJoin('formVersions', 'formId', 'id')
+    .select(['id', 'content'])
+    .whereRef('formVersions.version', '=', 'forms.version')
+    .where('kind', '=', 'framework')
+    .execute();
+  const banded = new Set(
+    frameworks
+      .filter(({ content }) => (JSON.parse(content) as { ageBand: string | null }).ageBand)
+      .map(({ id }) => id)
+  );
+
+  const mostBanded = new Map<string, number>();
+  for (const { classId, termId, frameworkId, count } of rounds) {
+    const key = `${classId} ${termId}`;
+    if (banded.has(frameworkId)) mostBanded.set(key, Math.max(count, mostBanded.get(key) ?? 0));
+  }
+  for (const { count, ...round } of rounds) {
+    const rival = mostBanded.get(`${round.classId} ${round.termId}`) ?? 0;
+    const fit = banded.has(round.frameworkId)
+      ? count < rival && 'standIn'
+      : 2 * rival >= count && 'extra';
+    if (!fit) continue;
+    await db
+      .updateTable('assessments')
+      .set({ fit })
+      .where(eb => eb.and(round))
+      .execute();
+  }
+}
+
+export async function reviewReports(db: Db): Promise<void> {
+  const assessments = db.schema.alterTable('assessments');
+  await assessments.addColumn('fit', 'text', each => each.notNull().defaultTo('usual')).execute();
+  await assessments.addColumn('picks', 'text', each => each.notNull().defaultTo('{}')).execute();
+  await assessments.addColumn('returnNote', 'text').execute();
+  await markExtras(db);
+
+  const reports = db.schema.alterTable('reports');
+  for (const column of ['releasedAt', 'reviewedAt', 'highlights'])
+    await reports.addColumn(column, 'text').execute();
+  await reports.addColumn('readsKnown', 'integer', each => each.notNull().defaultTo(0)).execute();
+  await db
+    .updateTable('reports')
+    .set(eb => ({ releasedAt: eb.ref('createdAt') }))
+    .execute();
+
+  await createTable(
+    db,
+    'reportReads',
+    { reportId: partOf('reports'), userId: text },
+    { primary: ['reportId', 'userId'] }
+  );
+  await createTable(
+    db,
+    'excusals',
+    {
+      id: text,
+      childId: partOf('children'),
+      termId: partOf('terms'),
+      classId: idOf('classes'),
+      reason: text,
+      createdBy: text,
+      createdAt: text,
+      seq: integer,
+    },
+    { unique: [['childId', 'termId']], indexes: [['termId', 'classId'], ['classId']] }
+  );
+}

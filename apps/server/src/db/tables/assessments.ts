@@ -8,6 +8,17 @@ export type Authorship = Record<string, string[]>;
 
 export type DomainTotal = Ratio & { domainId: string };
 
+/** How a framework stood to the child's class when the assessment was made. */
+export type Fit = 'usual' | 'standIn' | 'extra';
+
+export interface Highlights {
+  strengthIds: string[];
+  nextStepIds: string[];
+}
+
+/** What the teacher chose. Highlights that are absent are left to the suggestion. */
+export type Picks = Partial<Highlights & { momentIds: string[] }>;
+
 export interface AssessmentTables {
   assessments: Authored & {
     childId: string;
@@ -22,6 +33,10 @@ export interface AssessmentTables {
     status: Assessment['status'];
     submittedAt: string | null;
     everSubmitted: Flag;
+    fit: Fit;
+    picks: Json<Picks>;
+    /** Why it was reopened, for staff alone. */
+    returnNote: string | null;
   };
   /** Client-made ids whose drafts merged into an assessment that already had an id. */
   assessmentAliases: { id: string; assessmentId: string; createdBy: string };
@@ -33,7 +48,24 @@ export interface AssessmentTables {
     totals: Json<DomainTotal[]>;
     /** A digit per indicator, in the order of the assessment's version, so that summaries need not read the notes. */
     levels: string;
+    /** Null in a report from before teachers chose them, which shows its highest and lowest scores. */
+    highlights: Json<Highlights> | null;
+    /** Null while it is held for review. */
+    releasedAt: string | null;
+    /** When a principal read it in the review queue. */
+    reviewedAt: string | null;
+    /** 0 in a report from before openings were recorded. */
+    readsKnown: Flag;
   };
+  reportReads: { reportId: string; userId: string };
+  /** `classId` is the class that the child was in when excused. */
+  excusals: Authored & { childId: string; termId: string; classId: string; reason: string };
 }
 
-export const ASSESSMENT_TABLES = ['assessments', 'assessmentAliases', 'reports'] as const;
+export const ASSESSMENT_TABLES = [
+  'assessments',
+  'assessmentAliases',
+  'reports',
+  'reportReads',
+  'excusals',
+] as const;
