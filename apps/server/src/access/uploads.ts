@@ -17,16 +17,20 @@ export async function openUpload(
   const rows = await db
     .selectFrom('uploads')
     .leftJoin('attachments', 'attachments.uploadId', 'uploads.id')
+    .leftJoin('children', 'children.id', 'attachments.childId')
     .selectAll('uploads')
-    .select(['recordKind', 'recordId'])
+    .select(['recordKind', 'recordId', 'childId', 'classId', 'kindergartenId'])
     .where('uploads.id', '=', id)
     .execute();
   if (rows.length === 0) throw notFound('file');
-  for (const { recordKind, recordId, ...upload } of rows) {
+  for (const { recordKind, recordId, childId, classId, kindergartenId, ...upload } of rows) {
     const own = upload.createdBy === caller.userId;
     if (recordId === null) {
       if (own && caller.grants.length > 0) return upload;
     } else {
+      // A photo of a whole class has a holder for each child, and only the caller's are looked up.
+      if (kindergartenId && !can(caller, 'child.read', { kindergartenId, classId, childId }))
+        continue;
       const record = await locate(db, recordKind as RecordKind, recordId);
       if (!record) continue;
       const { scope } = record;

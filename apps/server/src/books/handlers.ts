@@ -1,7 +1,7 @@
 import { ApiError, wrongState, type GrowthBook } from '@sprout/core';
 
 import { bookPresenter, checkPages, idsOfKind } from './pages';
-import { can, open, openLocked, type Located } from '../access';
+import { can, open, openLocked, readerOf, STAFF, type Located } from '../access';
 import { reportsById } from '../assessments/report-store';
 import type { Db } from '../db/database';
 import { fetchPage, mapPage, newestFirst } from '../db/paging';
@@ -12,13 +12,13 @@ import { audit } from '../kernel/audit';
 import { authored, instantOf, type Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { demandAuthor, refuseLateDeletion } from '../kernel/own-deletion';
-import { observationsByIds } from '../observations/queries';
+import { observationsById } from '../observations/queries';
 import { refuseArchivedClassOf } from '../roster/guards';
 
 type BookRow = Tables['growthBooks'];
 
-const present = async (db: Db, book: BookRow): Promise<GrowthBook> =>
-  (await bookPresenter(db, [book]))(book);
+const present = async (db: Db, book: BookRow, reader = STAFF): Promise<GrowthBook> =>
+  (await bookPresenter(db, [book], reader))(book);
 
 const openToWrite = (ctx: Context, { id }: { id: string }): Promise<Located<'growthBooks'>> =>
   openLocked(ctx, 'growthBooks', id, 'book.write');
@@ -61,30 +61,37 @@ export const bookHandlers = {
 
   ...read('listGrowthBooks', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId),
-    async run({ db, caller }, { childId, reportId, ...page }, { scope }) {
+    async run({ db, caller }, { childId, reportId, ...asked }, { scope }) {
       let query = db.selectFrom('growthBooks').selectAll().where('childId', '=', childId);
       if (!can(caller, 'book.write', scope)) query = query.where('status', '=', 'published');
       if (reportId) query = query.where(containing('items', JSON.stringify(reportId)));
-      const books = await fetchPage(query, page, newestFirst('growthBooks'));
-      return mapPage(books, await bookPresenter(db, books.items));
+      const books = await fetchPage(query, asked, newestFirst('growthBooks'));
+      const page = mapPage(books, await bookPresenter(db, books.items, readerOf(caller, scope)));
+      if (!reportId) return page;
+      // A page that the caller may not see must not show through the filter.
+      const items = page.items.filter(book => book.items.some(({ refId }) => refId === reportId));
+      return { ...page, items };
     },
   }),
 
   ...read('getGrowthBook', {
     allow: (ctx, { id }) => open(ctx, 'growthBooks', id),
-    run: ({ db }, _input, book) => present(db, book),
+    run: ({ db, caller }, _input, book) => present(db, book, readerOf(caller, book.scope)),
   }),
 
   ...read('getGrowthBookContent', {
     allow: (ctx, { id }) => open(ctx, 'growthBooks', id),
     async run(ctx, _input, row) {
-      const book = await present(ctx.db, row);
+      const reader = readerOf(ctx.caller, row.scope);
+      const book = await present(ctx.db, row, reader);
       const pages = book.items.filter(page => !page.removed);
       return {
         book,
         childName: (await open(ctx, 'children', book.childId)).name,
         reports: [...(await reportsById(ctx.db, idsOfKind(pages, 'report'))).values()],
-        observations: await observationsByIds(ctx.db, idsOfKind(pages, 'observation')),
+        observations: [
+          ...(await observationsById(ctx.db, idsOfKind(pages, 'observation'), reader)).values(),
+        ],
       };
     },
   }),

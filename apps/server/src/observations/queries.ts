@@ -2,7 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { notFound, type Observation, type ParsedInputOf } from '@sprout/core';
 
-import type { Db } from '../db/database';
+import { readableBy, WHOLE_FAMILY, type ObservationReader } from '../access';
+import { inBatches } from '../db/batches';
+import { isPostgres, type Db } from '../db/database';
 import { jsonObject, storedJson } from '../db/json';
 import { lookUp } from '../db/look-up';
 import { serialisedPage, type PageRequest } from '../db/paging';
@@ -11,6 +13,9 @@ import type { Tables } from '../db/tables';
 import { fromJson, type Json } from '../db/tables/common';
 
 type Row = Tables['observations'];
+
+const jsonFlag = (db: Db, condition: RawBuilder<boolean>): RawBuilder<unknown> =>
+  isPostgres(db) ? condition : sql`json(iif(${condition}, 'true', 'false'))`;
 
 const answerOf = (db: Db): RawBuilder<Json<Observation>> =>
   jsonObject<Observation>(db, {
@@ -23,12 +28,15 @@ const answerOf = (db: Db): RawBuilder<Json<Observation>> =>
     photoUrls: storedJson(db, 'photoUrls'),
     indicatorIds: storedJson(db, 'indicatorIds'),
     observedOn: 'observedOn',
+    sharedWithFamily: jsonFlag(db, readableBy(WHOLE_FAMILY)),
+    groupId: 'groupId',
     createdAt: 'observations.createdAt',
   });
 
 const selectAnswers = (db: Db) => db.selectFrom('observations').select(answerOf(db).as('json'));
 
-type Filter = Omit<ParsedInputOf<'listObservations'>, keyof PageRequest | 'indicatorId'>;
+type Filter = ObservationReader &
+  Omit<ParsedInputOf<'listObservations'>, keyof PageRequest | 'indicatorId'>;
 
 /** For observations and their links alike. */
 function matching({ childId, from, to }: Filter): RawBuilder<boolean> {
@@ -40,8 +48,14 @@ function matching({ childId, from, to }: Filter): RawBuilder<boolean> {
 
 export const timelinePage = serialisedPage(
   { by: ['observedOn', 'seq', 'id'], descending: true },
-  (db, filter: Filter) => selectAnswers(db).where(matching(filter))
+  (db, filter: Filter) => selectAnswers(db).where(matching(filter)).where(readableBy(filter))
 );
+
+/** The filter on `observationLinks` that keeps those whose observation the reader may read. */
+export const linkReadableBy = (reader: ObservationReader): RawBuilder<boolean> =>
+  reader.isStaff
+    ? readableBy(reader)
+    : sql`exists (select 1 from observations where id = "observationId" and ${readableBy(reader)})`;
 
 /** The part of a timeline that is linked to one indicator. */
 export const linkedPage = serialisedPage(
@@ -57,6 +71,7 @@ export const linkedPage = serialisedPage(
       )
       .where(matching(filter))
       .where('indicatorId', '=', filter.indicatorId)
+      .where(linkReadableBy(filter))
 );
 
 const insertRow = precompiled((db, row: Pick<Row, keyof Row>) =>
@@ -66,14 +81,26 @@ const insertRow = precompiled((db, row: Pick<Row, keyof Row>) =>
 export const insertObservation = async (db: Db, row: Row): Promise<Observation> =>
   fromJson((await insertRow(db, row))[0]!.json);
 
-export async function observationsByIds(db: Db, ids: readonly string[]): Promise<Observation[]> {
-  if (ids.length === 0) return [];
-  const rows = await selectAnswers(db).where('id', 'in', ids).execute();
-  return rows.map(row => fromJson(row.json));
+/** Those of these observations that exist and that the reader may read. Whose child they are about is not checked. */
+export async function observationsById(
+  db: Db,
+  ids: readonly string[],
+  reader: ObservationReader
+): Promise<Map<string, Observation>> {
+  const observations: Observation[] = [];
+  for (const batch of inBatches(ids)) {
+    const rows = await selectAnswers(db)
+      .where('id', 'in', batch)
+      .where(readableBy(reader))
+      .execute();
+    observations.push(...rows.map(row => fromJson(row.json)));
+  }
+  return new Map(observations.map(observation => [observation.id, observation]));
 }
 
+/** It checks no access. */
 export async function readObservation(db: Db, id: string): Promise<Observation> {
-  const [observation] = await observationsByIds(db, [id]);
-  if (!observation) throw notFound('observation');
-  return observation;
+  const row = await selectAnswers(db).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('observation');
+  return fromJson(row.json);
 }

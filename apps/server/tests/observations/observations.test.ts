@@ -47,17 +47,36 @@ it('counts the observations linked to each indicator, with the latest', async ()
   ]);
 });
 
-it('lets only its author delete one, within 24 hours', async () => {
-  const { backend, teacher, principal, childId } = await setUp();
+it('lets its author delete one within 24 hours, and the principal at any time', async () => {
+  const { backend, teacher, principal, parent, childId } = await setUp();
   const write = () =>
     teacher.api.createObservation({ childId, text: 'Note', observedOn: '2027-01-01' });
   const [first, second] = [await write(), await write()];
-  expect(await statusOf(principal.api.deleteObservation(first))).toBe(403);
+  expect(await statusOf(parent.api.deleteObservation(first))).toBe(403);
   backend.advance(DAY_MS);
   await teacher.api.deleteObservation(first);
   backend.advance(1);
   expect(await statusOf(teacher.api.deleteObservation(second))).toBe(409);
   expect((await teacher.api.listObservations({ childId })).items).toEqual([second]);
+  await principal.api.deleteObservation(second);
+  expect((await teacher.api.listObservations({ childId })).items).toEqual([]);
+  const audits = backend.services.database.reader
+    .selectFrom('audits')
+    .select(['userId', 'subjectId']);
+  expect(await audits.where('action', '=', 'observation.takeDown').execute()).toEqual([
+    { userId: principal.id, subjectId: second.id },
+  ]);
+});
+
+it('takes a day from five years back until tomorrow, in the kindergarten’s time zone', async () => {
+  const { teacher, childId } = await setUp({
+    startAt: '2027-03-01T20:00:00Z',
+    timeZone: 'Asia/Shanghai',
+  });
+  const on = (observedOn: string) =>
+    teacher.api.createObservation({ childId, text: 'Note', observedOn });
+  for (const day of ['2022-03-02', '2027-03-03']) expect((await on(day)).observedOn).toBe(day);
+  for (const day of ['2022-03-01', '2027-03-04']) expect(await statusOf(on(day))).toBe(400);
 });
 
 it('pages a timeline at any limit, with text of any kind intact', async () => {

@@ -26,7 +26,18 @@ export const growthBookSchema = z.object({
   authorId: str,
   title: str,
   message: str,
-  items: z.array(z.object({ kind: pageKind, refId: str, removed: z.boolean() })),
+  /** A guardian gets only the pages that they may read, and the removed ones that they once could. */
+  items: z.array(
+    z.object({
+      kind: pageKind,
+      refId: str,
+      removed: z.boolean(),
+      /** For staff: the family's book lacks this page, or only its author's has it. */
+      withheld: z.boolean().optional(),
+      /** For staff: the report that has taken the place of this removed one. */
+      correctionId: str.optional(),
+    })
+  ),
   status: z.enum(['draft', 'published']),
   publishedAt: maybeStr,
   createdAt: str,

@@ -7,6 +7,7 @@ import {
   dateField,
   idField,
   listOf,
+  maybeStr,
   newIdField,
   noteField,
   nothing,
@@ -28,6 +29,10 @@ export const observationSchema = z.object({
   photoUrls: strings,
   indicatorIds: strings,
   observedOn: str,
+  /** Whether all the child's guardians may read it, as they may any from the kindergarten. */
+  sharedWithFamily: z.boolean(),
+  /** The same on every copy of a note that was written for several children. */
+  groupId: maybeStr,
   createdAt: str,
 });
 export type Observation = z.infer<typeof observationSchema>;
@@ -44,7 +49,10 @@ export const noteOrPhoto = z.refine<{ text: string; photoUrls: string[] }>(
   { path: ['text'], error: 'Write a note or add a photo' }
 );
 
-const { get, post, remove } = about({
+/** How many children one note may be written for. */
+export const CHILDREN_PER_NOTE = 200;
+
+const { get, patch, post, remove } = about({
   shows: ['observations', 'terms', 'members', 'roster'],
   outdates: ['observations'],
 });
@@ -52,15 +60,17 @@ const { get, post, remove } = about({
 export const observationOperations = {
   createObservation: post(
     '/observations',
-    'Record an observation',
+    'Record an observation, with a copy for each child in `alsoFor`',
     z
       .object({
         id: newIdField,
         childId: idField,
+        alsoFor: listOf(idField, CHILDREN_PER_NOTE - 1, 'more children').default([]),
         text: noteField,
         observedOn: dateField,
         photoUrls: photoUrlsField.default([]),
         indicatorIds: listOf(idField, LIMITS.formItems, 'indicators').default([]),
+        sharedWithFamily: z.boolean().default(false),
       })
       .check(noteOrPhoto),
     observationSchema
@@ -76,10 +86,22 @@ export const observationOperations = {
     pageOf(observationSchema)
   ),
   getObservation: get('/observations/:id', 'An observation', byId, observationSchema),
+  updateObservation: patch(
+    '/observations/:id',
+    'Share one’s own home observation with the child’s other guardians, or stop sharing it',
+    byId.extend({ sharedWithFamily: z.boolean().optional() }),
+    observationSchema
+  ),
+  countObservationCopies: get(
+    '/observations/:id/copies',
+    'How many children have this note, this one included',
+    byId,
+    z.object({ count: num })
+  ),
   deleteObservation: remove(
     '/observations/:id',
-    'Delete one’s own observation, within 24 hours',
-    byId,
+    'Delete one’s own observation within 24 hours or, as the principal, any',
+    byId.extend({ allCopies: z.boolean().default(false) }),
     nothing
   ),
   getChildEvidence: get(
@@ -93,5 +115,16 @@ export const observationOperations = {
     'How many observations of each child are linked to one indicator',
     byId.extend({ indicatorId: idField }),
     z.object({ children: z.array(z.object({ childId: str, count: num })) })
+  ),
+  getClassObserving: get(
+    '/classes/:id/observing',
+    'When the staff last observed each present child, and the indicators linked in the last 4 weeks',
+    byId,
+    z.object({
+      since: str,
+      children: z.array(
+        z.object({ childId: str, lastObservedOn: maybeStr, indicatorIds: strings })
+      ),
+    })
   ),
 };

@@ -1,8 +1,14 @@
 import type { GrowthBook, Observation } from '@sprout/core';
 
 import type { Authored, Json } from './common';
+import type { Flag } from '../database';
 
-export type BookPage = Omit<GrowthBook['items'][number], 'removed'>;
+export interface BookPage extends Pick<GrowthBook['items'][number], 'kind' | 'refId'> {
+  /** Its record was deleted before the whole family could read it. */
+  neverShown?: true;
+  /** For a report that was reopened, where its correction will come from. */
+  assessmentId?: string;
+}
 
 export interface FamilyTables {
   observations: Authored & {
@@ -12,6 +18,9 @@ export interface FamilyTables {
     photoUrls: Json<string[]>;
     indicatorIds: Json<string[]>;
     observedOn: string;
+    /** What the author of a home observation chose. */
+    sharedWithFamily: Flag;
+    groupId: string | null;
   };
   /** Finds observations by indicator, in the order of their timeline. */
   observationLinks: {

@@ -15,12 +15,18 @@ import {
   type Cases,
 } from './common';
 
+const homeNote = s =>
+  s.parent.api.createObservation({ ...ofChild(s), text: 'Sang', observedOn: '2025-01-07' });
+
 // prettier-ignore
 export const familyCases: Cases = {
   createObservation: [[FAMILY, s => ({ ...ofChild(s), text: 'Hopped', observedOn: '2025-01-07', photoUrls: [s.photos.observation] })]],
   listObservations: [[FAMILY, ofChild]],
   getObservation: [[FAMILY, the('observation')]],
-  deleteObservation: [[['teacher'], fresh('observation')]],
+  updateObservation: [[['parent'], async s => ({ id: (await homeNote(s)).id, sharedWithFamily: true })]],
+  countObservationCopies: [[CLASS_STAFF, the('observation')]],
+  deleteObservation: [[CLASS_STAFF, fresh('observation')], [['principal', 'parent'], async s => ({ id: (await homeNote(s)).id })]],
+  getClassObserving: [[CLASS_STAFF, theClass]],
   getChildEvidence: [[FAMILY, theChild]],
   getClassEvidence: [[CLASS_STAFF, w => ({ ...theClass(w), indicatorId: 'a' })]],
   createGrowthBook: [[CLASS_STAFF, s => ({ ...ofChild(s), title: 'Book', items: [{ kind: 'report', refId: s.report.id }] })]],
