@@ -8,7 +8,7 @@ import { inBatches } from '../../db/batches';
 import type { Db } from '../../db/database';
 import { precompiled } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
-import { fromJson, toJson } from '../../db/tables/common';
+import { fromJson } from '../../db/tables/common';
 import {
   instantOf,
   nextSeq,
@@ -18,6 +18,7 @@ import {
   type WriteContext,
 } from '../../kernel/context';
 import type { Moment } from '../memory';
+import { BLANK_RECORD } from '../records/store';
 import { beginChange } from '../revision';
 
 // No timer makes the scheduled checks. Whoever reads or changes them first makes all that are owed,
@@ -62,8 +63,7 @@ async function makeChecks(
         day: dueOn,
         seq: nextSeq(ctx),
         createdAt: instantOf(ctx),
-        scorerIds: toJson([]),
-        scores: toJson([]),
+        ...BLANK_RECORD,
       }))
   );
   for (const batch of inBatches(checks)) {
