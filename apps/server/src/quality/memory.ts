@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { revisionOf } from './revision';
 import type { Database, Db } from '../db/database';
 import type { Context } from '../kernel/context';
 
@@ -8,37 +9,52 @@ export interface Moment {
   kindergartenId: string;
   revision: number;
   today: string;
-  /** Whatever else an answer depends on, which the revision does not follow. */
-  stamp?: string;
 }
 
-/** Something held in memory for as long as its database is, and never shared with another. */
-export function perDatabase<T>(make: () => T): (ctx: Context) => T {
-  const held = new WeakMap<Database, T>();
-  return ({ services: { database } }) => {
-    const value = held.get(database) ?? make();
-    held.set(database, value);
-    return value;
-  };
+interface Kept<T> extends Moment {
+  answer: Promise<T>;
 }
 
-const KINDERGARTENS_KEPT = 250;
+/** What the answers of one query may weigh, over all kindergartens. */
+interface Room<T> {
+  most: number;
+  weigh(answer: T): number;
+}
 
-/** Runs a query again only after a change to the kindergarten's quality data, or on a new day. */
+/**
+ * Runs a query again only after a change to the kindergarten's quality data, or on a new day.
+ * The query is given its last answer, so that it need not read again what is still the same.
+ */
 export function untilChanged<T>(
-  query: (db: Db, moment: Moment) => Promise<T>
+  query: (db: Db, moment: Moment, last: T | undefined) => Promise<T>,
+  { most, weigh }: Room<T> = { most: 250, weigh: () => 1 }
 ): (ctx: Context, moment: Moment) => Promise<T> {
-  const answersIn = perDatabase(
-    () => new LRUCache<string, Moment & { answer: T }>({ max: KINDERGARTENS_KEPT })
-  );
-  return async (ctx, moment) => {
-    const answers = answersIn(ctx);
-    const { kindergartenId, revision, today, stamp } = moment;
+  const byDatabase = new WeakMap<Database, LRUCache<string, Kept<T>>>();
+
+  return async ({ db, services: { database } }, moment) => {
+    const { kindergartenId, revision, today } = moment;
+    const answers = byDatabase.get(database) ?? new LRUCache({ maxSize: most });
+    byDatabase.set(database, answers);
     const kept = answers.get(kindergartenId);
-    if (kept?.revision === revision && kept.today === today && kept.stamp === stamp)
-      return kept.answer;
-    const answer = await query(ctx.db, moment);
-    answers.set(kindergartenId, { ...moment, answer });
-    return answer;
+    if (kept?.revision === revision && kept.today === today) return kept.answer;
+
+    // Kept as a promise, so that requests that arrive together share one reading.
+    const last = kept?.answer.catch(() => undefined) ?? Promise.resolve(undefined);
+    const answer = last.then(value => query(db, moment, value));
+    answers.set(kindergartenId, { ...moment, answer }, { size: 1 });
+    try {
+      const size = Math.min(most, Math.max(1, weigh(await answer)));
+      // An answer that was read across a change belongs to neither revision.
+      const settled = (await revisionOf(db, kindergartenId)) === revision;
+      answers.set(
+        kindergartenId,
+        { ...moment, ...(!settled && { revision: -1 }), answer },
+        { size }
+      );
+      return await answer;
+    } catch (error) {
+      answers.delete(kindergartenId);
+      throw error;
+    }
   };
 }

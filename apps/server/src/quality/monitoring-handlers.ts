@@ -1,5 +1,4 @@
 import { allowDashboard, readDashboard } from './dashboard/read-dashboard';
-import { serialiseDashboard } from './dashboard/serialise';
 import { exportHandlers } from './export/handler';
 import { assignmentHandlers } from './schedule/assignments';
 import { punctualityHandlers } from './schedule/punctuality';
@@ -9,8 +8,5 @@ export const monitoringHandlers = {
   ...assignmentHandlers,
   ...punctualityHandlers,
   ...exportHandlers,
-  ...read('getQualityDashboard', {
-    allow: allowDashboard,
-    run: async (ctx, input) => serialiseDashboard(await readDashboard(ctx, input)),
-  }),
+  ...read('getQualityDashboard', { allow: allowDashboard, run: readDashboard }),
 };

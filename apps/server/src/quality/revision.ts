@@ -1,27 +1,30 @@
-import { sql } from 'kysely';
+import { randomInt } from 'node:crypto';
 
 import type { Db } from '../db/database';
-import { precompiled } from '../db/precompiled';
 
-const raise = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
-  db
-    .insertInto('qualityRevisions')
-    .values({ kindergartenId, revision: 1 })
-    .onConflict(conflict =>
-      conflict
-        .column('kindergartenId')
-        .doUpdateSet({ revision: sql`"qualityRevisions".revision + 1` })
-    )
-    .returning('revision')
-    .compile()
-);
+const REVISIONS = 2 ** 48 - 1;
 
 /**
  * Comes first in any change to submitted records, scheduled checks or action items. It makes a
- * kindergarten's changes commit in the order of their revisions, and tells every server process
- * that what it holds in memory is behind.
+ * kindergarten's changes take turns, and tells every server process that its memory is behind.
+ * A revision is random, since a counter would repeat itself once an older database is put back.
  */
 export async function beginChange(db: Db, kindergartenId: string): Promise<number> {
-  const [row] = await raise(db, { kindergartenId });
-  return row!.revision;
+  const revision = randomInt(1, REVISIONS);
+  await db
+    .insertInto('qualityRevisions')
+    .values({ kindergartenId, revision })
+    .onConflict(conflict => conflict.column('kindergartenId').doUpdateSet({ revision }))
+    .execute();
+  return revision;
+}
+
+/** 0 before the first change. */
+export async function revisionOf(db: Db, kindergartenId: string): Promise<number> {
+  const row = await db
+    .selectFrom('qualityRevisions')
+    .select('revision')
+    .where('kindergartenId', '=', kindergartenId)
+    .executeTakeFirst();
+  return row?.revision ?? 0;
 }

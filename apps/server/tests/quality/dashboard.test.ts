@@ -161,6 +161,71 @@ function plainMean(records: Plain[], counts: Parameters<typeof shareOf>[1] = () 
   return { percent: Math.floor((hundredths + 5) / 10) / 10, records: shares.length };
 }
 
+/** The sort is stable, so records of one day stay in the order of their first Submit. */
+const inTime = (records: Plain[]) => records.toSorted((a, b) => a.on.localeCompare(b.on));
+
+function plainDirection(records: Plain[]) {
+  const tenths = inTime(records).map(each => Math.round(plainMean([each])!.percent * 10));
+  const [latest, ...before] = tenths.toReversed();
+  return {
+    latest: latest / 10,
+    change: before.length > 0 ? (latest - before[0]) / 10 : null,
+    slipping: Math.max(...before.slice(0, 3)) - latest >= 100,
+    history: tenths.slice(-8).map(each => each / 10),
+  };
+}
+
+test.each([
+  [[81, 77, 74, 70], -4, true],
+  [[80, 70], -10, true],
+  [[79, 70], -9, false],
+  [[90, 75, 74, 73, 70], -3, false],
+  [[70], null, false],
+])('after %j the change is %s, and slipping is %s', async (scores, change, slipping) => {
+  const { addTemplate, submit, dashboard } = await setUpQuality();
+  const template = await addTemplate('inspection', { room: { a: 100 } });
+  for (const [at, a] of scores.entries())
+    await submit({ a }, { template, on: at === scores.length - 1 ? '2027-03-01' : '2027-01-05' });
+
+  const { templates } = await dashboard({ templateId: template.id, from: '2027-03-01' });
+  expect(templates[0].classScores).toMatchObject([{ latest: 70, records: 1, change, slipping }]);
+});
+
+test('an older database put back under a running server is read afresh', async () => {
+  const { backend, submit, dashboard } = await setUpQuality();
+  const { database } = backend.services;
+  const tables = ['actionItems', 'actionCounts', 'qualityRecords', 'qualityRevisions'] as const;
+  await submit({ a: 2, b: 2, c: 2 });
+  const older = await Promise.all(
+    tables.map(table => database.reader.selectFrom(table).selectAll().execute())
+  );
+  for (const a of [9, 9, 9]) await submit({ a, b: a, c: a });
+  expect((await dashboard()).templates[0].average).toBe(72.5);
+
+  await database.write(async db => {
+    for (const table of tables) await db.deleteFrom(table).execute();
+    for (const table of tables.toReversed())
+      await db.insertInto(table).values(older[tables.indexOf(table)]).execute();
+  });
+  for (const a of [3, 3, 3]) await submit({ a, b: a, c: a });
+
+  expect((await dashboard()).templates[0].average).toBe(27.5);
+});
+
+test('a brief answer holds the inspection with the most records, and names the other checklists', async () => {
+  const { visit, selfCheck, submit, dashboard } = await setUpQuality();
+  const brief = () => dashboard({ templateId: undefined, brief: true });
+  for (const a of [5, 6]) await submit({ a, b: a, c: a }, { template: selfCheck });
+  expect((await brief()).templates).toMatchObject([{ id: selfCheck.id }]);
+
+  await submit({ a: 9, b: 9, c: 9 });
+  const { checklists, templates } = await brief();
+  expect(checklists.slice(-2)).toMatchObject([{ records: 1 }, { records: 2 }]);
+  expect(templates).toMatchObject([
+    { id: visit.id, comparison: [{ inspection: 90, selfcheck: 55 }] },
+  ]);
+});
+
 test('stored percentages and the dashboard match plain arithmetic through any history', async () => {
   const { api, classId: sunflower, addClass, addTemplate, dashboard } = await setUpQuality();
   const classIds = [(await addClass('Maple')).id, sunflower];
@@ -217,7 +282,9 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
         const expectedCells = classIds.flatMap(one =>
           ['room', 'talk', 'play'].flatMap(dimensionId => {
             const mean = plainMean(ofClass(one), each => each === dimensionId);
-            return mean ? [{ templateId, classId: one, dimensionId, ...mean }] : [];
+            const last = plainMean(inTime(ofClass(one)).slice(-1), each => each === dimensionId);
+            const latest = last?.percent ?? null;
+            return mean ? [{ templateId, classId: one, dimensionId, ...mean, latest }] : [];
           })
         );
         expect(cells).toEqual(expectedCells);
@@ -232,6 +299,7 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
             .filter(one => ofClass(one).length > 0)
             .map(one => ({
               ...plainMean(ofClass(one)),
+              ...plainDirection(submitted.filter(each => each.classId === one && each.on <= to)),
               lastOn: ofClass(one)
                 .map(each => each.on)
                 .sort()

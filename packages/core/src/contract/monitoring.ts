@@ -55,9 +55,47 @@ export type Punctuality = z.infer<typeof punctualitySchema>;
 
 const named = z.object({ id: str, name: str });
 
+const classScoreSchema = z.object({
+  classId: str,
+  /** The mean overall score of its records in the period. */
+  percent: num,
+  records: num,
+  lastOn: str,
+  /** The last of those, and its change on the record before it, whatever the period. */
+  latest: num,
+  change: maybeNum,
+  slipping: z.boolean(),
+  /** Up to eight scores that end with `latest`, whatever the period. */
+  history: z.array(num),
+});
+export type ClassScore = z.infer<typeof classScoreSchema>;
+
+const checklistSchema = named.extend({ kind: templateKindField, records: num });
+
+const templateFiguresSchema = checklistSchema.extend({
+  dimensions: z.array(named),
+  average: maybeNum,
+  classScores: z.array(classScoreSchema),
+  unvisitedClassIds: strings,
+  /** By `YYYY-MM`, for the kindergarten or for `trendClassId`. */
+  trend: z.array(z.object({ month: str, percent: num, records: num })),
+  weakestItems: z.array(z.object({ itemId: str, text: str, percent: num, lowClasses: num })),
+  /** Against the matching template of the other kind, per class. */
+  comparison: z.array(z.object({ classId: str, selfcheck: num, inspection: num })),
+});
+export type TemplateFigures = z.infer<typeof templateFiguresSchema>;
+
 export const qualityDashboardSchema = z.object({
   cells: z.array(
-    z.object({ templateId: str, classId: str, dimensionId: str, percent: num, records: num })
+    z.object({
+      templateId: str,
+      classId: str,
+      dimensionId: str,
+      percent: num,
+      records: num,
+      /** In the class's last record of the period; null if that has no score for it. */
+      latest: maybeNum,
+    })
   ),
   /** The longest overdue first; `overdueCount` counts those past the first page too. */
   overdue: z.array(qualityRecordSchema),
@@ -69,23 +107,10 @@ export const qualityDashboardSchema = z.object({
     byMonth: z.array(z.object({ month: str, raised: num, done: num })),
   }),
   classes: z.array(named),
+  /** Those that are in use or have a record in the period, whichever are in view. */
+  checklists: z.array(checklistSchema),
   /** The templates in view, each with its own figures, since templates are never averaged together. */
-  templates: z.array(
-    named.extend({
-      kind: templateKindField,
-      dimensions: z.array(named),
-      average: maybeNum,
-      records: num,
-      /** Each class's mean overall score, and its latest `completedOn` in the period. */
-      classScores: z.array(z.object({ classId: str, percent: num, records: num, lastOn: str })),
-      unvisitedClassIds: strings,
-      /** By `YYYY-MM`, for the kindergarten or for `trendClassId`. */
-      trend: z.array(z.object({ month: str, percent: num, records: num })),
-      weakestItems: z.array(z.object({ itemId: str, text: str, percent: num, lowClasses: num })),
-      /** Against the matching template of the other kind, per class. */
-      comparison: z.array(z.object({ classId: str, selfcheck: num, inspection: num })),
-    })
-  ),
+  templates: z.array(templateFiguresSchema),
 });
 export type QualityDashboard = z.infer<typeof qualityDashboardSchema>;
 
@@ -141,7 +166,11 @@ export const monitoringOperations = {
   getQualityDashboard: get(
     '/quality-dashboard',
     'Scores by class and dimension, and what needs attention',
-    dashboardInput.extend({ trendClassId: idField.optional() }),
+    dashboardInput.extend({
+      trendClassId: idField.optional(),
+      /** One template alone, by default the inspection with the most records, and `overdue` empty. */
+      brief: z.boolean().optional(),
+    }),
     qualityDashboardSchema
   ),
   exportQualityDashboard: get(

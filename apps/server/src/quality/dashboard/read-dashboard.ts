@@ -1,17 +1,17 @@
-import { setImmediate } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 
-import type { ParsedInputOf, QualityDashboard } from '@sprout/core';
+import { LIMITS, type ParsedInputOf, type QualityDashboard } from '@sprout/core';
 
-import { frameAt } from './frame';
-import { scoreIndexAt } from './score-index';
-import { dayNumber } from './sheet';
-import { figuresOf, type TemplateFigures, type View } from './template-figures';
+import { scoresOf, type Question, type Scores } from './answer';
+import { readChecklists, readPlaces } from './checklists';
+import { historiesAt, type Histories } from './rows';
 import { demand, openIn } from '../../access';
 import type { Context } from '../../kernel/context';
 import { actionsByMonth, backlogOf } from '../backlog';
 import { boundsOf } from '../list-scope';
-import { catchUp } from '../schedule/checks';
-import { closestMatch, openTemplate } from '../templates';
+import { momentOf } from '../schedule/checks';
+import { overdueChecks } from '../schedule/overdue';
+import { openTemplate } from '../templates';
 
 type DashboardInput = ParsedInputOf<'getQualityDashboard'>;
 
@@ -24,90 +24,38 @@ export async function allowDashboard(
   if (trendClassId !== undefined) await openIn(ctx, kindergartenId, 'classes', trendClassId);
 }
 
-function compare(
-  inspections: TemplateFigures,
-  selfChecks: TemplateFigures
-): QualityDashboard['templates'][number]['comparison'] {
-  const rows: ReturnType<typeof compare> = [];
-  for (const { classId, percent: inspection } of inspections.classScores.values()) {
-    const selfcheck = selfChecks.classScores.get(classId)?.percent;
-    if (selfcheck !== undefined) rows.push({ classId, selfcheck, inspection });
-  }
-  return rows;
+const ANSWERS_KEPT = 3;
+const answered = new WeakMap<Histories, LRUCache<string, Scores>>();
+
+/** The same question about the same records is not worked out again. */
+function rememberedScores(histories: Histories, question: Question): Scores {
+  const answers = answered.get(histories) ?? new LRUCache({ max: ANSWERS_KEPT });
+  const key = JSON.stringify(question);
+  const scores = answers.get(key) ?? scoresOf(histories, question);
+  answered.set(histories, answers.set(key, scores));
+  return scores;
 }
 
 export async function readDashboard(
   ctx: Context,
   input: DashboardInput
 ): Promise<QualityDashboard> {
-  const { kindergartenId, templateId: onlyId, trendClassId } = input;
-  const [from, to] = boundsOf(input);
-  const moment = await catchUp(ctx, kindergartenId);
-  const [{ classes, templates, overdue }, { overdueCount, actionItems }, byMonth] =
-    await Promise.all([frameAt(ctx, moment), backlogOf(ctx, moment), actionsByMonth(ctx, moment)]);
-  const index = await scoreIndexAt(ctx, moment, templates);
-  // Requests that wake together would otherwise all hold their large answers at once, long enough
-  // for the collector to keep them. This way each is made and sent before the next begins.
-  await setImmediate();
-
-  const view: View = {
-    span: [dayNumber(from), dayNumber(to)],
-    classIds: classes.map(({ id }) => id),
-    trendClassId,
-  };
-  const worked = new Map<string, TemplateFigures>();
-  const figuresFor = (template: (typeof templates)[number]): TemplateFigures => {
-    const { templateId } = template;
-    const figures =
-      worked.get(templateId) ??
-      figuresOf(index.layoutOf(template), index.sheetsOf(templateId), view);
-    worked.set(templateId, figures);
-    return figures;
-  };
-  const comparisonFor = (template: (typeof templates)[number]): ReturnType<typeof compare> => {
-    if (figuresFor(template).records === 0) return [];
-    const match = closestMatch(
-      index.layoutOf(template).items,
-      templates.filter(other => other.kind !== template.kind && index.sheetsOf(other.templateId)),
-      other => index.layoutOf(other).items
-    );
-    if (!match) return [];
-    return template.kind === 'inspection'
-      ? compare(figuresFor(template), figuresFor(match))
-      : compare(figuresFor(match), figuresFor(template));
-  };
-
-  const shown = templates.filter(template =>
-    onlyId === undefined
-      ? !template.archived || figuresFor(template).records > 0
-      : template.templateId === onlyId
-  );
+  const { kindergartenId, templateId, trendClassId, brief } = input;
+  const days = boundsOf(input);
+  const moment = await momentOf(ctx, kindergartenId);
+  const { today } = moment;
+  const [histories, checklists, places, overdue, backlog, byMonth] = await Promise.all([
+    historiesAt(ctx, moment),
+    readChecklists(ctx.db, kindergartenId),
+    readPlaces(ctx.db, kindergartenId),
+    brief ? [] : overdueChecks(ctx.db, { kindergartenId, today, limit: LIMITS.page }),
+    backlogOf(ctx, moment),
+    actionsByMonth(ctx, moment),
+  ]);
   return {
-    cells: ([] as TemplateFigures['cells']).concat(...shown.map(each => figuresFor(each).cells)),
+    ...rememberedScores(histories, { checklists, places, days, templateId, trendClassId, brief }),
     overdue,
-    overdueCount,
-    actionItems: { open: actionItems.open, late: actionItems.late, byMonth },
-    classes: classes
-      .filter(({ id, archived }) => !archived || shown.some(t => figuresFor(t).classScores.has(id)))
-      .map(({ id, name }) => ({ id, name })),
-    templates: shown.map(template => {
-      const { dimensions, average, records, trend, weakestItems, classScores } =
-        figuresFor(template);
-      return {
-        id: template.templateId,
-        name: template.name,
-        kind: template.kind,
-        dimensions,
-        average,
-        records,
-        classScores: [...classScores.values()],
-        unvisitedClassIds: classes
-          .filter(({ id, archived }) => !archived && !classScores.has(id))
-          .map(({ id }) => id),
-        trend,
-        weakestItems,
-        comparison: comparisonFor(template),
-      };
-    }),
+    overdueCount: backlog.overdueCount,
+    actionItems: { open: backlog.actionItems.open, late: backlog.actionItems.late, byMonth },
   };
 }

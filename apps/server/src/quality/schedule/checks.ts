@@ -123,7 +123,7 @@ const selectState = precompiled((db, { kindergartenId }: { kindergartenId: strin
 );
 
 /** Comes before any read of scheduled checks, and answers the state that the kindergarten is then in. */
-export async function catchUp(ctx: Context, kindergartenId: string): Promise<Moment> {
+export async function momentOf(ctx: Context, kindergartenId: string): Promise<Moment> {
   const today = todayAt(ctx, kindergartenId);
   const [state] = await selectState(ctx.db, { kindergartenId });
   if (!state?.pendingFrom || state.pendingFrom > today)
@@ -134,3 +134,5 @@ export async function catchUp(ctx: Context, kindergartenId: string): Promise<Mom
     return { kindergartenId, today, revision };
   });
 }
+
+export const catchUp = momentOf;

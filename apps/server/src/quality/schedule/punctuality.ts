@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import { catchUp } from './checks';
+import { momentOf } from './checks';
 import { demandReach, within } from '../../access';
 import { read } from '../../kernel/handler';
 import { boundsOf } from '../list-scope';
@@ -13,7 +13,7 @@ export const punctualityHandlers = read('getPunctuality', {
   async run(ctx, { kindergartenId, ...period }, reach) {
     const { db } = ctx;
     const [from, to] = boundsOf(period);
-    const { today } = await catchUp(ctx, kindergartenId);
+    const { today } = await momentOf(ctx, kindergartenId);
     const inPeriod = sql<boolean>`"kindergartenId" = ${kindergartenId} and "dueOn" between ${from} and ${to}`;
 
     const checks = await db
