@@ -2,6 +2,7 @@ import { lock, type Database, type Db } from './database';
 import { closeQualityLoop } from './migrations/close-quality-loop';
 import { countActionItems } from './migrations/count-action-items';
 import { extendFamilyRecords } from './migrations/extend-family-records';
+import { extendForms } from './migrations/extend-forms';
 import { followMembers } from './migrations/follow-members';
 import { indexAssessmentsByTerm } from './migrations/index-assessments-by-term';
 import { createInitialTables } from './migrations/initial';
@@ -20,6 +21,7 @@ const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
   noteArrivingUploads,
   indexAssessmentsByTerm,
   followMembers,
+  extendForms,
   extendFamilyRecords,
   planMonitoring,
   closeQualityLoop,
