@@ -2,11 +2,11 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { ApiError, badField, DAY_MS, HOUR_MS, roleField, type Role } from '@sprout/core';
+import { ApiError, badField, DAY_MS, HOUR_MS, roleField } from '@sprout/core';
 
-import type { Caller, Grant } from '../access';
+import type { Caller } from '../access';
+import { GRANT_COLUMNS, grantsIn, type GrantRow } from '../access/grants';
 import type { Database, Db } from '../db/database';
-import { classIdsOfMember } from '../db/member-classes';
 import { precompiled } from '../db/precompiled';
 import type { Context } from '../kernel/context';
 
@@ -32,47 +32,21 @@ export async function startSession(db: Db, userId: string, now: number): Promise
   return token;
 }
 
-interface SessionRow {
+interface SessionRow extends GrantRow {
   userId: string;
   displayName: string;
   lastUsedMs: number;
-  kindergartenId: string | null;
-  timeZone: string;
-  role: Role;
-  classIds: string | null;
-  childIds: string | null;
 }
 
 const selectSession = precompiled((db, { tokenHash }: { tokenHash: string }) =>
   sql<SessionRow>`
-    select s."userId", u."displayName", s."lastUsedMs", m."kindergartenId", k."timeZone", m.role,
-      ${classIdsOfMember('m.id')} as "classIds",
-      case when m.role = 'parent' then (
-        select string_agg(g."childId", ',') from guardianships g
-        cross join children c
-        where g."userId" = s."userId" and c.id = g."childId" and c."kindergartenId" = m."kindergartenId"
-      ) end as "childIds"
+    select s."userId", u."displayName", s."lastUsedMs", ${GRANT_COLUMNS}
     from sessions s
     join users u on u.id = s."userId"
     left join memberships m on m."userId" = s."userId" and m.status = 'active'
     left join kindergartens k on k.id = m."kindergartenId"
     where s."tokenHash" = ${tokenHash}`.compile(db)
 );
-
-function grantsIn(rows: SessionRow[], onlyRole: string | undefined): Grant[] {
-  const grants: Grant[] = [];
-  for (const { kindergartenId, timeZone, role, classIds, childIds } of rows) {
-    if (kindergartenId === null || (onlyRole !== undefined && role !== onlyRole)) continue;
-    grants.push({
-      kindergartenId,
-      timeZone,
-      role,
-      classIds: classIds?.split(',') ?? [],
-      childIds: childIds?.split(',') ?? [],
-    });
-  }
-  return grants;
-}
 
 export async function authenticate(
   database: Database,
