@@ -4,6 +4,7 @@ import {
   DEFAULT_LEVELS,
   domainsAsGroups,
   type FormGroup,
+  type FormItem,
   groupsAsDimensions,
   groupsAsDomains,
   type ParsedInputOf,
@@ -13,23 +14,29 @@ import type { FrameworkContent, TemplateContent } from '../db/tables/forms';
 
 // Content is built field by field in one order, so equal content gives equal JSON.
 
+type ItemInput = Pick<FormItem, 'text'> & { id?: string } & {
+  [Field in Exclude<keyof FormItem, 'id' | 'text'>]?: FormItem[Field] | null;
+};
+
 interface GroupInput {
   id?: string;
   name: string;
-  items: { id?: string; text: string; guidance?: string | null; maxScore?: number }[];
+  items: ItemInput[];
 }
 
+const storedItem = ({ id = randomUUID(), text, maxScore, ...item }: ItemInput): FormItem => ({
+  id,
+  text,
+  ...(item.guidance?.trim() && { guidance: item.guidance.trim() }),
+  ...(item.subgroup?.trim() && { subgroup: item.subgroup.trim() }),
+  ...(item.levels && { levels: item.levels }),
+  ...(item.atHome?.trim() && { atHome: item.atHome.trim() }),
+  ...(maxScore && { maxScore }),
+  ...(item.critical && { critical: true }),
+});
+
 const withIds = (groups: GroupInput[]): FormGroup[] =>
-  groups.map(({ id = randomUUID(), name, items }) => ({
-    id,
-    name,
-    items: items.map(({ id: itemId = randomUUID(), text, guidance, maxScore }) => ({
-      id: itemId,
-      text,
-      ...(guidance?.trim() && { guidance: guidance.trim() }),
-      ...(maxScore !== undefined && { maxScore }),
-    })),
-  }));
+  groups.map(({ id = randomUUID(), name, items }) => ({ id, name, items: items.map(storedItem) }));
 
 export const frameworkContent = (
   input: Omit<ParsedInputOf<'createFramework'>, 'kindergartenId'>

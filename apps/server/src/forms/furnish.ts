@@ -13,7 +13,12 @@ export async function furnishKindergarten(
   kindergartenId: string,
   today: string
 ): Promise<void> {
-  await insertTerm(ctx, { id: randomUUID(), kindergartenId, ...usualTermOn(today) });
+  await insertTerm(ctx, {
+    id: randomUUID(),
+    kindergartenId,
+    ...usualTermOn(today),
+    assessmentsDueOn: null,
+  });
   for (const starter of starterFrameworks) {
     await insertForm(ctx, { kindergartenId, kind: 'framework' }, frameworkContent(starter));
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Page, type ParsedInputOf, wrongState } from '@sprout/core';
+import { type Page, type ParsedInputOf, type VisitEvery, wrongState } from '@sprout/core';
 
 import { formAt, presentForm, selectVersions, type StoredForm } from './versions';
 import { type Db, flag } from '../db/database';
@@ -13,16 +13,34 @@ import { nextSeq, type WriteContext } from '../kernel/context';
 type FormRow = Tables['forms'];
 type Content = FrameworkContent | TemplateContent;
 
+/** What holds for a template as it is now, whichever version a record is on. */
+interface Settings {
+  areaIds?: string[];
+  visitEvery?: VisitEvery | null;
+}
+
+const areaList = (areaIds: string[]): FormRow['areaIds'] => toJson([...new Set(areaIds)]);
+
 export async function insertForm<Form extends StoredForm>(
   ctx: WriteContext,
   {
     id = randomUUID(),
     kindergartenId,
     kind,
-  }: Pick<FormRow, 'kindergartenId' | 'kind'> & { id?: string },
+    areaIds = [],
+    visitEvery = null,
+  }: Pick<FormRow, 'kindergartenId' | 'kind'> & Settings & { id?: string },
   content: Content
 ): Promise<Form> {
-  const row = { id, kindergartenId, kind, version: 1, archived: flag(false) };
+  const row = {
+    id,
+    kindergartenId,
+    kind,
+    version: 1,
+    archived: flag(false),
+    areaIds: areaList(areaIds),
+    visitEvery,
+  };
   const json = toJson(content);
   await ctx.db
     .insertInto('forms')
@@ -35,7 +53,7 @@ export async function insertForm<Form extends StoredForm>(
   return presentForm({ ...row, content: json });
 }
 
-interface Edit {
+interface Edit extends Settings {
   kind?: FormRow['kind'];
   archived?: boolean;
   versionWas?: number;
@@ -73,6 +91,8 @@ export async function reviseForm<Form extends StoredForm>(
     kind,
     name: content.name,
     archived: flag(archived),
+    areaIds: edit.areaIds ? areaList(edit.areaIds) : stored.areaIds,
+    visitEvery: edit.visitEvery === undefined ? stored.visitEvery : edit.visitEvery,
     version: stored.version + Number(changed),
   };
   if (changed) {

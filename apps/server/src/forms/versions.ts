@@ -6,7 +6,10 @@ import { fromJson } from '../db/tables/common';
 
 export type StoredForm = Framework | QualityTemplate;
 
-type VersionRow = Pick<Tables['forms'], 'id' | 'kindergartenId' | 'kind' | 'archived'> &
+type VersionRow = Pick<
+  Tables['forms'],
+  'id' | 'kindergartenId' | 'kind' | 'archived' | 'areaIds' | 'visitEvery'
+> &
   Pick<Tables['formVersions'], 'version' | 'content'>;
 
 /** One row for each version of each form. */
@@ -14,7 +17,8 @@ export const selectVersions = (db: Db) =>
   db
     .selectFrom('forms')
     .innerJoin('formVersions', 'formId', 'id')
-    .select(['id', 'kindergartenId', 'kind', 'archived', 'seq', 'formVersions.version', 'content']);
+    .select(['id', 'kindergartenId', 'kind', 'archived', 'areaIds', 'visitEvery', 'seq'])
+    .select(['formVersions.version', 'content']);
 
 /** The caller names the type that it knows the row's kind to have. */
 export const presentForm = <Form extends StoredForm>(row: VersionRow): Form =>
@@ -23,7 +27,11 @@ export const presentForm = <Form extends StoredForm>(row: VersionRow): Form =>
     kindergartenId: row.kindergartenId,
     version: row.version,
     archived: row.archived === 1,
-    ...(row.kind !== 'framework' && { kind: row.kind }),
+    ...(row.kind !== 'framework' && {
+      kind: row.kind,
+      areaIds: fromJson(row.areaIds),
+      visitEvery: row.visitEvery,
+    }),
     ...fromJson(row.content),
   }) as Form;
 

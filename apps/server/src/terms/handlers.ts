@@ -1,48 +1,59 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError, badField, nameKey, type Term, wrongState } from '@sprout/core';
+import { ApiError, badField, type Term, termKey, wrongState } from '@sprout/core';
 
-import { findTerm, insertTerm, nameTerm } from './store';
+import { insertTerm, nameTerm, termNamesOf } from './store';
 import { demand, open, openLocked } from '../access';
 import { type Db, lock } from '../db/database';
 import { fetchPage, mapPage } from '../db/paging';
 import { read, write } from '../kernel/handler';
 
-const present = ({ id, kindergartenId, name, startsOn, endsOn }: Term): Term => ({
+const present = ({ id, kindergartenId, name, startsOn, endsOn, assessmentsDueOn }: Term): Term => ({
   id,
   kindergartenId,
   name,
   startsOn,
   endsOn,
+  assessmentsDueOn,
 });
 
-/** Checks a term's dates and frees its name, which another term may once have had. */
-async function makeRoomFor(
-  db: Db,
-  { id, kindergartenId, name, startsOn, endsOn }: Term
-): Promise<void> {
-  if (endsOn !== null && endsOn < startsOn)
-    throw badField('endsOn', 'Must not be before the first day');
+function checkDays(term: Term): void {
+  for (const field of ['endsOn', 'assessmentsDueOn'] as const) {
+    const day = term[field];
+    if (day !== null && day < term.startsOn)
+      throw badField(field, 'Must not be before the first day');
+  }
+}
+
+/** Frees a name for a term. Another term may once have had it, but must not have it now. */
+async function freeName(db: Db, { id, kindergartenId, name }: Term): Promise<void> {
   await lock(db, `terms ${kindergartenId}`);
-  const holder = await findTerm(db, kindergartenId, name);
-  if (!holder) return;
-  if (holder.id !== id && nameKey(holder.name) === nameKey(name)) {
+  const alike = (await termNamesOf(db, kindergartenId)).filter(
+    ({ key }) => termKey(key) === termKey(name)
+  );
+  if (alike.length === 0) return;
+  if (alike.some(({ term }) => term.id !== id && termKey(term.name) === termKey(name))) {
     const message = 'Another term has this name';
     throw new ApiError('wrong_state', message, { fields: { name: message } });
   }
   await db
     .deleteFrom('termNames')
-    .where('termId', '=', holder.id)
-    .where('nameKey', '=', nameKey(name))
+    .where('kindergartenId', '=', kindergartenId)
+    .where(
+      'nameKey',
+      'in',
+      alike.map(({ key }) => key)
+    )
     .execute();
 }
 
 export const termHandlers = {
   ...write('createTerm', {
     allow: ({ caller }, { kindergartenId }) => demand(caller, 'term.manage', { kindergartenId }),
-    async run(ctx, { id = randomUUID(), endsOn = null, ...fields }) {
-      const term = { id, ...fields, endsOn };
-      await makeRoomFor(ctx.db, term);
+    async run(ctx, { id = randomUUID(), endsOn = null, assessmentsDueOn = null, ...fields }) {
+      const term = { id, ...fields, endsOn, assessmentsDueOn };
+      checkDays(term);
+      await freeName(ctx.db, term);
       return insertTerm(ctx, term);
     },
     creates: 'terms',
@@ -68,14 +79,15 @@ export const termHandlers = {
     allow: (ctx, { id }) => openLocked(ctx, 'terms', id, 'term.manage'),
     async run({ db }, input, stored) {
       const { name = stored.name, startsOn = stored.startsOn, endsOn = stored.endsOn } = input;
-      const term = present({ ...stored, name, startsOn, endsOn });
-      await makeRoomFor(db, term);
-      await db
-        .updateTable('terms')
-        .set({ name, startsOn, endsOn })
-        .where('id', '=', term.id)
-        .execute();
-      await nameTerm(db, term);
+      const { assessmentsDueOn = stored.assessmentsDueOn } = input;
+      const fields = { name, startsOn, endsOn, assessmentsDueOn };
+      const term = present({ ...stored, ...fields });
+      checkDays(term);
+      if (name !== stored.name) {
+        await freeName(db, term);
+        await nameTerm(db, term);
+      }
+      await db.updateTable('terms').set(fields).where('id', '=', term.id).execute();
       return term;
     },
     again: 'getTerm',

@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import { nameKey, type Term } from '@sprout/core';
+import { extentOf, nameKey, roleField, type Term, termKey } from '@sprout/core';
 
 import type { Db } from '../db/database';
 import { nextSeq, todayAt, type WriteContext } from '../kernel/context';
 
-const TERM_COLUMNS = ['terms.id', 'terms.kindergartenId', 'name', 'startsOn', 'endsOn'] as const;
+const TERM_COLUMNS = [
+  'terms.id',
+  'terms.kindergartenId',
+  'name',
+  'startsOn',
+  'endsOn',
+  'assessmentsDueOn',
+] as const;
+const MANAGERS = roleField.options.filter(role => extentOf('term.manage', role));
 
 /** Oldest first: by start date, and then by when they were added. */
 const selectInOrder = (db: Db) =>
@@ -17,18 +25,37 @@ export const termsOf = (db: Db, kindergartenId: string): Promise<Term[]> =>
 export const termsOfPrincipal = (db: Db, userId: string): Promise<Term[]> =>
   selectInOrder(db)
     .innerJoin('memberships', 'memberships.kindergartenId', 'terms.kindergartenId')
-    .where(eb => eb.and({ userId, role: 'principal', status: 'active' }))
+    .where(eb => eb.and({ userId, status: 'active' }))
+    .where('role', 'in', MANAGERS)
     .execute();
 
-/** By its id, or by its present or a former name, ignoring case and spacing. */
-export const findTerm = (db: Db, kindergartenId: string, name: string): Promise<Term | undefined> =>
-  db
-    .selectFrom('termNames')
-    .innerJoin('terms', 'terms.id', 'termId')
-    .select(TERM_COLUMNS)
+/** Each name that a kindergarten's terms answer to, present or former, with its term. */
+export async function termNamesOf(
+  db: Db,
+  kindergartenId: string
+): Promise<{ key: string; term: Term }[]> {
+  const rows = await selectInOrder(db)
+    .innerJoin('termNames', 'termId', 'terms.id')
+    .select('nameKey')
     .where('termNames.kindergartenId', '=', kindergartenId)
-    .where(eb => eb.or([eb('nameKey', '=', nameKey(name)), eb('termId', '=', name)]))
-    .executeTakeFirst();
+    .execute();
+  return rows.map(({ nameKey: key, ...term }) => ({ key, term }));
+}
+
+/** By its id, or by its present or a former name, ignoring case, spacing and the kind of dash. */
+export async function findTerm(
+  db: Db,
+  kindergartenId: string,
+  name: string
+): Promise<Term | undefined> {
+  const names = await termNamesOf(db, kindergartenId);
+  const [exact, alike] = [nameKey(name), termKey(name)];
+  // Two stored terms may differ only in a dash, and each keeps answering to its own spelling.
+  return (
+    names.find(({ key, term }) => key === exact || term.id === name) ??
+    names.find(({ key }) => termKey(key) === alike)
+  )?.term;
+}
 
 /** Makes a term answer to its present name, as well as to any earlier ones. */
 export async function nameTerm(db: Db, { id, kindergartenId, name }: Term): Promise<void> {
@@ -61,4 +88,5 @@ export const findOrAddTerm = async (
     name,
     startsOn: todayAt(ctx, kindergartenId),
     endsOn: null,
+    assessmentsDueOn: null,
   });

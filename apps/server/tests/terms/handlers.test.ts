@@ -50,6 +50,39 @@ it('lets only one term have a name, however it is typed and however many ask at 
   });
 });
 
+it('takes hyphens and dashes in a name alike', async () => {
+  const { api, add, list, idOf } = await withTerms();
+  const [{ id }] = await list();
+  expect([await idOf('2026-27 term 2'), await idOf('2026 — 27 Term 2')]).toEqual([id, id]);
+  expect(await statusOf(add('2026-27 Term 2'))).toBe(409);
+  expect((await api.updateTerm({ id, name: '2026-27 Term 2' })).name).toBe('2026-27 Term 2');
+});
+
+it('keeps apart two stored terms whose names differ only in a dash', async () => {
+  const { api, add, list, idOf, backend } = await withTerms();
+  const [first] = await list();
+  const { id } = await add('Twin');
+  await backend.services.database.write(async db => {
+    await db.updateTable('terms').set({ name: '2026-27 Term 2' }).where('id', '=', id).execute();
+    await db
+      .updateTable('termNames')
+      .set({ nameKey: '2026-27term2' })
+      .where('termId', '=', id)
+      .execute();
+  });
+  await api.updateTerm({ id, name: '2026-27 Term 2', endsOn: '2027-12-20' });
+  expect([await idOf('2026–27 Term 2'), await idOf('2026-27 Term 2')]).toEqual([first.id, id]);
+});
+
+it('holds a day by which assessments are due, which is not before the term', async () => {
+  const { api, add } = await withTerms();
+  const { id } = await add('Fall');
+  expect(await statusOf(api.updateTerm({ id, assessmentsDueOn: '2027-08-31' }))).toBe(400);
+  await api.updateTerm({ id, assessmentsDueOn: '2027-12-10' });
+  expect((await api.updateTerm({ id, name: 'Autumn' })).assessmentsDueOn).toBe('2027-12-10');
+  expect((await api.updateTerm({ id, assessmentsDueOn: null })).assessmentsDueOn).toBeNull();
+});
+
 it('finds a term by a former name until another term takes it', async () => {
   const { api, add, idOf } = await withTerms();
   const { id } = await add('Fall');

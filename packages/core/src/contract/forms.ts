@@ -27,8 +27,23 @@ import { about } from './operation';
 export const templateKindField = z.enum(['inspection', 'selfcheck']);
 export type TemplateKind = z.infer<typeof templateKindField>;
 
-const indicatorSchema = z.object({ id: str, text: str, guidance: str.optional() });
-const qualityItemSchema = indicatorSchema.extend({ maxScore: num });
+export const visitEveryField = z.enum(['month', 'term']);
+export type VisitEvery = z.infer<typeof visitEveryField>;
+
+const lineSchema = z.object({
+  id: str,
+  text: str,
+  guidance: str.optional(),
+  /** The middle level of a form that has three: a heading between the group and this line. */
+  subgroup: str.optional(),
+});
+const indicatorSchema = lineSchema.extend({
+  /** What the scores 1 to 5 look like for this indicator. */
+  levels: strings.optional(),
+  /** An idea for the family to try. */
+  atHome: str.optional(),
+});
+const qualityItemSchema = lineSchema.extend({ maxScore: num, critical: z.boolean().optional() });
 const domainSchema = z.object({ id: str, name: str, indicators: z.array(indicatorSchema) });
 const dimensionSchema = z.object({ id: str, name: str, items: z.array(qualityItemSchema) });
 export type Indicator = z.infer<typeof indicatorSchema>;
@@ -56,6 +71,10 @@ export type Framework = z.infer<typeof frameworkSchema>;
 export const qualityTemplateSchema = formSchema.extend({
   kind: templateKindField,
   dimensions: z.array(dimensionSchema),
+  /** The areas that it is for. With none, it is for the classes. The same in every version. */
+  areaIds: strings.default([]),
+  /** How often each of its places should be visited. The same in every version. */
+  visitEvery: visitEveryField.nullable().default(null),
 });
 export type QualityTemplate = z.infer<typeof qualityTemplateSchema>;
 
@@ -65,15 +84,26 @@ export const formRules = {
   description: noteField,
   text: requiredText(LIMITS.note),
   guidance: noteField,
+  subgroup: noteField,
+  level: requiredText(LIMITS.note),
+  atHome: noteField,
   maxScore: wholeNumber(1, LIMITS.maxScore),
 };
 
-const indicatorInput = z.object({
+const lineInput = z.object({
   id: idField.optional(),
   text: formRules.text,
   guidance: formRules.guidance.nullish(),
+  subgroup: formRules.subgroup.nullish(),
 });
-const qualityItemInput = indicatorInput.extend({ maxScore: formRules.maxScore });
+const indicatorInput = lineInput.extend({
+  levels: z.array(formRules.level).length(5, 'Describe all five levels').nullish(),
+  atHome: formRules.atHome.nullish(),
+});
+const qualityItemInput = lineInput.extend({
+  maxScore: formRules.maxScore,
+  critical: z.boolean().nullish(),
+});
 const groupInput = z.object({ id: idField.optional(), name: formRules.name });
 
 const atLeastOne = <S extends z.ZodType>(item: S, max: number, what: string): z.ZodArray<S> =>
@@ -121,7 +151,12 @@ const frameworkFields = formFields.extend({
   levels: z.array(formRules.name).length(5, 'Name all five levels').optional(),
   domains: domainsInput,
 });
-const templateFields = formFields.extend({ kind: templateKindField, dimensions: dimensionsInput });
+const templateFields = formFields.extend({
+  kind: templateKindField,
+  dimensions: dimensionsInput,
+  areaIds: listOf(idField, LIMITS.page, 'areas').optional(),
+  visitEvery: visitEveryField.nullish(),
+});
 
 const created = { id: newIdField, kindergartenId: idField };
 const updated = {
@@ -134,7 +169,7 @@ const listed = kindergartenPage.extend({ archived: z.boolean().optional() });
 const versioned = byId.extend({ version: versionField.optional() });
 const exported = versioned.extend({ format: sheetFormatField });
 const imported = z.object({ file: fileField });
-const importLimit = { uploadBytes: LIMITS.importBytes };
+const importLimit = { uploadBytes: LIMITS.importBytes, outdates: [] };
 
 const { get, patch, post } = about({ shows: ['forms'], outdates: ['forms'] });
 

@@ -20,10 +20,17 @@ export const termSchema = z.object({
   name: str,
   startsOn: str,
   endsOn: maybeStr,
+  /** The day by which the term's assessments are due. */
+  assessmentsDueOn: maybeStr.default(null),
 });
 export type Term = z.infer<typeof termSchema>;
 
-const termFields = z.object({ name: nameField, startsOn: dateField, endsOn: dateField.nullish() });
+const termFields = z.object({
+  name: nameField,
+  startsOn: dateField,
+  endsOn: dateField.nullish(),
+  assessmentsDueOn: dateField.nullish(),
+});
 
 const { get, patch, post, remove } = about({
   shows: ['terms', 'assessments'],

@@ -1,10 +1,10 @@
-import type { Dimension, Domain, Indicator } from '../contract/forms';
+import type { Dimension, Domain, Indicator, QualityItem } from '../contract/forms';
 
 /** Frameworks and quality templates are the same kind of thing: groups of items to score. */
 export type FormKind = 'framework' | 'template';
 
 /** An indicator, or with `maxScore` a template's item. */
-export type FormItem = Indicator & { maxScore?: number };
+export type FormItem = Indicator & Partial<QualityItem>;
 
 /** A domain or a dimension. */
 export interface FormGroup {
@@ -26,7 +26,7 @@ export const FORM_COLUMNS: Record<FormKind, string[]> = {
 };
 
 export const DEFAULT_LEVELS = [
-  'Not seen yet',
+  'Just beginning',
   'With much help',
   'With a little help',
   'Mostly alone',

@@ -1,4 +1,4 @@
-import type { Framework, QualityTemplate, TemplateKind } from '@sprout/core';
+import type { Framework, QualityTemplate, TemplateKind, VisitEvery } from '@sprout/core';
 
 import type { Flag } from '../database';
 import type { Json } from './common';
@@ -18,6 +18,8 @@ export interface FormTables {
     name: string;
     version: number;
     archived: Flag;
+    areaIds: Json<string[]>;
+    visitEvery: VisitEvery | null;
     createdBy: string;
     seq: number;
   };
@@ -33,6 +35,7 @@ export interface FormTables {
     name: string;
     startsOn: string;
     endsOn: string | null;
+    assessmentsDueOn: string | null;
     createdBy: string;
     seq: number;
   };
