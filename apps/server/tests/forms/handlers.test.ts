@@ -44,6 +44,11 @@ describe('a new kindergarten', () => {
     }
     const indicators = items.flatMap(({ domains }) => domains.flatMap(domain => domain.indicators));
     expect(new Set(indicators.map(indicator => indicator.id)).size).toBe(60);
+    for (const { levels, atHome } of indicators) {
+      expect(new Set(levels).size).toBe(5);
+      expect(levels[0]).not.toMatch(/^not? /i);
+      expect(atHome).toBeTruthy();
+    }
   });
 
   it('has an inspection, its matching self-check and a weekly check, all fit to be copied', async () => {
@@ -54,6 +59,12 @@ describe('a new kindergarten', () => {
       ['selfcheck', 30],
       ['selfcheck', 10],
     ]);
+    expect(
+      items.map(
+        ({ dimensions }) =>
+          dimensions.flatMap(each => each.items).filter(each => each.critical).length
+      )
+    ).toEqual([5, 5, 3]);
     expect(items[1].dimensions).toEqual(items[0].dimensions);
     for (const starter of items) {
       const copy = await principal.api.createQualityTemplate({ ...starter, id: undefined });
@@ -63,6 +74,24 @@ describe('a new kindergarten', () => {
 });
 
 describe('versions', () => {
+  it('holds how often to visit outside them, and a critical mark inside', async () => {
+    const { api, template } = await withTemplate();
+    const { id, dimensions } = template;
+    expect(await api.updateQualityTemplate({ id, visitEvery: 'month' })).toEqual({
+      ...template,
+      visitEvery: 'month',
+    });
+    dimensions[0].items[0].critical = true;
+    expect(await api.updateQualityTemplate({ id, dimensions })).toMatchObject({
+      version: 2,
+      dimensions,
+      visitEvery: 'month',
+    });
+    const first = await api.getQualityTemplate({ id, version: 1 });
+    expect([first.visitEvery, first.dimensions[0].items[0].critical]).toEqual(['month', undefined]);
+    expect((await api.updateQualityTemplate({ id, visitEvery: null })).visitEvery).toBeNull();
+  });
+
   it('keeps every version readable, and every id that was sent back', async () => {
     const { api, create } = await withTemplate();
     const edit = fc.record(

@@ -10,6 +10,7 @@ export const classroomVisit = [
         guidance:
           'Watch a move between rooms. Ask how many children are present and compare with the register.',
         maxScore: 5,
+        critical: true,
       },
       {
         id: 'safety-exits',
@@ -17,6 +18,7 @@ export const classroomVisit = [
         guidance:
           'Walk both routes to the assembly point. Doors open easily for adults, and nothing is stored in the way.',
         maxScore: 5,
+        critical: true,
       },
       {
         id: 'safety-hazards',
@@ -24,6 +26,7 @@ export const classroomVisit = [
         guidance:
           'Check at a child’s height, including staff bags, hot drinks and the space under the sink.',
         maxScore: 5,
+        critical: true,
       },
       {
         id: 'safety-hands',
@@ -37,6 +40,7 @@ export const classroomVisit = [
         guidance:
           'Ask any adult in the room who has an allergy, what they would do and where the medicine is.',
         maxScore: 5,
+        critical: true,
       },
       {
         id: 'safety-handover',
@@ -44,6 +48,7 @@ export const classroomVisit = [
         guidance:
           'Look at today’s sign-in record. Ask what happens when somebody new comes to collect a child.',
         maxScore: 5,
+        critical: true,
       },
     ],
   },

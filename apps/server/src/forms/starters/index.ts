@@ -10,7 +10,6 @@ const FRAMEWORK_NOTE =
   'A starting point for noticing how a child is growing, not a validated or diagnostic test. Children develop at their own pace.';
 const VISIT_SCALE =
   'Score 0 if it is absent, 3 if it is mostly in place and 5 if it holds for every child all day.';
-const TEMPLATE_NOTE = 'A starting point to adapt to your local rules, not a validated instrument.';
 
 export const starterFrameworks: Pick<Framework, 'name' | 'description' | 'ageBand' | 'domains'>[] =
   [
@@ -25,19 +24,19 @@ export const starterTemplates: Pick<
 >[] = [
   {
     name: 'Classroom visit',
-    description: `${VISIT_SCALE} ${TEMPLATE_NOTE}`,
+    description: VISIT_SCALE,
     kind: 'inspection',
     dimensions: classroomVisit,
   },
   {
     name: 'Classroom self-check',
-    description: `Look at your own class as a visitor would. ${VISIT_SCALE} ${TEMPLATE_NOTE}`,
+    description: `Look at your own class as a visitor would. ${VISIT_SCALE}`,
     kind: 'selfcheck',
     dimensions: classroomVisit,
   },
   {
     name: 'Weekly safety check',
-    description: `Score 1 if it is in order and 0 if it needs fixing. ${TEMPLATE_NOTE}`,
+    description: 'Answer Yes if it is in order, and No if it needs fixing.',
     kind: 'selfcheck',
     dimensions: weeklySafety,
   },

@@ -1,4 +1,4 @@
-/** Checks that either pass or fail, so each is scored out of 1. */
+/** Checks that either pass or fail, so each is answered No or Yes. */
 export const weeklySafety = [
   {
     id: 'indoors',
@@ -10,12 +10,14 @@ export const weeklySafety = [
         guidance:
           'Walk each route. Check that the evacuation plan and the register are by the door.',
         maxScore: 1,
+        critical: true,
       },
       {
         id: 'weekly-indoors-locked',
         text: 'Medicines, cleaners and sharp tools are locked away',
         guidance: 'Try each lock, and look under the sinks.',
         maxScore: 1,
+        critical: true,
       },
       {
         id: 'weekly-indoors-fittings',
@@ -41,6 +43,7 @@ export const weeklySafety = [
         text: 'Gates and fences are secure',
         guidance: 'Each gate closes and latches by itself, and no gap lets a child through.',
         maxScore: 1,
+        critical: true,
       },
       {
         id: 'weekly-outdoors-equipment',
