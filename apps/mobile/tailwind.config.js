@@ -1,6 +1,7 @@
 const defaultTheme = require('tailwindcss/defaultTheme');
 
 const palette = require('./src/config/palette.json');
+const widths = require('./src/config/widths.json');
 
 const mapEntries = (object, map) => Object.fromEntries(Object.entries(object).map(map));
 const variables = colors => mapEntries(colors, ([name, value]) => [`--${name}`, value]);
@@ -40,7 +41,7 @@ module.exports = {
       },
       borderRadius: { lg: '8px', xl: '12px', '2xl': '20px' },
       borderWidth: { field: '1.5px' },
-      maxWidth: { form: '420px', page: '680px', wide: '1080px' },
+      maxWidth: { form: `${widths.form}px`, page: `${widths.page}px`, wide: `${widths.wide}px` },
     },
   },
   plugins: [

@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import type { Clash } from './rules/edits';
+
 export interface ErrorDetails {
   /** A message per bad input, keyed by its path, such as `name` or `scores.0.value`. */
   fields?: Record<string, string>;
@@ -8,6 +10,8 @@ export interface ErrorDetails {
   /** The bad lines of an imported file, and what is wrong on each. */
   lines?: number[];
   problems?: { line: number; message: string }[];
+  /** The fields of an edit that somebody else has changed, with their values. */
+  clashes?: Clash[];
   retryAfterSeconds?: number;
 }
 

@@ -21,6 +21,7 @@ export * from './rights';
 export * from './rules/article';
 export * from './rules/calendar';
 export * from './rules/deletion';
+export * from './rules/edits';
 export * from './rules/entries';
 export * from './rules/figures';
 export * from './rules/forms';

@@ -10,9 +10,12 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { isFinal } from '@/services/api/errors';
 import type { Outcome } from '@/utils/announce';
 import { failureText } from '@/utils/failure';
 import { ApiError } from '@sprout/core';
+
+import { useOpenSave } from './useOpenSave';
 
 export interface SubmitForm<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
@@ -36,8 +39,11 @@ export const useSubmitForm = <Input extends FieldValues, Output extends FieldVal
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const [failure, setFailure] = useState<string>();
   const { isSubmitting, isDirty } = form.formState;
+  const [unanswered, setUnanswered] = useState(false);
+  useOpenSave(unanswered || isSubmitting);
 
   const show = (error: unknown) => {
+    if (error instanceof ApiError && !isFinal(error)) setUnanswered(true);
     const fields = Object.entries((error instanceof ApiError && error.details?.fields) || {});
     const own = fields.filter(([path]) => get(form.getValues(), path) !== undefined);
     for (const [path, message] of own) form.setError(path as FieldPath<Input>, { message });
@@ -50,8 +56,9 @@ export const useSubmitForm = <Input extends FieldValues, Output extends FieldVal
     setFailure(undefined);
     await form.handleSubmit(async values => {
       const outcome = await save(values).catch((error: unknown) => ({ ok: false, error }));
-      if (outcome && 'error' in outcome) show(outcome.error);
-      else onSaved?.(values);
+      if (outcome && 'error' in outcome) return show(outcome.error);
+      setUnanswered(false);
+      onSaved?.(values);
     })();
   };
 

@@ -5,12 +5,16 @@ interface Question {
   message?: string;
   /** Names the deed, such as "Delete"; never "OK". */
   confirmLabel: string;
+  /** A second deed, for `choose`. */
+  otherLabel?: string;
   cancelLabel?: string;
   danger?: boolean;
 }
 
+type Choice = 'confirm' | 'other' | 'cancel';
+
 export interface OpenQuestion extends Question {
-  answer: (confirmed: boolean) => void;
+  answer: (choice: Choice) => void;
 }
 
 export interface ToastMessage {
@@ -23,9 +27,16 @@ interface OverlayState {
   hosts: string[];
   question: OpenQuestion | null;
   toast: ToastMessage | null;
+  /** Open forms whose last save has had no answer. */
+  openSaves: number;
 }
 
-export const useOverlays = create<OverlayState>(() => ({ hosts: [], question: null, toast: null }));
+export const useOverlays = create<OverlayState>(() => ({
+  hosts: [],
+  question: null,
+  toast: null,
+  openSaves: 0,
+}));
 
 export const addOverlayHost = (id: string): (() => void) => {
   useOverlays.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
@@ -33,20 +44,26 @@ export const addOverlayHost = (id: string): (() => void) => {
 };
 
 /** Asks in the app's own dialog. A question that is still open counts as cancelled. */
-export const confirm = (question: Question): Promise<boolean> =>
+export const choose = (question: Question): Promise<Choice> =>
   new Promise(resolve => {
-    useOverlays.getState().question?.answer(false);
-    const answer = (confirmed: boolean) => {
+    useOverlays.getState().question?.answer('cancel');
+    const answer = (choice: Choice) => {
       useOverlays.setState({ question: null });
-      resolve(confirmed);
+      resolve(choice);
     };
     useOverlays.setState({ question: { ...question, answer } });
   });
 
+export const confirm = async (question: Question): Promise<boolean> =>
+  (await choose(question)) === 'confirm';
+
 export const confirmDiscard = (): Promise<boolean> =>
   confirm({
     title: 'Discard your changes?',
-    message: 'What you entered here has not been saved.',
+    message:
+      useOverlays.getState().openSaves > 0
+        ? 'Your last save has had no answer, so it may have gone through. Look before you enter it again.'
+        : 'What you entered here has not been saved.',
     confirmLabel: 'Discard',
     cancelLabel: 'Keep editing',
     danger: true,
@@ -57,7 +74,7 @@ export const toast = (text: string, kind: ToastMessage['kind'] = 'done'): void =
 
 /** For when the user or role changes: what was being asked or told was the last one's. */
 export const dismissOverlays = (): void => {
-  useOverlays.getState().question?.answer(false);
+  useOverlays.getState().question?.answer('cancel');
   hideToast();
 };
 

@@ -31,7 +31,7 @@ export type WriteHandler<N extends OperationName, Subject, Prepared> = {
   prepare?(ctx: Context, input: ParsedInputOf<N>): Promise<Prepared>;
   /** Undoes `prepare` when the write turns out to be refused, or a repeat. */
   discard?(ctx: Context, prepared: Prepared): Promise<void>;
-  /** Checks access and nothing else. It runs in the transaction, on a repeat too. */
+  /** Checks access, and may lock what it opens. It runs in the transaction, on a repeat too. */
   allow(ctx: Context, input: ParsedInputOf<N>): Awaitable<Subject>;
   /** An error that is returned, not thrown, is the answer once the transaction has committed. */
   run(

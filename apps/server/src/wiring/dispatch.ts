@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   ApiError,
   idField,
+  mergeEdit,
   operations,
   parseInput,
   pathFields,
@@ -15,6 +16,7 @@ import {
 import { handlers } from './handlers';
 import { locate, type Caller, type RecordKind } from '../access';
 import { authenticate, type Credentials } from '../accounts/sessions';
+import { lock } from '../db/database';
 import { transact, type Context, type Services, type WriteContext } from '../kernel/context';
 import type { Receipt } from '../kernel/handler';
 import {
@@ -73,12 +75,27 @@ async function answerRepeat(
   }
 }
 
+/** An edit that names what it replaces keeps whatever others have changed since. */
+async function withOthersChanges(ctx: Context, name: OperationName, input: Input): Promise<Input> {
+  const { was, ...edit } = input;
+  const record = await answerAgain(ctx, handlerOf(name), { id: String(edit.id), conflicts: [] });
+  const { merged, clashes } = mergeEdit(record as Input, edit, was as Input);
+  if (clashes.length > 0)
+    throw new ApiError('wrong_state', 'Somebody else has changed this in the meantime', {
+      clashes,
+    });
+  // A merged list can pass its limit.
+  return parseInput<Operation['input']>(operations[name].input, merged);
+}
+
 async function applyOnce(
   ctx: WriteContext,
-  handler: LooseHandler,
+  name: OperationName,
   input: Input,
   prepared: unknown
 ): Promise<unknown> {
+  const handler = handlerOf(name);
+  if (input.was) await lock(ctx.db, String(input.id));
   const subject = await handler.allow(ctx, input);
   if (handler.creates && typeof input.id === 'string') {
     const stored = await locate(ctx.db, handler.creates, input.id);
@@ -88,29 +105,31 @@ async function applyOnce(
       return answerAgain(ctx, handler, { id: input.id, conflicts: [] });
     }
   }
-  return handler.run(ctx, input, subject, prepared);
+  const merged = input.was ? await withOthersChanges(ctx, name, input) : input;
+  return handler.run(ctx, merged, subject, prepared);
 }
 
 async function runWrite(
   ctx: Context,
-  handler: LooseHandler,
+  name: OperationName,
   input: Input,
   keyed: KeyedRequest | undefined
 ): Promise<unknown> {
+  const handler = handlerOf(name);
   const early = keyed && handler.prepare && (await findReceipt(ctx, keyed));
   if (early) return answerRepeat(ctx, handler, input, early);
   const prepared = await handler.prepare?.(ctx, input);
   const discard = async (): Promise<void> => handler.discard?.(ctx, prepared);
 
   const output = await transact(ctx, async inside => {
-    if (!keyed) return applyOnce(inside, handler, input, prepared);
+    if (!keyed) return applyOnce(inside, name, input, prepared);
     const receipt = await claimKey(inside, keyed);
     if (receipt) {
       inside.afterCommit.push(discard);
       return answerRepeat(inside, handler, input, receipt);
     }
 
-    const result = await applyOnce(inside, handler, input, prepared);
+    const result = await applyOnce(inside, name, input, prepared);
     if (result instanceof ApiError) await releaseKey(inside, keyed);
     else {
       const { id, conflicts } = (result ?? {}) as { id?: string; conflicts?: ScoreConflict[] };
@@ -148,9 +167,9 @@ export async function dispatch(
   if (handler.kind === 'read') return runRead(ctx, handler, input);
 
   const key = operation.public ? undefined : request.idempotencyKey;
-  if (key === undefined) return runWrite(ctx, handler, input, undefined);
+  if (key === undefined) return runWrite(ctx, name, input, undefined);
   parseInput(keyHeader, { 'Idempotency-Key': key });
-  return runWrite(ctx, handler, input, {
+  return runWrite(ctx, name, input, {
     key,
     request: [name, ...pathFields(operation).map(field => input[field])].join(' '),
     recordId: typeof input.id === 'string' ? input.id : null,

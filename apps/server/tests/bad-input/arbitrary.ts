@@ -52,6 +52,11 @@ function inside(schema, field: string, real: RealValues): fc.Arbitrary<unknown> 
       return fc.array(inside(schema.items, field, real), { minLength, maxLength: minLength + 2 });
     }
     case 'object':
+      if (!schema.properties)
+        return fc.dictionary(
+          fc.constantFrom(...Object.keys(real), '__proto__'),
+          fc.constantFrom(...WRONG_TYPES)
+        );
       return fc.record(
         Object.fromEntries(
           Object.entries(schema.properties).map(([key, each]) => [key, inside(each, key, real)])

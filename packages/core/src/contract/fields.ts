@@ -76,6 +76,9 @@ export const fileField = z.custom<FileData | FileAddress>(
 
 export const byId = z.object({ id: idField });
 
+/** Lets a PATCH name the values that it replaces. The dispatcher merges it, or refuses a clash. */
+export const wasField = { was: z.record(z.string(), z.unknown()).optional() };
+
 export const pageFields = {
   limit: wholeNumber(1, LIMITS.page).default(LIMITS.defaultPage),
   cursor: textUpTo(2000).optional(),

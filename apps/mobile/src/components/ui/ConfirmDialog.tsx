@@ -12,9 +12,9 @@ interface ConfirmDialogProps {
 }
 
 export const ConfirmDialog = ({
-  question: { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer },
+  question: { title, message, confirmLabel, otherLabel, cancelLabel = 'Cancel', danger, answer },
 }: ConfirmDialogProps) => (
-  <DialogLayer label={title} onDismiss={() => answer(false)}>
+  <DialogLayer label={title} onDismiss={() => answer('cancel')}>
     <View className="flex-1 items-center justify-center bg-scrim px-5 py-16">
       <View className="w-full max-w-form shrink gap-5 rounded-2xl bg-card p-5">
         <ScrollView tabIndex={0} className="shrink grow-0" contentContainerClassName="gap-2">
@@ -24,13 +24,20 @@ export const ConfirmDialog = ({
           {!!message && <Text color="muted">{message}</Text>}
         </ScrollView>
         <ButtonRow>
-          <Button title={cancelLabel} variant="secondary" onPress={() => answer(false)} />
+          <Button
+            title={otherLabel ?? cancelLabel}
+            variant="secondary"
+            onPress={() => answer(otherLabel ? 'other' : 'cancel')}
+          />
           <Button
             title={confirmLabel}
             variant={danger ? 'danger' : 'primary'}
-            onPress={() => answer(true)}
+            onPress={() => answer('confirm')}
           />
         </ButtonRow>
+        {!!otherLabel && (
+          <Button title={cancelLabel} variant="secondary" onPress={() => answer('cancel')} />
+        )}
       </View>
     </View>
   </DialogLayer>
