@@ -17,6 +17,7 @@ module.exports = {
       transparent: 'transparent',
       ...mapEntries(palette.light, ([name]) => [name, `var(--${name})`]),
     },
+    screens: { lg: `${widths.laptop}px` },
     // Text is in rem and space in px: larger text must not also widen the margins.
     fontSize: {
       tiny: ['0.75rem', '1rem'],

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useWidths } from '@/hooks/useWidths';
 import type { Role } from '@sprout/core';
 
 import { RouteScreen } from './RouteScreen';
@@ -13,12 +14,18 @@ interface RoleTabsProps {
   role: Role;
 }
 
-export const RoleTabs = ({ role }: RoleTabsProps) => (
-  <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-    {tabsOf(role).map(name => (
-      <Tab.Screen key={name} name={name}>
-        {props => <RouteScreen {...props} role={role} />}
-      </Tab.Screen>
-    ))}
-  </Tab.Navigator>
-);
+export const RoleTabs = ({ role }: RoleTabsProps) => {
+  const tabBarPosition = useWidths().laptop ? 'left' : 'bottom';
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{ headerShown: false, tabBarPosition }}
+    >
+      {tabsOf(role).map(name => (
+        <Tab.Screen key={name} name={name}>
+          {props => <RouteScreen {...props} role={role} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+};

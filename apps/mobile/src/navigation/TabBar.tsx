@@ -1,44 +1,50 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Text } from '@/components/ui';
+import WIDTHS from '@/config/widths.json';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useWidths } from '@/hooks/useWidths';
+import { useMembership } from '@/store/session';
 
-import { TAB_ICONS } from './tabs';
+import { TabButton } from './TabButton';
 import type { TabName } from './types';
 
-export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => (
-  <View
-    role="navigation"
-    className="border-t border-line bg-card"
-    style={{ paddingBottom: insets.bottom }}
-  >
-    <View role="tablist" className="w-full max-w-page flex-row self-center">
-      {state.routes.map((route, index) => {
-        const active = index === state.index;
-        const icons = TAB_ICONS[route.name as TabName];
-        const color = active ? 'action' : 'muted';
-        return (
-          <Pressable
+const POLL_MS = 60_000;
+
+/** Along the bottom of a phone, and down the side of a laptop. */
+export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
+  const { laptop } = useWidths();
+  const { kindergartenId } = useMembership();
+  const unread = useApiQuery(
+    'getHome',
+    { kindergartenId },
+    { pollMs: POLL_MS, select: home => home.unreadMessages }
+  );
+
+  return (
+    <View
+      role="navigation"
+      className={`border-line bg-card ${laptop ? 'border-r' : 'border-t'}`}
+      style={
+        laptop ? { width: WIDTHS.rail, paddingTop: insets.top } : { paddingBottom: insets.bottom }
+      }
+    >
+      <View
+        role="tablist"
+        aria-orientation={laptop ? 'vertical' : 'horizontal'}
+        className={laptop ? 'gap-1 p-3' : 'w-full max-w-page flex-row self-center'}
+      >
+        {state.routes.map((route, index) => (
+          <TabButton
             key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={active}
+            name={route.name as TabName}
+            active={index === state.index}
+            inRail={laptop}
+            unread={(route.name === 'Messages' && unread.data) || 0}
             onPress={() => navigation.navigate(route.name, route.params)}
-            className="min-h-14 flex-1 items-center justify-center gap-0.5 active:opacity-60"
-          >
-            <Icon name={active ? icons.active : icons.idle} size={24} color={color} />
-            {/* Five labels share the width, so they keep their size, as the platforms' own do. */}
-            <Text
-              variant={active ? 'label' : 'caption'}
-              color={color}
-              allowFontScaling={false}
-              style={{ fontSize: 11, lineHeight: 14 }}
-            >
-              {route.name}
-            </Text>
-          </Pressable>
-        );
-      })}
+          />
+        ))}
+      </View>
     </View>
-  </View>
-);
+  );
+};

@@ -35,12 +35,12 @@ export const Sheet = ({ visible, title, onClose, dirty = false, footer, children
     <Layer label={title} onDismiss={close}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <View
-          className="flex-1 items-center justify-end bg-scrim md:justify-center"
+          className="flex-1 items-center justify-end bg-scrim lg:justify-center"
           style={{ paddingTop: insets.top + 24 }}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={close} className="absolute inset-0" />
           <View
-            className="w-full max-w-[560px] shrink rounded-t-2xl bg-page md:mb-6 md:rounded-b-2xl"
+            className="w-full max-w-[560px] shrink rounded-t-2xl bg-page lg:mb-6 lg:rounded-b-2xl"
             style={{ paddingBottom: insets.bottom }}
           >
             <LayerHeading title={title} onClose={close} />
