@@ -18,7 +18,9 @@ async function copyFromPostgres(source: Db, snapshot: Database): Promise<void> {
   await migrate(snapshot, await storedVersion(source));
   await snapshot.write(async db => {
     await sql`pragma defer_foreign_keys = on`.execute(db);
-    const tables = (await db.introspection.getTables()).map(table => table.name);
+    const tables = (await db.introspection.getTables())
+      .filter(table => !table.isView)
+      .map(table => table.name);
     await copyRows(
       source,
       db,
