@@ -9,6 +9,8 @@ export interface Database {
   reader: Db;
   /** Runs `work` as one transaction, and resolves once that is on disk. `work` awaits only queries. */
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Clears what has been deleted out of the database's own files. Call it after the commit. */
+  scrub(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -25,7 +25,9 @@ function connect(file: string): Sqlite.Database {
   handle.pragma('foreign_keys = ON');
   // The system caches the file too, and any commit empties the reading connection's cache.
   handle.pragma('cache_size = -4000');
-  // Or a savepoint's undo log would spill into a file in the system's temporary folder.
+  // Deleted content is overwritten with zeros.
+  handle.pragma('secure_delete = ON');
+  // No record is ever written to the system's temporary folder.
   handle.pragma('temp_store = MEMORY');
   // As in PostgreSQL.
   handle.pragma('case_sensitive_like = ON');
@@ -154,6 +156,10 @@ export function openSqlite(file: string): Database {
         waiting.push({ work, resolve: result => resolve(result as T), reject });
         draining ??= drain();
       }),
+    async scrub() {
+      while (draining) await draining;
+      writeHandle.pragma('wal_checkpoint(TRUNCATE)');
+    },
     async close() {
       await draining;
       readHandle.close();

@@ -23,7 +23,7 @@ function queryReader(
   const typed = Object.entries(inputJsonSchema(operation).properties ?? {})
     .filter(
       ([, schema]) =>
-        typeof schema === 'object' && (schema.type === 'integer' || schema.type === 'boolean')
+        typeof schema === 'object' && ['integer', 'number', 'boolean'].includes(String(schema.type))
     )
     .map(([field]) => field);
   return query => {

@@ -19,6 +19,7 @@ import { inputReader, readFile } from './request-input';
 import { authenticate, signInFirst } from '../accounts/sessions';
 import { Serialised } from '../db/serialised';
 import type { Services } from '../kernel/context';
+import { gathered } from '../files/streamed-file';
 import { dispatch, type CallRequest } from '../wiring/dispatch';
 
 const callRequestOf = ({ headers, ip }: FastifyRequest): CallRequest => ({
@@ -74,7 +75,7 @@ export function addOperationRoutes(app: FastifyInstance, services: Services): vo
         const input = operation.uploadBytes
           ? await readUpload(request, operation.uploadBytes)
           : readInput(request);
-        const output = await dispatch(services, name, input, callRequestOf(request));
+        const output = await dispatch(services, name, input, callRequestOf(request)).then(gathered);
         if (output === undefined) return reply.status(204).send();
         if (output instanceof Serialised) return sendSerialised(reply, output);
         return operation.output === download ? sendFile(reply, output as FileData) : output;

@@ -10,6 +10,12 @@ import type { Clock, Services } from '../kernel/context';
 
 export const UPLOADS_FOLDER = 'uploads';
 
+const USUAL_POLICY = {
+  openToNewKindergartens: true,
+  privacyUrl: null,
+  reserveBytes: 500 * 1024 * 1024,
+};
+
 interface ServiceParts {
   database: Database;
   files: FileStore;
@@ -29,7 +35,8 @@ export async function startServices(parts: ServiceParts): Promise<Services> {
     await close();
     throw error;
   }
-  return { ...parts, close };
+  const services = { policy: USUAL_POLICY, ...parts, close };
+  return services;
 }
 
 export interface ServiceSettings {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
@@ -16,6 +17,7 @@ import type { Database } from '../../src/db/database';
 import { openSqlite } from '../../src/db/sqlite';
 import type { FileStore } from '../../src/files/file-store';
 import { inlineJobs } from '../../src/files/jobs';
+import { gathered } from '../../src/files/streamed-file';
 import { dispatch } from '../../src/wiring/dispatch';
 import { startServices } from '../../src/wiring/services';
 
@@ -35,6 +37,11 @@ export function memoryFileStore(): FileStore & { ids(): string[] } {
   return {
     put: async (id, bytes) => void files.set(id, bytes),
     get: async id => files.get(id)!,
+    read: async id =>
+      files.has(id)
+        ? { size: files.get(id)!.length, content: Readable.from([files.get(id)]) }
+        : undefined,
+    source: id => files.get(id) ?? `lost/${id}`,
     remove: async ids => ids.forEach(id => files.delete(id)),
     ids: () => [...files.keys()],
   };
@@ -107,7 +114,7 @@ export async function createBackend({
         idempotencyKey,
       });
       if (failure) throw failure;
-      if (answer === undefined || output === download) return answer;
+      if (answer === undefined || output === download) return gathered(answer);
       // As the app's client does, so that every test also holds the server to its contract.
       return output.parse(overTheWire(answer));
     });

@@ -1,11 +1,14 @@
-import { GAP, ink, page } from './look';
+import { GAP, ink, page, textStyles } from './look';
 import type { PdfWriter } from './writer';
+import { inBatches } from '../../db/batches';
+import type { FileSource } from '../file-store';
 
 /** 216 dots to the inch: sharp on paper, at a small part of a stored photo's size. */
 const PIXELS_PER_POINT = 3;
 
-async function shrink(photo: Uint8Array, width: number, height: number): Promise<Buffer> {
-  const { default: sharp } = await import('sharp');
+/** Nothing, if the photo's file is lost or damaged. */
+async function shrink(photo: FileSource, width: number, height: number): Promise<Buffer | null> {
+  const { default: sharp } = await import('../sharp');
   return sharp(photo)
     .resize(Math.round(width * PIXELS_PER_POINT), Math.round(height * PIXELS_PER_POINT), {
       fit: 'inside',
@@ -13,25 +16,29 @@ async function shrink(photo: Uint8Array, width: number, height: number): Promise
     })
     .flatten({ background: ink.paper })
     .jpeg({ quality: 75 })
-    .toBuffer();
+    .toBuffer()
+    .catch(() => null);
 }
 
-/** Stored photos in rows, each whole and at its own proportions. */
-export async function drawPhotos(pdf: PdfWriter, photos: Uint8Array[], perRow = 4): Promise<void> {
+/** Stored photos in rows, each whole and at its own proportions. A lost one is marked as missing. */
+export async function drawPhotos(pdf: PdfWriter, photos: FileSource[], perRow = 4): Promise<void> {
   const width = (page.width - GAP * (perRow - 1)) / perRow;
   const height = width * 0.75;
-  for (let start = 0; start < photos.length; start += perRow) {
-    const row = await Promise.all(
-      photos.slice(start, start + perRow).map(photo => shrink(photo, width, height))
-    );
+  for (const row of inBatches(photos, perRow)) {
     pdf.keep(height);
-    row.forEach((photo, index) => {
+    for (const [index, source] of row.entries()) {
+      const photo = await shrink(source, width, height);
       const x = page.left + index * (width + GAP);
       pdf.doc.save().roundedRect(x, pdf.y, width, height, 6).clip();
       pdf.doc.rect(x, pdf.y, width, height).fill(ink.panel);
-      pdf.doc.image(photo, x, pdf.y, { fit: [width, height], align: 'center', valign: 'center' });
+      if (photo)
+        pdf.doc.image(photo, x, pdf.y, { fit: [width, height], align: 'center', valign: 'center' });
+      else {
+        const middle = { x, y: pdf.y + height / 2 - 6, width };
+        pdf.textAt('Photo missing', middle, { ...textStyles.small, align: 'center' });
+      }
       pdf.doc.restore();
-    });
+    }
     pdf.space(height + GAP);
   }
 }
