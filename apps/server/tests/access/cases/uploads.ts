@@ -2,6 +2,7 @@ import { PRINCIPAL, CLASS_STAFF, FAMILY, MEMBERS, photo, csv, type Cases } from 
 
 // prettier-ignore
 export const uploadsCases: Cases = {
+  getServerInfo: [['anyone', () => ({})]],
   createUpload: [[[...MEMBERS, 'foreignPrincipal'], csv]],
   getUpload: [
     [FAMILY, photo('observation')], [FAMILY, photo('message')], [MEMBERS, photo('resource')],
