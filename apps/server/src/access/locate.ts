@@ -32,7 +32,10 @@ const PLACEMENTS = {
   guardianships: withChild,
   forms: own,
   terms: own,
-  assessments: withChild,
+  assessments: {
+    columns: sql`${withChild.columns}, r."releasedAt"`,
+    joins: sql`${withChild.joins} left join reports r on r."assessmentId" = t.id`,
+  },
   reports: withChild,
   assignments: own,
   qualityRecords: own,
@@ -51,6 +54,7 @@ const PLACEMENTS = {
 export type RecordKind = keyof typeof PLACEMENTS;
 
 interface JoinedColumns {
+  assessments: Pick<Tables['reports'], 'releasedAt'>;
   children: { classArchived: Flag };
   memberships: { classIds: string | null };
   messages: Pick<Tables['threads'], 'childId' | 'teacherId' | 'guardianId'>;
