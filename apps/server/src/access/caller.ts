@@ -11,7 +11,7 @@ export interface Grant {
   /** For a parent, the children linked to them. */
   childIds: readonly string[];
   /** False for a family whose children have all left, or been unlinked. */
-  takesPart?: boolean;
+  takesPart: boolean;
 }
 
 /** Read from the database on every request, so that a removal takes effect at once. */
@@ -45,7 +45,7 @@ export function demand(caller: Caller, action: Action, scope: Scope): void {
 
 /** Whether what is meant for the whole kindergarten, such as its notices and resources, is for the caller. */
 export const takesPart = ({ grants }: Caller, { kindergartenId }: Scope): boolean =>
-  grants.some(grant => grant.kindergartenId === kindergartenId && grant.takesPart !== false);
+  grants.some(grant => grant.kindergartenId === kindergartenId && grant.takesPart);
 
 /** The part of a kindergarten in which the caller may do something. */
 export interface Reach {

@@ -1,49 +1,25 @@
-import { randomUUID } from 'node:crypto';
+import { badField, noAccess, notFound } from '@sprout/core';
 
-import { badField, noAccess, notFound, type Child } from '@sprout/core';
-
-import { lockRoster, refuseArchived, sortNameOf } from './guards';
+import {
+  hasNoGuardian,
+  insertChildren,
+  newChildRow,
+  presentChild,
+  refuseFutureBirth,
+} from './child-store';
+import { lockRoster, refuseArchived } from './guards';
 import { placeChildren } from './placement';
 import { can, demand, demandReach, locate, open, openIn, within, type Reach } from '../access';
 import { flag } from '../db/database';
 import { mapPage, precompiledPage } from '../db/paging';
-import type { Tables } from '../db/tables';
-import { todayAt, type Context } from '../kernel/context';
+import { sortNameOf } from '../db/sort-name';
 import { read, write } from '../kernel/handler';
 import { replaceAttachments } from '../uploads/attachments';
-
-export const presentChild = ({
-  id,
-  kindergartenId,
-  classId,
-  name,
-  birthDate,
-  sex,
-  photoUrl,
-  archived,
-}: Omit<Tables['children'], 'sortName' | 'createdBy'>): Child => ({
-  id,
-  kindergartenId,
-  classId,
-  name,
-  birthDate,
-  sex,
-  photoUrl,
-  archived: archived === 1,
-});
-
-function refuseFutureBirth(
-  ctx: Context,
-  kindergartenId: string,
-  birthDate: string | undefined
-): void {
-  if (birthDate && birthDate > todayAt(ctx, kindergartenId))
-    throw badField('birthDate', 'Must not be in the future');
-}
 
 type ChildFilter = Pick<Reach, keyof Reach> & {
   classId: string | undefined;
   archived: boolean | undefined;
+  withoutGuardian: boolean;
   ownChildIds: string[];
 };
 
@@ -55,6 +31,7 @@ const childrenPage = precompiledPage({ by: ['sortName', 'id'] }, (db, filter: Ch
     .select(['birthDate', 'sex', 'photoUrl', 'archived'])
     .where(classId ? 'classId' : 'kindergartenId', '=', classId ?? kindergartenId)
     .where(within(filter, 'classId', 'id'))
+    .$if(filter.withoutGuardian, query => query.where(hasNoGuardian))
     .where(eb => {
       const asked = eb('archived', '=', flag(archived ?? false));
       return archived === undefined && ownChildIds.length > 0
@@ -63,30 +40,16 @@ const childrenPage = precompiledPage({ by: ['sortName', 'id'] }, (db, filter: Ch
     });
 });
 
+export { presentChild };
+
 export const childHandlers = {
   ...write('createChild', {
     allow: (ctx, { classId }) => open(ctx, 'classes', classId, 'child.write'),
-    async run(ctx, { id = randomUUID(), photoUrl = null, ...fields }, schoolClass) {
-      const { kindergartenId } = schoolClass;
+    async run(ctx, child, schoolClass) {
       refuseArchived(schoolClass, 'class');
-      refuseFutureBirth(ctx, kindergartenId, fields.birthDate);
-      const row = {
-        id,
-        kindergartenId,
-        ...fields,
-        photoUrl,
-        sortName: sortNameOf(fields.name),
-        archived: flag(false),
-        createdBy: ctx.caller.userId,
-      };
-      await ctx.db.insertInto('children').values(row).execute();
-      await replaceAttachments(
-        ctx,
-        { kind: 'children', id, childId: id },
-        [],
-        [photoUrl],
-        'photoUrl'
-      );
+      refuseFutureBirth(ctx, schoolClass.kindergartenId, child.birthDate);
+      const row = newChildRow(ctx, schoolClass.kindergartenId, child);
+      await insertChildren(ctx, [row]);
       return presentChild(row);
     },
     creates: 'children',
@@ -114,11 +77,11 @@ export const childHandlers = {
       if (!own) throw noAccess();
       return reach;
     },
-    async run({ db, caller }, { classId, archived, ...page }, reach) {
+    async run({ db, caller }, { classId, archived, withoutGuardian = false, ...page }, reach) {
       const ownChildIds = caller.grants.flatMap(grant =>
         grant.kindergartenId === reach.kindergartenId ? grant.childIds : []
       );
-      const filter = { ...reach, classId, archived, ownChildIds };
+      const filter = { ...reach, classId, archived, withoutGuardian, ownChildIds };
       return mapPage(await childrenPage(db, filter, page), presentChild);
     },
   }),

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import type { SchoolClass } from '@sprout/core';
+import type { InputOf, SchoolClass } from '@sprout/core';
 
-import { sortNameOf } from './guards';
 import { demand, demandReach, open, openLocked, within } from '../access';
 import { flag, type Db, type Flag } from '../db/database';
 import { fetchPage, mapPage } from '../db/paging';
-import type { Context } from '../kernel/context';
+import { sortNameOf } from '../db/sort-name';
+import type { Tables } from '../db/tables';
+import type { Context, WriteContext } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { settleScheduleFor } from '../quality/class-changes';
 
@@ -40,6 +41,21 @@ const present = ({
 
 const readClass = async ({ db }: Context, { id }: { id: string }): Promise<SchoolClass> =>
   present(await selectClasses(db).where('id', '=', id).executeTakeFirstOrThrow());
+
+export async function changeClass(
+  ctx: WriteContext,
+  stored: Tables['classes'],
+  changes: Pick<InputOf<'updateClass'>, 'name' | 'ageBand' | 'archived'>
+): Promise<void> {
+  const { name = stored.name, ageBand = stored.ageBand } = changes;
+  const archived = changes.archived === undefined ? stored.archived : flag(changes.archived);
+  if (archived !== stored.archived) await settleScheduleFor(ctx, stored, archived === 1);
+  await ctx.db
+    .updateTable('classes')
+    .set({ name, sortName: sortNameOf(name), ageBand, archived })
+    .where('id', '=', stored.id)
+    .execute();
+}
 
 export const classHandlers = {
   ...write('createClass', {
@@ -77,16 +93,9 @@ export const classHandlers = {
 
   ...write('updateClass', {
     allow: (ctx, { id }) => openLocked(ctx, 'classes', id, 'class.manage'),
-    async run(ctx, input, stored) {
-      const { id, name = stored.name, ageBand = stored.ageBand } = input;
-      const archived = input.archived === undefined ? stored.archived : flag(input.archived);
-      if (archived !== stored.archived) await settleScheduleFor(ctx, stored, archived === 1);
-      await ctx.db
-        .updateTable('classes')
-        .set({ name, sortName: sortNameOf(name), ageBand, archived })
-        .where('id', '=', id)
-        .execute();
-      return readClass(ctx, { id });
+    async run(ctx, changes, stored) {
+      await changeClass(ctx, stored, changes);
+      return readClass(ctx, stored);
     },
     again: 'getClass',
   }),

@@ -1,4 +1,4 @@
-import { foldText, noAccess, notFound, wrongState } from '@sprout/core';
+import { noAccess, notFound, wrongState } from '@sprout/core';
 
 import type { Located } from '../access';
 import { lock, type Db, type Flag } from '../db/database';
@@ -32,14 +32,4 @@ export async function demandClassesOf(
   return rows;
 }
 
-const SORTED_CHARACTERS = 100;
-
-/** Sorts Émile among the E's, and Class 2 before Class 10. */
-export function sortNameOf(name: string): string {
-  const plain = foldText(name)
-    .normalize('NFD')
-    .replace(/\p{Mn}/gu, '');
-  return [...plain.replace(/\d+/g, digits => digits.padStart(6, '0'))]
-    .slice(0, SORTED_CHARACTERS)
-    .join('');
-}
+export { sortNameOf } from '../db/sort-name';

@@ -1,3 +1,4 @@
+import { childBatchHandlers } from './child-batch';
 import { childDeletionHandlers } from './child-deletion';
 import { childHandlers } from './children';
 import { classHandlers } from './classes';
@@ -6,6 +7,7 @@ import { guardianHandlers } from './guardians';
 export const rosterHandlers = {
   ...classHandlers,
   ...childHandlers,
+  ...childBatchHandlers,
   ...childDeletionHandlers,
   ...guardianHandlers,
 };

@@ -31,7 +31,7 @@ export const classSchema = z.object({
 });
 export type SchoolClass = z.infer<typeof classSchema>;
 
-const sexField = z.enum(['female', 'male', 'unspecified']);
+export const sexField = z.enum(['female', 'male', 'unspecified']);
 
 export const childSchema = z.object({
   id: str,
@@ -62,6 +62,7 @@ const childFields = z.object({
   sex: sexField,
   photoUrl: uploadUrlField.nullish(),
 });
+const MOST_IN_A_BATCH = 2000;
 const archived = z.boolean().optional();
 
 const { get, patch, post, remove } = about({ shows: ['members', 'roster'], outdates: ['roster'] });
@@ -93,6 +94,15 @@ export const rosterOperations = {
     childFields.extend({ id: newIdField }),
     childSchema
   ),
+  createChildren: post(
+    '/children/batch',
+    'Add many children at once: all of them, or none',
+    z.object({
+      kindergartenId: idField,
+      children: listOf(childFields.extend({ id: newIdField }), MOST_IN_A_BATCH, 'children'),
+    }),
+    z.object({ children: z.array(childSchema) })
+  ),
   listChildren: get(
     '/children',
     'Children by name; staff get the archived ones, and only those, with `archived`',
@@ -100,6 +110,8 @@ export const rosterOperations = {
       kindergartenId: idField.optional(),
       classId: idField.optional(),
       archived,
+      /** Only those to whom no parent is linked. */
+      withoutGuardian: z.boolean().optional(),
       ...pageFields,
     }),
     pageOf(childSchema)

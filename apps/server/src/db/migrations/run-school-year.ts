@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Db } from '../database';
+import { renewSortNames } from '../sort-name';
 
 export async function runSchoolYear(db: Db): Promise<void> {
   await sql`alter table kindergartens add "reviewReports" bigint not null default 0`.execute(db);
@@ -11,4 +12,5 @@ export async function runSchoolYear(db: Db): Promise<void> {
     where role = 'parent' and ("kindergartenId", "userId") in (
       select "kindergartenId", detail from audits where action = 'guardian.link'
     )`.execute(db);
+  await renewSortNames(db);
 }

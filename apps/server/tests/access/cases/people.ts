@@ -42,6 +42,7 @@ export const peopleCases: Cases = {
   getClass: [[CLASS, theClass]],
   updateClass: [[PRINCIPAL, async s => ({ id: (await s.addClass('Wren')).id, name: 'Lark' })]],
   createChild: [[CLASS_STAFF, s => ({ classId: s.classId, ...newChild, photoUrl: s.photos.observation })]],
+  createChildren: [[PRINCIPAL, s => ({ ...here(s), children: [{ classId: s.classId, ...newChild }] })]],
   listChildren: [[MEMBERS, here], [CLASS, s => ({ classId: s.classId })]],
   getChild: [[FAMILY, theChild]],
   updateChild: [
