@@ -29,6 +29,7 @@ export const ERROR_STATUS = {
   incomplete: 422,
   too_many: 429,
   server_error: 500,
+  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;

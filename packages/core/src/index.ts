@@ -12,6 +12,7 @@ export { hasBody, pathFields, type Operation } from './contract/operation';
 export * from './contract/quality';
 export * from './contract/resources';
 export * from './contract/roster';
+export * from './contract/server';
 export * from './contract/terms';
 export * from './contract/uploads';
 export * from './errors';

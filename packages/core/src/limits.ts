@@ -5,6 +5,8 @@ export const LIMITS = {
   jsonBytes: MB,
   photoBytes: 20 * MB,
   photoPixels: 100_000_000,
+  /** An iPhone's default is 12 or 24.5 megapixels. */
+  heicPixels: 25_000_000,
   photoSide: 1600,
   photos: 9,
   attachmentBytes: 25 * MB,

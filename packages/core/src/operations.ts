@@ -11,11 +11,13 @@ import { observationOperations } from './contract/observations';
 import { qualityOperations } from './contract/quality';
 import { resourceOperations } from './contract/resources';
 import { rosterOperations } from './contract/roster';
+import { serverOperations } from './contract/server';
 import { termOperations } from './contract/terms';
 import { uploadOperations } from './contract/uploads';
 
 /** The whole API. The client, the routes and the OpenAPI document derive from this table. */
 export const operations = {
+  ...serverOperations,
   ...accountOperations,
   ...homeOperations,
   ...rosterOperations,

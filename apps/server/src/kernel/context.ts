@@ -13,7 +13,17 @@ import type { Jobs } from '../files/jobs';
 /** Milliseconds since the epoch. */
 export type Clock = () => number;
 
+/** What the operator has decided for this server. */
+export interface Policy {
+  openToNewKindergartens: boolean;
+  /** The operator's privacy page. */
+  privacyUrl: string | null;
+  /** Uploads are refused while the disk has less free, so that records can still be saved. */
+  reserveBytes: number;
+}
+
 export interface Services {
+  policy: Policy;
   database: Database;
   files: FileStore;
   jobs: Jobs;

@@ -1,8 +1,16 @@
-import type { ApiError, OperationName, OutputOf, ParsedInputOf, ScoreConflict } from '@sprout/core';
+import type {
+  ApiError,
+  FileData,
+  OperationName,
+  OutputOf,
+  ParsedInputOf,
+  ScoreConflict,
+} from '@sprout/core';
 
 import type { Context, WriteContext } from './context';
 import type { RecordKind } from '../access';
 import type { Serialised } from '../db/serialised';
+import type { StreamedFile } from '../files/streamed-file';
 
 type Awaitable<T> = T | Promise<T>;
 
@@ -19,7 +27,9 @@ export interface ReadHandler<N extends OperationName, Subject> {
     ctx: Context,
     input: ParsedInputOf<N>,
     subject: Subject
-  ): Awaitable<OutputOf<N> | Serialised<OutputOf<N>>>;
+  ): Awaitable<
+    OutputOf<N> | (OutputOf<N> extends FileData ? StreamedFile : Serialised<OutputOf<N>>)
+  >;
 }
 
 /** How to answer a repeat: by the operation that reads the record by its id, or by a function. */

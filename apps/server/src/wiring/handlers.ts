@@ -3,6 +3,7 @@ import { assessmentHandlers } from '../assessments/handlers';
 import { bookHandlers } from '../books/handlers';
 import { formHandlers } from '../forms/handlers';
 import { homeHandlers } from '../home/handlers';
+import { serverInfoHandlers } from '../http/server-info';
 import type { Handlers } from '../kernel/handler';
 import { messagingHandlers } from '../messaging/handlers';
 import { observationHandlers } from '../observations/handlers';
@@ -14,6 +15,7 @@ import { termHandlers } from '../terms/handlers';
 import { uploadHandlers } from '../uploads/handlers';
 
 export const handlers: Handlers = {
+  ...serverInfoHandlers,
   ...accountHandlers,
   ...homeHandlers,
   ...rosterHandlers,

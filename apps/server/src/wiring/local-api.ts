@@ -3,6 +3,7 @@ import { apiOver, type Api } from '@sprout/core';
 import { dispatch } from './dispatch';
 import type { Credentials } from '../accounts/sessions';
 import { Serialised } from '../db/serialised';
+import { gathered } from '../files/streamed-file';
 import type { Services } from '../kernel/context';
 
 /** The API without HTTP. `credentials` is read at each call. */
@@ -13,5 +14,5 @@ export const localApi = (services: Services, credentials: Credentials = {}): Api
       role: credentials.role,
       address: 'local',
       idempotencyKey,
-    }).then(answer => (answer instanceof Serialised ? answer.toJSON() : answer))
+    }).then(answer => (answer instanceof Serialised ? answer.toJSON() : gathered(answer)))
   );
