@@ -9,9 +9,11 @@ import { messagingOperations } from './contract/messaging';
 import { monitoringOperations } from './contract/monitoring';
 import { observationOperations } from './contract/observations';
 import { qualityOperations } from './contract/quality';
+import { reportOperations } from './contract/reports';
 import { resourceOperations } from './contract/resources';
 import { rosterOperations } from './contract/roster';
 import { serverOperations } from './contract/server';
+import { summaryOperations } from './contract/summaries';
 import { termOperations } from './contract/terms';
 import { uploadOperations } from './contract/uploads';
 
@@ -25,6 +27,8 @@ export const operations = {
   ...formOperations,
   ...termOperations,
   ...assessmentOperations,
+  ...reportOperations,
+  ...summaryOperations,
   ...qualityOperations,
   ...monitoringOperations,
   ...observationOperations,
