@@ -1,15 +1,13 @@
 import type { z } from 'zod';
 
+import type { ImportRefusal } from './contract/imports';
 import type { Clash } from './rules/edits';
 
-export interface ErrorDetails {
+export interface ErrorDetails extends ImportRefusal {
   /** A message per bad input, keyed by its path, such as `name` or `scores.0.value`. */
   fields?: Record<string, string>;
   /** The ids that are still unscored. */
   missing?: string[];
-  /** The bad lines of an imported file, and what is wrong on each. */
-  lines?: number[];
-  problems?: { line: number; message: string }[];
   /** The fields of an edit that somebody else has changed, with their values. */
   clashes?: Clash[];
   retryAfterSeconds?: number;
