@@ -36,6 +36,8 @@ export interface Context {
   caller: Caller;
   /** The network address that the request came from. */
   address: string;
+  /** The server's own address as the caller reached it, such as `https://sprout.example.org`. */
+  origin: string;
   /** The clock, read once per request. */
   now: number;
   services: Services;

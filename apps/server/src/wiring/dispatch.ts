@@ -29,6 +29,8 @@ import {
 
 export interface CallRequest extends Credentials {
   address: string;
+  /** Absent where the call did not come over HTTP. */
+  origin?: string;
   idempotencyKey?: string | undefined;
 }
 
@@ -161,6 +163,7 @@ export async function dispatch(
     db: services.database.reader,
     caller,
     address: request.address,
+    origin: request.origin ?? 'http://localhost',
     now,
     services,
   };
