@@ -61,7 +61,7 @@ export async function authenticate(
   if (role !== undefined && !roleField.safeParse(role).success)
     throw badField('X-Role', 'Must be principal, teacher or parent');
 
-  if (now - session.lastUsedMs > HOUR_MS) {
+  if (Math.abs(now - session.lastUsedMs) > HOUR_MS) {
     // Reading must go on while the disk is full, and the next request tries this again.
     await database
       .write(db =>
