@@ -25,6 +25,7 @@ const selectByClass = precompiled((db, { kindergartenId, today }: Day) =>
     left join (
       select "classId", count(*) as overdue from "qualityRecords"
       where "kindergartenId" = ${kindergartenId} and status = 'draft' and "dueOn" < ${today}
+        and "completedOn" is null
       group by "classId"
     ) r on r."classId" = c.id and c.archived = 0
     where c."kindergartenId" = ${kindergartenId}`.compile(db)

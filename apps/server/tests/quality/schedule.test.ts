@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { HOUR_MS, type InputOf } from '@sprout/core';
 
 import { dimensionsOf, scoresOf, setUpQuality } from './support';
+import { localApi } from '../../src/wiring/local-api';
 import { refusal, statusOf } from '../support/vitest';
 
 const GOOD = scoresOf({ a: 9, b: 9, c: 9 });
@@ -154,6 +155,127 @@ test('punctuality goes by the day on which Submit was tapped', async () => {
     { className: 'Maple', missing: 0 },
     { onTime: 0, late: 0, missing: 1, excused: 0 },
   ]);
+});
+
+test('a daily check falls due on its weekdays', async () => {
+  const { assign, dueDays, goTo } = await setUpSchedule();
+  expect(await assign({ repeat: 'daily', weekdays: [7, 1, 1] })).toMatchObject({
+    weekdays: [1, 7],
+    nextDueOn: '2027-03-07',
+  });
+  goTo('03-09');
+  expect(await dueDays()).toEqual(['03-07', '03-08', '03-14']);
+});
+
+test('closed days pause every assignment, and opening again makes nothing overdue', async () => {
+  const { api, kindergartenId: id, assign, dueDays, goTo } = await setUpSchedule();
+  const close = (from: string, to: string) =>
+    api.updateKindergarten({ id, closedDays: [{ from: `2027-${from}`, to: `2027-${to}` }] });
+  await close('03-09', '03-09');
+  await assign({ repeat: 'daily' });
+  goTo('03-10');
+  expect(await dueDays()).toEqual(['03-05', '03-08', '03-10']);
+
+  await close('03-08', '03-21');
+  expect(await dueDays()).toEqual(['03-05', '03-22']);
+  goTo('03-16');
+  await api.updateKindergarten({ id, closedDays: [] });
+  expect(await dueDays()).toEqual(['03-05', '03-16']);
+});
+
+test('a class that joins owes nothing of the past, and one that leaves keeps what it missed', async () => {
+  const { api, addClass, assign, checks, goTo } = await setUpSchedule();
+  const maple = await addClass('Maple');
+  const { id } = await assign();
+  goTo('03-08');
+
+  await api.updateAssignment({ id, classIds: [maple.id] });
+
+  expect(await checks()).toMatchObject([
+    { className: 'Sunflower', dueOn: '2027-03-05' },
+    { className: 'Maple', dueOn: '2027-03-12' },
+  ]);
+});
+
+test('a check whose only tap was cleared does not fall due in a pause', async () => {
+  const { api, teacher, assign, checks, dueDays } = await setUpSchedule();
+  const { id } = await assign();
+  const [check] = await checks();
+  for (const value of [5, null])
+    await teacher.api.updateQualityRecord({ id: check.id, scores: [{ itemId: 'a', value }] });
+
+  await api.updateAssignment({ id, pauses: [{ from: '2027-03-02', to: '2027-03-08' }] });
+
+  expect(await dueDays()).toEqual(['03-12']);
+});
+
+test('an assignment cannot end before it starts, but is taken back until a check is begun', async () => {
+  const { api, teacher, assign, checks } = await setUpSchedule();
+  const [first, second] = [await assign(), await assign({ firstDueOn: '2027-03-06' })];
+  await teacher.api.updateQualityRecord({ id: (await checks())[1].id, scores: GOOD });
+
+  expect(await statusOf(api.updateAssignment({ id: first.id, endsOn: '2027-03-04' }))).toBe(400);
+  await api.deleteAssignment(first);
+  expect(await statusOf(api.deleteAssignment(second))).toBe(409);
+  expect(await checks()).toMatchObject([{ assignmentId: second.id }]);
+});
+
+test('missed checks are excused together, except one that was submitted meanwhile', async () => {
+  const { api, teacher, kindergartenId, assign, checks, dueDays, goTo } = await setUpSchedule();
+  await assign({ repeat: 'daily' });
+  goTo('03-10');
+  const ids = (await checks()).filter(check => check.overdue).map(check => check.id);
+  await teacher.api.updateQualityRecord({ id: ids[0], scores: GOOD });
+  await teacher.api.submitQualityRecord({ id: ids[0] });
+
+  await api.excuseChecks({ kindergartenId, ids, reason: 'Snow' });
+
+  expect((await dueDays()).sort()).toEqual(['03-05', '03-10']);
+  expect(await api.getPunctuality({ kindergartenId })).toMatchObject({
+    classes: [{ late: 1, missing: 0, excused: 2 }],
+    excuses: [{ reason: 'Snow', checks: 2 }],
+  });
+});
+
+test('a check that was on time is not overdue while it is corrected', async () => {
+  const { api, assign, checks, dashboard, goTo } = await setUpSchedule();
+  await assign({ repeat: 'none' });
+  const [{ id }] = await checks();
+  await api.updateQualityRecord({ id, scores: GOOD });
+  await api.submitQualityRecord({ id });
+  goTo('03-10');
+  await api.reopenQualityRecord({ id });
+
+  expect(await dashboard()).toMatchObject({ overdue: [], overdueCount: 0 });
+});
+
+test.each([null, '2027-04-30'])(
+  'unstarted checks of the future go when the clock is right again, ending %s',
+  async endsOn => {
+    const { api, assign, checks, dueDays, goTo } = await setUpSchedule();
+    await assign({ endsOn });
+    goTo('05-20');
+    await api.updateQualityRecord({ id: (await checks())[4].id, scores: GOOD });
+
+    goTo('03-06');
+    expect(await dueDays()).toEqual(['03-05', '03-12', '04-02']);
+    goTo('03-13');
+    expect(await dueDays()).toEqual(['03-05', '03-12', '03-19', '04-02']);
+  }
+);
+
+test('reads go on while the database takes no writes, and the checks stay owed', async () => {
+  const { backend, principal, kindergartenId, assign, dueDays, goTo } = await setUpSchedule();
+  const write = () => Promise.reject(new Error('database or disk is full'));
+  await assign();
+  goTo('03-13');
+  const { services } = backend;
+  const api = localApi({ ...services, database: { ...services.database, write } }, principal);
+
+  expect((await api.getHome({ kindergartenId })).quality.overdueCount).toBe(1);
+  expect((await api.getQualityDashboard({ kindergartenId })).overdue).toHaveLength(1);
+  expect((await api.listQualityRecords({ kindergartenId })).items).toHaveLength(1);
+  expect(await dueDays()).toEqual(['03-05', '03-12', '03-19']);
 });
 
 test('a bad assignment is refused by field', async () => {

@@ -10,23 +10,28 @@ import {
   listOf,
   maybeNum,
   maybeStr,
+  nameField,
   newIdField,
+  nothing,
   num,
   pageOf,
   sheetFormatField,
   str,
   strings,
+  wholeNumber,
 } from './fields';
 import { templateKindField } from './forms';
 import { about } from './operation';
 import { qualityRecordSchema } from './quality';
 
-const repeatField = z.enum(['none', 'weekly', 'monthly']);
+const repeatField = z.enum(['none', 'daily', 'weekly', 'monthly']);
 export type Repeat = z.infer<typeof repeatField>;
 
 const pauseField = z
   .object({ from: dateField, to: dateField })
   .refine(pause => pause.from <= pause.to, { path: ['to'], error: 'Must not be before the start' });
+
+const classIdsField = listOf(idField, LIMITS.page, 'classes').min(1, 'Choose a class');
 
 export const assignmentSchema = z.object({
   id: str,
@@ -36,10 +41,14 @@ export const assignmentSchema = z.object({
   classIds: strings,
   firstDueOn: str,
   repeat: repeatField,
+  /** Of a daily check; 1 is Monday. */
+  weekdays: z.array(num).nullable().default(null),
   endsOn: maybeStr,
   pauses: z.array(z.object({ from: str, to: str })),
   /** Null once no more checks will fall due. */
   nextDueOn: maybeStr,
+  /** Somebody has scored one of its checks, so it can be ended but not deleted. */
+  begun: z.boolean().default(true),
 });
 export type SelfCheckAssignment = z.infer<typeof assignmentSchema>;
 
@@ -121,7 +130,7 @@ const period = z.object({
 });
 const dashboardInput = period.extend({ templateId: idField.optional() });
 
-const { get, patch, post } = about({
+const { get, patch, post, remove } = about({
   shows: ['quality', 'forms', 'terms', 'members', 'roster'],
   outdates: ['quality'],
 });
@@ -133,9 +142,11 @@ export const monitoringOperations = {
     z.object({
       id: newIdField,
       templateId: idField,
-      classIds: listOf(idField, LIMITS.page, 'classes').min(1, 'Choose a class'),
+      classIds: classIdsField,
       firstDueOn: dateField,
       repeat: repeatField,
+      /** For a daily check; 1 is Monday. */
+      weekdays: listOf(wholeNumber(1, 7), 7, 'days').min(1, 'Choose a day').optional(),
       endsOn: dateField.nullish(),
     }),
     assignmentSchema
@@ -149,18 +160,39 @@ export const monitoringOperations = {
   getAssignment: get('/selfcheck-assignments/:id', 'An assignment', byId, assignmentSchema),
   updateAssignment: patch(
     '/selfcheck-assignments/:id',
-    'End or pause an assignment',
+    'End or pause an assignment, or change its classes',
     byId.extend({
+      classIds: classIdsField.optional(),
       endsOn: dateField.nullish(),
       pauses: listOf(pauseField, LIMITS.page, 'pauses').optional(),
     }),
     assignmentSchema
   ),
+  deleteAssignment: remove(
+    '/selfcheck-assignments/:id',
+    'Take back an assignment of which no check has been begun',
+    byId,
+    nothing
+  ),
+  excuseChecks: post(
+    '/selfcheck-excusals',
+    'Excuse scheduled checks together; any that was submitted meanwhile stays',
+    z.object({
+      kindergartenId: idField,
+      ids: listOf(idField, LIMITS.pastChecks, 'checks').min(1, 'Choose a check'),
+      reason: nameField,
+    }),
+    nothing
+  ),
   getPunctuality: get(
     '/selfcheck-summary',
     'Scheduled checks per class, by due date',
     period,
-    z.object({ classes: z.array(punctualitySchema) })
+    z.object({
+      classes: z.array(punctualitySchema),
+      /** The commonest reasons for the excused ones. */
+      excuses: z.array(z.object({ reason: str, checks: num })).default([]),
+    })
   ),
 
   getQualityDashboard: get(

@@ -46,6 +46,9 @@ export function plusMonths(date: string, months: number): string {
 export const daysBetween = (from: string, to: string): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
+/** 1 is Monday and 7 is Sunday. */
+export const weekdayOf = (date: string): number => new Date(date).getUTCDay() || 7;
+
 /** Due on the 10th is overdue from the 11th. */
 export const isOverdue = (dueOn: string | null, today: string): boolean =>
   dueOn !== null && dueOn < today;

@@ -1,28 +1,39 @@
-import { daysBetween, plusDays, plusMonths } from './calendar';
+import { daysBetween, plusDays, plusMonths, weekdayOf } from './calendar';
 import type { SelfCheckAssignment } from '../contract/monitoring';
 
-export type Schedule = Pick<SelfCheckAssignment, 'firstDueOn' | 'repeat' | 'endsOn' | 'pauses'>;
+export type Schedule = Pick<
+  SelfCheckAssignment,
+  'firstDueOn' | 'repeat' | 'weekdays' | 'endsOn' | 'pauses'
+>;
 
 /** The days that a class has to put a low item right, unless the principal changes them. */
 export const ACTION_DAYS = 14;
 
+/** Monday to Friday. */
+export const WORKING_DAYS = [1, 2, 3, 4, 5];
+
 const LAST_DATE = '2199-12-31';
+const LONGEST_STEP = { none: Infinity, daily: 1, weekly: 7, monthly: 31 };
 
 /** Each is counted from the first, so that the 31st returns after a shorter month. */
-function nthDueDate({ firstDueOn, repeat }: Schedule, n: number): string | null {
+function nthDate({ firstDueOn, repeat }: Schedule, n: number): string | null {
   if (repeat === 'none') return n === 0 ? firstDueOn : null;
-  return repeat === 'weekly' ? plusDays(firstDueOn, n * 7) : plusMonths(firstDueOn, n);
+  if (repeat === 'monthly') return plusMonths(firstDueOn, n);
+  return plusDays(firstDueOn, n * LONGEST_STEP[repeat]);
 }
 
 /** The due dates from `from` up to the first that has not passed. Paused ones are left out. */
 export function dueDatesFrom(schedule: Schedule, from: string, today: string): string[] {
-  const { firstDueOn, repeat, endsOn, pauses } = schedule;
-  const longestStep = repeat === 'weekly' ? 7 : 31;
+  const { firstDueOn, repeat, weekdays, endsOn, pauses } = schedule;
+  const stepsTo = (date: string): number =>
+    Math.max(0, Math.floor(daysBetween(firstDueOn, date) / LONGEST_STEP[repeat]));
   const dates: string[] = [];
-  for (let n = Math.max(0, Math.floor(daysBetween(firstDueOn, from) / longestStep)); ; n++) {
-    const date = nthDueDate(schedule, n);
+  for (let n = stepsTo(from); ; n++) {
+    const date = nthDate(schedule, n);
     if (date === null || date > (endsOn ?? LAST_DATE)) return dates;
-    if (date < from || pauses.some(pause => pause.from <= date && date <= pause.to)) continue;
+    const pause = pauses.find(each => each.from <= date && date <= each.to);
+    if (pause) n = Math.max(n, stepsTo(pause.to));
+    if (pause || date < from || (weekdays && !weekdays.includes(weekdayOf(date)))) continue;
     dates.push(date);
     if (date >= today) return dates;
   }

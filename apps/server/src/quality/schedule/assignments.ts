@@ -2,14 +2,15 @@ import {
   badField,
   dueDatesFrom,
   LIMITS,
-  nextDueDate,
+  WORKING_DAYS,
+  wrongState,
   type Schedule,
   type SelfCheckAssignment,
 } from '@sprout/core';
 
-import { deleteUnstarted, makeOwedChecks, scheduleOf, type AssignmentRow } from './checks';
-import { demand, open } from '../../access';
-import type { Db, Flag } from '../../db/database';
+import { changeSchedules, deleteUnstarted, makeOwedChecks } from './checks';
+import { presentAssignment, selectAssignments } from './store';
+import { demand, open, openLocked } from '../../access';
 import { fetchPage, mapPage, newestFirst } from '../../db/paging';
 import { fromJson, toJson } from '../../db/tables/common';
 import { authored, todayAt, type Context } from '../../kernel/context';
@@ -17,59 +18,24 @@ import { read, write } from '../../kernel/handler';
 import { demandClassesOf, refuseArchived } from '../../roster/guards';
 import { beginChange } from '../revision';
 
-const selectAssignments = (db: Db) =>
-  db
-    .selectFrom('assignments as a')
-    .innerJoin('forms as f', 'f.id', 'a.templateId')
-    .selectAll('a')
-    .select(['f.name as templateName', 'f.archived']);
-
-function present(
-  row: AssignmentRow & { templateName: string; archived: Flag },
-  today: string
-): SelfCheckAssignment {
-  const { id, kindergartenId, templateId, templateName } = row;
-  const schedule = scheduleOf(row);
-  return {
-    id,
-    kindergartenId,
-    templateId,
-    templateName,
-    classIds: fromJson(row.classIds),
-    ...schedule,
-    nextDueOn: row.archived ? null : nextDueDate(schedule, today),
-  };
-}
-
 async function readAssignment(ctx: Context, { id }: { id: string }): Promise<SelfCheckAssignment> {
   const row = await selectAssignments(ctx.db).where('a.id', '=', id).executeTakeFirstOrThrow();
-  return present(row, todayAt(ctx, row.kindergartenId));
+  return presentAssignment(row, todayAt(ctx, row.kindergartenId));
+}
+
+function refuseEarlyEnd(firstDueOn: string, endsOn: string | null = null): void {
+  if (endsOn !== null && endsOn < firstDueOn)
+    throw badField('endsOn', 'Must not be before the first due date');
 }
 
 function refuseBadSchedule(schedule: Schedule, classCount: number, today: string): void {
   const { firstDueOn, endsOn } = schedule;
-  if (endsOn !== null && endsOn < firstDueOn)
-    throw badField('endsOn', 'Must not be before the first due date');
+  refuseEarlyEnd(firstDueOn, endsOn);
   const past = dueDatesFrom(schedule, firstDueOn, today).filter(date => date < today);
   if (past.length * classCount > LIMITS.pastChecks) {
     const most = LIMITS.pastChecks.toLocaleString('en');
     throw badField('firstDueOn', `Is too long ago: at most ${most} checks may start overdue`);
   }
-}
-
-/** Takes back the unstarted checks that a changed schedule no longer asks for, past ones included. */
-async function dropUnwanted(db: Db, id: string, schedule: Schedule, today: string): Promise<void> {
-  const { endsOn, pauses } = schedule;
-  const last = nextDueDate(schedule, today) ?? endsOn;
-  await deleteUnstarted(db)
-    .where('assignmentId', '=', id)
-    .where(eb =>
-      eb.or([
-        ...(last === null ? [] : [eb('dueOn', '>', last)]),
-        ...pauses.map(({ from, to }) => eb.between('dueOn', from, to)),
-      ])
-    )
-    .execute();
 }
 
 export const assignmentHandlers = {
@@ -87,7 +53,8 @@ export const assignmentHandlers = {
       if (template.kind !== 'selfcheck') throw badField('templateId', 'Must be a self-check');
       refuseArchived(template, 'checklist');
       for (const schoolClass of classes) refuseArchived(schoolClass, 'class');
-      refuseBadSchedule({ firstDueOn, repeat, endsOn, pauses: [] }, classes.length, today);
+      const weekdays = repeat === 'daily' ? [...new Set(input.weekdays ?? WORKING_DAYS)].sort() : null;
+      refuseBadSchedule({ firstDueOn, repeat, weekdays, endsOn, pauses: [] }, classes.length, today);
 
       await beginChange(ctx.db, kindergartenId);
       const row = authored(ctx, input.id);
@@ -100,9 +67,11 @@ export const assignmentHandlers = {
           classIds: toJson([...new Set(input.classIds)]),
           firstDueOn,
           repeat,
+          weekdays: weekdays && toJson(weekdays),
           endsOn,
           pauses: toJson([]),
           pendingFrom: firstDueOn < today ? firstDueOn : today,
+          settledOn: today,
         })
         .execute();
       await makeOwedChecks(ctx, kindergartenId);
@@ -117,7 +86,7 @@ export const assignmentHandlers = {
     async run(ctx, { kindergartenId, ...page }) {
       const today = todayAt(ctx, kindergartenId);
       const query = selectAssignments(ctx.db).where('a.kindergartenId', '=', kindergartenId);
-      return mapPage(await fetchPage(query, page, newestFirst('a')), row => present(row, today));
+      return mapPage(await fetchPage(query, page, newestFirst('a')), row => presentAssignment(row, today));
     },
   }),
 
@@ -127,22 +96,48 @@ export const assignmentHandlers = {
   }),
 
   ...write('updateAssignment', {
-    allow: (ctx, { id }) => open(ctx, 'assignments', id),
-    async run(ctx, { id, endsOn, pauses }, { kindergartenId }) {
-      const today = todayAt(ctx, kindergartenId);
-      await beginChange(ctx.db, kindergartenId);
-      // The past is settled under the old schedule, so lifting a pause or an end makes nothing overdue.
-      await makeOwedChecks(ctx, kindergartenId);
-      const changed = await ctx.db
-        .updateTable('assignments')
-        .set({ endsOn, pauses: pauses && toJson(pauses), pendingFrom: today })
-        .where('id', '=', id)
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      await dropUnwanted(ctx.db, id, scheduleOf(changed), today);
-      await makeOwedChecks(ctx, kindergartenId);
+    async allow(ctx, { id, classIds = [] }) {
+      const stored = await openLocked(ctx, 'assignments', id);
+      const joining = classIds.filter(each => !fromJson(stored.classIds).includes(each));
+      return { stored, joining: await demandClassesOf(ctx.db, stored.kindergartenId, joining) };
+    },
+    async run(ctx, { id, classIds, endsOn, pauses }, { stored, joining }) {
+      const { db } = ctx;
+      const { kindergartenId } = stored;
+      refuseEarlyEnd(stored.firstDueOn, endsOn);
+      for (const place of joining) refuseArchived(place, 'class');
+      await changeSchedules(ctx, { kindergartenId, id }, async () => {
+        await db
+          .updateTable('assignments')
+          .set({
+            classIds: classIds ? toJson([...new Set(classIds)]) : stored.classIds,
+            endsOn,
+            pauses: pauses && toJson(pauses),
+          })
+          .where('id', '=', id)
+          .execute();
+        if (!classIds) return;
+        await deleteUnstarted(db)
+          .where('assignmentId', '=', id)
+          .where('classId', 'not in', classIds)
+          .where('dueOn', '>=', todayAt(ctx, kindergartenId))
+          .execute();
+      });
       return readAssignment(ctx, { id });
     },
     again: 'getAssignment',
+  }),
+
+  ...write('deleteAssignment', {
+    allow: (ctx, { id }) => openLocked(ctx, 'assignments', id),
+    async run(ctx, { id }, { kindergartenId }) {
+      const { db } = ctx;
+      await beginChange(db, kindergartenId);
+      await deleteUnstarted(db).where('assignmentId', '=', id).execute();
+      if ((await readAssignment(ctx, { id })).begun)
+        throw wrongState('One of its checks has been begun. End the assignment instead');
+      await db.deleteFrom('excusedChecks').where('assignmentId', '=', id).execute();
+      await db.deleteFrom('assignments').where('id', '=', id).execute();
+    },
   }),
 };

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { sql, type DeleteQueryBuilder, type DeleteResult } from 'kysely';
 
-import { dueDatesFrom, plusDays, type Schedule } from '@sprout/core';
+import { dueDatesFrom, nextDueDate, plusDays, type Schedule } from '@sprout/core';
 
+import { scheduleOf, selectAssignments, type AssignmentRow } from './store';
 import { inBatches } from '../../db/batches';
 import type { Db } from '../../db/database';
 import { precompiled } from '../../db/precompiled';
@@ -17,21 +18,13 @@ import {
   type Context,
   type WriteContext,
 } from '../../kernel/context';
+import { readPlaces } from '../dashboard/checklists';
 import type { Moment } from '../memory';
 import { BLANK_RECORD } from '../records/store';
 import { beginChange } from '../revision';
 
 // No timer makes the scheduled checks. Whoever reads or changes them first makes all that are owed,
 // so downtime skips none, and `beginChange` keeps two processes from making the same one.
-
-export type AssignmentRow = Tables['assignments'];
-
-export const scheduleOf = ({ firstDueOn, repeat, endsOn, pauses }: AssignmentRow): Schedule => ({
-  firstDueOn,
-  repeat,
-  endsOn,
-  pauses: fromJson(pauses),
-});
 
 async function makeChecks(
   ctx: WriteContext,
@@ -75,64 +68,115 @@ async function makeChecks(
   }
 }
 
-/** Makes each check that a kindergarten's assignments owe by today. It follows `beginChange`. */
+/** Scheduled checks that hold no score, note or photo, which a change of plan may take back. */
+export const deleteUnstarted = (
+  db: Db
+): DeleteQueryBuilder<Tables, 'qualityRecords', DeleteResult> =>
+  db
+    .deleteFrom('qualityRecords')
+    .where('status', '=', 'draft')
+    .where('assignmentId', 'is not', null)
+    .where('completedOn', 'is', null)
+    .where('scores', '=', BLANK_RECORD.scores);
+
+/** Takes back the unstarted checks that a schedule does not ask for today, past ones included. */
+async function dropUnwanted(db: Db, id: string, schedule: Schedule, today: string): Promise<void> {
+  const last = nextDueDate(schedule, today) ?? schedule.endsOn;
+  await deleteUnstarted(db)
+    .where('assignmentId', '=', id)
+    .where(eb =>
+      eb.or([
+        ...(last === null ? [] : [eb('dueOn', '>', last)]),
+        ...schedule.pauses.map(({ from, to }) => eb.between('dueOn', from, to)),
+      ])
+    )
+    .execute();
+}
+
+/**
+ * Makes each check that a kindergarten's assignments owe by today, and takes back those that were
+ * made while the clock was ahead. It follows `beginChange`.
+ */
 export async function makeOwedChecks(ctx: WriteContext, kindergartenId: string): Promise<void> {
   const { db } = ctx;
   const today = todayAt(ctx, kindergartenId);
-  const behind = await db
-    .selectFrom('assignments as a')
-    .innerJoin('forms as f', 'f.id', 'a.templateId')
-    .selectAll('a')
-    .select('f.archived')
+  const unsettled = await selectAssignments(db)
     .where('a.kindergartenId', '=', kindergartenId)
-    .where('a.pendingFrom', '<=', today)
+    .where(eb => eb('a.pendingFrom', '<=', today).or('a.settledOn', '>', today))
     .execute();
-  if (behind.length === 0) return;
-  const classes = await db
-    .selectFrom('classes')
-    .select('id')
-    .where('kindergartenId', '=', kindergartenId)
-    .where('archived', '=', 0)
-    .execute();
-  const inUse = new Set(classes.map(row => row.id));
+  if (unsettled.length === 0) return;
+  const places = await readPlaces(db, kindergartenId);
+  const inUse = new Set(places.filter(place => !place.archived).map(place => place.id));
 
-  for (const assignment of behind) {
-    const dates = dueDatesFrom(scheduleOf(assignment), assignment.pendingFrom ?? today, today);
-    const classIds = fromJson(assignment.classIds).filter(id => inUse.has(id));
-    if (!assignment.archived) await makeChecks(ctx, assignment, dates, classIds);
+  for (const assignment of unsettled) {
+    const { id, archived, pendingFrom, settledOn } = assignment;
+    const schedule = scheduleOf(assignment);
+    if (settledOn > today) await dropUnwanted(db, id, schedule, today);
+    const from = pendingFrom !== null && pendingFrom < today ? pendingFrom : today;
+    const dates = dueDatesFrom(schedule, from, today);
+    const classIds = fromJson(assignment.classIds).filter(each => inUse.has(each));
+    if (!archived) await makeChecks(ctx, assignment, dates, classIds);
     const upcoming = dates.find(date => date >= today);
     await db
       .updateTable('assignments')
-      .set({ pendingFrom: upcoming ? plusDays(upcoming, 1) : null })
-      .where('id', '=', assignment.id)
+      .set({ pendingFrom: upcoming ? plusDays(upcoming, 1) : null, settledOn: today })
+      .where('id', '=', id)
       .execute();
   }
 }
 
-/** Scheduled checks that nobody has started, which a change of plan may take back. */
-export const deleteUnstarted = (
-  db: Db
-): DeleteQueryBuilder<Tables, 'qualityRecords', DeleteResult> =>
-  db.deleteFrom('qualityRecords').where('status', '=', 'draft').where('raterId', 'is', null);
+/**
+ * Wraps a change to when checks fall due, in one assignment or in all. The past is settled under
+ * the old plan first, so lifting a pause or an end makes nothing overdue.
+ */
+export async function changeSchedules(
+  ctx: WriteContext,
+  which: { kindergartenId: string; id?: string },
+  change: () => Promise<unknown>
+): Promise<void> {
+  const { db } = ctx;
+  const { kindergartenId, id } = which;
+  const today = todayAt(ctx, kindergartenId);
+  await beginChange(db, kindergartenId);
+  await makeOwedChecks(ctx, kindergartenId);
+  await change();
+  const changed = await selectAssignments(db)
+    .where(eb => eb.and({ 'a.kindergartenId': kindergartenId, 'a.id': id }))
+    .execute();
+  for (const row of changed) await dropUnwanted(db, row.id, scheduleOf(row), today);
+  await db
+    .updateTable('assignments')
+    .set({ pendingFrom: today })
+    .where(eb => eb.and({ kindergartenId, id }))
+    .execute();
+  await makeOwedChecks(ctx, kindergartenId);
+}
 
-const selectState = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
-  sql<{ revision: number; pendingFrom: string | null }>`
-    select revision,
-      (select min("pendingFrom") from assignments where "kindergartenId" = ${kindergartenId}) as "pendingFrom"
-    from "qualityRevisions" where "kindergartenId" = ${kindergartenId}`.compile(db)
+const selectState = precompiled(
+  (db, { kindergartenId, today }: { kindergartenId: string; today: string }) =>
+    sql<{ revision: number; unsettled: number }>`
+      select revision,
+        (select count(*) from assignments where "kindergartenId" = ${kindergartenId}
+          and ("pendingFrom" <= ${today} or "settledOn" > ${today})) as unsettled
+      from "qualityRevisions" where "kindergartenId" = ${kindergartenId}`.compile(db)
 );
 
-/** Comes before any read of scheduled checks, and answers the state that the kindergarten is then in. */
+/** Comes before any read of scheduled checks: makes those that are owed, and answers the state after that. */
 export async function momentOf(ctx: Context, kindergartenId: string): Promise<Moment> {
   const today = todayAt(ctx, kindergartenId);
-  const [state] = await selectState(ctx.db, { kindergartenId });
-  if (!state?.pendingFrom || state.pendingFrom > today)
-    return { kindergartenId, today, revision: state?.revision ?? 0 };
-  return transact(ctx, async inside => {
-    const revision = await beginChange(inside.db, kindergartenId);
-    await makeOwedChecks(inside, kindergartenId);
-    return { kindergartenId, today, revision };
-  });
+  const [state] = await selectState(ctx.db, { kindergartenId, today });
+  const found = { kindergartenId, today, revision: state?.revision ?? 0 };
+  if (!state?.unsettled) return found;
+  try {
+    return await transact(ctx, async inside => {
+      const revision = await beginChange(inside.db, kindergartenId);
+      await makeOwedChecks(inside, kindergartenId);
+      return { ...found, revision };
+    });
+  } catch {
+    // A database that takes no writes, as on a full disk, is still read. The checks stay owed.
+    return found;
+  }
 }
 
 export const catchUp = momentOf;

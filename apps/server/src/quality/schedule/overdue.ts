@@ -10,6 +10,7 @@ export const selectWaitingChecks = (db: Db) =>
   selectRecords(db)
     .where('r.status', '=', 'draft')
     .where('r.dueOn', 'is not', null)
+    .where('r.completedOn', 'is', null)
     .where(lookUp('classes', 'archived', 'r.classId'), '=', 0)
     .orderBy('r.dueOn')
     .orderBy('r.seq');

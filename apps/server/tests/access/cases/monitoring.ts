@@ -6,6 +6,8 @@ export const monitoringCases: Cases = {
   listAssignments: [[PRINCIPAL, here]],
   getAssignment: [[PRINCIPAL, the('assignment')]],
   updateAssignment: [[PRINCIPAL, fresh('assignment', { endsOn: '2031-01-01' })]],
+  deleteAssignment: [[PRINCIPAL, fresh('assignment')]],
+  excuseChecks: [[PRINCIPAL, s => ({ ...here(s), ids: [s.classId], reason: 'Snow' })]],
   getPunctuality: [[ALL_STAFF, here]],
   getQualityDashboard: [[PRINCIPAL, s => ({ ...here(s), templateId: s.inspectionTemplate.id, trendClassId: s.classId })]],
   exportQualityDashboard: [[PRINCIPAL, s => ({ ...here(s), templateId: s.inspectionTemplate.id, format: 'csv' })]],
