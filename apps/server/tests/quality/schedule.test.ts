@@ -220,6 +220,17 @@ test('an assignment cannot end before it starts, but is taken back until a check
   expect(await checks()).toMatchObject([{ assignmentId: second.id }]);
 });
 
+test('an assignment’s days can be corrected until one of its checks is begun', async () => {
+  const { api, assign, checks, dueDays } = await setUpSchedule();
+  const { id } = await assign();
+
+  await api.updateAssignment({ id, firstDueOn: '2027-02-26', repeat: 'daily' });
+  expect(await dueDays()).toEqual(['02-26', '03-01']);
+  await api.updateQualityRecord({ id: (await checks())[0].id, scores: GOOD });
+  expect(await statusOf(api.updateAssignment({ id, repeat: 'weekly' }))).toBe(409);
+  expect(await dueDays()).toEqual(['02-26', '03-01']);
+});
+
 test('missed checks are excused together, except one that was submitted meanwhile', async () => {
   const { api, teacher, kindergartenId, assign, checks, dueDays, goTo } = await setUpSchedule();
   await assign({ repeat: 'daily' });

@@ -18,6 +18,7 @@ import {
   sheetFormatField,
   str,
   strings,
+  wasField,
   wholeNumber,
 } from './fields';
 import { templateKindField } from './forms';
@@ -31,7 +32,15 @@ const pauseField = z
   .object({ from: dateField, to: dateField })
   .refine(pause => pause.from <= pause.to, { path: ['to'], error: 'Must not be before the start' });
 
-const classIdsField = listOf(idField, LIMITS.page, 'classes').min(1, 'Choose a class');
+const planInput = z.object({
+  templateId: idField,
+  classIds: listOf(idField, LIMITS.page, 'classes').min(1, 'Choose a class'),
+  firstDueOn: dateField,
+  repeat: repeatField,
+  /** For a daily check; 1 is Monday. */
+  weekdays: listOf(wholeNumber(1, 7), 7, 'days').min(1, 'Choose a day').nullish(),
+  endsOn: dateField.nullish(),
+});
 
 export const assignmentSchema = z.object({
   id: str,
@@ -139,16 +148,7 @@ export const monitoringOperations = {
   createAssignment: post(
     '/selfcheck-assignments',
     'Assign a self-check to classes',
-    z.object({
-      id: newIdField,
-      templateId: idField,
-      classIds: classIdsField,
-      firstDueOn: dateField,
-      repeat: repeatField,
-      /** For a daily check; 1 is Monday. */
-      weekdays: listOf(wholeNumber(1, 7), 7, 'days').min(1, 'Choose a day').optional(),
-      endsOn: dateField.nullish(),
-    }),
+    planInput.extend({ id: newIdField }),
     assignmentSchema
   ),
   listAssignments: get(
@@ -160,10 +160,10 @@ export const monitoringOperations = {
   getAssignment: get('/selfcheck-assignments/:id', 'An assignment', byId, assignmentSchema),
   updateAssignment: patch(
     '/selfcheck-assignments/:id',
-    'End or pause an assignment, or change its classes',
+    'End or pause an assignment, or change its classes; its checklist and days only until a check is begun',
     byId.extend({
-      classIds: classIdsField.optional(),
-      endsOn: dateField.nullish(),
+      ...planInput.partial().shape,
+      ...wasField,
       pauses: listOf(pauseField, LIMITS.page, 'pauses').optional(),
     }),
     assignmentSchema

@@ -3,7 +3,13 @@ import { expect, test } from 'vitest';
 
 import { dueDatesFrom, nextDueDate, plusDays, type Schedule } from '../../src';
 
-const monthly: Schedule = { firstDueOn: '2027-12-31', repeat: 'monthly', endsOn: null, pauses: [] };
+const monthly: Schedule = {
+  firstDueOn: '2027-12-31',
+  repeat: 'monthly',
+  weekdays: null,
+  endsOn: null,
+  pauses: [],
+};
 
 test('the 31st falls back to a month’s last day and returns', () => {
   expect(dueDatesFrom(monthly, '2027-01-01', '2028-03-01')).toEqual([
@@ -32,6 +38,23 @@ test('starting part of the way through gives the rest of the same dates', () => 
       const today = plusDays(from, days);
       const whole = dueDatesFrom(schedule, firstDueOn, today);
       expect(dueDatesFrom(schedule, from, today)).toEqual(whole.filter(date => date >= from));
+    })
+  );
+});
+
+test('daily due dates match a walk through the calendar', () => {
+  const day = fc.nat(60).map(days => plusDays('2027-02-01', days));
+  const span = fc.tuple(day, day).map(days => ({ from: days.sort()[0], to: days[1] }));
+  const weekdays = fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 });
+  fc.assert(
+    fc.property(span, weekdays, fc.array(span, { maxLength: 3 }), (run, weekdays, pauses) => {
+      // 1 February 2027 is a Monday.
+      const expected = Array.from({ length: 61 }, (_, at) => plusDays('2027-02-01', at))
+        .filter((_, at) => weekdays.includes((at % 7) + 1))
+        .filter(date => run.from <= date && date <= run.to)
+        .filter(date => pauses.every(({ from, to }) => date < from || date > to));
+      const schedule = { firstDueOn: run.from, repeat: 'daily', weekdays, endsOn: run.to, pauses };
+      expect(dueDatesFrom(schedule, '2027-01-01', '2028-01-01')).toEqual(expected);
     })
   );
 });

@@ -20,7 +20,13 @@ export interface MonitoringTables {
     /** The clock's day when its checks were last made. One in the future shows that it was wrong. */
     settledOn: string;
   };
-  excusedChecks: { assignmentId: string; dueOn: string; classId: string; kindergartenId: string; reason: string | null };
+  excusedChecks: {
+    assignmentId: string;
+    dueOn: string;
+    classId: string;
+    kindergartenId: string;
+    reason: string | null;
+  };
 }
 
 export const MONITORING_TABLES = ['qualityRevisions', 'assignments', 'excusedChecks'] as const;

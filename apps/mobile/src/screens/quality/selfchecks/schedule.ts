@@ -7,6 +7,7 @@ import type { Repeat, SelfCheckAssignment } from '@sprout/core';
 
 export const REPEAT_LABELS: Record<Repeat, string> = {
   none: 'Once',
+  daily: 'Daily',
   weekly: 'Weekly',
   monthly: 'Monthly',
 };
