@@ -12,6 +12,7 @@ const SENTENCES: Record<ErrorCode, string> = {
   too_large: 'That is too large to send.',
   incomplete: 'Something is still missing.',
   too_many: 'Too many tries. Wait a little and try again.',
+  storage_full: 'The server is out of space for photos and files. Tell whoever runs it.',
   server_error: 'Something went wrong on the server. Try again.',
 };
 
