@@ -1,149 +1,104 @@
-import { sql } from 'kysely';
+import { uploadIdOf } from '@sprout/core';
 
-import { foldText, noAccess, uploadUrl, type Resource } from '@sprout/core';
-
-import { can, demand, open, openLocked, type Located } from '../access';
+import { spellingOf } from './categories';
 import { cleanArticleJob } from './jobs';
-import type { Db } from '../db/database';
-import { fetchPage, mapPage, newestFirst } from '../db/paging';
-import { containing } from '../db/text-search';
-import { authored, type Context } from '../kernel/context';
-import { read, write } from '../kernel/handler';
+import { readingHandlers, readResource } from './reading';
+import { bodyTextOf, searchable, searchTextOf } from './search';
+import { can, demand, openLocked, type Located } from '../access';
+import { lock } from '../db/database';
+import type { Tables } from '../db/tables';
+import { authored, type Context, type WriteContext } from '../kernel/context';
+import { write } from '../kernel/handler';
+import { demandAuthor } from '../kernel/own-deletion';
 import { detachAll, replaceAttachments } from '../uploads/attachments';
 
-const selectResources = (db: Db) =>
-  db
-    .selectFrom('resources')
-    .innerJoin('users', 'users.id', 'resources.createdBy')
-    .leftJoin('uploads', join =>
-      join.on('uploads.id', '=', sql`substr("fileUrl", ${sql.lit(uploadUrl('').length + 1)})`)
-    )
-    .select([
-      'resources.id',
-      'kindergartenId',
-      'title',
-      'category',
-      'body',
-      'fileUrl',
-      'uploads.name as fileName',
-      'resources.createdBy as authorId',
-      'displayName as authorName',
-      'resources.createdAt',
-    ]);
+interface Article {
+  body: string;
+  bodyText: string;
+}
 
-const readResource = ({ db }: Context, { id }: { id: string }): Promise<Resource> =>
-  selectResources(db).where('resources.id', '=', id).executeTakeFirstOrThrow();
+type Content = Pick<Tables['resources'], 'title' | 'category' | 'fileUrl' | 'body' | 'searchText'>;
 
-const searchable = (text: string): string => foldText(text).replace(/\s+/g, ' ').trim();
-
-// Searchable text has no line breaks, so one parts the title from the body.
-const searchTextOf = (title: string, bodyText: string): string =>
-  `${searchable(title)}\n${bodyText}`;
-const bodyTextOf = (searchText: string): string => searchText.slice(searchText.indexOf('\n') + 1);
-
-async function clean(
-  { services }: Context,
-  body: string
-): Promise<{ body: string; bodyText: string }> {
+async function clean({ services }: Context, body: string): Promise<Article> {
   const { html, text } = await services.jobs.run(cleanArticleJob, body);
   return { body: html, bodyText: searchable(text) };
 }
 
-const demandMember = (ctx: Context, scope: { kindergartenId: string }): void =>
-  demand(ctx.caller, 'kindergarten.read', scope);
+/** Makes a resource hold its new file in place of its former one, and answers the columns to store. */
+async function settleContent(
+  ctx: WriteContext,
+  former: Pick<Tables['resources'], 'id' | 'kindergartenId' | 'fileUrl'>,
+  { title, category, fileUrl, body, bodyText }: Omit<Content, 'searchText'> & Article
+): Promise<Content> {
+  const { db } = ctx;
+  const { id, kindergartenId } = former;
+  await lock(db, `categories ${kindergartenId}`);
+  await replaceAttachments(
+    ctx,
+    { kind: 'resources', id },
+    [former.fileUrl],
+    [fileUrl],
+    'fileUrl',
+    'anything'
+  );
+  const file = fileUrl
+    ? await db
+        .selectFrom('uploads')
+        .select('name')
+        .where('id', '=', uploadIdOf(fileUrl))
+        .executeTakeFirst()
+    : undefined;
+  return {
+    title,
+    category: await spellingOf(db, kindergartenId, category, id),
+    fileUrl,
+    body,
+    searchText: searchTextOf(title, bodyText, file?.name ?? null),
+  };
+}
 
 async function openToEdit(ctx: Context, { id }: { id: string }): Promise<Located<'resources'>> {
   const resource = await openLocked(ctx, 'resources', id, 'resource.write');
-  if (
-    resource.createdBy !== ctx.caller.userId &&
-    !can(ctx.caller, 'resource.editAny', resource.scope)
-  )
-    throw noAccess();
+  if (!can(ctx.caller, 'resource.editAny', resource.scope)) demandAuthor(ctx, resource);
   return resource;
 }
 
 export const resourceHandlers = {
+  ...readingHandlers,
+
   ...write('createResource', {
     prepare: (ctx, { body }) => clean(ctx, body),
     allow: (ctx, { kindergartenId }) => demand(ctx.caller, 'resource.write', { kindergartenId }),
-    async run(
-      ctx,
-      { id, kindergartenId, title, category, fileUrl = null },
-      _subject,
-      { body, bodyText }
-    ) {
-      const row = {
-        ...authored(ctx, id),
-        kindergartenId,
-        title,
-        category,
-        fileUrl,
-        body,
-        searchText: searchTextOf(title, bodyText),
-      };
-      await ctx.db.insertInto('resources').values(row).execute();
-      await replaceAttachments(
-        ctx,
-        { kind: 'resources', id: row.id },
-        [],
-        [fileUrl],
-        'fileUrl',
-        'anything'
-      );
+    async run(ctx, { id, kindergartenId, title, category, fileUrl = null }, _subject, article) {
+      const row = { ...authored(ctx, id), kindergartenId, fileUrl: null };
+      const content = await settleContent(ctx, row, { title, category, fileUrl, ...article });
+      await ctx.db
+        .insertInto('resources')
+        .values({ ...row, ...content })
+        .execute();
       return readResource(ctx, row);
     },
     creates: 'resources',
     again: 'getResource',
   }),
 
-  ...read('listResources', {
-    allow: demandMember,
-    async run({ db }, { kindergartenId, category, q, ...page }) {
-      let query = selectResources(db).select('seq').where('kindergartenId', '=', kindergartenId);
-      if (category) query = query.where('category', '=', category);
-      if (q) query = query.where(containing('searchText', searchable(q)));
-      return mapPage(
-        await fetchPage(query, page, newestFirst('resources')),
-        ({ seq: _seq, ...resource }) => resource
-      );
-    },
-  }),
-
-  ...read('listResourceCategories', {
-    allow: demandMember,
-    async run({ db }, { kindergartenId }) {
-      // Steps through the index from one category to the next, where DISTINCT would read every row.
-      const first = sql`select min(category) from resources where "kindergartenId" = ${kindergartenId}`;
-      const { rows } = await sql<{ category: string }>`
-        with recursive found (name) as (
-          ${first} union all select (${first} and category > name) from found where name is not null
-        )
-        select name as category from found where name is not null order by name`.execute(db);
-      return { categories: rows.map(row => row.category) };
-    },
-  }),
-
-  ...read('getResource', { allow: (ctx, { id }) => open(ctx, 'resources', id), run: readResource }),
-
   ...write('updateResource', {
     prepare: async (ctx, { body }) => (body === undefined ? undefined : clean(ctx, body)),
     allow: openToEdit,
-    async run(ctx, input, stored, cleaned) {
-      const { id, category, title = stored.title, fileUrl = stored.fileUrl } = input;
-      await replaceAttachments(
-        ctx,
-        { kind: 'resources', id },
-        [stored.fileUrl],
-        [fileUrl],
-        'fileUrl',
-        'anything'
-      );
-      const searchText = searchTextOf(title, cleaned?.bodyText ?? bodyTextOf(stored.searchText));
-      await ctx.db
-        .updateTable('resources')
-        .set({ title, category, fileUrl, body: cleaned?.body, searchText })
-        .where('id', '=', id)
-        .execute();
+    async run(ctx, input, stored, article) {
+      const {
+        id,
+        title = stored.title,
+        category = stored.category,
+        fileUrl = stored.fileUrl,
+      } = input;
+      const content = await settleContent(ctx, stored, {
+        title,
+        category,
+        fileUrl,
+        ...(article ?? { body: stored.body, bodyText: bodyTextOf(stored.searchText) }),
+      });
+      await ctx.db.updateTable('resources').set(content).where('id', '=', id).execute();
       return readResource(ctx, { id });
     },
     again: 'getResource',

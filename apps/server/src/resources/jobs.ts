@@ -2,5 +2,6 @@ import { job } from '../files/jobs';
 
 export const cleanArticleJob = job(
   'cleanArticle',
-  async () => (await import('./clean-article')).cleanArticle
+  async () => (await import('./clean-article')).cleanArticle,
+  'short'
 );

@@ -14,6 +14,7 @@ import {
   strings,
   textUpTo,
   uploadUrlField,
+  wasField,
 } from './fields';
 import { about } from './operation';
 
@@ -52,12 +53,13 @@ export const resourceOperations = {
   ),
   listResources: get(
     '/resources',
-    'Resources, newest first; `q` is literal text',
+    'Resources, newest first; each word of `q` must occur; `brief` leaves out `body`',
     kindergartenPage.extend({
       category: nameField.optional(),
       q: textUpTo(LIMITS.name).optional(),
+      brief: z.boolean().optional(),
     }),
-    pageOf(resourceSchema)
+    pageOf(resourceSchema.partial({ body: true }))
   ),
   listResourceCategories: get(
     '/resource-categories',
@@ -69,7 +71,7 @@ export const resourceOperations = {
   updateResource: patch(
     '/resources/:id',
     'Edit a resource',
-    resourceFields.partial().extend({ id: idField }),
+    resourceFields.partial().extend({ id: idField, ...wasField }),
     resourceSchema
   ),
   deleteResource: remove('/resources/:id', 'Delete a resource', byId, nothing),

@@ -1,0 +1,83 @@
+import { sql } from 'kysely';
+
+import { compareNames, uploadUrl, type Resource } from '@sprout/core';
+
+import { categoriesOf, spellingOf } from './categories';
+import { wordsOf } from './search';
+import { demand, open, takesPart } from '../access';
+import type { Db } from '../db/database';
+import { fetchPage, mapPage, newestFirst, pageQuery } from '../db/paging';
+import { containing } from '../db/text-search';
+import type { Context } from '../kernel/context';
+import { read } from '../kernel/handler';
+
+/** A page ends early once its articles hold this much. The longest article is about half of it. */
+const PAGE_BYTES = 2 * 1024 * 1024;
+
+const selectBriefs = (db: Db) =>
+  db
+    .selectFrom('resources')
+    .innerJoin('users', 'users.id', 'resources.createdBy')
+    .leftJoin('uploads', join =>
+      join.on('uploads.id', '=', sql`substr("fileUrl", ${sql.lit(uploadUrl('').length + 1)})`)
+    )
+    .select([
+      'resources.id',
+      'kindergartenId',
+      'title',
+      'category',
+      'fileUrl',
+      'uploads.name as fileName',
+      'resources.createdBy as authorId',
+      'displayName as authorName',
+      'resources.createdAt',
+    ]);
+
+export const readResource = ({ db }: Context, { id }: { id: string }): Promise<Resource> =>
+  selectBriefs(db).select('body').where('resources.id', '=', id).executeTakeFirstOrThrow();
+
+const withoutSeq = <Row extends { seq: number }>({ seq: _seq, ...rest }: Row): Omit<Row, 'seq'> =>
+  rest;
+
+function countThatFit(rows: readonly { bytes: number }[]): number {
+  let total = 0;
+  return Math.max(1, rows.filter(({ bytes }) => (total += bytes) <= PAGE_BYTES).length);
+}
+
+/** Answers whether the caller gets any resources: a family that has left gets empty lists. */
+function isReader({ caller }: Context, scope: { kindergartenId: string }): boolean {
+  demand(caller, 'kindergarten.read', scope);
+  return takesPart(caller, scope);
+}
+
+export const readingHandlers = {
+  ...read('listResources', {
+    allow: isReader,
+    async run({ db }, { kindergartenId, category, q, brief, ...asked }, reads) {
+      if (!reads) return { items: [], nextCursor: null };
+      let query = selectBriefs(db).select('seq').where('kindergartenId', '=', kindergartenId);
+      if (category)
+        query = query.where('category', '=', await spellingOf(db, kindergartenId, category));
+      for (const word of q ? wordsOf(q) : []) query = query.where(containing('searchText', word));
+      const order = newestFirst('resources');
+
+      if (brief) return mapPage(await fetchPage(query, asked, order), withoutSeq);
+      const sizes = await pageQuery(
+        query.select(sql<number>`octet_length(body)`.as('bytes')),
+        asked,
+        order
+      ).execute();
+      const limit = Math.min(asked.limit, countThatFit(sizes));
+      return mapPage(await fetchPage(query.select('body'), { ...asked, limit }, order), withoutSeq);
+    },
+  }),
+
+  ...read('listResourceCategories', {
+    allow: isReader,
+    run: async ({ db }, { kindergartenId }, reads) => ({
+      categories: reads ? (await categoriesOf(db, kindergartenId)).sort(compareNames) : [],
+    }),
+  }),
+
+  ...read('getResource', { allow: (ctx, { id }) => open(ctx, 'resources', id), run: readResource }),
+};
