@@ -1,8 +1,8 @@
 import { sql, type RawBuilder } from 'kysely';
 
-import { can, type Caller, type Scope } from './caller';
+import { can, takesPart, type Caller, type Scope } from './caller';
 import type { Located } from './locate';
-import { needs, type ReadRules } from './read-rule';
+import type { ReadRules } from './read-rule';
 
 /**
  * Who reads a child's observations. Staff read them all. A guardian reads those from the
@@ -66,7 +66,7 @@ export const familyRules: ReadRules<
   notices: [
     'notice',
     (caller, { classId, scope }) =>
-      can(caller, classId === null ? 'kindergarten.read' : 'class.read', scope),
+      classId === null ? takesPart(caller, scope) : can(caller, 'class.read', scope),
   ],
-  resources: ['resource', needs('kindergarten.read')],
+  resources: ['resource', (caller, { scope }) => takesPart(caller, scope)],
 };

@@ -1,7 +1,7 @@
 import { noAccess, notFound, type GrowthBook } from '@sprout/core';
 
 import { keyOf } from './removed-pages';
-import { isReadableBy, WHOLE_FAMILY, type ObservationReader } from '../access';
+import { isReadableBy, isReleased, WHOLE_FAMILY, type ObservationReader } from '../access';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -22,11 +22,14 @@ async function recordsOf(db: Db, pages: readonly BookPage[]): Promise<Map<string
   for (const ids of inBatches(idsOfKind(pages, 'report'))) {
     const rows = await db
       .selectFrom('reports')
-      .select(['id', 'childId'])
+      .select(['id', 'childId', isReleased.as('released')])
       .where('id', 'in', ids)
       .execute();
-    for (const { id: refId, childId } of rows)
-      records.set(keyOf({ kind: 'report', refId }), { childId, shownTo: () => true });
+    for (const { id: refId, childId, released } of rows)
+      records.set(keyOf({ kind: 'report', refId }), {
+        childId,
+        shownTo: ({ isStaff }) => isStaff || Boolean(released),
+      });
   }
   for (const ids of inBatches(idsOfKind(pages, 'observation'))) {
     const rows = await db

@@ -2,12 +2,13 @@ import { wrongState, type Message } from '@sprout/core';
 
 import { otherSide, peopleOn } from './contacts';
 import { joinThread } from './threads';
-import { open } from '../access';
+import { open, openLocked } from '../access';
 import { fetchPage, mapPage, newestFirst } from '../db/paging';
 import type { Tables } from '../db/tables';
+import { audit } from '../kernel/audit';
 import { authored } from '../kernel/context';
 import { read, write } from '../kernel/handler';
-import { demandAuthor, refuseLateDeletion } from '../kernel/own-deletion';
+import { demandRemover, mayTakeDown, refuseLateDeletion } from '../kernel/own-deletion';
 import { attach, detachAll } from '../uploads/attachments';
 
 const present = ({
@@ -74,15 +75,14 @@ export const messageHandlers = {
   }),
 
   ...write('deleteMessage', {
-    async allow(ctx, { id }) {
-      const message = await open(ctx, 'messages', id);
-      demandAuthor(ctx, message);
-      return { message, thread: await joinThread(ctx, message.threadId) };
-    },
-    async run(ctx, { id }, { message, thread }) {
+    allow: async (ctx, { id }) => demandRemover(ctx, await open(ctx, 'messages', id)),
+    async run(ctx, { id }, message) {
       const { db } = ctx;
-      refuseLateDeletion(ctx, message);
-      const counter = `${otherSide(thread.side)}Unread` as const;
+      if (mayTakeDown(ctx, message))
+        await audit(ctx, message.scope.kindergartenId, 'message.takeDown', id, message.threadId);
+      else refuseLateDeletion(ctx, message);
+      const thread = await openLocked(ctx, 'threads', message.threadId);
+      const counter = message.createdBy === thread.teacherId ? 'guardianUnread' : 'teacherUnread';
       const unread = await db
         .selectFrom('messages')
         .select('id')
@@ -98,6 +98,7 @@ export const messageHandlers = {
           .execute();
       await detachAll(ctx, 'messages', [id]);
       await db.deleteFrom('messages').where('id', '=', id).execute();
+      ctx.afterCommit.push(ctx.services.database.scrub);
     },
   }),
 };

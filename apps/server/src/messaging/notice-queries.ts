@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 
-import type { Notice, Page } from '@sprout/core';
+import type { ListedNotice, Notice, Page } from '@sprout/core';
 
-import { can, findReach, within, type Caller } from '../access';
+import { can, findReach, takesPart, within, type Caller } from '../access';
 import type { Db } from '../db/database';
+import { memberTakesPart } from '../db/member-classes';
 import { fetchPage, mapPage, newestFirst, type PageRequest } from '../db/paging';
 import type { Tables } from '../db/tables';
 import type { Context } from '../kernel/context';
@@ -18,13 +19,13 @@ const selectNotices = (db: Db) =>
     .selectAll('notices')
     .select(['users.displayName as authorName', 'classes.name as className']);
 
-/** The active parents of a class, or of the whole kindergarten. */
+/** The active parents of a class, or those who take part in the whole kindergarten. */
 export function selectRecipients(db: Db, kindergartenId: string, classId: string | null) {
   const parents = db
     .selectFrom('memberships')
     .where(eb => eb.and({ kindergartenId, role: 'parent', status: 'active' }));
   return classId === null
-    ? parents
+    ? parents.where(memberTakesPart('memberships'))
     : parents.where(
         'memberships.id',
         'in',
@@ -124,6 +125,7 @@ export async function noticePage(
   kindergartenId: string,
   page: PageRequest
 ): Promise<Page<Notice>> {
+  if (!takesPart(ctx.caller, { kindergartenId })) return { items: [], nextCursor: null };
   const inReach = within(findReach(ctx.caller, 'class.read', kindergartenId), 'notices.classId');
   const query = selectNotices(ctx.db)
     .where('notices.kindergartenId', '=', kindergartenId)
@@ -131,3 +133,12 @@ export async function noticePage(
   const notices = await fetchPage(query, page, newestFirst('notices'));
   return mapPage(notices, await noticePresenter(ctx, notices.items));
 }
+
+/** What a row in a list needs, which stays small however many have read the notice. */
+export const briefly = (
+  { userId }: Caller,
+  { body: _body, readBy, ...notice }: Notice
+): ListedNotice => ({
+  ...notice,
+  readBy: readBy.filter(id => id === userId),
+});

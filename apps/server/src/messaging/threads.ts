@@ -111,6 +111,24 @@ export async function joinThread(
   return { ...thread, side };
 }
 
+/** How many messages reached the reader after this one. If it is gone, any of them may have. */
+async function countLater(
+  db: Db,
+  threadId: string,
+  messageId: string,
+  readerId: string
+): Promise<number> {
+  const seen = sql<number>`coalesce((select seq from messages where id = ${messageId} and "threadId" = ${threadId}), 0)`;
+  const { count } = await db
+    .selectFrom('messages')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('threadId', '=', threadId)
+    .where('createdBy', '!=', readerId)
+    .where('seq', '>', seen)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export const threadHandlers = {
   ...read('listChildContacts', {
     allow: (ctx, { id }) => open(ctx, 'children', id),
@@ -171,11 +189,15 @@ export const threadHandlers = {
 
   ...write('markThreadRead', {
     allow: (ctx, { id }) => openLocked(ctx, 'threads', id),
-    async run({ db, caller }, { id }, thread) {
+    async run({ db, caller }, { id, upTo }, thread) {
       // A principal's reading leaves the participants' counts alone.
       const side = sideIn(caller, thread);
-      if (side)
-        await db.updateTable('threads').set(`${side}Unread`, 0).where('id', '=', id).execute();
+      if (!side) return;
+      const counter = `${side}Unread` as const;
+      const unread = upTo
+        ? Math.min(thread[counter], await countLater(db, id, upTo, caller.userId))
+        : 0;
+      await db.updateTable('threads').set(counter, unread).where('id', '=', id).execute();
     },
   }),
 };

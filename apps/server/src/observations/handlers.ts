@@ -70,6 +70,7 @@ export const observationHandlers = {
         await audit(ctx, observation.scope.kindergartenId, 'observation.takeDown', id, childIds);
       } else refuseLateDeletion(ctx, observation);
       await deleteObservations(ctx, rows);
+      ctx.afterCommit.push(ctx.services.database.scrub);
     },
   }),
 };

@@ -42,8 +42,10 @@ it('never holds another child’s record, even under the id of a deleted one', a
   expect((await teacher.api.getGrowthBookContent({ id })).observations).toEqual([]);
 });
 
-it('marks the page of a reopened assessment as removed', async () => {
-  const { teacher, principal, parent, childId, kindergartenId } = await setUp();
+async function withReport({ reviewReports = false } = {}) {
+  const school = await setUp();
+  const { teacher, principal, childId, kindergartenId } = school;
+  await principal.api.updateKindergarten({ id: kindergartenId, reviewReports });
   const framework = await principal.api.createFramework({
     kindergartenId,
     name: 'Short',
@@ -55,7 +57,11 @@ it('marks the page of a reopened assessment as removed', async () => {
     term: 'Spring',
     scores: [{ indicatorId: 'a', value: 4 }],
   });
-  const report = await teacher.api.submitAssessment(draft);
+  return { ...school, draft, report: await teacher.api.submitAssessment(draft) };
+}
+
+it('marks the page of a reopened assessment as removed', async () => {
+  const { teacher, principal, parent, childId, draft, report } = await withReport();
   const book = await teacher.api.createGrowthBook({
     childId,
     title: 'Spring',

@@ -14,6 +14,7 @@ import {
   nothing,
   pageOf,
   str,
+  wasField,
 } from './fields';
 import { observationSchema } from './observations';
 import { about } from './operation';
@@ -43,6 +44,17 @@ export const growthBookSchema = z.object({
   createdAt: str,
 });
 export type GrowthBook = z.infer<typeof growthBookSchema>;
+
+const newsItem = z.object({ id: str, childId: str, childName: str });
+
+/** For a guardian's Home: the latest that others added for their children in the last two weeks. */
+export const familyNewsSchema = z.object({
+  newBooks: z.array(newsItem.extend({ title: str, publishedAt: str })).optional(),
+  newObservations: z
+    .array(newsItem.extend({ text: str, photoUrl: maybeStr, observedOn: str }))
+    .optional(),
+});
+export type FamilyNews = z.infer<typeof familyNewsSchema>;
 
 const items = listOf(z.object({ kind: pageKind, refId: idField }), LIMITS.bookPages, 'pages');
 
@@ -89,6 +101,7 @@ export const bookOperations = {
       title: nameField.optional(),
       message: noteField.optional(),
       items: items.optional(),
+      ...wasField,
     }),
     growthBookSchema
   ),

@@ -17,6 +17,7 @@ import {
   str,
   strings,
   uploadUrlField,
+  wasField,
 } from './fields';
 import { about } from './operation';
 
@@ -61,7 +62,16 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-const { get, post, remove } = about({
+const listedNoticeSchema = noticeSchema.partial({ body: true });
+export type ListedNotice = z.infer<typeof listedNoticeSchema>;
+
+const noticeFields = z.object({
+  classId: idField.nullish(),
+  title: nameField,
+  body: requiredText(LIMITS.note),
+});
+
+const { get, patch, post, remove } = about({
   shows: ['messages', 'members', 'roster'],
   outdates: ['messages'],
 });
@@ -86,7 +96,12 @@ export const messagingOperations = {
     pageOf(threadSchema)
   ),
   getThread: get('/threads/:id', 'A thread', byId, threadSchema),
-  markThreadRead: post('/threads/:id/read', 'Mark a thread read', byId, nothing),
+  markThreadRead: post(
+    '/threads/:id/read',
+    'Mark a thread read; with `upTo`, only as far as that message',
+    byId.extend({ upTo: idField.optional() }),
+    nothing
+  ),
 
   createMessage: post(
     '/messages',
@@ -113,7 +128,7 @@ export const messagingOperations = {
   getMessage: get('/messages/:id', 'A message', byId, messageSchema),
   deleteMessage: remove(
     '/messages/:id',
-    'Delete one’s own message, within 24 hours',
+    'Delete one’s own message within 24 hours or, as the principal, any',
     byId,
     nothing
   ),
@@ -121,17 +136,28 @@ export const messagingOperations = {
   createNotice: post(
     '/notices',
     'Post a notice to a class or, as the principal, to everyone',
-    z.object({
-      id: newIdField,
-      kindergartenId: idField,
-      classId: idField.nullish(),
-      title: nameField,
-      body: requiredText(LIMITS.note),
-    }),
+    noticeFields.extend({ id: newIdField, kindergartenId: idField }),
     noticeSchema
   ),
-  listNotices: get('/notices', 'Notices, newest first', kindergartenPage, pageOf(noticeSchema)),
+  updateNotice: patch(
+    '/notices/:id',
+    'Correct one’s own notice, which makes it unread again',
+    noticeFields.partial().extend({ id: idField, ...wasField }),
+    noticeSchema
+  ),
+  listNotices: get(
+    '/notices',
+    'Notices, newest first; `brief` leaves out `body`, and all but the caller from `readBy`',
+    kindergartenPage.extend({ brief: z.boolean().optional() }),
+    pageOf(listedNoticeSchema)
+  ),
   getNotice: get('/notices/:id', 'A notice', byId, noticeSchema),
+  deleteNotice: remove(
+    '/notices/:id',
+    'Take down one’s own notice or, as the principal, any',
+    byId,
+    nothing
+  ),
   markNoticeRead: post('/notices/:id/read', 'Mark a notice read', byId, nothing),
   listNoticeNonReaders: get(
     '/notices/:id/unread',

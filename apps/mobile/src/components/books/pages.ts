@@ -25,7 +25,7 @@ export function pagesOf({ book, reports, observations }: BookContent): BookPage[
 
 const EXCERPT = /^.{0,90}/su;
 
-function excerptOf(text: string): string {
+export function excerptOf(text: string): string {
   const line = text.trim().replace(/\s+/g, ' ');
   const start = EXCERPT.exec(line)?.[0] ?? '';
   return start === line ? line : `${start}…`;

@@ -4,12 +4,12 @@ import { Badge, ListRow } from '@/components/ui';
 import { useMembership } from '@/store/session';
 import { recentDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
-import type { Notice } from '@sprout/core';
+import type { ListedNotice } from '@sprout/core';
 
 import { EVERYONE, isNewTo, receiptsOf } from './wording';
 
 interface NoticeRowProps {
-  notice: Notice;
+  notice: ListedNotice;
 }
 
 export const NoticeRow = ({ notice }: NoticeRowProps) => {

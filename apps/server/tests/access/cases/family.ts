@@ -18,6 +18,17 @@ import {
 const homeNote = s =>
   s.parent.api.createObservation({ ...ofChild(s), text: 'Sang', observedOn: '2025-01-07' });
 
+const freshNotice = async s => ({
+  id: (
+    await s.teacher.api.createNotice({
+      ...here(s),
+      classId: s.classId,
+      title: 'Trip',
+      body: 'Monday',
+    })
+  ).id,
+});
+
 // prettier-ignore
 export const familyCases: Cases = {
   createObservation: [[FAMILY, s => ({ ...ofChild(s), text: 'Hopped', observedOn: '2025-01-07', photoUrls: [s.photos.observation] })]],
@@ -50,13 +61,18 @@ export const familyCases: Cases = {
   createMessage: [[PARTICIPANTS, s => ({ threadId: s.thread.id, text: 'Hello', photoUrl: s.photos.message })]],
   listMessages: [[FAMILY, s => ({ threadId: s.thread.id })]],
   getMessage: [[FAMILY, the('message')]],
-  deleteMessage: [[['teacher'], fresh('message')]],
+  deleteMessage: [[CLASS_STAFF, fresh('message')]],
   createNotice: [
     [CLASS_STAFF, s => ({ ...here(s), classId: s.classId, title: 'Trip', body: 'Monday' })],
     [PRINCIPAL, s => ({ ...here(s), title: 'Closed', body: 'Friday' })],
   ],
   listNotices: [[MEMBERS, here]],
   getNotice: [[CLASS, the('notice')]],
+  deleteNotice: [[CLASS_STAFF, freshNotice]],
+  updateNotice: [
+    [['teacher'], async s => ({ ...(await freshNotice(s)), classId: s.classId, title: 'Outing' })],
+    [[], the('notice', { classId: null })],
+  ],
   markNoticeRead: [[CLASS, the('notice')]],
   listNoticeNonReaders: [[CLASS_STAFF, the('notice')]],
   createResource: [[ALL_STAFF, s => ({ ...here(s), title: 'R', category: 'C', body: '<p>B</p>', fileUrl: s.photos.resource })]],

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
 import { QueryView } from '@/components/common';
+import { Contacts } from '@/components/messages/Contacts';
 import { SelectField, Sheet } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useClasses } from '@/hooks/useClasses';
 import { useMembership } from '@/store/session';
-
-import { Contacts } from './Contacts';
 
 interface NewThreadSheetProps {
   onClose: () => void;

@@ -1,10 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { QueryView } from '@/components/common';
-import { Avatar, InlineMessage, ListRow, RowGroup, Titled } from '@/components/ui';
+import { Avatar, ListRow, RowGroup, Titled } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { useApiWrite } from '@/hooks/useApiWrite';
-import { useMembership } from '@/store/session';
+import { useCan } from '@/hooks/useCan';
+
+import { useOpenThread } from './useOpenThread';
 
 interface ContactsProps {
   childId: string;
@@ -12,22 +11,13 @@ interface ContactsProps {
 }
 
 export const Contacts = ({ childId, onOpened }: ContactsProps) => {
-  const navigation = useNavigation();
-  const isParent = useMembership().role === 'parent';
+  const isParent = useCan('thread.joinAsGuardian');
   const query = useApiQuery(
     'listChildContacts',
     { id: childId },
     { select: ({ people }) => people }
   );
-  const create = useApiWrite('createThread');
-
-  const open = async (participantId: string) => {
-    if (create.busy) return;
-    const outcome = await create.run({ childId, participantId });
-    if (!outcome.ok) return;
-    onOpened();
-    navigation.navigate('Thread', { threadId: outcome.data.id });
-  };
+  const { open } = useOpenThread(childId, onOpened);
 
   return (
     <Titled title="Write to">
@@ -54,7 +44,6 @@ export const Contacts = ({ childId, onOpened }: ContactsProps) => {
           </RowGroup>
         )}
       </QueryView>
-      <InlineMessage text={create.message} />
     </Titled>
   );
 };
