@@ -29,6 +29,7 @@ export * from './rules/deletion';
 export * from './rules/edits';
 export * from './rules/entries';
 export * from './rules/figures';
+export * from './rules/follow-up';
 export * from './rules/forms';
 export * from './rules/frameworks';
 export * from './rules/login';

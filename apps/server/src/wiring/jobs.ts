@@ -2,11 +2,18 @@ import * as assessments from '../assessments/jobs';
 import * as files from '../files/file-jobs';
 import type { Job } from '../files/jobs';
 import * as forms from '../forms/jobs';
+import * as actionExports from '../quality/actions/jobs';
 import * as qualityExports from '../quality/export/jobs';
 import * as qualityPdfs from '../quality/pdf/jobs';
 import * as resources from '../resources/jobs';
 
 /** Every job that a worker thread can be asked for. */
-export const JOBS = [assessments, files, forms, qualityExports, qualityPdfs, resources].flatMap(
-  feature => Object.values<Job<never, unknown>>(feature)
-);
+export const JOBS = [
+  assessments,
+  files,
+  forms,
+  actionExports,
+  qualityExports,
+  qualityPdfs,
+  resources,
+].flatMap(feature => Object.values<Job<never, unknown>>(feature));
