@@ -12,6 +12,7 @@ import { furnishKindergarten } from '../forms/furnish';
 import { audit } from '../kernel/audit';
 import { instantOf } from '../kernel/context';
 import { anyone, read, write } from '../kernel/handler';
+import { changeSchedules } from '../quality/schedule/checks';
 
 const present = ({
   id,
@@ -73,7 +74,10 @@ export const kindergartenHandlers = {
         reviewReports: flag(reviewReports),
         closedDays: toJson(closedDays.toSorted((a, b) => a.from.localeCompare(b.from))),
       };
-      await ctx.db.updateTable('kindergartens').set(row).where('id', '=', id).execute();
+      const save = (): Promise<unknown> =>
+        ctx.db.updateTable('kindergartens').set(row).where('id', '=', id).execute();
+      if (row.closedDays === stored.closedDays) await save();
+      else await changeSchedules(ctx, { kindergartenId: id }, save);
       await audit(ctx, id, 'kindergarten.change', id, Object.keys(changes).join(' '));
       return present({ ...stored, ...row });
     },
