@@ -12,13 +12,14 @@ import { useUnloadWarning } from './useUnloadWarning';
  */
 export const useLeaveGuard = (
   dirty: boolean,
-  onLeave?: () => void
+  onLeave?: () => void,
+  ask: () => Promise<boolean> = confirmDiscard
 ): ((navigate?: () => void) => void) => {
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (!released.current && !(await confirmDiscard())) return;
+    if (!released.current && !(await ask())) return;
     onLeave?.();
     navigation.dispatch(data.action);
   });

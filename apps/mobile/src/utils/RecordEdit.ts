@@ -94,7 +94,9 @@ export class RecordEdit {
         if (!clashes) throw error;
         for (const { field, stored } of clashes) {
           const theirs = ports.fieldsOf({ ...seen.record, [field]: stored })[field];
-          const ours = [fields, ...this.unanswered].some(sent => sameValue(sent[field], theirs));
+          const ours = [seen.fields, fields, ...this.unanswered].some(own =>
+            sameValue(own[field], theirs)
+          );
           if (ours || (await ports.keepsMine(field, theirs, fields[field]))) was.set(field, stored);
           else was.delete(field);
         }
