@@ -25,6 +25,8 @@ const PLACEMENTS = {
   },
   invites: own,
   classes: { columns: sql`t.*, t.id as "classId"` },
+  areas: { columns: sql`t.*, t.id as "classId"` },
+  places: { columns: sql`t.*, t.id as "classId"` },
   children: {
     columns: sql`t.*, t.id as "childId", c.archived as "classArchived"`,
     joins: sql`join classes c on c.id = t."classId"`,
