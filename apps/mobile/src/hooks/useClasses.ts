@@ -1,20 +1,32 @@
+import { useMemo } from 'react';
+
 import type { QueryState } from '@/components/common';
 import { useMembership } from '@/store/session';
-import type { SchoolClass } from '@sprout/core';
+import { classLabels, type SchoolClass } from '@sprout/core';
 
 import { useWholeList } from './useApiList';
 
 interface Classes {
   query: QueryState<SchoolClass[]>;
+  /** Here, but not in `query`, the names of classes that share one are told apart. */
   all: SchoolClass[];
   /** Those that are not archived. */
   open: SchoolClass[];
   nameOf: (classId: string) => string | undefined;
 }
 
+function toldApart(classes: SchoolClass[]): SchoolClass[] {
+  const openLabel = classLabels(classes.filter(({ archived }) => !archived));
+  const archivedLabel = classLabels(classes.filter(({ archived }) => archived));
+  return classes.map(each => ({
+    ...each,
+    name: (each.archived ? archivedLabel : openLabel)(each),
+  }));
+}
+
 export const useClasses = (): Classes => {
   const query = useWholeList('listClasses', { kindergartenId: useMembership().kindergartenId });
-  const all = query.data ?? [];
+  const all = useMemo(() => toldApart(query.data ?? []), [query.data]);
 
   return {
     query,

@@ -1,5 +1,14 @@
-import { can } from './caller';
+import { sql, type RawBuilder } from 'kysely';
+
+import { can, within, type Reach } from './caller';
 import { needs, type ReadRules } from './read-rule';
+
+/** A list's filter on `memberships`, given the reach of `member.seeParents`. */
+export const membersWithin = (reach: Reach): RawBuilder<boolean> =>
+  reach.everything
+    ? sql`1 = 1`
+    : sql`memberships.role = 'parent' and memberships.status = 'active'
+        and memberships.id in (select "membershipId" from "memberClasses" where ${within(reach, 'classId')})`;
 
 export const peopleRules: ReadRules<
   | 'kindergartens'

@@ -1,6 +1,7 @@
 import { inviteHandlers } from './invites';
 import { kindergartenHandlers } from './kindergartens';
 import { memberHandlers } from './members';
+import { slipHandlers } from './slips/handlers';
 import { userHandlers } from './users';
 
 export const accountHandlers = {
@@ -8,4 +9,5 @@ export const accountHandlers = {
   ...kindergartenHandlers,
   ...memberHandlers,
   ...inviteHandlers,
+  ...slipHandlers,
 };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { dateIn, type Kindergarten } from '@sprout/core';
+import { ApiError, dateIn, type Kindergarten } from '@sprout/core';
 
 import { enrol } from './memberships';
 import { withPresentGrants } from './sessions';
@@ -11,7 +11,7 @@ import { fromJson, toJson } from '../db/tables/common';
 import { furnishKindergarten } from '../forms/furnish';
 import { audit } from '../kernel/audit';
 import { instantOf } from '../kernel/context';
-import { anyone, read, write } from '../kernel/handler';
+import { read, write } from '../kernel/handler';
 import { changeSchedules } from '../quality/schedule/checks';
 
 const present = ({
@@ -34,7 +34,13 @@ const present = ({
 
 export const kindergartenHandlers = {
   ...write('createKindergarten', {
-    allow: anyone,
+    allow({ services }) {
+      if (!services.policy.openToNewKindergartens)
+        throw new ApiError(
+          'no_access',
+          'This server takes no new kindergartens. Ask for an invite code.'
+        );
+    },
     async run(ctx, { id = randomUUID(), name, timeZone }) {
       const row = {
         id,

@@ -1,18 +1,24 @@
-import { noAccess, wrongState, type Membership } from '@sprout/core';
+import { extentOf, type Membership } from '@sprout/core';
 
+import { barCodes } from './invite-store';
+import { endMembership } from './leaving';
+import { lockAsManager } from './managing';
 import {
   addToClasses,
-  findMember,
+  classesOfMember,
   presentMembership,
   readMembership,
   selectMemberships,
 } from './memberships';
-import { can, demandReach, open, within, type Caller, type Located } from '../access';
+import { can, demandReach, findReach, open, within, type Caller, type Located } from '../access';
+import { membersWithin } from '../access/people';
 import { fetchPage, mapPage } from '../db/paging';
 import { audit } from '../kernel/audit';
-import type { WriteContext } from '../kernel/context';
-import { read, write } from '../kernel/handler';
-import { demandClassesOf, lockRoster } from '../roster/guards';
+import type { Context, WriteContext } from '../kernel/context';
+import { anyone, read, write } from '../kernel/handler';
+import { demandClassesOf } from '../roster/guards';
+
+const BY_JOINING = { by: ['memberships.seq', 'memberships.id'] };
 
 /** A teacher learns only which of their own classes a parent is in. */
 const asSeenBy = (caller: Caller, member: Membership): Membership =>
@@ -25,58 +31,69 @@ const asSeenBy = (caller: Caller, member: Membership): Membership =>
         ),
       };
 
-async function endRightsOf(
-  { db }: WriteContext,
-  { id, kindergartenId, userId, role }: Located<'memberships'>
+/** Adds to each parent the children of theirs whom the caller may see. */
+async function withChildren(
+  { db, caller }: Context,
+  kindergartenId: string,
+  members: Membership[]
+): Promise<Membership[]> {
+  const parents = new Set(members.filter(({ role }) => extentOf('child.read', role) === 'child'));
+  if (parents.size === 0) return members;
+  const links = await db
+    .selectFrom('guardianships')
+    .innerJoin('children', 'children.id', 'childId')
+    .select(['userId', 'children.id', 'name'])
+    .where(
+      'userId',
+      'in',
+      [...parents].map(parent => parent.userId)
+    )
+    .where('kindergartenId', '=', kindergartenId)
+    .where(within(findReach(caller, 'child.read', kindergartenId), 'classId', 'childId'))
+    .orderBy('sortName')
+    .orderBy('children.id')
+    .execute();
+  const childrenOf = ({ userId }: Membership): Membership['children'] =>
+    links.filter(link => link.userId === userId).map(({ id, name }) => ({ id, name }));
+  return members.map(member =>
+    parents.has(member) ? { ...member, children: childrenOf(member) } : member
+  );
+}
+
+async function setClasses(
+  ctx: WriteContext,
+  { id, kindergartenId, userId }: Located<'memberships'>,
+  classIds: string[]
 ): Promise<void> {
-  if (role === 'parent') {
-    const children = db
-      .selectFrom('children')
-      .select('id')
-      .where('kindergartenId', '=', kindergartenId);
-    await db
-      .deleteFrom('guardianships')
-      .where('userId', '=', userId)
-      .where('childId', 'in', children)
-      .execute();
-  }
-  if (role === 'principal') {
-    const another = await db
-      .selectFrom('memberships')
-      .select('id')
-      .where(eb => eb.and({ kindergartenId, role, status: 'active' }))
-      .where('id', '!=', id)
-      .executeTakeFirst();
-    if (!another) throw wrongState('The last principal cannot be removed');
-    await db
-      .deleteFrom('invites')
-      .where(eb => eb.and({ kindergartenId, createdBy: userId }))
-      .where('usedBy', 'is', null)
-      .execute();
-  }
+  const { db } = ctx;
+  await demandClassesOf(db, kindergartenId, classIds);
+  const left = (await classesOfMember(db, id)).filter(classId => !classIds.includes(classId));
+  await db.deleteFrom('memberClasses').where('membershipId', '=', id).execute();
+  await addToClasses(db, id, classIds);
+  if (left.length > 0) await barCodes(ctx, userId, { kindergartenId, only: ['classId', left] });
 }
 
 export const memberHandlers = {
   ...read('listMemberships', {
     allow: (ctx, { kindergartenId }) =>
       demandReach(ctx.caller, 'member.seeParents', kindergartenId),
-    async run({ db, caller }, { kindergartenId, role, status, classId, ...page }, reach) {
-      const inClasses = db
-        .selectFrom('memberClasses')
-        .select('membershipId')
-        .where(within(reach, 'classId'));
-      let query = selectMemberships(db).where('memberships.kindergartenId', '=', kindergartenId);
-      if (!reach.everything)
-        query = query
-          .where('role', '=', 'parent')
-          .where('status', '=', 'active')
-          .where('memberships.id', 'in', inClasses);
-      if (classId)
-        query = query.where('memberships.id', 'in', inClasses.where('classId', '=', classId));
+    async run(ctx, { kindergartenId, role, status, classId, ...page }, reach) {
+      let query = selectMemberships(ctx.db)
+        .where('memberships.kindergartenId', '=', kindergartenId)
+        .where(membersWithin(reach));
+      if (classId) {
+        const inClass = ctx.db
+          .selectFrom('memberClasses')
+          .select('membershipId')
+          .where('classId', '=', classId)
+          .where(within(reach, 'classId'));
+        query = query.where('memberships.id', 'in', inClass);
+      }
       if (role) query = query.where('role', '=', role);
       if (status) query = query.where('status', '=', status);
-      const rows = await fetchPage(query, page, { by: ['memberships.seq', 'memberships.id'] });
-      return mapPage(rows, row => asSeenBy(caller, presentMembership(row)));
+      const { items, nextCursor } = await fetchPage(query, page, BY_JOINING);
+      const members = items.map(row => asSeenBy(ctx.caller, presentMembership(row)));
+      return { items: await withChildren(ctx, kindergartenId, members), nextCursor };
     },
   }),
 
@@ -85,22 +102,33 @@ export const memberHandlers = {
     run: async ({ db, caller }, { id }) => asSeenBy(caller, await readMembership(db, id)),
   }),
 
+  ...read('listRemovals', {
+    allow: anyone,
+    async run({ db, caller }, page) {
+      const query = selectMemberships(db)
+        .where('userId', '=', caller.userId)
+        .where('status', '=', 'removed');
+      return mapPage(
+        await fetchPage(query, page, BY_JOINING),
+        ({ id, kindergartenName, role }) => ({ id, kindergartenName, role })
+      );
+    },
+  }),
+
   ...write('updateMembership', {
-    allow: (ctx, { id }) => open(ctx, 'memberships', id, 'member.manage'),
+    async allow(ctx, { id }) {
+      await lockAsManager(
+        ctx,
+        (await open(ctx, 'memberships', id, 'member.manage')).kindergartenId
+      );
+      return open(ctx, 'memberships', id);
+    },
     async run(ctx, { id, status, classIds }, member) {
       const { db } = ctx;
-      await lockRoster(db, member.kindergartenId);
-      // Of two principals who remove each other at once, the second has no access by now.
-      if (!(await findMember(db, member.kindergartenId, ctx.caller.userId, 'principal')))
-        throw noAccess();
-      if (classIds) {
-        await demandClassesOf(db, member.kindergartenId, classIds);
-        await db.deleteFrom('memberClasses').where('membershipId', '=', id).execute();
-        await addToClasses(db, id, classIds);
-      }
-      if (status === 'removed') await endRightsOf(ctx, member);
-      if (status)
+      if (status === 'removed' && member.status === 'active') await endMembership(ctx, member);
+      if (status === 'active')
         await db.updateTable('memberships').set({ status }).where('id', '=', id).execute();
+      if (classIds) await setClasses(ctx, member, classIds);
       if (status ?? classIds)
         await audit(
           ctx,

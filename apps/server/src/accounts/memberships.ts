@@ -60,6 +60,15 @@ export const findMember = (
     .where(eb => eb.and({ kindergartenId, userId, role, status: 'active' }))
     .executeTakeFirst();
 
+export async function classesOfMember(db: Db, membershipId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('memberClasses')
+    .select('classId')
+    .where('membershipId', '=', membershipId)
+    .execute();
+  return rows.map(row => row.classId);
+}
+
 export async function addToClasses(
   db: Db,
   membershipId: string,

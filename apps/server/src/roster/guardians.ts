@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { noAccess, type Guardianship } from '@sprout/core';
 
 import { lockRoster } from './guards';
-import { can, open } from '../access';
+import { can, demand, open } from '../access';
+import { endLinks } from '../accounts/leaving';
 import { addToClasses, findMember } from '../accounts/memberships';
 import type { Db } from '../db/database';
 import { fetchPage, mapPage } from '../db/paging';
@@ -101,11 +102,25 @@ export const guardianHandlers = {
     run: readGuardianship,
   }),
 
+  ...write('updateGuardianship', {
+    async allow(ctx, { id }) {
+      const { userId, scope } = await open(ctx, 'guardianships', id);
+      if (userId !== ctx.caller.userId) demand(ctx.caller, 'guardian.link', scope);
+    },
+    async run(ctx, { id, relation }) {
+      if (relation)
+        await ctx.db.updateTable('guardianships').set({ relation }).where('id', '=', id).execute();
+      return readGuardianship(ctx, { id });
+    },
+    again: 'getGuardianship',
+  }),
+
   ...write('deleteGuardianship', {
     allow: (ctx, { id }) => open(ctx, 'guardianships', id, 'guardian.link'),
-    async run(ctx, { id }, { childId, userId, scope }) {
-      await ctx.db.deleteFrom('guardianships').where('id', '=', id).execute();
-      await audit(ctx, scope.kindergartenId, 'guardian.unlink', childId, userId);
+    async run(ctx, _input, { childId, userId, scope: { kindergartenId } }) {
+      await lockRoster(ctx.db, kindergartenId);
+      await endLinks(ctx, { kindergartenId, userId }, [childId]);
+      await audit(ctx, kindergartenId, 'guardian.unlink', childId, userId);
     },
   }),
 };

@@ -1,38 +1,65 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { flag, type Db } from '../db/database';
 
-/**
- * Moves, archives or restores children, and lets their guardians' classes follow: a family is in
- * the class of each child who attends, and leaves one when its last child there does.
- */
+// A family is in the class of each child who attends, and leaves one with its last child there.
+
+const FAMILIES = sql`
+  from guardianships g
+  join children c on c.id = g."childId"
+  join memberships m on m."userId" = g."userId" and m."kindergartenId" = c."kindergartenId" and m.role = 'parent'`;
+
+const leaveClasses = (db: Db, links: RawBuilder<unknown>): Promise<unknown> =>
+  sql`
+    delete from "memberClasses"
+    where ("membershipId", "classId") in (select m.id, c."classId" ${FAMILIES} where ${links})`.execute(
+    db
+  );
+
+const joinClasses = (db: Db, links: RawBuilder<unknown>): Promise<unknown> =>
+  sql`
+    insert into "memberClasses" ("membershipId", "classId")
+    select distinct m.id, c."classId" ${FAMILIES} where c.archived = 0 and ${links}
+    on conflict do nothing`.execute(db);
+
+/** Moves, archives or restores children. Their families' classes and their unused codes follow. */
 export async function placeChildren(
   db: Db,
   childIds: readonly string[],
-  change: { classId?: string | undefined; archived?: boolean | undefined }
+  { classId, archived }: { classId?: string | undefined; archived?: boolean | undefined }
 ): Promise<void> {
-  if (change.classId === undefined && change.archived === undefined) return;
+  if (classId === undefined && archived === undefined) return;
   const ids = sql.join(childIds);
-  const families = sql`
-    from guardianships g
-    join children c on c.id = g."childId"
-    join memberships m on m."userId" = g."userId" and m."kindergartenId" = c."kindergartenId" and m.role = 'parent'`;
-
-  await sql`
-    delete from "memberClasses" where ("membershipId", "classId") in (select m.id, c."classId" ${families} where c.id in (${ids}))`.execute(
-    db
-  );
+  await leaveClasses(db, sql`c.id in (${ids})`);
   await db
     .updateTable('children')
-    .set({
-      classId: change.classId,
-      archived: change.archived === undefined ? undefined : flag(change.archived),
-    })
+    .set({ classId, archived: archived === undefined ? undefined : flag(archived) })
     .where('id', 'in', childIds)
     .execute();
-  await sql`
-    insert into "memberClasses" ("membershipId", "classId")
-    select distinct m.id, c."classId" ${families}
-    where c.archived = 0 and g."userId" in (select "userId" from guardianships where "childId" in (${ids}))
-    on conflict do nothing`.execute(db);
+  await joinClasses(
+    db,
+    sql`g."userId" in (select "userId" from guardianships where "childId" in (${ids}))`
+  );
+  if (classId === undefined) return;
+  await db
+    .updateTable('invites')
+    .set({ classId })
+    .where('childId', 'in', childIds)
+    .where('usedBy', 'is', null)
+    .execute();
+}
+
+export async function dropLinks(
+  db: Db,
+  userId: string,
+  childIds: readonly string[]
+): Promise<void> {
+  if (childIds.length === 0) return;
+  await leaveClasses(db, sql`g."userId" = ${userId} and c.id in (${sql.join(childIds)})`);
+  await db
+    .deleteFrom('guardianships')
+    .where('userId', '=', userId)
+    .where('childId', 'in', childIds)
+    .execute();
+  await joinClasses(db, sql`g."userId" = ${userId}`);
 }

@@ -7,16 +7,16 @@ import {
   idField,
   kindergartenPage,
   listOf,
-  maybeStr,
   nameField,
   newIdField,
   nothing,
+  pageFields,
   pageOf,
-  requiredText,
   roleField,
   str,
   strings,
   textUpTo,
+  wasField,
 } from './fields';
 import { about } from './operation';
 import { termSchema } from './terms';
@@ -57,22 +57,10 @@ export const membershipSchema = z.object({
   phoneOrEmail: str,
   kindergartenName: str,
   timeZone: str,
+  /** In a list of members, those of a parent's children whom the caller may see. */
+  children: z.array(z.object({ id: str, name: str })).optional(),
 });
 export type Membership = z.infer<typeof membershipSchema>;
-
-export const inviteSchema = z.object({
-  id: str,
-  kindergartenId: str,
-  code: str,
-  role: roleField,
-  classId: maybeStr,
-  childId: maybeStr,
-  className: maybeStr,
-  childName: maybeStr,
-  expiresAt: str,
-  usedBy: maybeStr,
-});
-export type Invite = z.infer<typeof inviteSchema>;
 
 const sessionSchema = z.object({ token: str, user: userSchema });
 const meSchema = z.object({
@@ -100,7 +88,7 @@ const closureField = z
   });
 const MOST_CLOSURES = 1000;
 
-const { get, patch, post, remove } = about({
+const { get, patch, post } = about({
   shows: ['members', 'roster', 'terms'],
   outdates: ['members'],
 });
@@ -168,6 +156,7 @@ export const accountOperations = {
       timeZone: timeZoneField.optional(),
       reviewReports: z.boolean().optional(),
       closedDays: listOf(closureField, MOST_CLOSURES, 'closures').optional(),
+      ...wasField,
     }),
     kindergartenSchema,
     { outdates: ['members', 'terms', 'assessments', 'quality'] }
@@ -190,34 +179,15 @@ export const accountOperations = {
     byId.extend({
       status: membershipStatus.optional(),
       classIds: listOf(idField, LIMITS.page, 'classes').optional(),
+      ...wasField,
     }),
-    membershipSchema
+    membershipSchema,
+    { outdates: ['members', 'quality', 'messages'] }
   ),
-
-  createInvite: post(
-    '/invites',
-    'Make a code that works once, for 7 days',
-    z.object({
-      id: newIdField,
-      kindergartenId: idField,
-      role: roleField,
-      classId: idField.nullish(),
-      childId: idField.nullish(),
-    }),
-    inviteSchema
-  ),
-  listInvites: get(
-    '/invites',
-    'Invites, newest first; `usable` leaves out the used and expired',
-    kindergartenPage.extend({ usable: z.boolean().optional() }),
-    pageOf(inviteSchema)
-  ),
-  getInvite: get('/invites/:id', 'An invite', byId, inviteSchema),
-  revokeInvite: remove('/invites/:id', 'Revoke an invite', byId, nothing),
-  redeemInvite: post(
-    '/invites/redeem',
-    'Join with a code',
-    z.object({ code: requiredText(LIMITS.name) }),
-    z.object({ membership: membershipSchema })
+  listRemovals: get(
+    '/me/removals',
+    'The memberships that the caller was removed from',
+    z.object(pageFields),
+    pageOf(membershipSchema.pick({ id: true, kindergartenName: true, role: true }))
   ),
 };

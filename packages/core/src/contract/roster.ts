@@ -17,9 +17,14 @@ import {
   pageFields,
   pageOf,
   str,
+  strings,
   uploadUrlField,
+  wasField,
 } from './fields';
+import { inviteOperations } from './invites';
 import { about } from './operation';
+
+export * from './invites';
 
 export const classSchema = z.object({
   id: str,
@@ -68,6 +73,7 @@ const archived = z.boolean().optional();
 const { get, patch, post, remove } = about({ shows: ['members', 'roster'], outdates: ['roster'] });
 
 export const rosterOperations = {
+  ...inviteOperations,
   createClass: post(
     '/classes',
     'Add a class',
@@ -84,7 +90,7 @@ export const rosterOperations = {
   updateClass: patch(
     '/classes/:id',
     'Edit, archive or restore a class',
-    classFields.partial().extend({ id: idField, archived }),
+    classFields.partial().extend({ id: idField, archived, ...wasField }),
     classSchema
   ),
 
@@ -120,7 +126,7 @@ export const rosterOperations = {
   updateChild: patch(
     '/children/:id',
     'Edit, move, archive or restore a child',
-    childFields.partial().extend({ id: idField, archived }),
+    childFields.partial().extend({ id: idField, archived, ...wasField }),
     childSchema
   ),
   updateChildren: post(
@@ -137,9 +143,21 @@ export const rosterOperations = {
     '/children/:id/record-counts',
     'What deleting this child would delete',
     byId,
-    z.object({ assessments: num, observations: num, growthBooks: num, threads: num })
+    z.object({
+      assessments: num,
+      observations: num,
+      growthBooks: num,
+      threads: num,
+      /** Notes that other children's records also hold, their photos, and the latest few of those. */
+      shared: z.object({ observations: num, photos: num, photoUrls: strings }),
+    })
   ),
-  deleteChild: remove('/children/:id', 'Delete a child with all records and files', byId, nothing),
+  deleteChild: remove(
+    '/children/:id',
+    'Delete a child with all records and files; with `allCopies`, other children’s copies of shared notes too',
+    byId.extend({ allCopies: z.boolean().optional() }),
+    nothing
+  ),
 
   createGuardianship: post(
     '/guardianships',
@@ -154,5 +172,11 @@ export const rosterOperations = {
     pageOf(guardianshipSchema)
   ),
   getGuardianship: get('/guardianships/:id', 'A guardianship', byId, guardianshipSchema),
+  updateGuardianship: patch(
+    '/guardianships/:id',
+    'Correct what a guardian is to the child',
+    byId.extend({ relation: nameField.optional(), ...wasField }),
+    guardianshipSchema
+  ),
   deleteGuardianship: remove('/guardianships/:id', 'Unlink a guardian', byId, nothing),
 };

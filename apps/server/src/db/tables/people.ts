@@ -75,6 +75,8 @@ export interface PeopleTables {
     createdBy: string;
     seq: number;
   };
+  /** A code that does not work for somebody, as it was made before their access ended. */
+  inviteBars: { inviteId: string; userId: string };
 }
 
 export const PEOPLE_TABLES = [
@@ -88,4 +90,5 @@ export const PEOPLE_TABLES = [
   'children',
   'guardianships',
   'invites',
+  'inviteBars',
 ] as const;

@@ -17,6 +17,15 @@ import {
 } from './common';
 import { PASSWORD } from '../../support';
 
+const withSlip = input => async s => {
+  await s.principal.api.createInvite({
+    ...here(s),
+    role: 'parent',
+    childId: (await s.make.child()).id,
+  });
+  return input(s);
+};
+
 // prettier-ignore
 export const peopleCases: Cases = {
   register: [['anyone', () => ({ displayName: 'New', ...newAccount() })]],
@@ -34,8 +43,14 @@ export const peopleCases: Cases = {
   updateMembership: [[PRINCIPAL, s => ({ id: s.otherTeacher.membership.id, classIds: [s.maple.id] })]],
   createInvite: [[PRINCIPAL, s => ({ ...here(s), role: 'parent', classId: s.classId, childId: s.childId })]],
   listInvites: [[PRINCIPAL, here]],
-  getInvite: [[PRINCIPAL, the('invite')]],
+  getInvite: [[PRINCIPAL, fresh('invite')]],
   revokeInvite: [[PRINCIPAL, fresh('invite')]],
+  previewInvite: [['signed in', async s => ({ code: (await s.make.invite()).code })]],
+  createClassSlips: [[PRINCIPAL, theClass]],
+  getClassSlipsPdf: [[PRINCIPAL, withSlip(theClass)]],
+  createKindergartenSlips: [[PRINCIPAL, s => ({ id: s.kindergartenId })]],
+  getKindergartenSlipsPdf: [[PRINCIPAL, withSlip(s => ({ id: s.kindergartenId }))]],
+  listRemovals: [['signed in', () => ({})]],
   redeemInvite: [['signed in', async s => ({ code: (await s.make.invite()).code })]],
   createClass: [[PRINCIPAL, s => ({ ...here(s), name: 'Robin', ageBand: 'small' })]],
   listClasses: [[MEMBERS, here]],
@@ -62,6 +77,7 @@ export const peopleCases: Cases = {
   ],
   listGuardianships: [[FAMILY, ofChild]],
   getGuardianship: [[FAMILY, the('guardianship')]],
+  updateGuardianship: [[FAMILY, the('guardianship', { relation: 'Father' })]],
   deleteGuardianship: [[CLASS_STAFF, async s => {
     const link = { childId: (await s.make.child()).id, userId: s.parent.id, relation: 'Father' };
     return { id: (await s.principal.api.createGuardianship(link)).id };
