@@ -6,6 +6,7 @@ export * from './contract/fields';
 export * from './contract/forms';
 export * from './contract/home';
 export * from './contract/imports';
+export * from './contract/invites';
 export * from './contract/messaging';
 export * from './contract/monitoring';
 export * from './contract/observations';

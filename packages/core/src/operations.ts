@@ -5,6 +5,7 @@ import { assessmentOperations } from './contract/assessments';
 import { bookOperations } from './contract/books';
 import { formOperations } from './contract/forms';
 import { homeOperations } from './contract/home';
+import { inviteOperations } from './contract/invites';
 import { messagingOperations } from './contract/messaging';
 import { monitoringOperations } from './contract/monitoring';
 import { observationOperations } from './contract/observations';
@@ -21,6 +22,7 @@ import { uploadOperations } from './contract/uploads';
 export const operations = {
   ...serverOperations,
   ...accountOperations,
+  ...inviteOperations,
   ...homeOperations,
   ...rosterOperations,
   ...uploadOperations,

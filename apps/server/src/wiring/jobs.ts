@@ -1,3 +1,4 @@
+import * as slips from '../accounts/slips/jobs';
 import * as assessments from '../assessments/jobs';
 import * as files from '../files/file-jobs';
 import type { Job } from '../files/jobs';
@@ -9,6 +10,7 @@ import * as resources from '../resources/jobs';
 
 /** Every job that a worker thread can be asked for. */
 export const JOBS = [
+  slips,
   assessments,
   files,
   forms,
