@@ -5,6 +5,12 @@ const { light, dark } = require('./src/config/palette.json');
 const identifier = process.env.SPROUT_APP_ID ?? 'org.sprout.kindergarten';
 // A release build for Android refuses plain HTTP unless it is made for a server that speaks it.
 const plainHttp = process.env.EXPO_PUBLIC_API_URL?.startsWith('http://') ?? false;
+// A store takes each number once, and only a higher one. Minutes since 2026 rise with every build.
+const build = Number(
+  process.env.SPROUT_BUILD ?? Math.floor((Date.now() - Date.UTC(2026, 0)) / 60_000)
+);
+if (!Number.isInteger(build) || build < 1)
+  throw new Error('SPROUT_BUILD must be a whole number above 0');
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -16,6 +22,7 @@ module.exports = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: identifier,
+    buildNumber: String(build),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -26,6 +33,7 @@ module.exports = {
   },
   android: {
     package: identifier,
+    versionCode: build,
     adaptiveIcon: {
       foregroundImage: './assets/leaf.png',
       monochromeImage: './assets/leaf.png',
@@ -60,7 +68,11 @@ module.exports = {
         microphonePermission: false,
       },
     ],
-    ['expo-build-properties', { android: { usesCleartextTraffic: plainHttp } }],
+    [
+      'expo-build-properties',
+      // Built with Xcode 27, an app without scenes ends before its first frame.
+      { android: { usesCleartextTraffic: plainHttp }, ios: { enableSceneSupport: true } },
+    ],
     './plugins/exclude-from-icloud',
   ],
 };
