@@ -40,6 +40,26 @@ const noScreens = {
   message: 'What two features share belongs in components, hooks or utils.',
 };
 
+// Node has some of these, so no test would notice.
+const message = 'Hermes, which runs this code on phones, lacks it.';
+const NOT_IN_HERMES = [
+  { property: 'toSorted', message },
+  ...['Object', 'Map'].map(object => ({ object, property: 'groupBy', message })),
+  { object: 'Array', property: 'fromAsync', message },
+  { object: 'Iterator', message },
+  ...['Segmenter', 'ListFormat', 'PluralRules', 'RelativeTimeFormat'].map(property => ({
+    object: 'Intl',
+    property,
+    message,
+  })),
+];
+const ITERATOR_HELPER = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
+    ' > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+  message,
+};
+
 const COLOUR = '/(^|[^\\w&])#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl)a?\\(/i';
 
 /** A later block replaces an earlier block's list, so each one names all that it forbids. */
@@ -105,11 +125,19 @@ export default defineConfig([
   ),
 
   {
+    files: ['packages/core/src/**', `${APP}/src/**`],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER],
+    },
+  },
+  {
     files: [`${APP}/src/**`, `${APP}/App.tsx`],
     ignores: [`${APP}/src/**/theme/**`, `${APP}/src/**/theme.*`],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ITERATOR_HELPER,
         {
           selector: `Literal[value=${COLOUR}], TemplateElement[value.raw=${COLOUR}]`,
           message: 'Take colours from the theme.',
