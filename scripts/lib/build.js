@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
+import { makeInstallable } from './home-screen.js';
 import { APP, expo, ROOT } from './process.js';
 import { buildIfStale } from './stale.js';
 import { writeWebFonts } from './web-fonts.js';
@@ -50,7 +51,12 @@ async function addServiceWorker(folder) {
 
 /** Exports the app for the web into dist/web. */
 export function buildWeb() {
-  const inputs = [...SHARED_INPUTS, 'scripts/lib/web-fonts.js', 'apps/mobile'];
+  const inputs = [
+    ...SHARED_INPUTS,
+    'scripts/lib/web-fonts.js',
+    'scripts/lib/home-screen.js',
+    'apps/mobile',
+  ];
   return buildIfStale({ label: 'Building the web app', inputs, output: WEB_ROOT }, async () => {
     // The web app talks to the server that it came from, whatever a phone build is told.
     const env = { EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1', NODE_ENV: 'production' };
@@ -59,6 +65,7 @@ export function buildWeb() {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     const exported = path.join(APP, 'dist/web');
+    await makeInstallable(exported);
     await addServiceWorker(exported);
     await precompress(exported);
     await rm(WEB_ROOT, { recursive: true, force: true });
