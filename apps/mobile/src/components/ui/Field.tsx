@@ -1,4 +1,4 @@
-import { type Ref, useState } from 'react';
+import { type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePalette } from '@/config/theme';
@@ -6,6 +6,7 @@ import { usePalette } from '@/config/theme';
 import { FieldFrame, type FieldTexts } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { KeyboardReady } from './Layer';
 
 export interface FieldProps extends FieldTexts, TextInputProps {
   icon?: IconName;
@@ -21,12 +22,14 @@ export const Field = ({
   icon,
   secureTextEntry,
   multiline,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...input
 }: FieldProps) => {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  const takesFocus = use(KeyboardReady) && autoFocus;
   const [revealed, setRevealed] = useState(false);
 
   return (
@@ -37,6 +40,9 @@ export const Field = ({
         </View>
       )}
       <TextInput
+        // `autoFocus` counts only when a field is mounted.
+        key={String(takesFocus)}
+        autoFocus={takesFocus}
         aria-label={label}
         aria-invalid={!!error}
         placeholderTextColor={palette.muted}

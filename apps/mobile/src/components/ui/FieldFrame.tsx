@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useSpoken } from './useSpoken';
 
 export interface FieldTexts {
   label: string;
@@ -28,6 +29,7 @@ export const FieldFrame = ({
   className = '',
   children,
 }: FieldFrameProps) => {
+  useSpoken(error && `${label}: ${error}`);
   const restingBorder = error ? 'border-low' : 'border-edge';
 
   return (

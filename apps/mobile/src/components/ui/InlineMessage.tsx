@@ -6,6 +6,7 @@ import { type Tone, TONES } from '@/config/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useSpoken } from './useSpoken';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -29,8 +30,9 @@ export const InlineMessage = ({
   tone = 'low',
   icon = ICONS[tone],
   action,
-}: InlineMessageProps) =>
-  text ? (
+}: InlineMessageProps) => {
+  useSpoken(tone === 'low' && text);
+  return text ? (
     <View
       role={tone === 'low' ? 'alert' : 'status'}
       className={`flex-row items-center gap-2 rounded-lg px-2.5 ${TONES[tone].tint}`}
@@ -49,3 +51,4 @@ export const InlineMessage = ({
       </View>
     </View>
   ) : null;
+};
