@@ -1,14 +1,21 @@
 import { can } from './caller';
 import { needs, type ReadRules } from './read-rule';
 
-export const qualityRules: ReadRules<'assignments' | 'qualityRecords' | 'actionItems'> = {
+export const qualityRules: ReadRules<
+  'areas' | 'places' | 'assignments' | 'qualityRecords' | 'actionItems'
+> = {
+  areas: ['area', needs('quality.read')],
+  places: ['class or area', needs('quality.read')],
   assignments: ['assignment', needs('quality.manage')],
   qualityRecords: [
     'record',
-    (caller, { kind, status, scope }) =>
+    // A visit that is being corrected stays readable, as it was submitted.
+    (caller, { kind, status, beforeCorrection, scope }) =>
       can(
         caller,
-        kind === 'inspection' && status === 'draft' ? 'inspection.write' : 'quality.read',
+        kind === 'inspection' && status === 'draft' && beforeCorrection === null
+          ? 'inspection.write'
+          : 'quality.read',
         scope
       ),
   ],

@@ -2,13 +2,16 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { badField } from '@sprout/core';
 
-import { demandReach, openIn, within } from '../access';
+import { demandReach, openIn, within, type Reach } from '../access';
 import type { Context } from '../kernel/context';
 
-/**
- * Checks access to a list of quality data, and answers its filter. The filter names classes or
- * the kindergarten but never both, so that the database takes the narrower index.
- */
+/** Names places or the kindergarten but never both, so that the database takes the narrower index. */
+export const rowsInReach = (reach: Reach, table: string): RawBuilder<boolean> =>
+  reach.everything
+    ? sql`${sql.ref(`${table}.kindergartenId`)} = ${reach.kindergartenId}`
+    : within(reach, `${table}.classId`);
+
+/** Checks access to a list of quality data, and answers its filter. */
 export async function allowList(
   ctx: Context,
   table: string,
@@ -16,12 +19,10 @@ export async function allowList(
 ): Promise<RawBuilder<boolean>> {
   const reach = demandReach(ctx.caller, 'quality.read', kindergartenId);
   if (classId !== undefined) {
-    await openIn(ctx, kindergartenId, 'classes', classId, 'quality.read');
+    await openIn(ctx, kindergartenId, 'places', classId);
     return sql`${sql.ref(`${table}.classId`)} = ${classId}`;
   }
-  return reach.everything
-    ? sql`${sql.ref(`${table}.kindergartenId`)} = ${kindergartenId}`
-    : within(reach, `${table}.classId`);
+  return rowsInReach(reach, table);
 }
 
 export interface Period {

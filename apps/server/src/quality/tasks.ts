@@ -1,55 +1,107 @@
-import type { QualityRecord, QualityTasks } from '@sprout/core';
+import { plusDays, type ActionItem, type QualityTasks } from '@sprout/core';
 
+import { presentActions, selectActions } from './actions/store';
 import { backlogOf } from './backlog';
 import { can, findReach, within, type Reach } from '../access';
-import { presentRecord, selectRecords } from './records/store';
-import { catchUp } from './schedule/checks';
-import { overdueChecks, selectWaitingChecks } from './schedule/overdue';
-import type { Context } from '../kernel/context';
+import { rowsInReach } from './list-scope';
+import {
+  acknowledgementsOf,
+  presentRecords,
+  selectRecords,
+  type NamedRecordRow,
+} from './records/store';
+import { momentOf } from './schedule/checks';
+import { selectWaitingChecks } from './schedule/overdue';
+import { todayAt, type Context } from '../kernel/context';
 
-/** Of scheduled checks, and of the caller's own drafts. */
+/** Of each kind of task. */
 const MOST_SHOWN = 20;
+/** A visit waits this long on a teacher's Home to be read. */
+const DAYS_TO_READ = 30;
+/** Of a teacher's latest visits, how many are looked through for those. */
+const VISITS_SEARCHED = 60;
+
+const NO_TASKS: QualityTasks = {
+  records: [],
+  critical: [],
+  visitsToRead: [],
+  overdueCount: 0,
+  actionItems: { open: 0, late: 0, nextDueOn: null },
+};
 
 /** A teacher is shown the checks that are coming too; a principal only those that are overdue. */
-async function scheduledFor(
-  { db }: Context,
-  reach: Reach,
-  today: string
-): Promise<QualityRecord[]> {
-  const { kindergartenId, everything } = reach;
-  if (everything) return overdueChecks(db, { kindergartenId, today, limit: MOST_SHOWN });
-  const rows = await selectWaitingChecks(db)
-    .where(within(reach, 'r.classId'))
-    .limit(MOST_SHOWN)
-    .execute();
-  return rows.map(row => presentRecord(row, today));
+function scheduledFor({ db }: Context, reach: Reach, today: string): Promise<NamedRecordRow[]> {
+  const waiting = selectWaitingChecks(db).where(rowsInReach(reach, 'r')).limit(MOST_SHOWN);
+  return (reach.everything ? waiting.where('r.dueOn', '<', today) : waiting).execute();
 }
 
-async function ownDrafts(ctx: Context, reach: Reach, today: string): Promise<QualityRecord[]> {
+/** The caller's unfinished records, and the corrections that are theirs to finish. */
+function ownDrafts(ctx: Context, reach: Reach): Promise<NamedRecordRow[]> {
   const { kindergartenId } = reach;
   let query = selectRecords(ctx.db)
-    .where('r.kindergartenId', '=', kindergartenId)
+    .where(rowsInReach(reach, 'r'))
     .where('r.status', '=', 'draft')
-    .where('r.dueOn', 'is', null)
-    .where('r.raterId', '=', ctx.caller.userId)
-    .where(within(reach, 'r.classId'));
+    .where(eb =>
+      eb.or([
+        eb('r.dueOn', 'is', null).and('r.raterId', '=', ctx.caller.userId),
+        eb('r.completedOn', 'is not', null),
+      ])
+    );
   if (!can(ctx.caller, 'inspection.write', { kindergartenId }))
     query = query.where('r.kind', '=', 'selfcheck');
-  const rows = await query.orderBy('r.seq', 'desc').limit(MOST_SHOWN).execute();
-  return rows.map(row => presentRecord(row, today));
+  return query.orderBy('r.seq', 'desc').limit(MOST_SHOWN).execute();
+}
+
+/** A corrected visit is to be read again. */
+async function unreadVisits(ctx: Context, kindergartenId: string): Promise<NamedRecordRow[]> {
+  const reach = findReach(ctx.caller, 'quality.acknowledge', kindergartenId);
+  if (!reach) return [];
+  const rows = await selectRecords(ctx.db)
+    .where(rowsInReach(reach, 'r'))
+    .where('r.status', '=', 'submitted')
+    .where('r.kind', '=', 'inspection')
+    .where('r.submittedAt', '>=', plusDays(todayAt(ctx, kindergartenId), -DAYS_TO_READ))
+    .orderBy('r.day', 'desc')
+    .orderBy('r.seq', 'desc')
+    .limit(VISITS_SEARCHED)
+    .execute();
+  const isRead = (row: NamedRecordRow): boolean =>
+    acknowledgementsOf(row).some(
+      ({ userId, at }) => userId === ctx.caller.userId && at >= row.submittedAt!
+    );
+  return rows.filter(row => !isRead(row)).slice(0, MOST_SHOWN);
+}
+
+async function criticalItems(ctx: Context, reach: Reach): Promise<ActionItem[]> {
+  const rows = await selectActions(ctx.db)
+    .where('a.kindergartenId', '=', reach.kindergartenId)
+    .where('a.critical', '=', 1)
+    .where('a.status', '=', 'open')
+    .where(within(reach, 'a.classId'))
+    .orderBy('a.dueOn')
+    .orderBy('a.seq')
+    .limit(MOST_SHOWN)
+    .execute();
+  return presentActions(ctx, rows);
 }
 
 /** What Home shows of quality work. Empty for a parent. */
 export async function qualityTasks(ctx: Context, kindergartenId: string): Promise<QualityTasks> {
   const reach = findReach(ctx.caller, 'quality.read', kindergartenId);
-  if (!reach)
-    return { records: [], overdueCount: 0, actionItems: { open: 0, late: 0, nextDueOn: null } };
-  const moment = await catchUp(ctx, kindergartenId);
+  if (!reach) return NO_TASKS;
+  const moment = await momentOf(ctx, kindergartenId);
   const { today } = moment;
-  const [scheduled, own, backlog] = await Promise.all([
+  const [scheduled, own, unread, critical, backlog] = await Promise.all([
     scheduledFor(ctx, reach, today),
-    ownDrafts(ctx, reach, today),
+    ownDrafts(ctx, reach),
+    unreadVisits(ctx, kindergartenId),
+    criticalItems(ctx, reach),
     backlogOf(ctx, moment, classId => can(ctx.caller, 'quality.read', { kindergartenId, classId })),
   ]);
-  return { records: [...scheduled, ...own], ...backlog };
+  return {
+    records: await presentRecords(ctx.db, [...scheduled, ...own], today),
+    visitsToRead: await presentRecords(ctx.db, unread, today),
+    critical,
+    ...backlog,
+  };
 }

@@ -13,15 +13,15 @@ const step = fc.record({
   edit: fc.record(
     {
       status: fc.constantFrom('open', 'done'),
-      dueOn: fc.constantFrom('2027-02-28', '2027-03-01', '2027-04-01'),
+      dueOn: fc.constantFrom('2027-03-01', '2027-03-02', '2027-04-01'),
     },
     { requiredKeys: [] }
   ),
-  then: fc.oneof(fc.constantFrom('keep', 'close', 'discard'), marks),
+  then: fc.oneof(fc.constantFrom('keep', 'close', 'plan', 'cancel', 'redate', 'withdraw'), marks),
 });
 
 test('the counts on Home and the dashboard match the list of action items through any history', async () => {
-  const school = await setUpQuality();
+  const school = await setUpQuality({ startAt: '2027-03-02T08:00:00Z' });
   const { api, teacher, kindergartenId, classId, submit, rescore, dashboard, actions } = school;
   const maple = await school.addClass('Maple');
   const countsOf = items => {
@@ -36,10 +36,15 @@ test('the counts on Home and the dashboard match the list of action items throug
       const latest = await actions({ limit: 6 });
       if (latest.length > 0) {
         await api.updateActionItem({ id: latest[pick % latest.length].id, ...edit });
-        if (then === 'close') await api.closeActionItems({ ids: latest.map(item => item.id) });
+        const ids = latest.map(item => item.id);
+        if (then === 'close') await api.closeActionItems({ ids });
+        if (then === 'plan') await api.planActionItems({ ids, dueOn: '2027-03-01' });
       }
       if (typeof then === 'object') await rescore(record.id, then);
-      if (then === 'discard') await api.deleteQualityRecord(await api.reopenQualityRecord(record));
+      const { id } = record;
+      if (then === 'cancel') await api.deleteQualityRecord(await api.reopenQualityRecord({ id }));
+      if (then === 'redate') await rescore(id, {}, '2027-02-01');
+      if (then === 'withdraw') await api.withdrawQualityRecord({ id, reason: 'Twice' });
 
       const items = await actions({ limit: 200 });
       const { open, late } = countsOf(items);

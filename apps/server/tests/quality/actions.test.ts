@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { actionTitle } from '@sprout/core';
+
 import { setUpQuality, uploadPhoto } from './support';
 import { refusal, statusOf } from '../support/vitest';
 
@@ -98,7 +100,7 @@ test('the class still sees the rater’s photo while the inspection is reopened'
   expect((await teacher.api.getUpload(photo)).contentType).toBe('image/jpeg');
   expect(await statusOf(parent.api.getUpload(photo))).toBe(403);
 
-  await api.deleteQualityRecord({ id });
+  await api.withdrawQualityRecord({ id, reason: 'Wrong class' });
   expect(await statusOf(api.getActionItem(item!))).toBe(404);
   expect(backend.files.ids()).toEqual([]);
 });
@@ -130,4 +132,97 @@ test('items turn late the day after they are due, and close together, in lists, 
       { month: '2027-03', raised: 2, done: 2 },
     ],
   });
+});
+
+test('proof for an item that a colleague has just closed is added to theirs, once', async () => {
+  const { api, teacher, submit } = await setUpQuality();
+  const { id } = (await submit({ a: 1, b: 9, c: 9 })).actionItems[0]!;
+  const [first, second] = [(await uploadPhoto(api)).url, (await uploadPhoto(teacher.api)).url];
+  await api.closeActionItems({ ids: [id], note: 'Ordered', photoUrls: [first] });
+
+  const proof = { note: 'Fitted', photoUrls: [second] };
+  await teacher.api.closeActionItems({ ids: [id], ...proof });
+  await teacher.api.updateActionItem({ id, status: 'done', ...proof });
+
+  expect(await api.getActionItem({ id })).toMatchObject({
+    note: 'Ordered\n\nA colleague added: Fitted',
+    photoUrls: [first, second],
+  });
+  const tooLong = teacher.api.closeActionItems({ ids: [id], note: 'x'.repeat(10_000) });
+  expect(await statusOf(tooLong)).toBe(409);
+});
+
+test('proof that is removed after a reopening stays away', async () => {
+  const { backend, api, submit } = await setUpQuality();
+  const { id } = (await submit({ a: 1, b: 9, c: 9 })).actionItems[0]!;
+  await api.closeActionItems({
+    ids: [id],
+    note: 'Wrong',
+    photoUrls: [(await uploadPhoto(api)).url],
+  });
+  await api.updateActionItem({ id, status: 'open' });
+
+  await api.closeActionItems({ ids: [id], note: null, photoUrls: [] });
+
+  expect(await api.getActionItem({ id })).toMatchObject({ note: null, photoUrls: [] });
+  expect(backend.files.ids()).toEqual([]);
+});
+
+test('a repeat keeps the instruction and the owner, until a fix is confirmed', async () => {
+  const { api, teacher, submit } = await setUpQuality();
+  const visit = async (a: number) => (await submit({ a, b: 9, c: 9 })).actionItems[0]!;
+  const first = await visit(1);
+  expect(actionTitle(first)).toBe('Not met: Item a');
+  const plan = { text: 'Lower the shelf', assigneeId: teacher.id };
+  await api.updateActionItem({ id: first.id, ...plan });
+
+  const second = await visit(2);
+  expect(second).toMatchObject({ ...plan, itemText: 'Item a', repeat: true });
+  expect(actionTitle(second)).toBe('Lower the shelf');
+
+  await api.closeActionItems({ ids: [first.id, second.id] });
+  await visit(9);
+  expect(await visit(1)).toMatchObject({ text: 'Item a', assigneeId: null });
+});
+
+test('a low critical item is due that day, and heads both Homes', async () => {
+  const { api, teacher, kindergartenId, visit, submit } = await setUpQuality();
+  const [room, talk] = visit.dimensions;
+  const items = talk.items.map(item => ({ ...item, critical: true }));
+  await api.updateQualityTemplate({ id: visit.id, dimensions: [room, { ...talk, items }] });
+
+  const { actionItems } = await submit({ a: 1, b: 9, c: 1 });
+
+  expect(actionItems).toMatchObject([
+    { critical: false, dueOn: '2027-03-15' },
+    { critical: true, dueOn: '2027-03-01' },
+  ]);
+  for (const each of [api, teacher.api])
+    expect((await each.getHome({ kindergartenId })).quality.critical).toEqual([actionItems[1]]);
+});
+
+test('items are added by hand, planned together, filtered by owner and exported', async () => {
+  const { api, teacher, kindergartenId, classId, submit, actions } = await setUpQuality();
+  const [raised] = (await submit({ a: 1, b: 1, c: 9 })).actionItems;
+  const added = await api.createActionItem({ classId, text: '=Oil the gate' });
+  expect(added).toMatchObject({ recordId: null, itemId: null, dueOn: '2027-03-15' });
+
+  const ids = [raised.id, added.id];
+  await api.planActionItems({ ids, assigneeId: teacher.id, dueOn: '2027-03-03' });
+  await teacher.api.closeActionItems({ ids: [added.id], note: 'Oiled' });
+
+  expect(await actions({ assigneeId: teacher.id })).toMatchObject(
+    ids.toReversed().map(id => ({ id, dueOn: '2027-03-03' }))
+  );
+  expect(await actions({ unassigned: true })).toMatchObject([{ itemId: 'b' }]);
+  const linesOf = async (to: string) => {
+    const { bytes } = await api.exportActionItems({ kindergartenId, format: 'csv', to });
+    return new TextDecoder().decode(bytes).trim().split('\r\n').slice(1);
+  };
+  expect(await linesOf('2027-02-28')).toEqual([]);
+  expect(await linesOf('2027-03-01')).toEqual([
+    'Sunflower,Not met: Item a,Our inspection,Item a,1,10,,,,2027-03-01,2027-03-03,Tess Teacher,Open,,,,0,,',
+    expect.stringContaining('Item b'),
+    "Sunflower,'=Oil the gate,,,,,,,,2027-03-01,2027-03-03,Tess Teacher,Done,2027-03-01,Tess Teacher,Oiled,0,,",
+  ]);
 });

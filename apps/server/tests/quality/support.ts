@@ -55,9 +55,9 @@ export async function setUpQuality(options?: Parameters<typeof setUp>[0]) {
     api.createQualityRecord({ templateId: template.id, classId, scores: scoresOf(marks) });
   const submit = async (marks: Marks, where: Where = {}) =>
     api.submitQualityRecord({ id: (await draft(marks, where)).id, completedOn: where.on });
-  const rescore = async (id: string, marks: Marks) => {
+  const rescore = async (id: string, marks: Marks, completedOn?: string) => {
     await api.reopenQualityRecord({ id });
-    await api.updateQualityRecord({ id, scores: scoresOf(marks) });
+    await api.updateQualityRecord({ id, scores: scoresOf(marks), completedOn });
     return api.submitQualityRecord({ id });
   };
   const dashboard = (filter: Partial<Parameters<Api['getQualityDashboard']>[0]> = {}) =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { conflictsField } from './conflicts';
+import { conflictsField, qualityFieldEdits, reopeningsField, seenField } from './conflicts';
 import {
   byId,
   dateField,
@@ -26,6 +26,11 @@ import {
 } from './fields';
 import { qualityTemplateSchema, templateKindField } from './forms';
 import { about } from './operation';
+import { actionItemSchema, actionOperations } from './quality-actions';
+import { areaOperations } from './quality-areas';
+
+export { actionItemSchema, type ActionItem } from './quality-actions';
+export { areaSchema, type Area } from './quality-areas';
 
 /** `value` is null on an item that is not applicable, or that has only a note or photos so far. */
 const qualityScoreSchema = z.object({
@@ -60,6 +65,9 @@ export type QualityScoreEdit = z.infer<typeof qualityScoreEditSchema>;
 const dimensionScoreSchema = z.object({ dimensionId: str, name: str, percent: maybeNum });
 export type DimensionScore = z.infer<typeof dimensionScoreSchema>;
 
+const acknowledgementSchema = z.object({ userId: str, name: str, at: str, reply: maybeStr });
+export type Acknowledgement = z.infer<typeof acknowledgementSchema>;
+
 export const qualityRecordSchema = z.object({
   id: str,
   kindergartenId: str,
@@ -72,9 +80,18 @@ export const qualityRecordSchema = z.object({
   /** Null on a scheduled check that nobody has started. */
   raterId: maybeStr,
   raterName: maybeStr,
+  /** Everybody whose scores it holds, and first whoever started it. */
+  scorerNames: strings.default([]),
   assignmentId: maybeStr,
   scores: z.array(qualityScoreSchema),
+  /** What went well, and the step that was agreed. */
+  strengths: maybeStr.default(null),
+  nextStep: maybeStr.default(null),
+  acknowledgements: z.array(acknowledgementSchema).default([]),
   status: recordStatusField,
+  /** It was submitted, and has been reopened. */
+  correcting: z.boolean().default(false),
+  ...reopeningsField,
   dueOn: maybeStr,
   overdue: z.boolean(),
   completedOn: maybeStr,
@@ -86,36 +103,11 @@ export const qualityRecordSchema = z.object({
 });
 export type QualityRecord = z.infer<typeof qualityRecordSchema>;
 
-const actionStatus = z.enum(['open', 'done']);
+/** By item id, the maximum that each score of an earlier record was out of. */
+const maximaField = { maxima: z.record(str, num).default({}) };
 
-export const actionItemSchema = z.object({
-  id: str,
-  recordId: str,
-  templateId: str,
-  templateName: str,
-  itemId: str,
-  classId: str,
-  className: str,
-  text: str,
-  status: actionStatus,
-  value: maybeNum,
-  maxScore: num,
-  raterNote: maybeStr,
-  raterPhotoUrls: strings,
-  raisedOn: str,
-  dueOn: str,
-  late: z.boolean(),
-  repeat: z.boolean(),
-  assigneeId: maybeStr,
-  assigneeName: maybeStr,
-  /** What was done about it. */
-  note: maybeStr,
-  photoUrls: strings,
-  doneAt: maybeStr,
-});
-export type ActionItem = z.infer<typeof actionItemSchema>;
-
-const comparedRecordSchema = qualityRecordSchema.pick({
+const comparedRecordSchema = qualityRecordSchema.extend(maximaField).pick({
+  maxima: true,
   id: true,
   templateName: true,
   kind: true,
@@ -130,6 +122,12 @@ export const qualityResultSchema = z.object({
   /** At the record's version. */
   template: qualityTemplateSchema,
   actionItems: z.array(actionItemSchema),
+  /** By item id, how often each low item has been low in this place, up to and with this record. */
+  timesLow: z.record(str, num).default({}),
+  /** The earlier action items that this record confirmed or returned. */
+  settled: z.array(actionItemSchema).default([]),
+  /** Earlier action items that are still open, though their items now score well. */
+  mended: z.array(actionItemSchema).default([]),
   /** The class's record of this template before this one. */
   previous: comparedRecordSchema.nullable(),
   /** The class's matching record of the other kind: the self-check for an inspection. */
@@ -142,12 +140,17 @@ const lastVisitSchema = z.object({
   recordId: str,
   completedOn: str,
   scores: z.array(qualityScoreSchema),
+  ...maximaField,
 });
 export type LastVisit = z.infer<typeof lastVisitSchema>;
 
 export const qualityTasksSchema = z.object({
   /** Self-checks that are due or overdue, and the caller's own unfinished records. */
   records: z.array(qualityRecordSchema),
+  /** The first of the open critical action items. */
+  critical: z.array(actionItemSchema).default([]),
+  /** Recent visits to a teacher's places that she has not acknowledged. */
+  visitsToRead: z.array(qualityRecordSchema).default([]),
   overdueCount: num,
   actionItems: z.object({ open: num, late: num, nextDueOn: maybeStr }),
 });
@@ -157,9 +160,9 @@ const edits = {
   /** For a scheduled check, the version that it takes at its first score. */
   templateVersion: versionField.optional(),
   scores: listOf(qualityScoreEditSchema, LIMITS.formItems, 'scores').optional(),
+  ...qualityFieldEdits,
 };
 const savedRecord = qualityRecordSchema.extend(conflictsField);
-const followUp = { note: noteField.nullish(), photoUrls: photoUrlsField.optional() };
 
 const { get, patch, post, remove } = about({
   shows: ['quality', 'forms', 'members', 'roster'],
@@ -167,6 +170,8 @@ const { get, patch, post, remove } = about({
 });
 
 export const qualityOperations = {
+  ...areaOperations,
+  ...actionOperations,
   createQualityRecord: post(
     '/quality-records',
     'Start an inspection or a self-check',
@@ -189,27 +194,39 @@ export const qualityOperations = {
   getQualityRecord: get('/quality-records/:id', 'A record', byId, qualityRecordSchema),
   updateQualityRecord: patch(
     '/quality-records/:id',
-    'Merge scores into a draft',
+    'Merge scores, words and the day of the visit into a draft',
     byId.extend(edits),
     savedRecord
   ),
   submitQualityRecord: post(
     '/quality-records/:id/submit',
     'Submit a complete draft and raise its action items',
-    byId.extend({ completedOn: dateField.optional() }),
+    byId.extend({ completedOn: dateField.optional(), ...seenField }),
     z.object({ record: qualityRecordSchema, actionItems: z.array(actionItemSchema) })
   ),
   reopenQualityRecord: post(
     '/quality-records/:id/reopen',
-    'Make it a draft again',
+    'Make it a draft again, to correct it',
     byId,
     qualityRecordSchema
   ),
   deleteQualityRecord: remove(
     '/quality-records/:id',
-    'Discard a draft, or excuse a scheduled check',
+    'Discard a draft, cancel a correction, or excuse a scheduled check',
     byId,
     nothing
+  ),
+  withdrawQualityRecord: post(
+    '/quality-records/:id/withdraw',
+    'Remove a submitted record that should not exist, with its action items',
+    byId.extend({ reason: requiredText(LIMITS.note) }),
+    nothing
+  ),
+  acknowledgeQualityRecord: post(
+    '/quality-records/:id/acknowledge',
+    'Say that one has read a visit, with a reply if one likes',
+    byId.extend({ reply: noteField.nullish() }),
+    qualityRecordSchema
   ),
   getQualityResult: get(
     '/quality-records/:id/result',
@@ -225,38 +242,8 @@ export const qualityOperations = {
   ),
   getLastVisits: get(
     '/classes/:id/last-visits',
-    'A class’s latest submitted record of each template',
+    'A place’s latest submitted record of each template, and the action items to check again',
     byId,
-    z.object({ visits: z.array(lastVisitSchema) })
-  ),
-
-  listActionItems: get(
-    '/action-items',
-    'Action items: open ones earliest due first, done ones latest due first, all newest first',
-    kindergartenPage.extend({
-      classId: idField.optional(),
-      status: actionStatus.optional(),
-      late: z.boolean().optional(),
-    }),
-    pageOf(actionItemSchema)
-  ),
-  getActionItem: get('/action-items/:id', 'An action item', byId, actionItemSchema),
-  updateActionItem: patch(
-    '/action-items/:id',
-    'Close or reopen an action item; a principal also edits it',
-    byId.extend({
-      status: actionStatus.optional(),
-      ...followUp,
-      text: requiredText(LIMITS.note).optional(),
-      assigneeId: idField.nullish(),
-      dueOn: dateField.optional(),
-    }),
-    actionItemSchema
-  ),
-  closeActionItems: post(
-    '/action-items/close',
-    'Mark several action items done',
-    z.object({ ids: listOf(idField, LIMITS.page, 'action items').min(1), ...followUp }),
-    nothing
+    z.object({ visits: z.array(lastVisitSchema), toCheck: z.array(actionItemSchema).default([]) })
   ),
 };

@@ -27,6 +27,9 @@ export const RECORD_WORDS: Record<TemplateKind, string> = {
   selfcheck: 'check',
 };
 
+/** The two scores of an item whose maximum is 1. */
+export const YES_NO = ['No', 'Yes'];
+
 export function dueMarker(dueOn: string, today: string): Marker {
   const daysLate = daysBetween(dueOn, today);
   if (daysLate > 0) return { text: `${countOf(daysLate, 'day')} late`, tone: 'low' };
@@ -35,9 +38,11 @@ export function dueMarker(dueOn: string, today: string): Marker {
     : { text: `Due ${shortDay(dueOn)}`, tone: 'neutral' };
 }
 
-/** "2 of 5". */
-export const pointsText = (value: number | null, maxScore: number): string =>
-  value === null ? 'Not applicable' : `${value} of ${maxScore}`;
+/** "2 of 5", or No or Yes. */
+export function pointsText(value: number | null, maxScore: number | null): string {
+  if (value === null) return 'Not applicable';
+  return maxScore === 1 ? YES_NO[value]! : `${value} of ${maxScore}`;
+}
 
 /** A `YYYY-MM` month in a date-fns pattern. */
 export const monthText = (month: string, pattern = 'MMMM'): string =>

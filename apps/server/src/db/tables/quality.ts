@@ -6,6 +6,7 @@ import type {
   TemplateKind,
 } from '@sprout/core';
 
+import type { Authorship } from '../authorship';
 import type { Flag } from '../database';
 import type { Json } from './common';
 
@@ -16,8 +17,35 @@ export interface RecordOutcome {
   lowItemIds: string[];
 }
 
+/** What people have entered in a record. */
+export interface RecordContent {
+  scores: Json<QualityScore[]>;
+  strengths: string | null;
+  nextStep: string | null;
+  authorship: Json<Authorship>;
+}
+
+export interface StoredAcknowledgement {
+  userId: string;
+  at: string;
+  reply: string | null;
+}
+
+interface NamedPlace {
+  id: string;
+  kindergartenId: string;
+  name: string;
+  sortName: string;
+  archived: Flag;
+}
+
+/** In these tables and monitoring's, a `classId` is that of a place: a class or an area. */
 export interface QualityTables {
-  qualityRecords: {
+  areas: NamedPlace & { createdBy: string };
+  areaMembers: { membershipId: string; areaId: string };
+  /** A view of classes and areas together, for quality alone. */
+  places: NamedPlace & { isArea: Flag };
+  qualityRecords: RecordContent & {
     id: string;
     kindergartenId: string;
     classId: string;
@@ -28,7 +56,10 @@ export interface QualityTables {
     status: QualityRecord['status'];
     assignmentId: string | null;
     dueOn: string | null;
+    /** Set by the first submit, so a draft that has it is a correction. */
     completedOn: string | null;
+    /** The day that was chosen in a draft, which its next submit makes `completedOn`. */
+    chosenDay: string | null;
     submittedAt: string | null;
     /** With `seq`, the record's place in time: where it was first submitted, or else due or started. */
     day: string;
@@ -37,24 +68,33 @@ export interface QualityTables {
     createdBy: string | null;
     createdAt: string;
     raterId: string | null;
-    /** Everybody who has changed its scores. */
-    scorerIds: Json<string[]>;
     /** Null in a draft. */
     outcome: Json<RecordOutcome> | null;
-    scores: Json<QualityScore[]>;
+    acknowledgements: Json<StoredAcknowledgement[]> | null;
+    /** The kindergarten's revision at its last submit. */
+    revision: number | null;
+    reopenings: number;
+    /** In a correction, what cancelling it brings back. */
+    beforeCorrection: Json<RecordContent & { submittedAt: string | null }> | null;
   };
   actionItems: {
     id: string;
     kindergartenId: string;
     classId: string;
-    recordId: string;
-    templateId: string;
-    itemId: string;
+    /** These four, `value` and `maxScore` are null on one that was added by hand. */
+    recordId: string | null;
+    templateId: string | null;
+    itemId: string | null;
+    itemText: string | null;
+    /** Null on one that a score raised. */
+    createdBy: string | null;
+    /** The item's text, until somebody writes an instruction. */
     text: string;
     status: ActionItem['status'];
+    critical: Flag;
     /** The finding as it was last submitted low, which stays readable while the record is reopened. */
-    value: number;
-    maxScore: number;
+    value: number | null;
+    maxScore: number | null;
     raterNote: string | null;
     raterPhotoUrls: Json<string[]>;
     raisedOn: string;
@@ -64,6 +104,14 @@ export interface QualityTables {
     note: string | null;
     photoUrls: Json<string[]>;
     doneAt: string | null;
+    doneBy: string | null;
+    /** The closing's place in time, to compare with a record's `day` and `seq`. */
+    doneOn: string | null;
+    doneSeq: number | null;
+    outcome: ActionItem['outcome'];
+    /** The record that gave the outcome, and its day. */
+    settledBy: string | null;
+    settledOn: string | null;
     seq: number;
   };
   /** How many action items there are of each kind, so that no screen has to count them. */
@@ -78,4 +126,10 @@ export interface QualityTables {
   };
 }
 
-export const QUALITY_TABLES = ['qualityRecords', 'actionItems', 'actionCounts'] as const;
+export const QUALITY_TABLES = [
+  'areas',
+  'areaMembers',
+  'qualityRecords',
+  'actionItems',
+  'actionCounts',
+] as const;

@@ -1,16 +1,36 @@
-import { badField, notFound } from '@sprout/core';
+import { actionDueOn, badField, longDay, notFound, type Action } from '@sprout/core';
 
-import { recount } from './counts';
+import { closingOf, OPEN, replaceProof } from './closing';
+import { COUNTED_COLUMNS, recount } from './counts';
+import { demandOwner } from './owners';
+import { releaseActionItems } from './release';
 import { holdPhotos, presentAction, readAction, selectActions, type ActionRow } from './store';
-import { demand, mayBeGiven, open } from '../../access';
+import { demand, open } from '../../access';
+import { flag } from '../../db/database';
 import { fetchPage, mapPage, newestFirst, type Ordering } from '../../db/paging';
 import { toJson } from '../../db/tables/common';
-import { instantOf, todayAt, type WriteContext } from '../../kernel/context';
+import { authored, todayAt, type Context, type WriteContext } from '../../kernel/context';
 import { read, write } from '../../kernel/handler';
+import { refuseArchived } from '../../roster/guards';
 import { allowList } from '../list-scope';
 import { beginChange } from '../revision';
 
 const BY_DUE_DATE: Ordering = { by: ['a.dueOn', 'a.seq', 'a.id'] };
+
+/** Checks a right on several items, and answers their kindergarten. */
+async function allowEach({ db, caller }: Context, ids: string[], action: Action): Promise<string> {
+  const scopes = await db
+    .selectFrom('actionItems')
+    .select(['kindergartenId', 'classId'])
+    .where('id', 'in', ids)
+    .execute();
+  for (const scope of scopes) demand(caller, action, scope);
+  const [first] = scopes;
+  if (!first || scopes.length < new Set(ids).size) throw notFound('action item');
+  if (scopes.some(scope => scope.kindergartenId !== first.kindergartenId))
+    throw badField('ids', 'Must all be of one kindergarten');
+  return first.kindergartenId;
+}
 
 /** Reads the items once no submit of their records can come between. */
 async function readForChange(
@@ -22,19 +42,84 @@ async function readForChange(
   return db.selectFrom('actionItems').selectAll().where('id', 'in', ids).execute();
 }
 
+function refuseDueBeforeVisit(dueOn: string | undefined, rows: readonly ActionRow[]): void {
+  if (dueOn === undefined) return;
+  const early = rows.find(row => row.recordId && dueOn !== row.dueOn && dueOn < row.raisedOn);
+  if (early)
+    throw badField('dueOn', `It cannot be due before it was found, on ${longDay(early.raisedOn)}`);
+}
+
+/** Stores a change to each item, with its counts and its photos. */
+async function change(
+  ctx: WriteContext,
+  rows: readonly ActionRow[],
+  changesOf: (row: ActionRow) => Partial<ActionRow>
+): Promise<void> {
+  const changed: ActionRow[] = [];
+  for (const row of rows) {
+    const after = await ctx.db
+      .updateTable('actionItems')
+      .set(changesOf(row))
+      .where('id', '=', row.id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await holdPhotos(ctx, row.id, row, after);
+    changed.push(after);
+  }
+  await recount(ctx.db, rows, changed);
+}
+
 export const actionHandlers = {
+  ...write('createActionItem', {
+    allow: (ctx, { classId }) => open(ctx, 'places', classId, 'quality.manage'),
+    async run(ctx, { classId, text, critical = false, assigneeId = null, ...input }, place) {
+      refuseArchived(place, place.isArea ? 'area' : 'class');
+      const { kindergartenId } = place;
+      await beginChange(ctx.db, kindergartenId);
+      await demandOwner(ctx.db, assigneeId, [{ classId, assigneeId: null }]);
+      const today = todayAt(ctx, kindergartenId);
+      const { id, createdBy, seq } = authored(ctx, input.id);
+      const row = {
+        ...OPEN,
+        id,
+        createdBy,
+        seq,
+        kindergartenId,
+        classId,
+        text,
+        assigneeId,
+        critical: flag(critical),
+        repeat: flag(false),
+        raisedOn: today,
+        dueOn: input.dueOn ?? actionDueOn(critical, today, today),
+        raterPhotoUrls: toJson([]),
+        photoUrls: toJson([]),
+      };
+      await ctx.db.insertInto('actionItems').values(row).execute();
+      await recount(ctx.db, [], [row]);
+      return readAction(ctx, row);
+    },
+    creates: 'actionItems',
+    again: 'getActionItem',
+  }),
+
   ...read('listActionItems', {
     allow: (ctx, input) => allowList(ctx, 'a', input),
-    async run(ctx, { kindergartenId, status, late, ...page }, inScope) {
+    async run(ctx, input, inScope) {
+      const { kindergartenId, status, late, critical, assigneeId, unassigned } = input;
       const today = todayAt(ctx, kindergartenId);
       let query = selectActions(ctx.db).where(inScope);
       if (status) query = query.where('a.status', '=', status);
+      if (critical !== undefined) query = query.where('a.critical', '=', flag(critical));
+      if (assigneeId) query = query.where('a.assigneeId', '=', assigneeId);
+      if (unassigned !== undefined)
+        query = query.where('a.assigneeId', unassigned ? 'is' : 'is not', null);
       if (late) query = query.where('a.status', '=', 'open').where('a.dueOn', '<', today);
       else if (late === false)
         query = query.where(eb => eb('a.status', '=', 'done').or('a.dueOn', '>=', today));
       const ordering =
         status || late ? { ...BY_DUE_DATE, descending: status === 'done' } : newestFirst('a');
-      return mapPage(await fetchPage(query, page, ordering), row => presentAction(row, today));
+      return mapPage(await fetchPage(query, input, ordering), row => presentAction(row, today));
     },
   }),
 
@@ -44,69 +129,59 @@ export const actionHandlers = {
   }),
 
   ...write('updateActionItem', {
-    async allow(ctx, { id, text, assigneeId, dueOn }) {
-      const edits = [text, assigneeId, dueOn].some(field => field !== undefined);
+    async allow(ctx, { id, text, assigneeId, dueOn, critical }) {
+      const edits = [text, assigneeId, dueOn, critical].some(field => field !== undefined);
       return open(ctx, 'actionItems', id, edits ? 'quality.manage' : 'actionItem.close');
     },
-    async run(ctx, { id, note, photoUrls, ...fields }, { kindergartenId, scope }) {
+    async run(ctx, input, { kindergartenId, scope }) {
+      const { id, status, text, assigneeId, dueOn, critical } = input;
       const [stored] = await readForChange(ctx, kindergartenId, [id]);
       if (!stored) throw notFound('action item');
-      const { status = stored.status, dueOn = stored.dueOn, assigneeId } = fields;
-      if (status === 'open' && stored.status === 'done')
-        demand(ctx.caller, 'quality.manage', scope);
-      if (
-        assigneeId &&
-        assigneeId !== stored.assigneeId &&
-        !(await mayBeGiven(ctx.db, assigneeId, 'actionItem.close', scope))
-      )
-        throw badField('assigneeId', 'Must be a teacher of this class or a principal');
+      const reopens = status === 'open' && stored.status === 'done';
+      if (reopens) demand(ctx.caller, 'quality.manage', scope);
+      await demandOwner(ctx.db, assigneeId, [stored]);
+      refuseDueBeforeVisit(dueOn, [stored]);
 
-      const changes = {
-        ...fields,
-        note: note === undefined ? stored.note : note || null,
-        photoUrls: photoUrls ? toJson([...new Set(photoUrls)]) : stored.photoUrls,
-        doneAt: status === 'done' ? (stored.doneAt ?? instantOf(ctx)) : null,
-      };
-      await ctx.db.updateTable('actionItems').set(changes).where('id', '=', id).execute();
-      await recount(ctx.db, [stored], [{ ...stored, status, dueOn }]);
-      await holdPhotos(ctx, id, stored, { ...stored, photoUrls: changes.photoUrls });
+      const amendsOwn = stored.status === 'done' && stored.doneBy === ctx.caller.userId;
+      await change(ctx, [stored], row => ({
+        text,
+        assigneeId,
+        dueOn,
+        critical: critical === undefined ? undefined : flag(critical),
+        ...(status === 'done' && !amendsOwn
+          ? closingOf(ctx, row, input)
+          : replaceProof(row, input)),
+        ...(reopens && OPEN),
+      }));
+      // Its owner may have left since it was closed.
+      if (reopens) await releaseActionItems(ctx, kindergartenId);
       return readAction(ctx, { id });
     },
     again: 'getActionItem',
   }),
 
-  ...write('closeActionItems', {
-    async allow({ db, caller }, { ids }) {
-      const scopes = await db
-        .selectFrom('actionItems')
-        .select(['kindergartenId', 'classId'])
-        .where('id', 'in', ids)
-        .execute();
-      for (const scope of scopes) demand(caller, 'actionItem.close', scope);
-      const [first] = scopes;
-      if (!first || scopes.length < new Set(ids).size) throw notFound('action item');
-      if (scopes.some(scope => scope.kindergartenId !== first.kindergartenId))
-        throw badField('ids', 'Must all be of one kindergarten');
-      return first.kindergartenId;
-    },
-    async run(ctx, { ids, note, photoUrls = [] }, kindergartenId) {
+  ...write('planActionItems', {
+    allow: (ctx, { ids }) => allowEach(ctx, ids, 'quality.manage'),
+    async run(ctx, { ids, assigneeId, dueOn }, kindergartenId) {
+      if (assigneeId === undefined && dueOn === undefined) return;
       const stored = await readForChange(ctx, kindergartenId, ids);
-      const closing = stored.filter(row => row.status === 'open');
-      if (closing.length === 0) return;
-      const photos = photoUrls.length > 0 ? toJson([...new Set(photoUrls)]) : undefined;
-      await ctx.db
+      await demandOwner(ctx.db, assigneeId, stored);
+      refuseDueBeforeVisit(dueOn, stored);
+      const changed = await ctx.db
         .updateTable('actionItems')
-        .set({ status: 'done', doneAt: instantOf(ctx), note: note || undefined, photoUrls: photos })
+        .set({ assigneeId, dueOn })
         .where('id', 'in', ids)
-        .where('status', '=', 'open')
+        .returning(COUNTED_COLUMNS)
         .execute();
-      await recount(
-        ctx.db,
-        closing,
-        closing.map(row => ({ ...row, status: 'done' }))
-      );
-      if (!photos) return;
-      for (const row of closing) await holdPhotos(ctx, row.id, row, { ...row, photoUrls: photos });
+      await recount(ctx.db, stored, changed);
+    },
+  }),
+
+  ...write('closeActionItems', {
+    allow: (ctx, { ids }) => allowEach(ctx, ids, 'actionItem.close'),
+    async run(ctx, { ids, ...proof }, kindergartenId) {
+      const stored = await readForChange(ctx, kindergartenId, ids);
+      await change(ctx, stored, row => closingOf(ctx, row, proof));
     },
   }),
 };

@@ -1,4 +1,4 @@
-import { isOverdue, notFound, type ActionItem, type QualityRecord } from '@sprout/core';
+import { isOverdue, notFound, type ActionItem } from '@sprout/core';
 
 import type { Db } from '../../db/database';
 import { lookUp } from '../../db/look-up';
@@ -16,24 +16,27 @@ export const selectActions = (db: Db) =>
     .selectFrom('actionItems as a')
     .selectAll('a')
     .select([
-      lookUp('classes', 'name', 'a.classId').as('className'),
-      lookUp('forms', 'name', 'a.templateId').as('templateName'),
+      lookUp('places', 'name', 'a.classId').as('className'),
+      lookUp('forms', 'name', 'a.templateId').$castTo<string | null>().as('templateName'),
       lookUp('users', 'displayName', 'a.assigneeId').$castTo<string | null>().as('assigneeName'),
+      lookUp('users', 'displayName', 'a.doneBy').$castTo<string | null>().as('doneByName'),
     ]);
 
-export const presentAction = (
-  row: ActionRow & Pick<ActionItem, 'className' | 'templateName' | 'assigneeName'>,
-  today: string
-): ActionItem => ({
+export type NamedActionRow = ActionRow &
+  Pick<ActionItem, 'className' | 'templateName' | 'assigneeName' | 'doneByName'>;
+
+export const presentAction = (row: NamedActionRow, today: string): ActionItem => ({
   id: row.id,
   recordId: row.recordId,
   templateId: row.templateId,
   templateName: row.templateName,
   itemId: row.itemId,
+  itemText: row.itemText,
   classId: row.classId,
   className: row.className,
   text: row.text,
   status: row.status,
+  critical: row.critical === 1,
   value: row.value,
   maxScore: row.maxScore,
   raterNote: row.raterNote,
@@ -47,7 +50,15 @@ export const presentAction = (
   note: row.note,
   photoUrls: fromJson(row.photoUrls),
   doneAt: row.doneAt,
+  doneOn: row.doneOn,
+  doneByName: row.doneByName,
+  outcome: row.outcome,
+  settledBy: row.settledBy,
+  settledOn: row.settledOn,
 });
+
+export const presentActions = (ctx: Context, rows: readonly NamedActionRow[]): ActionItem[] =>
+  rows.map(row => presentAction(row, todayAt(ctx, row.kindergartenId)));
 
 export async function readAction(ctx: Context, { id }: { id: string }): Promise<ActionItem> {
   const row = await selectActions(ctx.db).where('a.id', '=', id).executeTakeFirst();
@@ -60,11 +71,8 @@ export const selectActionsOfRecord = precompiled((db, { id }: { id: string }) =>
 );
 
 /** In the order in which they were raised. */
-export async function actionItemsOf(ctx: Context, record: QualityRecord): Promise<ActionItem[]> {
-  const today = todayAt(ctx, record.kindergartenId);
-  const rows = await selectActionsOfRecord(ctx.db, { id: record.id });
-  return rows.map(row => presentAction(row, today));
-}
+export const actionItemsOf = async (ctx: Context, { id }: { id: string }): Promise<ActionItem[]> =>
+  presentActions(ctx, await selectActionsOfRecord(ctx.db, { id }));
 
 type Photos = Pick<ActionRow, 'photoUrls' | 'raterPhotoUrls'>;
 

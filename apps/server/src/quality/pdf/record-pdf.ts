@@ -1,4 +1,5 @@
 import {
+  actionTitle,
   bandOf,
   changeBetween,
   formatChange,
@@ -103,7 +104,7 @@ function actionRow(item: ActionItem): TableCell[] {
     item.note && `Follow-up: ${item.note}`,
   ];
   return [
-    [item.text, ...remarks.flatMap(text => (text ? [{ text, ...textStyles.small }] : []))],
+    [actionTitle(item), ...remarks.flatMap(text => (text ? [{ text, ...textStyles.small }] : []))],
     item.assigneeName ?? 'Class teachers',
     longDay(item.dueOn),
     item.status === 'done'

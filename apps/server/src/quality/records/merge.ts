@@ -4,20 +4,25 @@ import {
   entryEditOf,
   LIMITS,
   mergeEntries,
+  mergeFields,
   qualityScoresOf,
+  type ParsedInputOf,
   type QualityScore,
   type QualityScoreEdit,
   type QualityTemplate,
   type ScoreConflict,
 } from '@sprout/core';
 
+import type { RecordRow } from './store';
+import { creditParts, lineParts, type DraftPart } from '../../db/authorship';
+import { fromJson, toJson } from '../../db/tables/common';
+import type { RecordContent } from '../../db/tables/quality';
 import { itemsOf } from '../templates';
 
-const maximaOf = ({ dimensions }: QualityTemplate): Map<string, number> =>
+export const maximaOf = ({
+  dimensions,
+}: Pick<QualityTemplate, 'dimensions'>): Map<string, number> =>
   new Map(itemsOf(dimensions).map(item => [item.id, item.maxScore]));
-
-export const photosOf = (scores: readonly QualityScore[]): string[] =>
-  scores.flatMap(score => score.photoUrls ?? []);
 
 export interface MergeVersions {
   /** The version that the record is on. */
@@ -29,11 +34,11 @@ export interface MergeVersions {
 }
 
 /** A score that fits no version is bad input. One that fits only the other version is a conflict. */
-export function mergeScores(
+function mergeScores(
   stored: readonly QualityScore[],
   edits: readonly QualityScoreEdit[],
   { own, other = own, madeOnOther = false }: MergeVersions
-): { scores: QualityScore[]; conflicts: ScoreConflict[] } {
+): { scores: QualityScore[]; parts: DraftPart[]; conflicts: ScoreConflict[] } {
   const ownMaxima = maximaOf(own);
   const otherMaxima = maximaOf(other);
   const [first, second] = madeOnOther ? [otherMaxima, ownMaxima] : [ownMaxima, otherMaxima];
@@ -46,9 +51,10 @@ export function mergeScores(
       throw badField(`scores.${at}.value`, `Must be a whole number from 0 to ${max}`);
   });
 
+  const [before, lineEdits] = [entriesOf(stored), edits.map(entryEditOf)];
   const { entries, conflicts } = mergeEntries(
-    entriesOf(stored),
-    edits.map(entryEditOf),
+    before,
+    lineEdits,
     id => ownMaxima.get(id) === sentMaxOf(id)
   );
   edits.forEach(({ itemId }, at) => {
@@ -57,6 +63,41 @@ export function mergeScores(
   });
   return {
     scores: qualityScoresOf(entries),
+    parts: lineParts(lineEdits, before, entries),
     conflicts: conflicts.map(({ id, ...conflict }) => ({ itemId: id, ...conflict })),
+  };
+}
+
+type Draft = RecordContent & Pick<RecordRow, 'completedOn' | 'chosenDay'>;
+
+/** Lays somebody's edits over a draft, and credits them with what they entered. */
+export function mergeDraft(
+  draft: Draft,
+  edits: Omit<ParsedInputOf<'updateQualityRecord'>, 'id'>,
+  versions: MergeVersions,
+  userId: string
+): { content: Omit<Draft, 'completedOn'>; conflicts: ScoreConflict[] } {
+  const lines = mergeScores(fromJson(draft.scores), edits.scores ?? [], versions);
+  const { strengths, nextStep, chosenDay, completedOn } = draft;
+  const { fields, conflicts } = mergeFields(
+    { strengths, nextStep, completedOn: chosenDay ?? completedOn },
+    edits
+  );
+  const words = (['strengths', 'nextStep'] as const).map(key => ({
+    key,
+    before: draft[key] ?? '',
+    sent: edits[key],
+    after: fields[key],
+  }));
+  const parts = [...lines.parts, ...words];
+  return {
+    content: {
+      scores: toJson(lines.scores),
+      strengths: fields.strengths || null,
+      nextStep: fields.nextStep || null,
+      chosenDay: fields.completedOn === completedOn ? null : fields.completedOn,
+      authorship: toJson(creditParts(fromJson(draft.authorship), userId, parts)),
+    },
+    conflicts: [...lines.conflicts, ...conflicts],
   };
 }

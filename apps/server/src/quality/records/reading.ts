@@ -1,17 +1,21 @@
-import { readResult } from './result';
-import { IN_TIME, presentRecord, readRecord, selectRecords } from './store';
+import { openRecord } from './guards';
+import { maximaOf } from './merge';
+import { readResult, readShown } from './result';
+import { IN_TIME, presentRecords, selectRecords } from './store';
 import { can, open } from '../../access';
-import { fetchPage, mapPage } from '../../db/paging';
+import { fetchPage } from '../../db/paging';
 import { fromJson } from '../../db/tables/common';
 import { read } from '../../kernel/handler';
+import { actionsToCheck } from '../actions/follow-up';
 import { allowList, boundsOf } from '../list-scope';
-import { catchUp } from '../schedule/checks';
+import { momentOf } from '../schedule/checks';
+import { readVersions } from '../templates';
 
 export const readingHandlers = {
   ...read('listQualityRecords', {
     allow: (ctx, input) => allowList(ctx, 'r', input),
     async run(ctx, { kindergartenId, templateId, kind, status, from, to, ...page }, inScope) {
-      const { today } = await catchUp(ctx, kindergartenId);
+      const { today } = await momentOf(ctx, kindergartenId);
       let query = selectRecords(ctx.db).where(inScope);
       if (!can(ctx.caller, 'inspection.write', { kindergartenId }))
         query = query.where(eb => eb('r.kind', '=', 'selfcheck').or('r.status', '=', 'submitted'));
@@ -24,26 +28,27 @@ export const readingHandlers = {
           .where('r.completedOn', 'is not', null);
       }
       const rows = await fetchPage(query, page, { ...IN_TIME, descending: true });
-      return mapPage(rows, row => presentRecord(row, today));
+      return { ...rows, items: await presentRecords(ctx.db, rows.items, today) };
     },
   }),
 
   ...read('getQualityRecord', {
-    allow: (ctx, { id }) => open(ctx, 'qualityRecords', id),
-    run: readRecord,
+    allow: (ctx, input) => openRecord(ctx, input),
+    run: readShown,
   }),
 
   ...read('getQualityResult', {
-    allow: (ctx, { id }) => open(ctx, 'qualityRecords', id),
+    allow: (ctx, input) => openRecord(ctx, input),
     run: (ctx, _, record) => readResult(ctx, record),
   }),
 
   ...read('getLastVisits', {
-    allow: (ctx, { id }) => open(ctx, 'classes', id, 'quality.read'),
-    async run({ db }, { id }, { kindergartenId }) {
+    allow: (ctx, { id }) => open(ctx, 'places', id),
+    async run(ctx, { id }, place) {
+      const { db } = ctx;
       const latestIds = db
         .selectFrom('forms as f')
-        .where('f.kindergartenId', '=', kindergartenId)
+        .where('f.kindergartenId', '=', place.kindergartenId)
         .select(({ selectFrom }) =>
           selectFrom('qualityRecords')
             .select('id')
@@ -58,10 +63,23 @@ export const readingHandlers = {
         );
       const rows = await db
         .selectFrom('qualityRecords')
-        .select(['templateId', 'id as recordId', 'day as completedOn', 'scores'])
+        .select(['templateId', 'templateVersion', 'id as recordId', 'day as completedOn', 'scores'])
         .where('id', 'in', latestIds)
         .execute();
-      return { visits: rows.map(row => ({ ...row, scores: fromJson(row.scores) })) };
+      const wanted = rows.map(row => ({ ...row, version: row.templateVersion! }));
+      const versions = new Map(
+        (await readVersions(db, wanted)).map(each => [each.templateId, each])
+      );
+      return {
+        visits: rows.map(({ templateId, recordId, completedOn, scores }) => ({
+          templateId,
+          recordId,
+          completedOn,
+          scores: fromJson(scores),
+          maxima: Object.fromEntries(maximaOf(versions.get(templateId)!)),
+        })),
+        toCheck: await actionsToCheck(ctx, place),
+      };
     },
   }),
 };

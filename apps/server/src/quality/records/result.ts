@@ -1,16 +1,38 @@
 import { daysBetween, type QualityRecord, type QualityResult } from '@sprout/core';
 
-import { findNeighbour, presentRecord, readRecord, type NamedRecordRow, type Place } from './store';
+import { WRITE_ACTIONS } from './guards';
+import { maximaOf } from './merge';
+import { asSubmitted } from './outcome';
+import {
+  findNeighbour,
+  isCorrection,
+  presentOne,
+  readRow,
+  type NamedRecordRow,
+  type RecordPosition,
+} from './store';
+import { can } from '../../access';
 import type { Db } from '../../db/database';
+import { fromJson } from '../../db/tables/common';
 import { templateAt } from '../../forms/versions';
-import { todayAt, type Context } from '../../kernel/context';
+import type { Context } from '../../kernel/context';
+import { followUpOf } from '../actions/follow-up';
 import { actionItemsOf } from '../actions/store';
 import { closestMatch, itemsOf, readVersions } from '../templates';
+
+/** Those who cannot take part in a correction go on reading the record as it was submitted. */
+export async function readShown(ctx: Context, { id }: { id: string }): Promise<QualityRecord> {
+  const row = await readRow(ctx.db, id);
+  if (!isCorrection(row) || can(ctx.caller, WRITE_ACTIONS[row.kind], row))
+    return presentOne(ctx, row);
+  const submitted = await presentOne(ctx, { ...row, ...(await asSubmitted(ctx, row)) });
+  return { ...submitted, correcting: true };
+}
 
 /** The class's record of the matching template that is nearest in date; the earlier of two as near. */
 async function findCounterpart(
   db: Db,
-  place: Place,
+  place: RecordPosition,
   { kindergartenId, kind, dimensions }: QualityResult['template']
 ): Promise<NamedRecordRow | undefined> {
   const used = await db
@@ -41,22 +63,30 @@ async function findCounterpart(
   return daysBetween(before.day, place.day) <= daysBetween(place.day, after.day) ? before : after;
 }
 
-function compared(record: QualityRecord): NonNullable<QualityResult['previous']> {
-  const { id, templateName, kind, completedOn, percent, dimensionScores, scores } = record;
-  return { id, templateName, kind, completedOn, percent, dimensionScores, scores };
+async function compared(
+  db: Db,
+  row: NamedRecordRow | undefined
+): Promise<QualityResult['previous']> {
+  if (!row?.outcome) return null;
+  const { id, templateName, kind, completedOn, templateId, shownVersion } = row;
+  const { percent, dimensionScores } = fromJson(row.outcome);
+  const maxima = Object.fromEntries(maximaOf(await templateAt(db, templateId, shownVersion)));
+  const scores = fromJson(row.scores);
+  return { id, templateName, kind, completedOn, percent, dimensionScores, scores, maxima };
 }
 
-export async function readResult(ctx: Context, place: Place): Promise<QualityResult> {
-  const record = await readRecord(ctx, place);
-  const today = todayAt(ctx, record.kindergartenId);
-  const template = await templateAt(ctx.db, record.templateId, record.templateVersion);
-  const previous = await findNeighbour(ctx.db, 'before', place);
-  const counterpart = await findCounterpart(ctx.db, place, template);
+export async function readResult(ctx: Context, stored: RecordPosition): Promise<QualityResult> {
+  const { db } = ctx;
+  const record = await readShown(ctx, stored);
+  const { id, classId, templateId, seq } = stored;
+  const position = { id, classId, templateId, seq, day: record.completedOn ?? stored.day };
+  const template = await templateAt(db, templateId, record.templateVersion);
   return {
     record,
     template,
     actionItems: await actionItemsOf(ctx, record),
-    previous: previous ? compared(presentRecord(previous, today)) : null,
-    counterpart: counterpart ? compared(presentRecord(counterpart, today)) : null,
+    ...(await followUpOf(ctx, position, record, template)),
+    previous: await compared(db, await findNeighbour(db, 'before', position)),
+    counterpart: await compared(db, await findCounterpart(db, position, template)),
   };
 }

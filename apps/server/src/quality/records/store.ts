@@ -2,18 +2,20 @@ import { sql } from 'kysely';
 
 import { isOverdue, notFound, type QualityRecord } from '@sprout/core';
 
+import { scorersOf } from '../../db/authorship';
 import type { Db } from '../../db/database';
 import { lookUp } from '../../db/look-up';
 import type { Ordering } from '../../db/paging';
 import { precompiled } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
 import { fromJson, toJson } from '../../db/tables/common';
+import type { StoredAcknowledgement } from '../../db/tables/quality';
 import { todayAt, type Context } from '../../kernel/context';
 
 export type RecordRow = Tables['qualityRecords'];
 
 /** The columns of a record in which nobody has entered anything. */
-export const BLANK_RECORD = { scores: toJson([]), scorerIds: toJson([]) };
+export const BLANK_RECORD = { scores: toJson([]), authorship: toJson({}), reopenings: 0 };
 
 export const IN_TIME: Ordering = { by: ['r.day', 'r.seq', 'r.id'] };
 
@@ -23,7 +25,7 @@ export const selectRecords = (db: Db) =>
     .selectFrom('qualityRecords as r')
     .selectAll('r')
     .select([
-      lookUp('classes', 'name', 'r.classId').as('className'),
+      lookUp('places', 'name', 'r.classId').as('className'),
       lookUp('forms', 'name', 'r.templateId').as('templateName'),
       lookUp('users', 'displayName', 'r.raterId').$castTo<string | null>().as('raterName'),
       sql<number>`coalesce(r."templateVersion", ${lookUp('forms', 'version', 'r.templateId')})`.as(
@@ -39,7 +41,23 @@ export type NamedRecordRow = RecordRow & {
   raterName: string | null;
 };
 
-export function presentRecord(row: NamedRecordRow, today: string): QualityRecord {
+/** A record that was submitted, and has been reopened. */
+export const isCorrection = ({ status, completedOn }: RecordRow): boolean =>
+  status === 'draft' && completedOn !== null;
+
+export const acknowledgementsOf = ({ acknowledgements }: RecordRow): StoredAcknowledgement[] =>
+  acknowledgements === null ? [] : fromJson(acknowledgements);
+
+const scorerIdsOf = ({ raterId, authorship }: RecordRow): string[] =>
+  raterId === null ? [] : [...new Set([raterId, ...scorersOf(fromJson(authorship))])];
+
+/** `names` has those of everybody but the rater. */
+export function presentRecord(
+  row: NamedRecordRow,
+  today: string,
+  names: ReadonlyMap<string, string> = new Map()
+): QualityRecord {
+  const nameOf = (id: string): string => (id === row.raterId ? row.raterName : names.get(id)) ?? '';
   const outcome = row.outcome === null ? undefined : fromJson(row.outcome);
   return {
     id: row.id,
@@ -52,12 +70,18 @@ export function presentRecord(row: NamedRecordRow, today: string): QualityRecord
     className: row.className,
     raterId: row.raterId,
     raterName: row.raterName,
+    scorerNames: scorerIdsOf(row).map(nameOf),
     assignmentId: row.assignmentId,
     scores: fromJson(row.scores),
+    strengths: row.strengths,
+    nextStep: row.nextStep,
+    acknowledgements: acknowledgementsOf(row).map(each => ({ ...each, name: nameOf(each.userId) })),
     status: row.status,
+    correcting: isCorrection(row),
+    reopenings: row.reopenings,
     dueOn: row.dueOn,
-    overdue: row.status === 'draft' && isOverdue(row.dueOn, today),
-    completedOn: row.completedOn,
+    overdue: row.completedOn === null && isOverdue(row.dueOn, today),
+    completedOn: row.chosenDay ?? row.completedOn,
     submittedAt: row.submittedAt,
     createdAt: row.createdAt,
     percent: outcome?.percent ?? null,
@@ -65,20 +89,45 @@ export function presentRecord(row: NamedRecordRow, today: string): QualityRecord
   };
 }
 
+/** Rows of one kindergarten as the API answers them. */
+export async function presentRecords(
+  db: Db,
+  rows: readonly NamedRecordRow[],
+  today: string
+): Promise<QualityRecord[]> {
+  const others = rows.flatMap(row =>
+    [...scorerIdsOf(row), ...acknowledgementsOf(row).map(each => each.userId)].filter(
+      id => id !== row.raterId
+    )
+  );
+  const users = db.selectFrom('users').select(['id', 'displayName']);
+  const named =
+    others.length > 0 ? await users.where('id', 'in', [...new Set(others)]).execute() : [];
+  const names = new Map(named.map(({ id, displayName }) => [id, displayName]));
+  return rows.map(row => presentRecord(row, today, names));
+}
+
 const selectOne = precompiled((db, { id }: { id: string }) =>
   selectRecords(db).where('r.id', '=', id).compile()
 );
 
-export async function readRecord(ctx: Context, { id }: { id: string }): Promise<QualityRecord> {
-  const [row] = await selectOne(ctx.db, { id });
+export async function readRow(db: Db, id: string): Promise<NamedRecordRow> {
+  const [row] = await selectOne(db, { id });
   if (!row) throw notFound('record');
-  return presentRecord(row, todayAt(ctx, row.kindergartenId));
+  return row;
 }
 
-export type Place = Pick<RecordRow, 'id' | 'classId' | 'templateId' | 'day' | 'seq'>;
+export const presentOne = async (ctx: Context, row: NamedRecordRow): Promise<QualityRecord> =>
+  (await presentRecords(ctx.db, [row], todayAt(ctx, row.kindergartenId)))[0]!;
+
+export const readRecord = async (ctx: Context, { id }: { id: string }): Promise<QualityRecord> =>
+  presentOne(ctx, await readRow(ctx.db, id));
+
+/** Where a record stands among those of its place and checklist. */
+export type RecordPosition = Pick<RecordRow, 'id' | 'classId' | 'templateId' | 'day' | 'seq'>;
 
 const selectNeighbour = (side: '<' | '>', order: 'asc' | 'desc') =>
-  precompiled((db, { id, classId, templateId, day, seq }: Place) =>
+  precompiled((db, { id, classId, templateId, day, seq }: RecordPosition) =>
     selectRecords(db)
       .where('r.classId', '=', classId)
       .where('r.templateId', '=', templateId)
@@ -94,9 +143,9 @@ const selectNeighbour = (side: '<' | '>', order: 'asc' | 'desc') =>
   );
 const NEIGHBOURS = { before: selectNeighbour('<', 'desc'), after: selectNeighbour('>', 'asc') };
 
-/** The class's submitted record of a template just before or after a place in time. */
+/** A place's submitted record of a template just before or after a position. */
 export const findNeighbour = async (
   db: Db,
   side: keyof typeof NEIGHBOURS,
-  place: Place
-): Promise<NamedRecordRow | undefined> => (await NEIGHBOURS[side](db, place))[0];
+  position: RecordPosition
+): Promise<NamedRecordRow | undefined> => (await NEIGHBOURS[side](db, position))[0];

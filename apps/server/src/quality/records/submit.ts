@@ -1,11 +1,8 @@
 import {
   ApiError,
-  badField,
-  dimensionScoresOf,
   entriesOf,
-  lowItems,
   overallTotal,
-  percentOf,
+  refuseUnseen,
   unscoredIds,
   wrongState,
   type Dimension,
@@ -13,16 +10,16 @@ import {
   type OutputOf,
 } from '@sprout/core';
 
-import { openToWrite, versionOf } from './drafts';
+import { openToChange, openToWrite, refuseWrongDay } from './guards';
+import { asSubmitted, outcomeOf, versionOf } from './outcome';
+import { holdRecordPhotos } from './photos';
 import { readRecord, type RecordRow } from './store';
-import { openLocked } from '../../access';
 import { fromJson, toJson } from '../../db/tables/common';
 import { audit } from '../../kernel/audit';
 import { instantOf, nextSeq, todayAt, type Context, type WriteContext } from '../../kernel/context';
 import { write } from '../../kernel/handler';
-import { markNextRepeats, raiseActionItems } from '../actions/raise';
+import { followRecord, markRepeats, raiseActionItems } from '../actions/raise';
 import { actionItemsOf } from '../actions/store';
-import { enterInLedger } from '../dashboard/ledger';
 import { beginChange } from '../revision';
 
 function refuseIncomplete(dimensions: readonly Dimension[], entries: Entries): void {
@@ -35,36 +32,50 @@ function refuseIncomplete(dimensions: readonly Dimension[], entries: Entries): v
     throw new ApiError('incomplete', 'Score at least one item', { missing });
 }
 
+/** Takes a record into the submitted ones or out of them, with all that depends on which those are. */
+async function changeStatus(
+  ctx: WriteContext,
+  before: RecordRow,
+  changes: Partial<RecordRow>
+): Promise<RecordRow> {
+  const revision = await beginChange(ctx.db, before.kindergartenId);
+  await ctx.db
+    .updateTable('qualityRecords')
+    .set({ ...changes, revision })
+    .where('id', '=', before.id)
+    .execute();
+  const after = { ...before, ...changes };
+  await holdRecordPhotos(ctx, before.id, before, after);
+  await followRecord(ctx.db, after);
+  return after;
+}
+
 async function submit(ctx: WriteContext, draft: RecordRow, sentDay?: string): Promise<void> {
   const today = todayAt(ctx, draft.kindergartenId);
-  if (sentDay !== undefined && sentDay > today)
-    throw badField('completedOn', `Must not be later than today, ${today}`);
+  refuseWrongDay(sentDay, today);
   const template = await versionOf(ctx, draft);
-  const { dimensions } = template;
-  const entries = entriesOf(fromJson(draft.scores));
-  refuseIncomplete(dimensions, entries);
+  refuseIncomplete(template.dimensions, entriesOf(fromJson(draft.scores)));
 
-  const revision = await beginChange(ctx.db, draft.kindergartenId);
-  const low = lowItems(dimensions, entries);
-  const day = draft.completedOn ?? sentDay ?? today;
-  const changes = {
-    status: 'submitted' as const,
+  const day = draft.chosenDay ?? draft.completedOn ?? sentDay ?? today;
+  const record = await changeStatus(ctx, draft, {
+    status: 'submitted',
     submittedAt: instantOf(ctx),
     completedOn: day,
     day,
     seq: draft.completedOn === null ? nextSeq(ctx) : draft.seq,
-    outcome: toJson({
-      percent: percentOf(overallTotal(dimensions, entries)),
-      dimensionScores: dimensionScoresOf(dimensions, entries),
-      lowItemIds: low.map(item => item.id),
-    }),
-  };
-  await ctx.db.updateTable('qualityRecords').set(changes).where('id', '=', draft.id).execute();
+    outcome: outcomeOf(template, draft),
+    chosenDay: null,
+    beforeCorrection: null,
+  });
+  await raiseActionItems(ctx, record, template);
+}
 
-  const record = { ...draft, ...changes };
-  await enterInLedger(ctx.db, { record, template, entries, revision, weight: 1 });
-  await raiseActionItems(ctx, record, low, entries);
-  await markNextRepeats(ctx.db, record);
+export async function cancelCorrection(ctx: WriteContext, correction: RecordRow): Promise<void> {
+  const submitted = await asSubmitted(ctx, correction);
+  if (!submitted)
+    throw wrongState('An older version of Sprout began this correction. Submit it to finish it');
+  const record = await changeStatus(ctx, correction, submitted);
+  await markRepeats(ctx.db, record);
 }
 
 async function readSubmitted(
@@ -78,7 +89,8 @@ async function readSubmitted(
 export const submitHandlers = {
   ...write('submitQualityRecord', {
     allow: openToWrite,
-    async run(ctx, { id, completedOn }, record) {
+    async run(ctx, { id, completedOn, seen }, record) {
+      if (seen) refuseUnseen(seen, await readRecord(ctx, { id }));
       if (record.status === 'draft') await submit(ctx, record, completedOn);
       return readSubmitted(ctx, { id });
     },
@@ -86,19 +98,17 @@ export const submitHandlers = {
   }),
 
   ...write('reopenQualityRecord', {
-    allow: (ctx, { id }) => openLocked(ctx, 'qualityRecords', id, 'quality.manage'),
+    allow: (ctx, input) => openToChange(ctx, input, 'quality.manage'),
     async run(ctx, { id }, record) {
       if (record.status === 'draft') throw wrongState('This record is a draft already');
-      const template = await versionOf(ctx, record);
-      const entries = entriesOf(fromJson(record.scores));
-      const revision = await beginChange(ctx.db, record.kindergartenId);
-      await ctx.db
-        .updateTable('qualityRecords')
-        .set({ status: 'draft', submittedAt: null, outcome: null })
-        .where('id', '=', id)
-        .execute();
-      await enterInLedger(ctx.db, { record, template, entries, revision, weight: -1 });
-      await markNextRepeats(ctx.db, record);
+      const { scores, strengths, nextStep, authorship, submittedAt } = record;
+      await changeStatus(ctx, record, {
+        status: 'draft',
+        submittedAt: null,
+        outcome: null,
+        reopenings: record.reopenings + 1,
+        beforeCorrection: toJson({ scores, strengths, nextStep, authorship, submittedAt }),
+      });
       await audit(ctx, record.kindergartenId, 'qualityRecord.reopen', id, record.classId);
       return readRecord(ctx, { id });
     },

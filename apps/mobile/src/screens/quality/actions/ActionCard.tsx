@@ -97,7 +97,7 @@ export const ActionCard = ({ group, onTask }: ActionCardProps) => {
             label={`Record of: ${subject}`}
             variant="plain"
             compact
-            onPress={() => navigation.navigate('QualityResult', { recordId: latest.recordId })}
+            onPress={() => navigation.navigate('QualityResult', { recordId: latest.recordId! })}
           />
           {open && principal && (
             <IconButton

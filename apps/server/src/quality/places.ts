@@ -1,0 +1,40 @@
+import { noAccess, notFound } from '@sprout/core';
+
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+
+export type PlaceRow = Pick<Tables['places'], 'id' | 'name' | 'archived' | 'isArea'>;
+
+/** A kindergarten's classes and then its areas, each by name. */
+export const listPlaces = (db: Db, kindergartenId: string): Promise<PlaceRow[]> =>
+  db
+    .selectFrom('places')
+    .select(['id', 'name', 'archived', 'isArea'])
+    .where('kindergartenId', '=', kindergartenId)
+    .orderBy('isArea')
+    .orderBy('sortName')
+    .orderBy('id')
+    .execute();
+
+/** Checks in one query that ids from a body are all classes or areas of this kindergarten. */
+export async function demandPlacesOf(
+  db: Db,
+  kindergartenId: string,
+  ids: readonly string[]
+): Promise<PlaceRow[]> {
+  if (ids.length === 0) return [];
+  const rows = await db.selectFrom('places').selectAll().where('id', 'in', ids).execute();
+  if (rows.some(row => row.kindergartenId !== kindergartenId)) throw noAccess();
+  if (rows.length < new Set(ids).size) throw notFound('class or area');
+  return rows;
+}
+
+export async function demandAreasOf(
+  db: Db,
+  kindergartenId: string,
+  ids: readonly string[]
+): Promise<PlaceRow[]> {
+  const rows = await demandPlacesOf(db, kindergartenId, ids);
+  if (rows.some(row => !row.isArea)) throw notFound('area');
+  return rows;
+}
