@@ -15,6 +15,7 @@ export async function serveWebApp(app: FastifyInstance, { root }: { root: string
         // react-native-web writes its style sheet into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:'],
+        manifestSrc: ["'self'"],
         fontSrc: ["'self'"],
         connectSrc: ["'self'", 'blob:', 'data:'],
         baseUri: ["'none'"],
