@@ -8,6 +8,8 @@ export interface Grant {
   timeZone: string;
   role: Role;
   classIds: readonly string[];
+  /** For a teacher, the areas that she looks after. Only rights to a `place` reach them. */
+  areaIds: readonly string[];
   /** For a parent, the children linked to them. */
   childIds: readonly string[];
   /** False for a family whose children have all left, or been unlinked. */
@@ -30,11 +32,14 @@ export interface Scope {
   childId?: string | null;
 }
 
+const placesOf = (grant: Grant): string[] => [...grant.classIds, ...grant.areaIds];
+
 export const can = (caller: Caller, action: Action, scope: Scope): boolean =>
   caller.grants.some(grant => {
     if (grant.kindergartenId !== scope.kindergartenId) return false;
     const extent = extentOf(action, grant.role);
     if (extent === 'class') return grant.classIds.includes(scope.classId ?? '');
+    if (extent === 'place') return placesOf(grant).includes(scope.classId ?? '');
     if (extent === 'child') return grant.childIds.includes(scope.childId ?? '');
     return extent === 'kindergarten';
   });
@@ -68,6 +73,7 @@ export function findReach(
     reach ??= { kindergartenId, everything: false, classIds: [], childIds: [] };
     if (extent === 'kindergarten') reach.everything = true;
     else if (extent === 'class') reach.classIds.push(...grant.classIds);
+    else if (extent === 'place') reach.classIds.push(...placesOf(grant));
     else reach.childIds.push(...grant.childIds);
   }
   return reach;

@@ -11,6 +11,7 @@ export interface GrantRow {
   timeZone: string;
   role: Role;
   classIds: string | null;
+  areaIds: string | null;
   childIds: string | null;
   takesPart: Flag;
 }
@@ -19,6 +20,7 @@ export interface GrantRow {
 export const GRANT_COLUMNS = sql`
   m."kindergartenId", k."timeZone", m.role,
   ${classIdsOfMember('m.id')} as "classIds",
+  (select string_agg("areaId", ',') from "areaMembers" where "membershipId" = m.id) as "areaIds",
   case when m.role = 'parent' then (
     select string_agg(g."childId", ',') from guardianships g
     cross join children c
@@ -28,13 +30,14 @@ export const GRANT_COLUMNS = sql`
 
 export function grantsIn(rows: GrantRow[], onlyRole: string | undefined): Grant[] {
   const grants: Grant[] = [];
-  for (const { kindergartenId, timeZone, role, classIds, childIds, takesPart } of rows) {
+  for (const { kindergartenId, timeZone, role, classIds, areaIds, childIds, takesPart } of rows) {
     if (kindergartenId === null || (onlyRole !== undefined && role !== onlyRole)) continue;
     grants.push({
       kindergartenId,
       timeZone,
       role,
       classIds: classIds?.split(',') ?? [],
+      areaIds: areaIds?.split(',') ?? [],
       childIds: childIds?.split(',') ?? [],
       takesPart: takesPart === 1,
     });
