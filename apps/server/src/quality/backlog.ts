@@ -15,7 +15,7 @@ const selectByClass = precompiled((db, { kindergartenId, today }: Day) =>
   sql<ActionCounts & { id: string; overdue: number }>`
     select c.id, coalesce(a.open, 0) as open, coalesce(a.late, 0) as late, a."nextDueOn",
       coalesce(r.overdue, 0) as overdue
-    from classes c
+    from places c
     left join (
       select "classId", sum(count) as open, min("dueOn") as "nextDueOn",
         sum(case when "dueOn" < ${today} then count end) as late

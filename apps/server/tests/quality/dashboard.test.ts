@@ -98,8 +98,7 @@ test('another server process sees each change at once, and a fresh one reads the
   const second = await submit({ a: 8, b: 8, c: 9 });
   await rescore(first.record.id, { a: 10, b: 10 });
   expect(await room()).toBe(90);
-  await api.reopenQualityRecord(second.record);
-  await api.deleteQualityRecord(second.record);
+  await api.withdrawQualityRecord({ id: second.record.id, reason: 'Twice' });
   expect(await room()).toBe(100);
   expect(await startProcess().getQualityDashboard({ kindergartenId })).toEqual(
     await other.getQualityDashboard({ kindergartenId })
@@ -267,7 +266,7 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
           expect(percent).toBe(plainMean([plain], each => each === dimensionId)?.percent ?? null);
 
         if (then !== 'keep') await api.reopenQualityRecord({ id });
-        if (then === 'discard') await api.deleteQualityRecord({ id });
+        if (then === 'discard') await api.withdrawQualityRecord({ id, reason: 'Twice' });
         if (Array.isArray(then)) {
           plain.marks = marksFor(shape, then);
           await api.updateQualityRecord({ id, scores: scoresOf(plain.marks) });

@@ -11,7 +11,7 @@ export const selectWaitingChecks = (db: Db) =>
     .where('r.status', '=', 'draft')
     .where('r.dueOn', 'is not', null)
     .where('r.completedOn', 'is', null)
-    .where(lookUp('classes', 'archived', 'r.classId'), '=', 0)
+    .where(lookUp('places', 'archived', 'r.classId'), '=', 0)
     .orderBy('r.dueOn')
     .orderBy('r.seq');
 
