@@ -1,9 +1,12 @@
-import { useSyncExternalStore } from 'react';
-
 import { type DraftStatus, type DraftView, ownDrafts, viewOf } from '@/services/sync/draft-views';
 import { draftKey, type DraftTarget, needsAttention } from '@/services/sync/queue/draft';
-import { onScoreChange, onViewChange } from '@/services/sync/view-changes';
-import { EMPTY_ENTRY, type Entries, type Entry, type Mark } from '@sprout/core';
+import {
+  EMPTY_ENTRY,
+  type Entries,
+  type Entry,
+  type RecordFieldName,
+  type RecordFields,
+} from '@sprout/core';
 
 import { useQueueValue } from './useQueueValue';
 import { useScreenInFront } from './useWatchOptions';
@@ -28,21 +31,21 @@ export const useDraftValue = <T>(
 ): T => useQueueValue(() => derive(targets.map(viewOf)));
 
 export const useEntries = (target: DraftTarget): Entries =>
-  useSyncExternalStore(onViewChange, () => readEntries(target));
+  useQueueValue(() => readEntries(target));
 
 /** Renders again only when this line changes. */
 export const useEntry = (target: DraftTarget, lineId: string): Entry =>
-  useSyncExternalStore(onViewChange, () => readEntries(target).get(lineId) ?? EMPTY_ENTRY);
+  useQueueValue(() => readEntries(target).get(lineId) ?? EMPTY_ENTRY);
 
-/** Unlike the rest of its line, this changes in the very frame of a tap. */
-export const useMark = (target: DraftTarget, lineId: string): Mark =>
-  useSyncExternalStore(onScoreChange, () => readEntries(target).get(lineId)?.mark ?? null);
+export const useField = <Name extends RecordFieldName>(
+  target: DraftTarget,
+  name: Name
+): RecordFields[Name] => useQueueValue(() => viewOf(target).fields[name]);
 
-export const useComment = (target: DraftTarget): string =>
-  useSyncExternalStore(onViewChange, () => viewOf(target).comment);
+export const useComment = (target: DraftTarget): string => useField(target, 'comment');
 
 export const useDraftStatus = (target: DraftTarget): DraftStatus =>
-  useSyncExternalStore(onViewChange, () => readStatus(target));
+  useQueueValue(() => readStatus(target));
 
 const localDrafts = (): LocalDraft[] =>
   ownDrafts()

@@ -1,16 +1,15 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useRef, useSyncExternalStore } from 'react';
 
-import { onViewChange } from '@/services/sync/view-changes';
+import { type DraftsState, useDrafts } from '@/services/sync/draft-views';
 
 const deaf = () => () => undefined;
 
-/** Something worked out from the drafts. While `live`, it renders again when the result reads differently. */
-export function useQueueValue<T>(read: () => T, live = true): T {
+/** A selector over the drafts. While `live`, it renders again when its result reads differently. */
+export function useQueueValue<T>(select: (state: DraftsState) => T, live = true): T {
   const last = useRef<T>(undefined);
-  return useSyncExternalStore(live ? onViewChange : deaf, () => {
-    const value = replaceEqualDeep(last.current, read());
-    last.current = value;
-    return value;
-  });
+  return useSyncExternalStore(
+    live ? useDrafts.subscribe : deaf,
+    () => (last.current = replaceEqualDeep(last.current, select(useDrafts.getState())))
+  );
 }

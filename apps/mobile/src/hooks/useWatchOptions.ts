@@ -8,12 +8,15 @@ export interface WatchOptions {
   pollMs?: number;
   /** Keeps showing the answer to the previous input while the new one loads. */
   keepPrevious?: boolean;
+  /** Reloads on being shown, however new the cached answer is. */
+  fresh?: boolean;
 }
 
 interface ObserverOptions {
   enabled: boolean;
   subscribed: boolean;
   refetchInterval: number | undefined;
+  refetchOnMount: true | 'always';
 }
 
 /** True outside any screen, as in the tab bar. */
@@ -35,12 +38,15 @@ export function useScreenInFront(): boolean {
 /** A query is live only while its screen is in front, and so reloads on coming back to it. */
 export function useWatchOptions(
   input: object | null,
-  { pollMs }: WatchOptions
+  { pollMs, fresh }: WatchOptions
 ): [SessionState, ObserverOptions] {
   const session = useSession();
   const subscribed = useScreenInFront();
   const enabled = input !== null && session.token !== null;
-  return [session, { enabled, subscribed, refetchInterval: pollMs }];
+  return [
+    session,
+    { enabled, subscribed, refetchInterval: pollMs, refetchOnMount: fresh ? 'always' : true },
+  ];
 }
 
 /** Never carries an answer over to another user, kindergarten or role. */

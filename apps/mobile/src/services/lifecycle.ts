@@ -10,6 +10,7 @@ import { joinOtherTabs } from './sync/other-tabs';
 import { prefetchForOffline } from './sync/prefetch';
 import { queryClient } from './sync/query-client';
 import { closeQueue, openQueue, sweepPhotos } from './sync/running-queue';
+import { followServerCopies } from './sync/server-copy';
 
 /** What a session leaves on the device is its unsent drafts and their photos, and nothing else. */
 const clearTraces = (): Promise<unknown> =>
@@ -41,14 +42,14 @@ function shareSignOut(): () => void {
   };
 }
 
-function catchUp(): void {
+function reloadAhead(): void {
   checkAccount();
   void prefetchForOffline(useSession.getState());
 }
 
 function onReconnect(): void {
   void queryClient.refetchQueries({ type: 'active' });
-  catchUp();
+  reloadAhead();
 }
 
 /** Reads the session, the cache and the queue from the device, then keeps them in step. */
@@ -65,12 +66,13 @@ export function startServices(onReady: () => void): () => void {
       () => queryClient.unmount(),
       closeQueue,
       keepCacheStored(),
+      followServerCopies(),
       useSession.subscribe(onSessionChange),
       shareSignOut(),
-      watchConnection(onReconnect, catchUp)
+      watchConnection(onReconnect, reloadAhead)
     );
     onReady();
-    catchUp();
+    reloadAhead();
     // A younger photo may belong to a form that is open in another tab.
     await sweepPhotos(Date.now() - DAY_MS).catch(console.warn);
   };

@@ -1,5 +1,7 @@
 import { ApiError } from '@sprout/core';
 
+import { problemText } from './field-problems';
+
 export const statusOf = (error: unknown): number | undefined =>
   error instanceof ApiError ? error.status : undefined;
 
@@ -14,6 +16,6 @@ export const isRefusal = (error: unknown): boolean =>
 export const failureText = (error: unknown): string | undefined => {
   if (!error) return undefined;
   if (isUnreachable(error)) return "Can't reach the server. Try again.";
-  if (error instanceof ApiError && error.status < 500) return error.message;
+  if (error instanceof ApiError && error.status < 500) return problemText(error);
   return 'Something went wrong. Try again.';
 };

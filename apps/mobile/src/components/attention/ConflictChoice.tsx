@@ -1,24 +1,41 @@
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import type { Conflict } from '@/services/sync/queue/draft';
 
 import { ConflictSide } from './ConflictSide';
+import type { RecordWords } from './useRecordWords';
 import { valueText } from './wording';
 
 interface ConflictChoiceProps {
   conflict: Conflict;
-  line: string;
+  /** The line or the field, which each button's spoken name includes. */
+  about: string;
+  textOf?: RecordWords['textOf'];
   onKeep: (side: 'mine' | 'theirs') => void;
 }
 
-export const ConflictChoice = ({ conflict, line, onKeep }: ConflictChoiceProps) => {
+export const ConflictChoice = ({
+  conflict,
+  about,
+  textOf = valueText,
+  onKeep,
+}: ConflictChoiceProps) => {
   const { field, reason, stored, sent } = conflict;
   const onForm = reason === 'changed';
+  const button = (title: string, side: 'mine' | 'theirs') => (
+    <Button
+      compact
+      variant="secondary"
+      className="mt-1"
+      title={title}
+      label={`${title}: ${about}`}
+      onPress={() => onKeep(side)}
+    />
+  );
 
   return (
     <View className="gap-2">
-      <Text>{line}</Text>
       {!onForm && (
         <Text variant="caption">
           A colleague started this on another version of the form, which has no such line.
@@ -26,21 +43,13 @@ export const ConflictChoice = ({ conflict, line, onKeep }: ConflictChoiceProps) 
       )}
       <View className="flex-row flex-wrap gap-2">
         {onForm && (
-          <ConflictSide
-            heading="Theirs"
-            value={valueText(field, stored)}
-            choice="Keep theirs"
-            about={line}
-            onChoose={() => onKeep('theirs')}
-          />
+          <ConflictSide heading="Theirs" value={textOf(field, stored)}>
+            {button('Keep theirs', 'theirs')}
+          </ConflictSide>
         )}
-        <ConflictSide
-          heading="Yours"
-          value={valueText(field, sent)}
-          choice={onForm ? 'Use mine' : 'Leave it out'}
-          about={line}
-          onChoose={() => onKeep(onForm ? 'mine' : 'theirs')}
-        />
+        <ConflictSide heading="Yours" value={textOf(field, sent)}>
+          {onForm ? button('Use mine', 'mine') : button('Leave it out', 'theirs')}
+        </ConflictSide>
       </View>
     </View>
   );

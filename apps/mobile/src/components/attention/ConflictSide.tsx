@@ -1,29 +1,22 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { textBasis } from '@/config/text-room';
 
 interface ConflictSideProps {
   heading: string;
   value: string;
-  choice: string;
-  /** The line, which the button's spoken name includes. */
-  about: string;
-  onChoose: () => void;
+  children?: ReactNode;
 }
 
-export const ConflictSide = ({ heading, value, choice, about, onChoose }: ConflictSideProps) => (
-  <View className="grow gap-1 rounded-xl bg-page p-2.5" style={textBasis(8)}>
+/** One of two values that stand side by side. */
+export const ConflictSide = ({ heading, value, children }: ConflictSideProps) => (
+  <View className="grow gap-1 rounded-xl border border-line bg-page p-2.5" style={textBasis(8)}>
     <Text variant="overline">{heading}</Text>
-    <Text selectable variant="strong" className="grow pb-1">
+    <Text selectable variant="strong" className="grow">
       {value}
     </Text>
-    <Button
-      compact
-      variant="secondary"
-      title={choice}
-      label={`${choice}: ${about}`}
-      onPress={onChoose}
-    />
+    {children}
   </View>
 );

@@ -1,64 +1,71 @@
 import { View } from 'react-native';
 
-import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { InlineMessage, Text } from '@/components/ui';
-import { settleConflict } from '@/services/sync/drafts';
+import { Button, InlineMessage, Text } from '@/components/ui';
+import { retryDraft, settleConflict } from '@/services/sync/drafts';
+import { overlongText } from '@/services/sync/queue/changes';
 import type { ScoredDraft } from '@/services/sync/queue/draft';
-import { dotted } from '@/utils/wording';
+import { LIMITS } from '@sprout/core';
 
 import { ConflictChoice } from './ConflictChoice';
-import { useLineTexts } from './useLineTexts';
-import { valueText } from './wording';
+import { RefusalButtons } from './RefusalButtons';
+import { RefusedChanges } from './RefusedChanges';
+import { StoppedSubmit } from './StoppedSubmit';
+import { useRecordWords } from './useRecordWords';
+import { refusalText } from './wording';
 
 interface ScoredAttentionProps {
   draft: ScoredDraft;
 }
 
-/** The values to choose between, or what was entered before a refusal. */
+/** Why a scored draft waits, and what its user can do about it. */
 export const ScoredAttention = ({ draft }: ScoredAttentionProps) => {
-  const { target, conflicts, pending, finished, refusal } = draft;
-  const textOf = useLineTexts(target);
+  const { target, conflicts, pending, finished, refusal, seen } = draft;
+  const { nameOf, textOf } = useRecordWords(target);
+  const overlong = overlongText(pending);
 
-  if (!refusal) {
-    const heldBack = finished ? 'Submit waits' : 'Your later changes wait';
+  if (refusal?.code === 'unseen' && seen)
+    return <StoppedSubmit target={target} seen={seen} reason={refusal.message} />;
+  if (refusal?.code === 'incomplete') {
+    return (
+      <>
+        <InlineMessage text={refusalText(refusal, target)} />
+        <Text>Open the form, score what is missing and submit it again.</Text>
+        <Button compact variant="secondary" title="Got it" onPress={() => retryDraft(target)} />
+      </>
+    );
+  }
+  if (refusal) return <RefusedChanges draft={draft} refusal={refusal} />;
+  if (overlong && conflicts.length === 0) {
+    const limit = LIMITS.note.toLocaleString('en');
     return (
       <>
         <InlineMessage
-          tone="mid"
-          text={`Somebody else changed this in the meantime. ${heldBack} until you choose.`}
+          text={`Nothing is sent until this text is at most ${limit} characters. Shorten it in the form.`}
         />
-        {conflicts.map(conflict => (
-          <ConflictChoice
-            key={`${conflict.field} ${conflict.id}`}
-            conflict={conflict}
-            line={textOf(conflict.id)}
-            onKeep={side => settleConflict(target, conflict, side)}
-          />
-        ))}
+        <Text>{nameOf(overlong)}</Text>
+        <RefusalButtons target={target} retry={null} />
       </>
     );
   }
 
+  const heldBack = finished ? 'Submit waits' : 'Your later changes wait';
   return (
     <>
-      {pending.edits.map(({ id, to }) => (
-        <View key={id} className="gap-0.5">
-          <Text variant="caption">{textOf(id)}</Text>
-          <Text selectable>
-            {dotted(
-              to.mark !== undefined && valueText('score', to.mark),
-              to.note !== undefined && valueText('note', to.note)
-            ) || 'Photos changed'}
-          </Text>
-          <PhotoStrip photos={to.photoUrls ?? []} />
+      <InlineMessage
+        tone="mid"
+        text={`Somebody else changed this in the meantime. ${heldBack} until you choose.`}
+      />
+      {conflicts.map(conflict => (
+        <View key={`${conflict.field} ${conflict.id}`} className="gap-2">
+          <Text>{nameOf(conflict)}</Text>
+          <ConflictChoice
+            conflict={conflict}
+            about={nameOf(conflict)}
+            textOf={textOf}
+            onKeep={side => settleConflict(target, conflict, side)}
+          />
         </View>
       ))}
-      {pending.comment && (
-        <View className="gap-0.5">
-          <Text variant="caption">{textOf(null)}</Text>
-          <Text selectable>{valueText('comment', pending.comment.to)}</Text>
-        </View>
-      )}
     </>
   );
 };

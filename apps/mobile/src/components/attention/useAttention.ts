@@ -1,6 +1,6 @@
 import { useQueueValue } from '@/hooks/useQueueValue';
+import { allDrafts } from '@/services/sync/draft-views';
 import { type Draft, draftKey, isSendable, needsAttention } from '@/services/sync/queue/draft';
-import { runningQueue } from '@/services/sync/running-queue';
 
 interface QueueOverview {
   attention: Draft['target'][];
@@ -10,18 +10,17 @@ interface QueueOverview {
 
 /** Covers each of the account's kindergartens, so that no unsent work is ever out of sight. */
 export const useQueueOverview = (): QueueOverview =>
-  useQueueValue(() => {
-    const store = runningQueue()?.store;
-    const drafts = store?.list() ?? [];
+  useQueueValue(({ unreadable }) => {
+    const drafts = allDrafts();
     return {
       attention: drafts.filter(needsAttention).map(({ target }) => target),
       waiting: drafts.filter(isSendable).map(({ target, finished }) => ({ target, finished })),
-      unreadable: store?.unreadableKeys() ?? [],
+      unreadable,
     };
   });
 
 export const useAttentionDraft = (target: Draft['target']): Draft | null =>
-  useQueueValue(() => {
-    const draft = runningQueue()?.store.get(draftKey(target));
+  useQueueValue(({ held }) => {
+    const draft = held.get(draftKey(target))?.draft;
     return draft && needsAttention(draft) ? draft : null;
   });

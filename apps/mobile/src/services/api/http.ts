@@ -19,7 +19,6 @@ import {
 } from '@sprout/core';
 
 import { errorOfAnswer, failure, foreignAnswer } from './errors';
-import { afterTap } from '../tap-first';
 import { filePart } from './file-part';
 
 export interface Credentials {
@@ -118,6 +117,5 @@ export const httpApi = ({ server, token, role }: Credentials): Api =>
           isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable'
         );
       });
-    await afterTap();
     return answerOf(operation, response, idempotencyKey !== undefined);
   });

@@ -1,22 +1,14 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
+import { create } from 'zustand';
 
 import { activeMembershipOf, useSession } from '@/store/session';
-import { type Entries, entriesOf } from '@sprout/core';
+import type { Assessment, QualityRecord } from '@sprout/core';
 
-import { scopeOf } from './cache/keys';
-import {
-  type Draft,
-  draftKey,
-  type DraftTarget,
-  needsAttention,
-  type ScoredDraft,
-} from './queue/draft';
-import { contentOf, type FormContent } from './queue/view';
-import { isHeldUp, runningQueue } from './running-queue';
-import { serverCopyOf, type ServerRecord } from './server-copy';
-import { currentViews, viewChanged } from './view-changes';
+import { type Draft, draftKey, type DraftTarget, type ScoredDraft } from './queue/draft';
+import { contentOf, type FormContent, storedContent } from './queue/view';
 
 // What screens see of a record: the cache's copy with its draft laid over it.
+
+export type ServerRecord = (Assessment | QualityRecord) & { reopenings?: number };
 
 export interface DraftStatus {
   /** `onDevice`: stored, and waiting for the server. `notStored`: so far only in memory. */
@@ -33,64 +25,58 @@ export interface DraftView extends FormContent {
   draft: ScoredDraft | null;
 }
 
-const views = new Map<string, DraftView>();
-const keys = new WeakMap<DraftTarget, string>();
-const serverEntries = new WeakMap<ServerRecord['scores'], Entries>();
-
-useSession.subscribe(() => {
-  views.clear();
-  viewChanged(null);
-});
-
-function serverContentOf(record: ServerRecord | null): FormContent {
-  if (!record) return { entries: new Map(), comment: '' };
-  const entries = serverEntries.get(record.scores) ?? entriesOf(record.scores);
-  serverEntries.set(record.scores, entries);
-  return { entries, comment: 'comment' in record ? record.comment : '' };
+export interface DraftsState {
+  /** The account's drafts by their keys, oldest first. The running queue writes these. */
+  held: ReadonlyMap<string, { draft: Draft; save: DraftStatus['save'] }>;
+  /** The keys of stored drafts that are damaged, or come from a newer app. */
+  unreadable: string[];
+  /** The cache's copies of the records, by the keys that their drafts would have. */
+  records: ReadonlyMap<string, ServerRecord>;
 }
 
-function saveStateOf(key: string, draft: Draft | null): DraftStatus['save'] {
-  if (!draft) return 'saved';
-  const storage = runningQueue()?.store.stateOf(key);
-  if (storage === 'failed') return 'notStored';
-  if (needsAttention(draft)) return 'attention';
-  return storage === 'stored' && isHeldUp(key) ? 'onDevice' : 'saving';
-}
+export const useDrafts = create<DraftsState>(() => ({
+  held: new Map(),
+  unreadable: [],
+  records: new Map(),
+}));
 
-function freshView(key: string, target: DraftTarget, previous?: DraftView): DraftView {
-  const record = serverCopyOf(scopeOf(useSession.getState()), target);
-  const found = runningQueue()?.store.get(key);
+const lastViews = new WeakMap<DraftTarget, DraftView>();
+
+/** The same object for as long as the record and its draft stay the same. */
+export function viewOf(target: DraftTarget): DraftView {
+  const { held, records } = useDrafts.getState();
+  const key = draftKey(target);
+  const record = records.get(key) ?? null;
+  const { draft: found, save = 'saved' } = held.get(key) ?? {};
   const draft = found?.kind === 'scored' ? found : null;
+
+  const last = lastViews.get(target);
+  const unchanged = last?.record === record && last.draft === draft;
+  if (unchanged && last.status.save === save) return last;
+
   const submitted = record?.status === 'submitted';
+  const { entries, fields } = unchanged
+    ? last
+    : contentOf(storedContent(record), submitted ? null : draft);
   const status: DraftStatus = {
-    save: saveStateOf(key, draft),
+    save,
     submit: draft?.finished ? 'queued' : submitted ? 'done' : 'none',
     reportId: record && 'reportId' in record ? record.reportId : null,
     started: record !== null || draft !== null,
   };
-  const { entries, comment } =
-    previous?.record === record && previous.draft === draft
-      ? previous
-      : contentOf(serverContentOf(record), submitted ? null : draft, previous?.entries);
-  return { entries, comment, record, draft, status: replaceEqualDeep(previous?.status, status) };
-}
-
-/** Worked out once per change, however many rows ask. */
-export function viewOf(target: DraftTarget): DraftView {
-  let key = keys.get(target);
-  if (key === undefined) keys.set(target, (key = draftKey(target)));
-  const known = views.get(key);
-  if (known && currentViews.has(key)) return known;
-  const view = freshView(key, target, known);
-  views.set(key, view);
-  currentViews.add(key);
+  const view = { entries, fields, record, draft, status };
+  lastViews.set(target, view);
   return view;
 }
 
-/** The drafts begun under the active membership, oldest first. */
+/** The account's drafts in every kindergarten, oldest first. */
+export const allDrafts = (): Draft[] =>
+  Array.from(useDrafts.getState().held.values(), ({ draft }) => draft);
+
+/** Those begun under the active membership. */
 export function ownDrafts(): Draft[] {
   const membership = activeMembershipOf(useSession.getState());
-  return (runningQueue()?.store.list() ?? []).filter(
+  return allDrafts().filter(
     ({ kindergartenId, role }) =>
       kindergartenId === membership?.kindergartenId && role === membership.role
   );

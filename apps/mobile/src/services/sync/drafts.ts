@@ -1,11 +1,20 @@
 import { api, asApiError } from '@/services/api';
+import { toast } from '@/store/overlays';
 import { activeMembershipOf, todayOf, useSession } from '@/store/session';
-import { EMPTY_ENTRY, type Entry } from '@sprout/core';
+import {
+  EMPTY_ENTRY,
+  type Entry,
+  isSameValue,
+  LIMITS,
+  outdatedBy,
+  type RecordFieldName,
+  type RecordFields,
+} from '@sprout/core';
 
 import { scopeOf } from './cache/keys';
-import { viewOf } from './draft-views';
+import { type ServerRecord, viewOf } from './draft-views';
 import { refreshQueries } from './query-client';
-import { editFor } from './queue/changes';
+import { changeAt, editFor, overlongText } from './queue/changes';
 import {
   type Changes,
   type Conflict,
@@ -16,8 +25,11 @@ import {
   type ObservationContent,
   type ObservationTarget,
   type Origin,
+  type Spot,
+  type Value,
 } from './queue/draft';
 import {
+  contested,
   discarded,
   edited,
   observed,
@@ -28,8 +40,9 @@ import {
   submitted,
   withdrawn,
 } from './queue/user-steps';
+import { asSeen, storedContent, valueAt } from './queue/view';
 import { runningQueue } from './running-queue';
-import { putAssessment, putOpenCheck } from './server-copy';
+import { forgetAssessment, putOpenCheck } from './server-copy';
 
 // What screens do to drafts. Each action shows at once, and is stored before anything is sent.
 
@@ -75,14 +88,46 @@ export function editEntry(target: DraftTarget, lineId: string, wanted: Partial<E
   if (change) edit(target, { edits: [change] });
 }
 
-export function editComment(target: DraftTarget, to: string): void {
-  const was = viewOf(target).comment;
-  if (to !== was) edit(target, { edits: [], comment: { to, was } });
+export function editValue(target: DraftTarget, spot: Spot, to: Value): void {
+  const was = valueAt(viewOf(target), spot);
+  if (!isSameValue(to, was)) edit(target, changeAt(spot, to, was));
 }
 
-export function submitDraft(target: DraftTarget): void {
+export const editField = <Name extends RecordFieldName>(
+  target: DraftTarget,
+  field: Name,
+  to: RecordFields[Name]
+): void => editValue(target, { id: null, field }, to);
+
+export const editComment = (target: DraftTarget, to: string): void =>
+  editField(target, 'comment', to);
+
+/** Puts a text that is being typed up against the one that has arrived in its place. */
+export function contestText(target: DraftTarget, spot: Spot, typed: string): void {
   const start = startOf(target);
-  if (start) void apply(target, submitted(start, today()));
+  const stored = valueAt(viewOf(target), spot);
+  if (start)
+    void apply(target, contested(start, { ...spot, reason: 'changed', stored, sent: typed }));
+}
+
+/**
+ * Queues a Submit of what the form shows, or of `shown` where the user has just read that instead.
+ * Answers false, and says why, while a text is too long to go with it.
+ */
+export function submitDraft(target: DraftTarget, shown?: ServerRecord): boolean {
+  const start = startOf(target);
+  const view = viewOf(target);
+  if (!start) return false;
+  if (view.draft && overlongText(view.draft.pending)) {
+    toast(
+      `Not submitted. Shorten the text to ${LIMITS.note.toLocaleString('en')} characters.`,
+      'failed'
+    );
+    return false;
+  }
+  const seen = asSeen(shown ? storedContent(shown) : view, (shown ?? view.record)?.reopenings ?? 0);
+  void apply(target, submitted(start, today(), seen));
+  return true;
 }
 
 export const withdrawSubmit = (target: DraftTarget): void => void apply(target, withdrawn);
@@ -103,18 +148,18 @@ export const discardUnsent = (target: Draft['target']): Promise<boolean> =>
 export async function discardDraft(target: DraftTarget): Promise<void> {
   const { record, draft } = viewOf(target);
   const id = record?.id ?? draft?.serverId;
+  const write = target.kind === 'assessment' ? 'deleteAssessment' : 'deleteQualityRecord';
   if (id) {
-    const remove = target.kind === 'assessment' ? api.deleteAssessment : api.deleteQualityRecord;
-    await remove({ id }).catch((error: unknown) => {
+    await api[write]({ id }).catch((error: unknown) => {
       if (asApiError(error).code !== 'not_found') throw error;
     });
   }
   const scope = scopeOf(useSession.getState());
-  if (target.kind === 'assessment') putAssessment(scope, target, null);
+  if (target.kind === 'assessment') forgetAssessment(scope, target);
   else if (record && 'kindergartenId' in record)
     putOpenCheck(scope, record.kindergartenId, record.id, null);
   await discardUnsent(target);
-  void refreshQueries();
+  void refreshQueries(outdatedBy(write));
 }
 
 export function editObservation(

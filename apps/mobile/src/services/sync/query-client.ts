@@ -18,15 +18,22 @@ export const queryClient = new QueryClient({
   },
 });
 
-export const cachedQueries = (scope: string, name?: OperationName): Query[] =>
+/** The one answered longest ago comes first. */
+export const cachedQueries = (scope: string, ...names: OperationName[]): Query[] =>
   queryClient
     .getQueryCache()
     .getAll()
-    .filter(query => keyOf(query)[0] === scope && (!name || keyOf(query)[1] === name));
+    .filter(query => keyOf(query)[0] === scope)
+    .filter(query => names.length === 0 || names.includes(keyOf(query)[1]))
+    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
 
-/** Reloads what is on screen now, and the rest when it is next shown. */
-export const refreshQueries = (names?: readonly OperationName[]): Promise<void> =>
+/** Reloads what is on screen `now`, and the rest when it is next shown. */
+export const refreshQueries = (
+  names?: readonly OperationName[],
+  when: 'now' | 'later' = 'now'
+): Promise<void> =>
   queryClient.invalidateQueries({
     queryKey: [scopeOf(useSession.getState())],
     predicate: query => names?.includes(keyOf(query)[1]) ?? true,
+    refetchType: when === 'now' ? 'active' : 'none',
   });

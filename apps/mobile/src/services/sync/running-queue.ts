@@ -2,20 +2,20 @@ import { apiFor } from '@/services/api';
 import { localPhoto } from '@/services/photos/local-photo';
 import { photoStore } from '@/services/photos/photo-store';
 import { useConnection } from '@/store/connection';
-import { type QueueSummary, useQueueSummary } from '@/store/queue';
+import { useQueueSummary } from '@/store/queue';
 import { accountOf, type SessionState } from '@/store/session';
 import { newId } from '@/utils/ids';
 
 import { shrinkCache } from './cache/persistence';
+import { type DraftStatus, useDrafts } from './draft-views';
 import { joinOtherTabs } from './other-tabs';
 import { refreshQueries } from './query-client';
-import { draftKey, isSendable, needsAttention } from './queue/draft';
+import { type Draft, draftKey, isSendable, needsAttention } from './queue/draft';
 import { DraftStore } from './queue/draft-store';
-import type { Clock, Receipt } from './queue/ports';
+import type { Clock, Reply } from './queue/ports';
 import { Sender } from './queue/sender';
 import { queueStorage } from './queue-storage';
-import { applyReceipt, forgetServerCopies } from './server-copy';
-import { viewChanged } from './view-changes';
+import { applyReply } from './server-copy';
 
 // The signed-in account's queue, joined to the device, the server and the cache.
 
@@ -23,7 +23,7 @@ const PREFIX = 'sprout.queue.';
 /** The tab that wrote a draft gets this long to send it before the others step in. */
 const OTHER_TAB_MS = 5000;
 
-type TabNews = { stored: string } | { receipt: Receipt };
+type TabNews = { stored: string } | { reply: Reply };
 
 interface RunningQueue {
   store: DraftStore;
@@ -44,32 +44,37 @@ let running: RunningQueue | null = null;
 export const runningQueue = (): RunningQueue | null => running;
 
 /** True of a draft that cannot be sent just now, as opposed to one that is on its way. */
-export const isHeldUp = (key: string): boolean =>
+const isHeldUp = (key: string): boolean =>
   useConnection.getState().offline || (running?.sender.isDelayed(key) ?? false);
 
-function summarise({ store }: RunningQueue): QueueSummary {
-  const drafts = store.list();
-  return {
-    unsent: drafts.length,
-    waiting: drafts.filter(draft => isSendable(draft) && isHeldUp(draftKey(draft.target))).length,
-    attention: drafts.filter(needsAttention).length + store.unreadableKeys().length,
-    storageFailed: store.hasFailed(),
-  };
+function saveStateOf(key: string, draft: Draft): DraftStatus['save'] {
+  const storage = running?.store.stateOf(key);
+  if (storage === 'failed') return 'notStored';
+  if (needsAttention(draft)) return 'attention';
+  return storage === 'stored' && isHeldUp(key) ? 'onDevice' : 'saving';
 }
 
-function publish(key: string | null = null): void {
-  const summary = running ? summarise(running) : useQueueSummary.getInitialState();
-  if (JSON.stringify(summary) !== JSON.stringify(useQueueSummary.getState())) {
-    useQueueSummary.setState(summary);
-  }
-  viewChanged(key);
+/** Tells the screens what the queue now holds. */
+function publish(): void {
+  const drafts = running?.store.list() ?? [];
+  const unreadable = running?.store.unreadableKeys() ?? [];
+  const held = drafts.map(draft => {
+    const key = draftKey(draft.target);
+    return [key, { draft, save: saveStateOf(key, draft) }] as const;
+  });
+  useDrafts.setState({ held: new Map(held), unreadable });
+  useQueueSummary.setState({
+    unsent: drafts.length,
+    waiting: held.filter(([key, { draft }]) => isSendable(draft) && isHeldUp(key)).length,
+    attention: drafts.filter(needsAttention).length + unreadable.length,
+    storageFailed: running?.store.hasFailed() ?? false,
+  });
 }
 
 /** Stops sending and showing the drafts. They stay on the device for that account. */
 export function closeQueue(): void {
   running?.close();
   running = null;
-  forgetServerCopies();
   publish();
 }
 
@@ -80,9 +85,9 @@ export async function openQueue(session: SessionState): Promise<void> {
   const prefix = `${PREFIX}${accountOf(session)}/`;
 
   const tabs = joinOtherTabs<TabNews>(prefix, news => {
-    if ('receipt' in news) {
-      applyReceipt(news.receipt);
-      // Two tabs' receipts can cross, so this one may be older than what it replaced.
+    if ('reply' in news) {
+      applyReply(news.reply);
+      // Two tabs' replies can cross, so this one may be older than what it replaced.
       return void refreshQueries(['getQualityRecord', 'getClassSheet']);
     }
     sender.linger(news.stored, OTHER_TAB_MS);
@@ -102,9 +107,9 @@ export async function openQueue(session: SessionState): Promise<void> {
     apiAs: role => apiFor(() => ({ server, token, role })),
     isOnline: () => !useConnection.getState().offline,
     onDelay: publish,
-    onReceipt: receipt => {
-      applyReceipt(receipt);
-      tabs.tell({ receipt });
+    onReply: reply => {
+      applyReply(reply);
+      tabs.tell({ reply });
     },
   });
 

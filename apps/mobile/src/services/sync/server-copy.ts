@@ -1,41 +1,41 @@
+import type { Query } from '@tanstack/react-query';
+
 import { useSession } from '@/store/session';
-import type { Assessment, OperationName, QualityRecord } from '@sprout/core';
+import {
+  type Assessment,
+  type InputOf,
+  type OperationName,
+  outdatedBy,
+  type OutputOf,
+  type QualityRecord,
+} from '@sprout/core';
 
-import { type CacheKey, keyOf, scopeFor } from './cache/keys';
-import { findListed } from './cache/listed';
+import { type CacheKey, keyOf, scopeFor, scopeOf } from './cache/keys';
+import { listedRecords } from './cache/listed';
+import { dropQuery } from './cache/persistence';
 import { markOvertaken } from './cache/queries';
-import type { ClassSheet } from './cache/sheet-patches';
+import { type ServerRecord, useDrafts } from './draft-views';
 import { cachedQueries, queryClient, refreshQueries } from './query-client';
-import { type AssessmentTarget, draftKey, type DraftTarget } from './queue/draft';
-import type { Receipt } from './queue/ports';
-import { currentViews, viewChanged } from './view-changes';
+import { type AssessmentPlace, draftKey } from './queue/draft';
+import type { Reply } from './queue/ports';
 
-// The cache's copy of the records that drafts belong to.
+// The cache's copy of the records that drafts belong to. A record is read from the list that holds
+// it until a save is answered, and from then on from a query of its own.
 
-export type ServerRecord = Assessment | QualityRecord;
+type ClassList = OutputOf<'getClassSheet'>;
 
-const LISTS: OperationName[] = ['listAssessments', 'getAssessment', 'listQualityRecords'];
+const HOLDERS: OperationName[] = [
+  'getClassSheet',
+  'getAssessment',
+  'getQualityRecord',
+  'listQualityRecords',
+  'getHome',
+];
 
-/** The latest answers for children whose class sheet has not been fetched. */
-const offSheet = new Map<string, Assessment>();
-
-export const forgetServerCopies = (): void => offSheet.clear();
-
-queryClient.getQueryCache().subscribe(event => {
-  // A query is added while its screen renders, when other components must not be updated.
-  if (event.type === 'added' || event.type === 'removed') currentViews.clear();
-  if (event.type !== 'updated') return;
-  const { action, query } = event;
-  if (action.type === 'fetch' || action.type === 'invalidate') return;
-  // Only `putAssessment` writes to a class's sheet, and it names the one child concerned.
-  if (action.type === 'success' && action.manual && keyOf(query)[1] === 'getClassSheet') return;
-  viewChanged(null);
-});
-
-const sheetKey = (
+const assessmentKey = (
   scope: string,
-  { classId: id, frameworkId, termId: term }: AssessmentTarget
-): CacheKey => [scope, 'getClassSheet', 'one', { id, frameworkId, term }];
+  { childId, frameworkId, termId }: AssessmentPlace
+): CacheKey => [scope, 'getAssessment', 'one', { childId, frameworkId, termId }];
 
 const recordKey = (scope: string, id: string): CacheKey => [
   scope,
@@ -44,38 +44,97 @@ const recordKey = (scope: string, id: string): CacheKey => [
   { id },
 ];
 
-export function serverCopyOf(scope: string, target: DraftTarget): ServerRecord | null {
-  if (target.kind === 'assessment') {
-    const sheet = queryClient.getQueryData<ClassSheet>(sheetKey(scope, target));
-    const row = sheet?.rows.find(({ child }) => child.id === target.childId);
-    return row ? row.assessment : (offSheet.get(draftKey(target)) ?? null);
-  }
-  const id = target.recordId;
-  const state = queryClient.getQueryState<QualityRecord>(recordKey(scope, id));
-  return (state ? state.data : findListed(scope, 'getQualityRecord', { id })) ?? null;
+const keyOfAssessment = (place: AssessmentPlace): string =>
+  draftKey({ ...place, kind: 'assessment' });
+const keyOfRecord = (recordId: string): string => draftKey({ kind: 'quality', recordId });
+
+/** What a class's list, or a child's own query, says is in each place. */
+function assessmentsIn(query: Query): [AssessmentPlace, Assessment | null][] {
+  const [, name, , input] = keyOf(query);
+  const { data } = query.state;
+  if (data === undefined || input === null) return [];
+  if (name === 'getAssessment')
+    return 'childId' in input ? [[data as Assessment, data as Assessment]] : [];
+  const { frameworkId, term: termId } = input as InputOf<'getClassSheet'>;
+  return (data as ClassList).rows.map(({ child, assessment }) => [
+    assessment ?? { childId: child.id, frameworkId, termId },
+    assessment,
+  ]);
 }
 
-export function putAssessment(
-  scope: string,
-  target: AssessmentTarget,
-  assessment: Assessment | null
-): void {
-  if (assessment) offSheet.set(draftKey(target), assessment);
-  else offSheet.delete(draftKey(target));
-  // Any class's sheet, since the child may have moved while the draft waited.
-  for (const query of cachedQueries(scope, 'getClassSheet')) {
-    const key = keyOf(query);
-    const { frameworkId, term } = (key[3] ?? {}) as Partial<AssessmentTarget>;
-    if (frameworkId !== target.frameworkId || term !== target.termId) continue;
-    markOvertaken(key);
-    const rows = (query.state.data as ClassSheet | undefined)?.rows;
-    if (!rows?.some(({ child }) => child.id === target.childId)) continue;
-    queryClient.setQueryData<ClassSheet>(key, sheet => ({
-      ...sheet,
-      rows: rows.map(row => (row.child.id === target.childId ? { ...row, assessment } : row)),
-    }));
+function publishRecords(): void {
+  const scope = scopeOf(useSession.getState());
+  const records = new Map<string, ServerRecord>();
+  const note = (key: string, record: ServerRecord | null | undefined): void =>
+    void (record ? records.set(key, record) : records.delete(key));
+
+  for (const query of cachedQueries(scope, 'getClassSheet', 'getAssessment')) {
+    for (const [place, assessment] of assessmentsIn(query))
+      note(keyOfAssessment(place), assessment);
   }
-  viewChanged(draftKey(target));
+  for (const record of listedRecords(scope, 'getQualityRecord'))
+    note(keyOfRecord(record.id), record);
+  for (const query of cachedQueries(scope, 'getQualityRecord')) {
+    const { id = '' } = (keyOf(query)[3] ?? {}) as { id?: string };
+    note(keyOfRecord(id), query.state.data as QualityRecord | undefined);
+  }
+  useDrafts.setState({ records });
+}
+
+/** A class list that has just been fetched is newer than its children's own queries. */
+function dropSuperseded(list: Query): void {
+  const fetched = new Set(assessmentsIn(list).map(([place]) => keyOfAssessment(place)));
+  for (const query of cachedQueries(keyOf(list)[0], 'getAssessment')) {
+    if (assessmentsIn(query).some(([place]) => fetched.has(keyOfAssessment(place))))
+      dropQuery(query);
+  }
+}
+
+/** Keeps the screens' copies in step with the cache, until the returned function is called. */
+export function followServerCopies(): () => void {
+  publishRecords();
+  const stopSession = useSession.subscribe(publishRecords);
+  const stopCache = queryClient.getQueryCache().subscribe(event => {
+    const name = keyOf(event.query)[1];
+    if (!HOLDERS.includes(name)) return;
+    if (event.type === 'removed') return publishRecords();
+    if (event.type !== 'updated') return;
+    const { action } = event;
+    if (action.type === 'success' && !action.manual && name === 'getClassSheet')
+      dropSuperseded(event.query as Query);
+    if (action.type === 'success' || action.type === 'setState') publishRecords();
+  });
+  return () => {
+    stopSession();
+    stopCache();
+  };
+}
+
+/** Any class's list counts, since the child may have moved while the draft waited. */
+function putAssessment(scope: string, assessment: Assessment): void {
+  const lists = cachedQueries(scope, 'getClassSheet');
+  lists.forEach(list => markOvertaken(keyOf(list)));
+  // Later than every list, even if the clock has been put back.
+  const updatedAt = Math.max(Date.now(), (lists.at(-1)?.state.dataUpdatedAt ?? 0) + 1);
+  queryClient.setQueryData(assessmentKey(scope, assessment), assessment, { updatedAt });
+}
+
+export function forgetAssessment(scope: string, place: AssessmentPlace): void {
+  const isIt = (assessment: Assessment | null): boolean =>
+    !!assessment && keyOfAssessment(assessment) === keyOfAssessment(place);
+  for (const list of cachedQueries(scope, 'getClassSheet')) {
+    markOvertaken(keyOf(list));
+    const data = list.state.data as ClassList | undefined;
+    if (!data?.rows.some(row => isIt(row.assessment))) continue;
+    const rows = data.rows.map(row => (isIt(row.assessment) ? { ...row, assessment: null } : row));
+    queryClient.setQueryData(
+      keyOf(list),
+      { ...data, rows },
+      { updatedAt: list.state.dataUpdatedAt }
+    );
+  }
+  const own = queryClient.getQueryCache().find({ queryKey: assessmentKey(scope, place) });
+  if (own) dropQuery(own);
 }
 
 /** Keeps the list of open checks true, since it is the way back into one when there is no signal. */
@@ -94,28 +153,26 @@ export function putOpenCheck(
   });
 }
 
-/** Puts what the server answered into the cache at once, and reloads what follows from it. */
-export function applyReceipt(receipt: Receipt): void {
-  const { target, outcome, assessment, report, record } = receipt;
-  const scope = scopeFor(useSession.getState(), receipt);
+/** Puts what the server answered into the cache at once, and reloads what the write outdates. */
+export function applyReply(reply: Reply): void {
+  const { target, write, refused, assessment, report, record } = reply;
+  const scope = scopeFor(useSession.getState(), reply);
   if (record) {
     markOvertaken(recordKey(scope, record.id));
     queryClient.setQueryData(recordKey(scope, record.id), record);
-    putOpenCheck(
-      scope,
-      receipt.kindergartenId,
-      record.id,
-      record.status === 'draft' ? record : null
-    );
+    putOpenCheck(scope, reply.kindergartenId, record.id, record.status === 'draft' ? record : null);
   }
-  if (target.kind === 'assessment') {
-    const known = serverCopyOf(scope, target) as Assessment | null;
-    if (assessment) putAssessment(scope, target, assessment);
-    else if (report && known) {
-      const done = { reportId: report.id, submittedAt: report.createdAt };
-      putAssessment(scope, target, { ...known, ...done, status: 'submitted' });
-    }
+  const known = useDrafts.getState().records.get(draftKey(target));
+  if (assessment) putAssessment(scope, assessment);
+  else if (report && known && 'reportId' in known) {
+    const done = { reportId: report.id, submittedAt: report.createdAt };
+    putAssessment(scope, { ...known, ...done, status: 'submitted' });
   }
-  const affected = { update: LISTS, create: [...LISTS, 'getHome' as const] };
-  void refreshQueries(outcome === 'update' || outcome === 'create' ? affected[outcome] : undefined);
+
+  // A form that is being scored has all it needs in the answer. Other screens reload when shown.
+  const isSave = !refused && !report && (assessment ?? record)?.status === 'draft';
+  const formIsShown = cachedQueries(scope, assessment ? 'getClassSheet' : 'getQualityRecord').some(
+    query => query.isActive()
+  );
+  void refreshQueries(outdatedBy(write), isSave && formIsShown ? 'later' : 'now');
 }

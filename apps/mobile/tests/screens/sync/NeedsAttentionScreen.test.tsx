@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { readStatus } from '@/hooks/useDraft';
-import { editComment, editEntry } from '@/services/sync/drafts';
+import { editEntry, editField } from '@/services/sync/drafts';
 
 import { press, renderApp, setOnline, startSchool } from '../../support/app';
 import { addShortFramework } from '../../support/short-framework';
@@ -21,7 +21,8 @@ async function clash({ submit = false } = {}) {
   await setOnline(false);
   act(() => {
     editEntry(target, 'a', { mark: 2 });
-    editComment(target, 'Mine, with no signal');
+    if (submit) editEntry(target, 'b', { mark: 5 });
+    editField(target, 'comment', 'Mine, with no signal');
   });
   await setOnline(true);
   await press(/1 draft needs attention/);
@@ -52,9 +53,13 @@ test('both values are shown, and each choice is kept', async () => {
   );
 });
 
-test('a refusal gives its reason and what was typed, which goes only after a question', async () => {
+test('late scores show what differs from the submitted ones, and go only after a question', async () => {
   const stored = await clash({ submit: true });
-  expect(await screen.findByText(/^Not sent: .*submitted/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/submitted this first. Only a principal can reopen/)
+  ).toBeOnTheScreen();
+  expect(screen.getAllByText('Score 5')).toHaveLength(1);
+  expect(screen.getByText('Changed since')).toBeOnTheScreen();
 
   await press('Discard');
   await press('Keep');

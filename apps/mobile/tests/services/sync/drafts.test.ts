@@ -7,8 +7,8 @@ import { scopeOf } from '@/services/sync/cache/keys';
 import { ownDrafts, viewOf } from '@/services/sync/draft-views';
 import {
   discardDraft,
-  editComment,
   editEntry,
+  editField,
   editObservation,
   retryDraft,
   saveObservation,
@@ -61,12 +61,15 @@ test('taps and Submit made with no signal survive a restart, and arrive in order
   editEntry(phone.target, 'a', { mark: 2 });
   editEntry(phone.target, 'a', { mark: 4 });
   editEntry(phone.target, 'b', { mark: 5 });
-  editComment(phone.target, '很好');
+  editField(phone.target, 'comment', '很好');
   submitDraft(phone.target);
   await saveState(phone.target, 'onDevice');
 
   await restartApp();
-  expect(viewOf(phone.target)).toMatchObject({ comment: '很好', status: { submit: 'queued' } });
+  expect(viewOf(phone.target)).toMatchObject({
+    fields: { comment: '很好' },
+    status: { submit: 'queued' },
+  });
   phone.regainSignal();
 
   await waitFor(() => expect(viewOf(phone.target).status.submit).toBe('done'));
@@ -186,7 +189,7 @@ test('the next user sees and sends nothing of the last one’s', async () => {
 
   const signedOut = signOut();
   expect(useOverlays.getState().question.title).toBe('1 draft not sent yet');
-  useOverlays.getState().question.answer(true);
+  useOverlays.getState().question.answer('confirm');
   await signedOut;
   await waitFor(async () => expect(await storedValues('sprout.cache')).toEqual([]));
   await waitFor(async () => expect(await photoStore.list()).toHaveLength(1));
@@ -225,8 +228,8 @@ test('a draft in a newer format is reported and never written over', async () =>
   editEntry(phone.target, 'a', { mark: 3 });
   await saveState(phone.target, 'onDevice');
   const [[key, text]] = await storedValues('sprout.queue');
-  expect(JSON.parse(text).format).toBe(1);
-  const newer = text.replace('"format":1', '"format":2');
+  expect(JSON.parse(text).format).toBe(2);
+  const newer = text.replace('"format":2', '"format":3');
   await AsyncStorage.setItem(key, newer);
 
   await restartApp();

@@ -2,12 +2,24 @@ import { useState } from 'react';
 
 import { AttentionCard } from '@/components/attention/AttentionCard';
 import { Button, InlineMessage, Sheet } from '@/components/ui';
-import { draftKey, type DraftTarget } from '@/services/sync/queue/draft';
+import { draftKey, type DraftTarget, type ScoredDraft } from '@/services/sync/queue/draft';
 
 import { useDraftsSummary } from './useDraftState';
 
 interface AttentionNoticeProps {
   targets: readonly DraftTarget[];
+}
+
+const REASONS = {
+  stopped: 'Not submitted: it changed after you last saw it.',
+  refused: 'Some of your changes could not be sent.',
+  conflict: 'A colleague entered something different.',
+  overlong: 'A text is too long to be sent.',
+};
+
+function reasonOf({ refusal, conflicts }: ScoredDraft): keyof typeof REASONS {
+  if (refusal) return refusal.code === 'unseen' ? 'stopped' : 'refused';
+  return conflicts.length > 0 ? 'conflict' : 'overlong';
 }
 
 /** A clash with a colleague, or a refusal, is settled without leaving the form. */
@@ -16,11 +28,19 @@ export const AttentionNotice = ({ targets }: AttentionNoticeProps) => {
   const held = useDraftsSummary(targets, views =>
     views.flatMap(({ status, draft }) =>
       draft && status.save === 'attention'
-        ? [{ target: draft.target, refused: !!draft.refusal }]
+        ? [{ target: draft.target, reason: reasonOf(draft) }]
         : []
     )
   );
-  if (held.length === 0) {
+  // Whoever has just tapped Submit is waiting to hear, so a stop opens the difference by itself.
+  const stopped = held.some(({ reason }) => reason === 'stopped');
+  const [wasStopped, setWasStopped] = useState(stopped);
+  if (stopped !== wasStopped) {
+    setWasStopped(stopped);
+    if (stopped) setOpen(true);
+  }
+  const [first] = held;
+  if (!first) {
     if (open) setOpen(false);
     return null;
   }
@@ -29,11 +49,7 @@ export const AttentionNotice = ({ targets }: AttentionNoticeProps) => {
     <>
       <InlineMessage
         tone="mid"
-        text={
-          held.some(({ refused }) => refused)
-            ? 'Some of your changes could not be sent.'
-            : 'A colleague entered something different.'
-        }
+        text={REASONS[stopped ? 'stopped' : first.reason]}
         action={<Button title="Review" variant="plain" compact onPress={() => setOpen(true)} />}
       />
       <Sheet visible={open} title="Needs attention" onClose={() => setOpen(false)}>

@@ -3,9 +3,8 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useCallback, useRef, useSyncExternalStore } from 'react';
 
 import { useDraftValue } from '@/hooks/useDraft';
-import { type DraftStatus, type DraftView, viewOf } from '@/services/sync/draft-views';
+import { type DraftStatus, type DraftView, useDrafts, viewOf } from '@/services/sync/draft-views';
 import type { DraftTarget } from '@/services/sync/queue/draft';
-import { onViewChange } from '@/services/sync/view-changes';
 import { unscoredIds } from '@sprout/core';
 
 import type { ScoredFormHandle } from './useScoredForm';
@@ -35,7 +34,7 @@ export function useDraftsSummary<Value>(
   const subscribe = useCallback(
     (onChange: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
-      const stop = onViewChange(() => {
+      const stop = useDrafts.subscribe(() => {
         if (!focused) return;
         timer ??= setTimeout(() => {
           timer = undefined;

@@ -2,12 +2,11 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { expectTap } from '@/services/tap-first';
 
 import { CHOICE_TARGET, choiceLook, type ScoreChoiceProps } from './common';
 
 export const ScoreChoice = memo(
-  ({ value, label, checked, tabStop, width, disabled, onChoose }: ScoreChoiceProps) => {
+  ({ value, label, checked, width, disabled, onChoose }: ScoreChoiceProps) => {
     const { box, ink } = choiceLook(checked, disabled);
 
     return (
@@ -15,9 +14,7 @@ export const ScoreChoice = memo(
         role="radio"
         aria-label={label}
         aria-checked={checked}
-        tabIndex={tabStop ? 0 : -1}
         disabled={disabled}
-        onPressIn={expectTap}
         onPress={() => onChoose(value)}
         className={`active:opacity-60 ${CHOICE_TARGET}`}
         style={{ width }}

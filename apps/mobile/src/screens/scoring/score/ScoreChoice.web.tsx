@@ -1,7 +1,6 @@
 import { memo, type PointerEvent, useRef, useState } from 'react';
 
 import { textClasses } from '@/components/ui/Text';
-import { expectTap } from '@/services/tap-first';
 
 import { CHOICE_TARGET, choiceLook, type ScoreChoiceProps } from './common';
 
@@ -28,7 +27,6 @@ export const ScoreChoice = memo(
     const press = (event: PointerEvent): void => {
       // A browser follows a finger's tap with a mouse's events. This leaves only the click.
       if (event.pointerType === 'touch') event.preventDefault();
-      expectTap();
       follow(true);
     };
     const release = (): void => follow(false);

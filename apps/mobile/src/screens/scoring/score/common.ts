@@ -16,7 +16,7 @@ export interface ScoreChoiceProps {
   value: number;
   label: string;
   checked: boolean;
-  /** The one choice of its group at which the Tab key stops. */
+  /** On the web, the one choice of its group at which the Tab key stops. */
   tabStop: boolean;
   width: `${number}%`;
   disabled: boolean;

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
-import { useMark } from '@/hooks/useDraft';
+import { readEntries } from '@/hooks/useDraft';
+import { useQueueValue } from '@/hooks/useQueueValue';
 import { editEntry } from '@/services/sync/drafts';
 import type { DraftTarget } from '@/services/sync/queue/draft';
-import { paintScoresFirst } from '@/services/sync/view-changes';
 
 export interface ScoreInputProps {
   target: DraftTarget;
@@ -16,17 +16,14 @@ export interface ScoreInputProps {
   disabled: boolean;
 }
 
-/** A line's score, for the control that takes it. A new one is stored at once and painted first. */
+/** A line's score, for the control that takes it. */
 export function useScore(
   target: DraftTarget,
   lineId: string
 ): [score: number | null, setScore: (score: number | null) => void] {
-  const mark = useMark(target, lineId);
+  const mark = useQueueValue(() => readEntries(target).get(lineId)?.mark);
   const setScore = useCallback(
-    (score: number | null) => {
-      paintScoresFirst();
-      editEntry(target, lineId, { mark: score });
-    },
+    (score: number | null) => editEntry(target, lineId, { mark: score }),
     [target, lineId]
   );
 

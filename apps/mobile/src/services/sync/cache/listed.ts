@@ -36,6 +36,12 @@ function recordsIn(query: Query): Identified[] {
   return (data as InfiniteData<Page<Identified>>).pages.flatMap(page => page.items);
 }
 
+/** The records of an operation's kind in the cached lists. A later one is from a newer list. */
+export function listedRecords<N extends OperationName>(scope: string, name: N): OutputOf<N>[] {
+  const sources = SOURCES[name];
+  return (sources ? cachedQueries(scope, ...sources).flatMap(recordsIn) : []) as OutputOf<N>[];
+}
+
 /** The record that an operation would answer, from the newest cached list that holds it. */
 export function findListed<N extends OperationName>(
   scope: string,
@@ -43,10 +49,8 @@ export function findListed<N extends OperationName>(
   input: object
 ): OutputOf<N> | undefined {
   const { id, version } = input as Partial<Identified>;
-  return (SOURCES[name] ?? [])
-    .flatMap(source => cachedQueries(scope, source))
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(recordsIn)
-    .find(record => record.id === id && (version === undefined || record.version === version)) as
-    OutputOf<N> | undefined;
+  return listedRecords(scope, name).findLast(listed => {
+    const record = listed as Identified;
+    return record.id === id && (version === undefined || record.version === version);
+  });
 }

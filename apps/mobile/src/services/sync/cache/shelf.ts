@@ -15,19 +15,13 @@ export interface Placing {
 }
 
 interface Placed extends Placing {
-  /** The size of the text and of each of its patches, by storage key. */
-  sizes: Map<string, number>;
+  bytes: number;
 }
 
 const PREFIX = 'sprout.cache.';
-/** Between an id and the name of a patch. */
-const SEPARATOR = '\n';
 // Android reads no value above about 2 MB and holds about 6 MB, of which the queue needs its share.
 const VALUE_BYTES = 1_000_000;
 const TOTAL_BYTES = 3_000_000;
-
-const bytesOf = ({ sizes }: Placed): number =>
-  [...sizes.values()].reduce((sum, size) => sum + size, 0);
 
 /** Texts on the device, within a fixed budget. A text that cannot be stored is simply not kept. */
 export class Shelf {
@@ -39,38 +33,30 @@ export class Shelf {
     private readonly onGaveWay: (id: string) => void
   ) {}
 
-  /** Hands each stored text to `take` with its patches, and removes those for which it answers null. */
-  load(take: (text: string, patches: string[]) => Placing | null): Promise<void> {
+  /** Hands each stored text to `take`, and removes those for which it answers null. */
+  load(take: (text: string, id: string) => Placing | null): Promise<void> {
     return this.attempt(async () => {
-      const found = new Map<string, Map<string, string>>();
-      for (const [key, text] of await this.storage.multiGet(await this.storedKeys())) {
-        const [id = ''] = key.slice(PREFIX.length).split(SEPARATOR);
-        found.set(id, (found.get(id) ?? new Map()).set(key, text ?? ''));
-      }
       const unwanted: string[] = [];
-      for (const [id, texts] of found) {
-        const patches = [...texts].flatMap(([key, text]) => (key === PREFIX + id ? [] : text));
-        const placing = take(texts.get(PREFIX + id) ?? '', patches);
-        const sizes = new Map([...texts].map(([key, text]) => [key, byteLength(key + text)]));
-        if (placing) this.placed.set(id, { ...placing, sizes });
-        else unwanted.push(...texts.keys());
+      for (const [key, text] of await this.storage.multiGet(await this.storedKeys())) {
+        const id = key.slice(PREFIX.length);
+        const placing = take(text ?? '', id);
+        if (placing) this.placed.set(id, { ...placing, bytes: byteLength(key + text) });
+        else unwanted.push(id);
       }
-      if (unwanted.length > 0) await this.storage.multiRemove(unwanted);
+      await this.delete(unwanted);
     });
   }
 
+  /** An older text never outlives a newer one that could not be stored. */
   put(id: string, text: string, placing: Placing): Promise<void> {
     return this.attempt(async () => {
-      const patched = (this.placed.get(id)?.sizes.size ?? 0) > 1;
-      if (patched) await this.delete([id]);
-      this.placed.set(id, { ...placing, sizes: new Map() });
-      await this.write(id, PREFIX + id, text);
+      const bytes = byteLength(PREFIX + id + text);
+      if (bytes > VALUE_BYTES) return this.delete([id]);
+      this.placed.set(id, { ...placing, bytes });
+      await this.shrinkTo(TOTAL_BYTES);
+      if (this.placed.has(id))
+        await this.storage.setItem(PREFIX + id, text).catch(() => this.delete([id]));
     });
-  }
-
-  /** Keeps a change beside a long text, which is not written again. It lasts as long as that text. */
-  patch(id: string, name: string, text: string): Promise<void> {
-    return this.attempt(() => this.write(id, PREFIX + id + SEPARATOR + name, text));
   }
 
   touch(id: string, usedAt: number): void {
@@ -98,22 +84,12 @@ export class Shelf {
     return this.inTurn(task).catch(console.warn);
   }
 
-  /** An older text must not outlive a newer one, or a patch, that could not be stored. */
-  private async write(id: string, key: string, text: string): Promise<void> {
-    const bytes = byteLength(key + text);
-    if (bytes > VALUE_BYTES) return this.delete([id]);
-    this.placed.get(id)?.sizes.set(key, bytes);
-    await this.shrinkTo(TOTAL_BYTES);
-    if (this.placed.has(id)) await this.storage.setItem(key, text).catch(() => this.delete([id]));
-    else await this.delete([id]);
-  }
-
   private async storedKeys(): Promise<string[]> {
     return (await this.storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
   }
 
   private bytesInUse(): number {
-    return [...this.placed.values()].reduce((sum, placed) => sum + bytesOf(placed), 0);
+    return [...this.placed.values()].reduce((sum, placed) => sum + placed.bytes, 0);
   }
 
   private async shrinkTo(budget: number): Promise<void> {
@@ -124,7 +100,7 @@ export class Shelf {
     for (const [id, placed] of inOrder) {
       if (excess <= 0) break;
       leaving.push(id);
-      excess -= bytesOf(placed);
+      excess -= placed.bytes;
     }
     await this.delete(leaving);
     leaving.forEach(id => this.onGaveWay(id));
@@ -132,8 +108,7 @@ export class Shelf {
 
   private async delete(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    const keys = ids.flatMap(id => [PREFIX + id, ...(this.placed.get(id)?.sizes.keys() ?? [])]);
     ids.forEach(id => this.placed.delete(id));
-    await this.storage.multiRemove([...new Set(keys)]);
+    await this.storage.multiRemove(ids.map(id => PREFIX + id));
   }
 }

@@ -1,11 +1,19 @@
-import { type Entry, type EntryEdit, LIMITS, type Mark } from '@sprout/core';
+import {
+  type Entry,
+  type EntryEdit,
+  LIMITS,
+  type Mark,
+  noteField,
+  RECORD_FIELDS,
+} from '@sprout/core';
 
-import type { Changes, Conflict } from './draft';
+import type { Changes, Spot, Value } from './draft';
 import { byteLength } from '../../../utils/stored-text';
 
 export const NO_CHANGES: Changes = { edits: [] };
 
-export const isEmpty = ({ edits, comment }: Changes): boolean => edits.length === 0 && !comment;
+export const isEmpty = (changes: Changes): boolean =>
+  changes.edits.length === 0 && RECORD_FIELDS.every(name => !changes[name]);
 
 const without = (photos: readonly string[] = [], others: readonly string[] = []): string[] =>
   photos.filter(photo => !others.includes(photo));
@@ -43,31 +51,42 @@ export function joinChanges(earlier: Changes, later: Changes): Changes {
     if (before) edits[place] = joinEdits(before, edit);
     else edits.push(edit);
   }
-  const comment = later.comment && {
-    ...later.comment,
-    was: (earlier.comment ?? later.comment).was,
-  };
-  return { edits, comment: comment ?? earlier.comment };
+  const joined = { ...earlier, edits };
+  for (const name of RECORD_FIELDS) {
+    const change = later[name];
+    if (change) joined[name] = { to: change.to, was: (earlier[name] ?? change).was };
+  }
+  return joined;
 }
 
 /** As many edits as one request can carry, and the rest. */
-export function splitRequest({ edits, comment }: Changes): [Changes, Changes] {
+export function splitRequest({ edits, ...fields }: Changes): [Changes, Changes] {
   let room = LIMITS.jsonBytes / 2;
   const beyond = edits.findIndex(edit => (room -= byteLength(JSON.stringify(edit))) < 0);
   const count = Math.min(beyond === -1 ? edits.length : Math.max(beyond, 1), LIMITS.formItems);
-  return [{ edits: edits.slice(0, count), comment }, { edits: edits.slice(count) }];
+  return [{ edits: edits.slice(0, count), ...fields }, { edits: edits.slice(count) }];
 }
 
 const PART_OF = { score: 'mark', note: 'note' } as const;
 
-/** The value that `changes` gives to a conflict's field, if any. */
-export function valueFor(changes: Changes, { id, field }: Conflict): Conflict['sent'] | undefined {
-  if (field !== 'score' && field !== 'note') return changes.comment?.to;
+export const isSameSpot = (a: Spot, b: Spot): boolean => a.id === b.id && a.field === b.field;
+
+/** The change of one value. */
+export function changeAt({ id, field }: Spot, to: Value, was: Value): Changes {
+  if (id === null) return { edits: [], [field]: { to, was } };
+  const part = (value: Value): Partial<Entry> =>
+    field === 'score' ? { mark: value as Mark } : { note: String(value ?? '') };
+  return { edits: [{ id, to: part(to), was: part(was) }] };
+}
+
+/** The value that `changes` gives to a spot, if any. */
+export function valueFor(changes: Changes, { id, field }: Spot): Value | undefined {
+  if (field !== 'score' && field !== 'note') return changes[field]?.to;
   return changes.edits.find(edit => edit.id === id)?.to[PART_OF[field]];
 }
 
-export function withoutField(changes: Changes, { id, field }: Conflict): Changes {
-  if (field !== 'score' && field !== 'note') return { edits: changes.edits };
+export function withoutSpot(changes: Changes, { id, field }: Spot): Changes {
+  if (field !== 'score' && field !== 'note') return { ...changes, [field]: undefined };
   const edits = changes.edits.flatMap(edit => {
     if (edit.id !== id) return [edit];
     const [to, was] = [{ ...edit.to }, { ...edit.was }];
@@ -78,11 +97,13 @@ export function withoutField(changes: Changes, { id, field }: Conflict): Changes
   return { ...changes, edits };
 }
 
-/** The change that puts one's own value in place of the other person's. */
-export function overriding({ id, field, stored, sent }: Conflict): Changes {
-  if (id === null)
-    return { edits: [], comment: { to: String(sent ?? ''), was: String(stored ?? '') } };
-  const part = (value: Conflict['sent']): Partial<Entry> =>
-    field === 'score' ? { mark: value as Mark } : { note: String(value ?? '') };
-  return { edits: [{ id, to: part(sent), was: part(stored) }] };
+const isOverlong = (value: unknown): boolean =>
+  typeof value === 'string' && value.length > LIMITS.note && !noteField.safeParse(value).success;
+
+/** A text that the server would refuse. The draft keeps it, and waits until it is shortened. */
+export function overlongText(changes: Changes): Spot | undefined {
+  const field = RECORD_FIELDS.find(name => isOverlong(changes[name]?.to));
+  if (field) return { id: null, field };
+  const edit = changes.edits.find(({ to }) => isOverlong(to.note));
+  return edit && { id: edit.id, field: 'note' };
 }

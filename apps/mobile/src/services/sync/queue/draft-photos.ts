@@ -1,3 +1,5 @@
+import type { Entry } from '@sprout/core';
+
 import type { Draft } from './draft';
 import { isLocalPhoto } from '../../photos/local-photo';
 
@@ -20,7 +22,14 @@ export function swapPhoto(draft: Draft, photo: string, url: string | null): Draf
   const edits = draft.pending.edits.map(edit =>
     edit.to.photoUrls ? { ...edit, to: { ...edit.to, photoUrls: swap(edit.to.photoUrls) } } : edit
   );
-  return { ...draft, pending: { ...draft.pending, edits } };
+  const seen = draft.seen && {
+    ...draft.seen,
+    entries: draft.seen.entries.map(([id, entry]): [string, Entry] => [
+      id,
+      { ...entry, photoUrls: swap(entry.photoUrls) },
+    ]),
+  };
+  return { ...draft, pending: { ...draft.pending, edits }, seen };
 }
 
 /** The server clears uploads that stay unattached, so a refused draft goes back to its own photos. */

@@ -28,7 +28,7 @@ const isUnreadable = ({ text, stored }: Slot): boolean => text !== null && store
 /** One account's drafts, a stored value per record. A change shows at once and is never dropped. */
 export class DraftStore {
   private readonly slots = new Map<string, Slot>();
-  private readonly listeners = new Set<(key: string | null) => void>();
+  private readonly listeners = new Set<() => void>();
   private readonly inTurn = takingTurns();
   private loadFailed = false;
   private cancelRetry: (() => void) | null = null;
@@ -59,8 +59,7 @@ export class DraftStore {
     return [...this.slots].filter(([, slot]) => isUnreadable(slot)).map(([key]) => key);
   }
 
-  /** The listener is told which draft changed, or null for any. */
-  subscribe(listener: (key: string | null) => void): () => void {
+  subscribe(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }
@@ -79,7 +78,7 @@ export class DraftStore {
         this.loadFailed = true;
         this.retryLater();
       }
-      this.notify(null);
+      this.notify();
     });
   }
 
@@ -88,7 +87,7 @@ export class DraftStore {
     const slot = this.slotFor(key);
     slot.unstored.push(change);
     slot.shown = change(slot.shown);
-    this.notify(key);
+    this.notify();
     return (await this.inTurn(() => this.write(key, 'ifChanged'))) !== undefined;
   }
 
@@ -139,7 +138,7 @@ export class DraftStore {
         slot.failed = true;
         this.retryLater();
       }
-      this.notify(key);
+      this.notify();
     }
     if (slot.text === null && slot.unstored.length === 0 && !slot.failed) this.slots.delete(key);
     return slot.failed ? undefined : slot.stored;
@@ -171,7 +170,7 @@ export class DraftStore {
     });
   }
 
-  private notify(key: string | null): void {
-    this.listeners.forEach(listener => listener(key));
+  private notify(): void {
+    this.listeners.forEach(listener => listener());
   }
 }

@@ -1,11 +1,21 @@
 import { z } from 'zod';
 
-import { conflictSchema as answeredConflict, roleField } from '@sprout/core';
+import {
+  conflictSchema as answeredConflict,
+  conflictValue,
+  RECORD_FIELDS,
+  type RecordFieldName,
+  roleField,
+} from '@sprout/core';
 
+import { overlongText } from './changes';
 import { parseStored } from '../../../utils/stored-text';
 
-/** Raise this with any change to the schemas below, and convert older drafts in `decodeDraft`. */
-const QUEUE_FORMAT = 1;
+/**
+ * Raise this with any change to the schemas below, so that an older app leaves the draft alone.
+ * Format 2 only added to format 1, so the same schemas read both.
+ */
+const QUEUE_FORMAT = 2;
 
 const text = z.string();
 const texts = z.array(text).readonly();
@@ -37,20 +47,45 @@ const observationTargetSchema = z.object({
 });
 export type ObservationTarget = z.infer<typeof observationTargetSchema>;
 
-const entryParts = z
-  .object({
-    mark: z.union([z.number(), z.literal('notApplicable'), z.null()]),
-    note: text,
-    photoUrls: texts,
-  })
-  .partial();
-
-const changesSchema = z.object({
-  /** One per line. For photos, `to` lists those added and `was` those removed. */
-  edits: z.array(z.object({ id: text, to: entryParts, was: entryParts })),
-  comment: z.object({ to: text, was: text }).optional(),
+const entrySchema = z.object({
+  mark: z.union([z.number(), z.literal('notApplicable'), z.null()]),
+  note: text,
+  photoUrls: texts,
 });
+const entryParts = entrySchema.partial();
+
+const ids = z.array(text);
+const fieldsSchema = z.object({
+  comment: text,
+  strengthIds: ids.nullable(),
+  nextStepIds: ids.nullable(),
+  momentIds: ids,
+  strengths: text,
+  nextStep: text,
+  completedOn: text.nullable(),
+});
+
+const fieldChange = z.object({ to: conflictValue, was: conflictValue }).optional();
+
+const changesSchema = z
+  .object({
+    /** One per line. For photos, `to` lists those added and `was` those removed. */
+    edits: z.array(z.object({ id: text, to: entryParts, was: entryParts })),
+  })
+  .extend(
+    Object.fromEntries(RECORD_FIELDS.map(name => [name, fieldChange])) as Record<
+      RecordFieldName,
+      typeof fieldChange
+    >
+  );
 export type Changes = z.infer<typeof changesSchema>;
+
+const seenSchema = z.object({
+  entries: z.array(z.tuple([text, entrySchema])),
+  fields: fieldsSchema,
+  reopenings: z.number(),
+});
+export type SeenContent = z.infer<typeof seenSchema>;
 
 const conflictSchema = answeredConflict.omit({ indicatorId: true, itemId: true }).extend({
   /** The line, or null for one of the record's own fields. */
@@ -58,7 +93,12 @@ const conflictSchema = answeredConflict.omit({ indicatorId: true, itemId: true }
 });
 export type Conflict = z.infer<typeof conflictSchema>;
 
+/** Where one value of a record is: a line's score or note, or one of the record's own fields. */
+export type Spot = Pick<Conflict, 'id' | 'field'>;
+export type Value = Conflict['sent'];
+
 const refusalSchema = z.object({
+  /** The API's error code, or `unseen` for a Submit that found the record changed. */
   code: text,
   message: text,
   /** Set when it was this photo that could not be sent. */
@@ -93,7 +133,9 @@ const scoredDraftSchema = z.object({
   /** Later taps, which no request has carried yet. */
   pending: changesSchema,
   conflicts: z.array(conflictSchema),
+  /** The day on which Submit was tapped, and what the form showed then. */
   completedOn: text.nullable(),
+  seen: seenSchema.nullable().default(null),
 });
 export type ScoredDraft = z.infer<typeof scoredDraftSchema>;
 
@@ -102,6 +144,9 @@ const observationContentSchema = z.object({
   observedOn: text,
   photoUrls: z.array(text),
   indicatorIds: z.array(text),
+  /** The children who get the same observation, beside the target's. */
+  otherChildIds: z.array(text).optional(),
+  sharedWithFamily: z.boolean().optional(),
 });
 export type ObservationContent = z.infer<typeof observationContentSchema>;
 
@@ -120,7 +165,7 @@ export type Draft = ScoredDraft | ObservationDraft;
 export type DraftChange = (draft: Draft | null) => Draft | null;
 
 const storedSchema = z.object({
-  format: z.literal(QUEUE_FORMAT),
+  format: z.literal([1, QUEUE_FORMAT]),
   draft: z.discriminatedUnion('kind', [scoredDraftSchema, observationDraftSchema]),
 });
 
@@ -131,14 +176,22 @@ export const encodeDraft = (draft: Draft): string =>
 export const decodeDraft = (stored: string): Draft | null =>
   parseStored(storedSchema, stored)?.draft ?? null;
 
-export function draftKey(target: Draft['target']): string {
+export type AssessmentPlace = Pick<AssessmentTarget, 'childId' | 'frameworkId' | 'termId'>;
+
+export function draftKey(
+  target:
+    | Pick<ObservationTarget, 'kind' | 'id'>
+    | Pick<QualityTarget, 'kind' | 'recordId'>
+    | (AssessmentPlace & { kind: 'assessment' })
+): string {
   if (target.kind === 'observation') return `observation/${target.id}`;
   if (target.kind === 'quality') return `quality/${target.recordId}`;
   return `assessment/${target.childId}/${target.frameworkId}/${target.termId}`;
 }
 
 export const needsAttention = (draft: Draft): boolean =>
-  draft.refusal !== null || (draft.kind === 'scored' && draft.conflicts.length > 0);
+  draft.refusal !== null ||
+  (draft.kind === 'scored' && (draft.conflicts.length > 0 || !!overlongText(draft.pending)));
 
 export const isSendable = (draft: Draft): boolean =>
   !needsAttention(draft) && (draft.kind === 'scored' || draft.finished);

@@ -1,4 +1,4 @@
-import type { Api, Role } from '@sprout/core';
+import type { Api, OperationName, Role } from '@sprout/core';
 
 import type { Draft, Origin } from './draft';
 import type { Answered } from './requests';
@@ -30,9 +30,10 @@ export interface StoragePorts {
 }
 
 /** The server's last word on one request. */
-export interface Receipt extends Answered, Pick<Origin, 'kindergartenId' | 'role'> {
+export interface Reply extends Answered, Pick<Origin, 'kindergartenId' | 'role'> {
   target: Draft['target'];
-  outcome: 'create' | 'update' | 'submit' | 'refused';
+  write: OperationName;
+  refused: boolean;
 }
 
 export interface SendingPorts {
@@ -42,6 +43,6 @@ export interface SendingPorts {
   newId(): string;
   isOnline(): boolean;
   /** Called before the request leaves its draft, so that the screen never lacks its values. */
-  onReceipt(receipt: Receipt): void;
+  onReply(reply: Reply): void;
   onDelay(): void;
 }

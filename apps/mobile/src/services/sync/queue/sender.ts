@@ -1,11 +1,12 @@
 import type { ApiError } from '@sprout/core';
 
-import { type Draft, draftKey, isSendable } from './draft';
+import { type Draft, draftKey, isSendable, type Refusal } from './draft';
 import { localPhotosOf } from './draft-photos';
 import type { DraftStore } from './draft-store';
-import type { Receipt, SendingPorts } from './ports';
-import { type Answered, sendFrozen } from './requests';
+import type { SendingPorts } from './ports';
+import { type Answered, sendFrozen, writeOf } from './requests';
 import { accepted, frozenUnder, photoRefused, photoUploaded, refused } from './sending-steps';
+import { problemText } from '../../../utils/field-problems';
 import { asApiError, isFinal } from '../../api/errors';
 import { localIdOf } from '../../photos/local-photo';
 import { sendPhoto } from '../../photos/send-photo';
@@ -20,6 +21,11 @@ const nextPhotoOf = (draft: Draft): string | undefined =>
   draft.frozen ? undefined : localPhotosOf(draft)[0];
 
 const laneOf = (draft: Draft): Lane => (nextPhotoOf(draft) ? 'uploads' : 'requests');
+
+const refusalOf = (error: ApiError): Refusal =>
+  error.details?.fields?.seen
+    ? { code: 'unseen', message: error.message }
+    : { code: error.code, message: problemText(error) };
 
 /** Sends drafts oldest first, a request at a time. One that must wait holds back no other. */
 export class Sender {
@@ -113,25 +119,23 @@ export class Sender {
     const { apiAs, photos } = this.ports;
     const url = await this.unlessTemporary(key, sendPhoto(apiAs(draft.role), photos, photo));
     const step =
-      typeof url === 'string'
-        ? photoUploaded(photo, url)
-        : photoRefused(photo, { code: url.code, message: url.message });
+      typeof url === 'string' ? photoUploaded(photo, url) : photoRefused(photo, refusalOf(url));
     await this.store.change(key, step);
   }
 
   private async send(key: string, draft: Draft, requestKey: string): Promise<void> {
     const answer = await this.unlessTemporary(key, sendFrozen(this.ports.apiAs(draft.role), draft));
-    const report = (outcome: Receipt['outcome'], answered?: Answered): void => {
+    const report = (answered: Answered | null): void => {
       if (this.stopped || this.store.get(key)?.frozen?.key !== requestKey) return;
       const { target, kindergartenId, role } = draft;
-      this.ports.onReceipt({ ...answered, target, kindergartenId, role, outcome });
+      const about = { target, kindergartenId, role, write: writeOf(draft) };
+      this.ports.onReply({ ...answered, ...about, refused: !answered });
     };
     if ('code' in answer) {
-      report('refused');
-      const { code, message } = answer;
-      await this.store.change(key, refused(requestKey, { code, message }));
+      report(null);
+      await this.store.change(key, refused(requestKey, refusalOf(answer)));
     } else {
-      report((draft.kind === 'scored' && draft.frozen?.step) || 'submit', answer);
+      report(answer);
       if (await this.store.change(key, accepted(requestKey, answer)))
         await this.release(key, draft);
     }

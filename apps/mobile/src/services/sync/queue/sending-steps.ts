@@ -1,7 +1,7 @@
-import { isEmpty, joinChanges, NO_CHANGES, splitRequest, valueFor, withoutField } from './changes';
+import { isEmpty, joinChanges, NO_CHANGES, splitRequest, withoutSpot } from './changes';
 import { type Conflict, type DraftChange, isSendable, type Refusal } from './draft';
 import { localPhotosOf, photosOf, swapPhoto, withLocalPhotos } from './draft-photos';
-import { unlessDone } from './user-steps';
+import { carriedOn, unlessDone } from './user-steps';
 
 // What sending does to a draft. Another tab may have got there first, so each step checks its ground.
 
@@ -53,13 +53,6 @@ export const accepted =
     if (draft?.frozen?.key !== key) return draft;
     if (draft.kind === 'observation') return null;
 
-    // A later tap on a value that is now in conflict becomes this side of the conflict.
-    const conflicts = answer.conflicts
-      .map(conflict => {
-        const later = valueFor(draft.pending, conflict);
-        return later === undefined ? conflict : { ...conflict, sent: later };
-      })
-      .filter(({ sent, stored }) => sent !== stored);
     const unattached = photosOf(draft);
     return unlessDone({
       ...draft,
@@ -69,8 +62,8 @@ export const accepted =
       serverId: answer.serverId,
       finished: draft.finished && draft.frozen.step !== 'submit',
       frozen: null,
-      pending: answer.conflicts.reduce(withoutField, draft.pending),
-      conflicts,
+      pending: answer.conflicts.reduce(withoutSpot, draft.pending),
+      conflicts: [...draft.conflicts, ...carriedOn(answer.conflicts, draft.pending)],
     });
   };
 
@@ -82,7 +75,7 @@ export const refused =
     if (draft.kind === 'observation') return withLocalPhotos({ ...draft, frozen: null, refusal });
     return withLocalPhotos({
       ...draft,
-      finished: draft.finished && refusal.code !== 'incomplete',
+      finished: draft.finished && refusal.code !== 'incomplete' && refusal.code !== 'unseen',
       frozen: null,
       pending: joinChanges(draft.frozen.changes, draft.pending),
       refusal,

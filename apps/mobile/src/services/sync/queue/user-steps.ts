@@ -1,4 +1,14 @@
-import { isEmpty, joinChanges, NO_CHANGES, overriding, valueFor } from './changes';
+import { isSameValue } from '@sprout/core';
+
+import {
+  changeAt,
+  isEmpty,
+  isSameSpot,
+  joinChanges,
+  NO_CHANGES,
+  valueFor,
+  withoutSpot,
+} from './changes';
 import type {
   Changes,
   Conflict,
@@ -9,8 +19,10 @@ import type {
   ObservationTarget,
   Origin,
   ScoredDraft,
+  SeenContent,
 } from './draft';
 import { swapPhoto } from './draft-photos';
+import { asSeen, laidOver, seenContent } from './view';
 
 // What a user can do to a draft.
 
@@ -27,7 +39,7 @@ export interface ScoredStart {
 }
 
 /** Refusals that the user answers by going on with the form. */
-const MENDABLE = ['incomplete', 'bad_input'];
+const MENDABLE = ['incomplete', 'bad_input', 'unseen'];
 
 function resumed(draft: Draft | null, { target, origin, serverId }: ScoredStart): ScoredDraft {
   if (draft?.kind === 'scored') {
@@ -45,42 +57,77 @@ function resumed(draft: Draft | null, { target, origin, serverId }: ScoredStart)
     pending: NO_CHANGES,
     conflicts: [],
     completedOn: null,
+    seen: null,
   };
 }
 
-/** Changing a value that is in conflict settles that conflict. */
+/** One's own side of each conflict, as later changes have left it. Those that now agree are gone. */
+export const carriedOn = (conflicts: Conflict[], later: Changes): Conflict[] =>
+  conflicts
+    .map(conflict => {
+      const sent = valueFor(later, conflict);
+      return sent === undefined ? conflict : { ...conflict, sent };
+    })
+    .filter(({ sent, stored }) => !isSameValue(sent, stored));
+
+/** A tap settles a score's conflict. Typing only carries on one's own side of a text's. */
 export const edited =
   (start: ScoredStart, changes: Changes): DraftChange =>
   stored => {
     const draft = resumed(stored, start);
-    const conflicts = draft.conflicts.filter(conflict => valueFor(changes, conflict) === undefined);
-    return { ...draft, conflicts, pending: joinChanges(draft.pending, changes) };
+    const open = draft.conflicts.filter(
+      conflict => conflict.field !== 'score' || valueFor(changes, conflict) === undefined
+    );
+    return unlessDone({
+      ...draft,
+      conflicts: carriedOn(open, changes),
+      pending: joinChanges(draft.pending, open.reduce(withoutSpot, changes)),
+    });
+  };
+
+/** Somebody replaced a text, which the server had already, while its writer was still at it. */
+export const contested =
+  (start: ScoredStart, conflict: Conflict): DraftChange =>
+  stored => {
+    const draft = resumed(stored, start);
+    const isHeld =
+      draft.conflicts.some(other => isSameSpot(other, conflict)) ||
+      [draft.pending, draft.frozen?.changes].some(
+        changes => changes && valueFor(changes, conflict) !== undefined
+      );
+    return isHeld ? stored : { ...draft, conflicts: [...draft.conflicts, conflict] };
   };
 
 export const submitted =
-  (start: ScoredStart, today: string): DraftChange =>
+  (start: ScoredStart, today: string, seen: SeenContent): DraftChange =>
   stored => {
     const draft = resumed(stored, start);
-    return { ...draft, finished: true, completedOn: draft.completedOn ?? today };
+    if (draft.frozen?.step === 'submit') return draft;
+    return { ...draft, finished: true, completedOn: draft.completedOn ?? today, seen };
   };
 
 /** Too late once the Submit itself may have reached the server. */
 export const withdrawn: DraftChange = draft =>
   draft?.kind === 'scored' && draft.frozen?.step !== 'submit'
-    ? unlessDone({ ...draft, finished: false })
+    ? unlessDone({ ...draft, finished: false, seen: null })
     : draft;
 
+/** A Submit that waits behind the choice now expects the value that was chosen. */
 export const settled =
-  ({ id, field, stored, sent }: Conflict, keep: 'mine' | 'theirs'): DraftChange =>
+  (chosenFrom: Conflict, keep: 'mine' | 'theirs'): DraftChange =>
   draft => {
     if (draft?.kind !== 'scored') return draft;
-    const conflict = draft.conflicts.find(other => other.id === id && other.field === field);
+    const { stored, sent } = chosenFrom;
+    const conflict = draft.conflicts.find(other => isSameSpot(other, chosenFrom));
     // Another tab may have settled it, or met a newer one than the user chose between.
-    if (conflict?.stored !== stored || conflict.sent !== sent) return draft;
+    if (!conflict || !isSameValue([conflict.stored, conflict.sent], [stored, sent])) return draft;
+    const choice = changeAt(conflict, keep === 'mine' ? sent : stored, stored);
+    const { seen } = draft;
     return unlessDone({
       ...draft,
       conflicts: draft.conflicts.filter(other => other !== conflict),
-      pending: keep === 'mine' ? joinChanges(draft.pending, overriding(conflict)) : draft.pending,
+      pending: keep === 'mine' ? joinChanges(draft.pending, choice) : draft.pending,
+      seen: seen && asSeen(laidOver(seenContent(seen), choice), seen.reopenings),
     });
   };
 
@@ -107,6 +154,8 @@ export const blankObservation = (today: string): ObservationContent => ({
   observedOn: today,
   photoUrls: [],
   indicatorIds: [],
+  otherChildIds: [],
+  sharedWithFamily: false,
 });
 
 /** After Save an observation changes no more, unless the server has refused it. */
@@ -118,9 +167,9 @@ export const observed =
   draft => {
     if (draft && (draft.kind !== 'observation' || (draft.finished && !draft.refusal))) return draft;
     const blank = blankObservation(start.today);
-    const content = { ...(draft?.content ?? blank), ...part };
+    const content = { ...blank, ...draft?.content, ...part };
     if (JSON.stringify(content) === JSON.stringify(blank)) return null;
-    const begun = draft ?? { kind: 'observation', target: start.target, ...start.origin };
+    const begun = { kind: 'observation' as const, ...start.origin, ...draft, target: start.target };
     return { ...begun, finished: false, refusal: null, uploads: {}, frozen: null, content };
   };
 

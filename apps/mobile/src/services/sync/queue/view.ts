@@ -1,42 +1,98 @@
-import { EMPTY_ENTRY, type Entries, type Entry, mergeEntries } from '@sprout/core';
+import {
+  EMPTY_ENTRY,
+  type Entries,
+  entriesOf,
+  fieldsOf,
+  isSameValue,
+  mergeEntries,
+  RECORD_FIELDS,
+  type RecordFields,
+  type ScoredRecord,
+} from '@sprout/core';
 
-import { NO_CHANGES } from './changes';
-import type { ScoredDraft } from './draft';
+import { changeAt } from './changes';
+import type { Changes, ScoredDraft, SeenContent, Spot, Value } from './draft';
 
 /** What a form shows. */
 export interface FormContent {
   entries: Entries;
-  comment: string;
+  fields: RecordFields;
 }
 
-const isSame = (a: Entry, b: Entry): boolean =>
-  a.mark === b.mark && a.note === b.note && a.photoUrls.join() === b.photoUrls.join();
+export const storedContent = (record: Omit<ScoredRecord, 'reopenings'> | null): FormContent => ({
+  entries: entriesOf(record?.scores ?? []),
+  fields: fieldsOf(record ?? {}),
+});
+
+export const seenContent = ({ entries, fields }: SeenContent): FormContent => ({
+  entries: new Map(entries),
+  fields,
+});
+
+export const asSeen = ({ entries, fields }: FormContent, reopenings: number): SeenContent => ({
+  entries: [...entries],
+  fields,
+  reopenings,
+});
+
+/** Applies changes whatever they replace: only the server can say that somebody else's value stays. */
+export function laidOver({ entries, fields }: FormContent, changes: Changes): FormContent {
+  const edits = changes.edits.map(({ id, to, was }) => ({
+    id,
+    to,
+    was: { photoUrls: was.photoUrls },
+  }));
+  return {
+    entries: edits.length > 0 ? mergeEntries(entries, edits).entries : entries,
+    fields: RECORD_FIELDS.reduce(
+      (all, name) => (changes[name] ? { ...all, [name]: changes[name].to } : all),
+      fields
+    ),
+  };
+}
 
 /**
- * The server's content with the draft's changes laid over it. A line that reads as it did in
- * `previous` keeps its identity, so that only the rows that changed are drawn again.
+ * The server's content with the draft laid over it. A score in conflict shows the other person's,
+ * and a tap settles it. Anything else may be half typed, so it stays until its writer has chosen.
  */
-export function contentOf(
-  server: FormContent,
-  draft: ScoredDraft | null,
-  previous: Entries = new Map()
-): FormContent {
-  const layers = [draft?.frozen?.changes ?? NO_CHANGES, draft?.pending ?? NO_CHANGES];
-  // One's own values show until the server has said that somebody else's stay.
-  const edits = layers
-    .flatMap(layer => layer.edits)
-    .map(({ id, to, was }) => ({ id, to, was: { photoUrls: was.photoUrls } }));
-  const { entries } = mergeEntries(server.entries, edits);
+export function contentOf(server: FormContent, draft: ScoredDraft | null): FormContent {
+  if (!draft) return server;
+  const contested = draft.conflicts
+    .filter(({ field }) => field !== 'score')
+    .map(conflict => changeAt(conflict, conflict.sent, conflict.stored));
+  const frozen = draft.frozen ? [draft.frozen.changes] : [];
+  return [...frozen, draft.pending, ...contested].reduce(laidOver, server);
+}
 
-  let changed = entries.size !== previous.size;
-  for (const [id, entry] of entries) {
-    const before = previous.get(id) ?? EMPTY_ENTRY;
-    if (before === entry) continue;
-    if (isSame(before, entry)) entries.set(id, before);
-    else changed = true;
-  }
-  return {
-    entries: changed ? entries : previous,
-    comment: layers.reduce((text, layer) => layer.comment?.to ?? text, server.comment),
-  };
+export function valueAt({ entries, fields }: FormContent, { id, field }: Spot): Value {
+  if (field !== 'score' && field !== 'note') return fields[field];
+  const { mark, note } = entries.get(id ?? '') ?? EMPTY_ENTRY;
+  return field === 'score' ? mark : note;
+}
+
+export interface Difference {
+  id: Spot['id'];
+  field: Spot['field'] | 'photos';
+  before: Value;
+  after: Value;
+}
+
+export function differences(before: FormContent, after: FormContent): Difference[] {
+  const lineIds = [...new Set([...before.entries.keys(), ...after.entries.keys()])];
+  const at = (spot: Spot): Difference => ({
+    ...spot,
+    before: valueAt(before, spot),
+    after: valueAt(after, spot),
+  });
+  const photosIn = ({ entries }: FormContent, id: string): string[] =>
+    [...(entries.get(id)?.photoUrls ?? [])].sort();
+
+  return [
+    ...lineIds.flatMap((id): Difference[] => [
+      at({ id, field: 'score' }),
+      at({ id, field: 'note' }),
+      { id, field: 'photos', before: photosIn(before, id), after: photosIn(after, id) },
+    ]),
+    ...RECORD_FIELDS.map(field => at({ id: null, field })),
+  ].filter(difference => !isSameValue(difference.before, difference.after));
 }

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { draftKey, type DraftTarget, type ScoredDraft } from '@/services/sync/queue/draft';
 import { DraftStore } from '@/services/sync/queue/draft-store';
-import type { Receipt } from '@/services/sync/queue/ports';
+import type { Reply } from '@/services/sync/queue/ports';
 import { Sender } from '@/services/sync/queue/sender';
-import { contentOf } from '@/services/sync/queue/view';
-import { ApiError, apiOver, entriesOf } from '@sprout/core';
+import { contentOf, storedContent } from '@/services/sync/queue/view';
+import { ApiError, apiOver } from '@sprout/core';
 
 import type { Scheduler } from './scheduler';
 
@@ -89,9 +89,9 @@ export class Tab {
         addressOf: async id => (device.photos.has(id) ? id : null),
         remove: async id => void device.photos.delete(id),
       },
-      onReceipt: receipt => {
-        this.remember(receipt);
-        this.tellOtherTabs(tab => tab.remember(receipt));
+      onReply: reply => {
+        this.remember(reply);
+        this.tellOtherTabs(tab => tab.remember(reply));
       },
     });
     this.isLoaded = false;
@@ -101,15 +101,14 @@ export class Tab {
 
   shown(target: DraftTarget) {
     const copy = this.copies.get(draftKey(target));
-    const server = { entries: entriesOf(copy?.scores ?? []), comment: copy?.comment ?? '' };
-    return contentOf(server, this.store.get(draftKey(target)) as ScoredDraft);
+    return contentOf(storedContent(copy ?? null), this.store.get(draftKey(target)) as ScoredDraft);
   }
 
   private whileAlive(life: object, task: () => void, delay = 0) {
     return life === this.life ? this.scheduler.later(life, task, delay) : () => undefined;
   }
 
-  private remember({ target, assessment, record }: Receipt) {
+  private remember({ target, assessment, record }: Reply) {
     if (assessment ?? record) this.copies.set(draftKey(target), assessment ?? record);
   }
 

@@ -11,14 +11,16 @@ import {
   settled,
   submitted,
 } from '@/services/sync/queue/user-steps';
-import { EMPTY_ENTRY } from '@sprout/core';
+import { asSeen } from '@/services/sync/queue/view';
+import { DAY_MS, EMPTY_ENTRY } from '@sprout/core';
 
 import type { Tab } from './device';
 import { fieldOf, type Ledger } from './ledger';
 import type { Scheduler } from './scheduler';
 
 export const LINES = ['a', 'b', 'c'];
-export const TODAY = '2020-01-06';
+/** The devices' day, which is not the day on which the server gets their requests. */
+export const TODAY = new Date(Date.now() - 3 * DAY_MS).toISOString().slice(0, 10);
 
 interface Deed {
   key: string;
@@ -104,7 +106,10 @@ export class User {
     if (target.kind !== 'assessment') return;
     const { ledger } = this.world;
     const key = draftKey(target);
-    const comment = { to: `Comment ${ledger.taps.length}`, was: this.tab.shown(target).comment };
+    const comment = {
+      to: `Comment ${ledger.taps.length}`,
+      was: this.tab.shown(target).fields.comment,
+    };
     const tap = ledger.tap(this.tab, key, fieldOf(key, null, 'comment'), comment.to, comment.was);
     this.change(tap, edited(this.start(target), { edits: [], comment }), JSON.stringify(comment));
   }
@@ -132,11 +137,11 @@ export class User {
   }
 
   private submit(target: DraftTarget) {
-    const { entries } = this.tab.shown(target);
-    if (LINES.some(line => (entries.get(line)?.mark ?? null) === null)) return;
+    const shown = this.tab.shown(target);
+    if (LINES.some(line => (shown.entries.get(line)?.mark ?? null) === null)) return;
     const deed = this.deed(draftKey(target));
     this.submits.push(deed);
-    this.change(deed, submitted(this.start(target), TODAY), 'submit');
+    this.change(deed, submitted(this.start(target), TODAY, asSeen(shown, 0)), 'submit');
   }
 
   private attend(target: DraftTarget) {
