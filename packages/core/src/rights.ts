@@ -1,13 +1,14 @@
 import type { Role } from './contract/fields';
 
-/** How far a role's right reaches: the whole kindergarten, its own classes, or its own children. */
-export type Extent = 'kindergarten' | 'class' | 'child';
+/** How far a role's right reaches: the whole kindergarten, its own classes, those and its areas, or its own children. */
+export type Extent = 'kindergarten' | 'class' | 'place' | 'child';
 type Rule = Partial<Record<Role, Extent>>;
 
 const PRINCIPAL: Rule = { principal: 'kindergarten' };
 const ALL_STAFF: Rule = { ...PRINCIPAL, teacher: 'kindergarten' };
 const EVERYONE: Rule = { ...ALL_STAFF, parent: 'kindergarten' };
 const CLASS_STAFF: Rule = { ...PRINCIPAL, teacher: 'class' };
+const PLACE_STAFF: Rule = { ...PRINCIPAL, teacher: 'place' };
 const STAFF_AND_FAMILY: Rule = { ...CLASS_STAFF, parent: 'child' };
 
 /** Who may do what. A role that a rule does not name may not. */
@@ -35,11 +36,11 @@ export const ACTIONS = {
   'report.markRead': { parent: 'child' },
   'draft.discardAny': PRINCIPAL,
 
-  'quality.read': CLASS_STAFF,
+  'quality.read': PLACE_STAFF,
   'inspection.write': PRINCIPAL,
-  'selfcheck.write': CLASS_STAFF,
-  'quality.acknowledge': { teacher: 'class' },
-  'actionItem.close': CLASS_STAFF,
+  'selfcheck.write': PLACE_STAFF,
+  'quality.acknowledge': { teacher: 'place' },
+  'actionItem.close': PLACE_STAFF,
   /** Assigning, reopening, the dashboard, and editing action items. */
   'quality.manage': PRINCIPAL,
 

@@ -97,7 +97,9 @@ for (const place of [school, foreign]) {
 
 describe('a repeat by key', () => {
   const leavesARecord = ({ name, allowed }) =>
-    operations[name].method !== 'DELETE' && allowed[0] !== 'parent';
+    operations[name].method !== 'DELETE' &&
+    name !== 'withdrawQualityRecord' &&
+    allowed[0] !== 'parent';
 
   test.for(writes)('$title', async each => {
     const person = await each.rightful(school);
