@@ -8,9 +8,11 @@ import { APP } from '../lib/process.js';
 
 const require = createRequire(path.join(APP, 'package.json'));
 
-/** Tailwind takes any word for a class, `filter` too. This takes one without a hyphen only beside `className`. */
+/** Tailwind takes any word for a class, `filter` too. This takes one without a hyphen only after `className`. */
 const extract = (line: string) =>
-  line.split(/[\s"'`{}]+/).filter(word => word.includes('-') || line.includes('className'));
+  line
+    .split(/[\s"'`{}]+/)
+    .filter(word => word.includes('-') || line.split('className')[1]?.includes(word));
 
 /** Jest applies no class, and a browser understands more of them than a phone does. */
 async function classesThatPhonesIgnore(raw: string) {

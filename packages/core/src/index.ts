@@ -16,6 +16,7 @@ export * from './contract/reports';
 export * from './contract/resources';
 export * from './contract/roster';
 export * from './contract/server';
+export * from './contract/sign-in';
 export * from './contract/summaries';
 export * from './contract/terms';
 export * from './contract/uploads';

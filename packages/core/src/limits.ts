@@ -26,6 +26,7 @@ export const LIMITS = {
   page: 200,
   passwordMin: 8,
   passwordMax: 200,
+  resetMinutes: 60,
   inviteDays: 7,
   deleteHours: 24,
 } as const;

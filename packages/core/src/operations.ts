@@ -14,6 +14,7 @@ import { reportOperations } from './contract/reports';
 import { resourceOperations } from './contract/resources';
 import { rosterOperations } from './contract/roster';
 import { serverOperations } from './contract/server';
+import { signInOperations } from './contract/sign-in';
 import { summaryOperations } from './contract/summaries';
 import { termOperations } from './contract/terms';
 import { uploadOperations } from './contract/uploads';
@@ -23,6 +24,7 @@ export const operations = {
   ...serverOperations,
   ...accountOperations,
   ...inviteOperations,
+  ...signInOperations,
   ...homeOperations,
   ...rosterOperations,
   ...uploadOperations,

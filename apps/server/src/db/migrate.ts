@@ -3,13 +3,13 @@ import { closeQualityLoop } from './migrations/close-quality-loop';
 import { countActionItems } from './migrations/count-action-items';
 import { extendFamilyRecords } from './migrations/extend-family-records';
 import { extendForms } from './migrations/extend-forms';
-import { followMembers } from './migrations/follow-members';
 import { indexAssessmentsByTerm } from './migrations/index-assessments-by-term';
 import { createInitialTables } from './migrations/initial';
 import { keepPhotoCopies } from './migrations/keep-photo-copies';
 import { noteArrivingUploads } from './migrations/note-arriving-uploads';
 import { orderObservationLinks } from './migrations/order-observation-links';
 import { planMonitoring } from './migrations/plan-monitoring';
+import { recoverAccounts } from './migrations/recover-accounts';
 import { reviewReports } from './migrations/review-reports';
 import { runSchoolYear } from './migrations/run-school-year';
 
@@ -20,7 +20,7 @@ const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
   orderObservationLinks,
   noteArrivingUploads,
   indexAssessmentsByTerm,
-  followMembers,
+  recoverAccounts,
   extendForms,
   extendFamilyRecords,
   closeQualityLoop,

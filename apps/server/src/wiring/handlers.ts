@@ -1,4 +1,7 @@
+import { erasureHandlers } from '../accounts/erasure';
 import { accountHandlers } from '../accounts/handlers';
+import { resetCodeHandlers } from '../accounts/reset-codes';
+import { signInHandlers } from '../accounts/sign-in';
 import { assessmentHandlers } from '../assessments/handlers';
 import { bookHandlers } from '../books/handlers';
 import { formHandlers } from '../forms/handlers';
@@ -16,6 +19,9 @@ import { uploadHandlers } from '../uploads/handlers';
 
 export const handlers: Handlers = {
   ...serverInfoHandlers,
+  ...signInHandlers,
+  ...resetCodeHandlers,
+  ...erasureHandlers,
   ...accountHandlers,
   ...homeHandlers,
   ...rosterHandlers,

@@ -60,11 +60,11 @@ const HIDDEN = {
 };
 const NEVER = ['passwordHash', 'tokenHash', '$argon2', foreign.kindergartenId, foreign.childId];
 
-test('every operation has a stated expectation, and only two need no token', () => {
+test('every operation has a stated expectation, and only these need no token', () => {
   expect(new Set(allCases.map(each => each.name))).toEqual(new Set(operationNames));
   const open = operationNames.filter(name => CASES[name][0][0] === 'anyone');
-  expect(open).toEqual(['register', 'login']);
-  expect(operationNames.filter(name => operations[name].public)).toEqual(open);
+  expect(open.toSorted()).toEqual(['getServerInfo', 'login', 'redeemResetCode', 'register']);
+  expect(operationNames.filter(name => operations[name].public).sort()).toEqual(open.sort());
 });
 
 test.for(allCases.filter(each => typeof each.allowed === 'string'))(

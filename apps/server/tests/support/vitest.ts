@@ -31,3 +31,6 @@ export const outcomeOf = (call: Promise<unknown>) =>
 
 export const statusOf = async (call: Promise<unknown>): Promise<number> =>
   (await refusal(call)).status;
+
+/** 200, or the status of the refusal. */
+export const endingOf = async (call: Promise<unknown>) => (await outcomeOf(call)).status;

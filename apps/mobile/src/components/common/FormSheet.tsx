@@ -6,6 +6,7 @@ interface FormSheetProps {
   title: string;
   state: { dirty: boolean; saving: boolean; failure: string | undefined };
   saveTitle?: string;
+  danger?: boolean;
   onSave: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -16,6 +17,7 @@ export const FormSheet = ({
   title,
   state,
   saveTitle = 'Save',
+  danger = false,
   onSave,
   onClose,
   children,
@@ -28,7 +30,12 @@ export const FormSheet = ({
     footer={
       <>
         <InlineMessage text={state.failure} />
-        <Button title={saveTitle} loading={state.saving} onPress={onSave} />
+        <Button
+          title={saveTitle}
+          variant={danger ? 'danger' : 'primary'}
+          loading={state.saving}
+          onPress={onSave}
+        />
       </>
     }
   >

@@ -1,20 +1,15 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/common';
 import { Avatar, Card, ListRow, RowGroup, Text, Titled } from '@/components/ui';
 import type { RouteProps } from '@/navigation/types';
-import { signOut } from '@/services/session';
 import { useSession } from '@/store/session';
 
+import { AccountRows } from './AccountRows';
 import { MembershipRows } from './MembershipRows';
-import { NameSheet } from './NameSheet';
-import { PasswordSheet } from './PasswordSheet';
 
 export const MeScreen = ({ navigation }: RouteProps<'Me'>) => {
   const user = useSession(session => session.user);
-  const [sheet, setSheet] = useState<'name' | 'password'>();
-  const close = () => setSheet(undefined);
   if (!user) return null;
 
   return (
@@ -36,19 +31,7 @@ export const MeScreen = ({ navigation }: RouteProps<'Me'>) => {
           />
         </RowGroup>
       </Titled>
-      <Titled title="Account">
-        <RowGroup>
-          <ListRow icon="person-outline" title="Change name" onPress={() => setSheet('name')} />
-          <ListRow
-            icon="lock-closed-outline"
-            title="Change password"
-            onPress={() => setSheet('password')}
-          />
-          <ListRow icon="log-out-outline" title="Sign out" danger onPress={signOut} />
-        </RowGroup>
-      </Titled>
-      {sheet === 'name' && <NameSheet displayName={user.displayName} onClose={close} />}
-      {sheet === 'password' && <PasswordSheet onClose={close} />}
+      <AccountRows />
     </Screen>
   );
 };

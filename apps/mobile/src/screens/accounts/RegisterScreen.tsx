@@ -4,13 +4,14 @@ import type { RouteProps } from '@/navigation/types';
 import { register } from '@/services/session';
 import { LIMITS, operations } from '@sprout/core';
 
-import { LOGIN_INPUT, NEXT_INPUT, PASSWORD_INPUT } from './inputs';
+import { deviceCountry, LOGIN_INPUT, NEXT_INPUT, PASSWORD_INPUT } from './inputs';
 import { Welcome } from './Welcome';
 
 export const RegisterScreen = ({ navigation }: RouteProps<'Register'>) => {
   const { form, control, submit, saving, failure } = useSubmitForm(operations.register.input, {
     displayName: '',
     phoneOrEmail: '',
+    country: deviceCountry(),
     password: '',
   });
   const send = () => submit(register);

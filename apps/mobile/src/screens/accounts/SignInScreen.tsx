@@ -6,14 +6,17 @@ import type { RouteProps } from '@/navigation/types';
 import { signIn } from '@/services/session';
 import { operations } from '@sprout/core';
 
-import { LOGIN_INPUT, PASSWORD_INPUT } from './inputs';
+import { deviceCountry, LOGIN_INPUT, PASSWORD_INPUT } from './inputs';
+import { ResetSheet } from './ResetSheet';
 import { ServerSheet } from './ServerSheet';
 import { Welcome } from './Welcome';
 
 export const SignInScreen = ({ navigation }: RouteProps<'SignIn'>) => {
-  const [editingServer, setEditingServer] = useState(false);
+  const [sheet, setSheet] = useState<'server' | 'reset'>();
+  const close = () => setSheet(undefined);
   const { form, control, submit, saving, failure } = useSubmitForm(operations.login.input, {
     phoneOrEmail: '',
+    country: deviceCountry(),
     password: '',
   });
   const send = () => submit(signIn);
@@ -33,7 +36,7 @@ export const SignInScreen = ({ navigation }: RouteProps<'SignIn'>) => {
           <Text color="muted" aria-hidden>
             ·
           </Text>
-          <Button title="Server" variant="plain" compact onPress={() => setEditingServer(true)} />
+          <Button title="Server" variant="plain" compact onPress={() => setSheet('server')} />
         </>
       }
     >
@@ -54,7 +57,16 @@ export const SignInScreen = ({ navigation }: RouteProps<'SignIn'>) => {
       />
       <InlineMessage text={failure} />
       <Button title="Sign in" loading={saving} onPress={send} />
-      {editingServer && <ServerSheet onClose={() => setEditingServer(false)} />}
+      <Button
+        title="Forgot your password?"
+        variant="plain"
+        compact
+        onPress={() => setSheet('reset')}
+      />
+      {sheet === 'server' && <ServerSheet onClose={close} />}
+      {sheet === 'reset' && (
+        <ResetSheet phoneOrEmail={form.getValues('phoneOrEmail')} onClose={close} />
+      )}
     </Welcome>
   );
 };

@@ -6,6 +6,8 @@ import { KeyboardRoom } from '@/components/common/KeyboardRoom';
 import { Card, Icon, Text } from '@/components/ui';
 import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
 
+import { PrivacyLink } from './PrivacyLink';
+
 interface WelcomeProps {
   tagline: string;
   /** The line of links under the card. */
@@ -46,6 +48,7 @@ export const Welcome = ({ tagline, links, children }: WelcomeProps) => {
           <View className="mt-2 flex-row flex-wrap items-center justify-center gap-x-1">
             {links}
           </View>
+          <PrivacyLink />
         </View>
       </ScrollView>
     </KeyboardRoom>

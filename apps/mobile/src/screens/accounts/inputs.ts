@@ -1,3 +1,5 @@
+import { getLocales } from 'expo-localization';
+
 import type { FieldProps } from '@/components/ui/Field';
 
 /** A password is typed exactly, so the keyboard must not change it. */
@@ -23,3 +25,7 @@ export const LOGIN_INPUT = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } satisfies FieldProps;
+
+/** Lets the server read a number that is typed without its prefix. A region such as 419 is no country. */
+export const deviceCountry = (): string | undefined =>
+  getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0];

@@ -7,11 +7,13 @@ import { formsCases } from './forms';
 import { monitoringCases } from './monitoring';
 import { peopleCases } from './people';
 import { qualityCases } from './quality';
+import { signInCases } from './sign-in';
 import { uploadsCases } from './uploads';
 import type { BusySchool } from '../../support/busy-school';
 
 /** The first case of each operation is its usual call. */
 export const CASES: Cases = {
+  ...signInCases,
   ...peopleCases,
   ...assessmentsCases,
   ...uploadsCases,
