@@ -9,10 +9,20 @@ import { accountApi, soleMembershipId } from './account';
 
 export { refreshMe } from './account';
 
-export async function signIn(input: InputOf<'login'>): Promise<void> {
-  const { token } = await accountApi(null).login(input);
+async function enter({ token }: { token: string }): Promise<void> {
   const me = await accountApi(token).getMe({});
   await changeSession({ token, ...me, activeId: soleMembershipId(me.memberships) });
+}
+
+export const signIn = (input: InputOf<'login'>): Promise<void> =>
+  accountApi(null).login(input).then(enter);
+
+export const signInWithCode = (input: InputOf<'redeemResetCode'>): Promise<void> =>
+  accountApi(null).redeemResetCode(input).then(enter);
+
+export async function deleteAccount(input: InputOf<'deleteAccount'>): Promise<void> {
+  await accountApi(useSession.getState().token).deleteAccount(input);
+  await endSession();
 }
 
 export async function register(input: InputOf<'register'>): Promise<void> {
