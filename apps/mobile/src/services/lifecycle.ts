@@ -9,6 +9,7 @@ import { watchConnection } from './sync/connection';
 import { joinOtherTabs } from './sync/other-tabs';
 import { prefetchForOffline } from './sync/prefetch';
 import { queryClient } from './sync/query-client';
+import { sendReadMarks } from './sync/read-marks';
 import { closeQueue, openQueue, sweepPhotos } from './sync/running-queue';
 import { followServerCopies } from './sync/server-copy';
 
@@ -19,6 +20,7 @@ const clearTraces = (): Promise<unknown> =>
 function onSessionChange(session: SessionState, before: SessionState): void {
   if (accountOf(session) !== accountOf(before)) {
     void openQueue(session);
+    void sendReadMarks();
     if (before.user) void clearTraces();
   } else if (session.memberships !== before.memberships) {
     dropDisowned(session);
@@ -44,6 +46,7 @@ function shareSignOut(): () => void {
 
 function reloadAhead(): void {
   checkAccount();
+  void sendReadMarks();
   void prefetchForOffline(useSession.getState());
 }
 

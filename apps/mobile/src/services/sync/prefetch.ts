@@ -49,11 +49,12 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
   const [home, classes] = await Promise.all([one('getHome', here), all('listClasses', here)]);
   if (membership.role === 'parent') return void (await all('listChildren', here));
 
-  const [terms, frameworks, templates, drafts] = await Promise.all([
+  const [terms, frameworks, templates, drafts, areas] = await Promise.all([
     all('listTerms', here),
     all('listFrameworks', here),
     all('listQualityTemplates', here),
     all('listQualityRecords', { ...here, status: 'draft' }),
+    all('listAreas', here),
   ]);
   for (const { id: recordId, templateId: id, templateVersion: version } of drafts) {
     // A record that has been opened is read from its own answer, and no longer from the list.
@@ -62,6 +63,9 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
     const listed = templates.some(template => template.id === id && template.version === version);
     if (!listed) await one('getQualityTemplate', { id, version });
   }
+
+  for (const { id } of areas.filter(({ archived }) => !archived))
+    await one('getLastVisits', { id });
 
   const term = currentTerm(terms, todayOf(session))?.id;
   for (const group of classes.filter(({ archived }) => !archived)) {

@@ -16,7 +16,9 @@ import {
 } from '@/services/sync/drafts';
 import { cachedQueries } from '@/services/sync/query-client';
 import { draftKey, type QualityTarget } from '@/services/sync/queue/draft';
+import { markRead } from '@/services/sync/read-marks';
 import { runningQueue } from '@/services/sync/running-queue';
+import { useConnection } from '@/store/connection';
 import { useOverlays } from '@/store/overlays';
 import { useQueueSummary } from '@/store/queue';
 import { todayOf, useSession } from '@/store/session';
@@ -304,4 +306,19 @@ test('discarding needs a connection only once the server has part of the draft',
   await discardDraft(phone.target);
   expect(viewOf(phone.target).entries.size).toBe(0);
   expect(await phone.assessment()).toBeUndefined();
+});
+
+test('a notice read with no signal counts as read after a restart and a reconnect', async () => {
+  const phone = await teachersPhone();
+  const { kindergartenId, principal, parent } = phone;
+  const { id } = await principal.api.createNotice({ kindergartenId, title: 'Zoo', body: 'Friday' });
+  await signInAs(parent);
+  phone.loseSignal();
+  await markRead('markNoticeRead', { id });
+  await restartApp();
+  await waitFor(() => expect(useConnection.getState().offline).toBe(true));
+
+  phone.regainSignal();
+  await waitFor(async () => expect(await storedValues('sprout.read')).toEqual([]));
+  expect((await principal.api.getNotice({ id })).readBy).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,6 +21,7 @@ import type { Group, ScoredFormHandle } from './useScoredForm';
 
 interface FormTotalsProps {
   form: ScoredFormHandle;
+  children?: ReactNode;
 }
 
 /** How much of the chip before the current one stays in view. */
@@ -42,7 +43,7 @@ function totalsOf(group: Group, entries: Entries) {
 }
 
 /** The progress bar, and a chip per group that shows its running figure and jumps to it. */
-export const FormTotals = ({ form }: FormTotalsProps) => {
+export const FormTotals = ({ form, children }: FormTotalsProps) => {
   const { groups, starts, cursor, ids, jumpTo } = form;
   const totals = useDraftsSummary([form.target], ([view]) =>
     view ? groups.map(group => totalsOf(group, view.entries)) : []
@@ -74,6 +75,7 @@ export const FormTotals = ({ form }: FormTotalsProps) => {
         className="-mx-4 -mb-2 -mt-1 shrink-0 grow-0"
         contentContainerClassName="gap-2 px-4"
       >
+        {children}
         {totals.map((group, index) => (
           <GroupChip
             key={index}

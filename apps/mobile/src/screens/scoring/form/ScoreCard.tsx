@@ -13,6 +13,8 @@ interface ScoreCardProps {
   form: ScoredFormHandle;
   line: Indicator;
   scored: boolean;
+  /** Beside the line's text. */
+  badge?: ReactNode;
   /** What the present score means. */
   meaning?: string;
   /** The score of the time before. */
@@ -27,6 +29,7 @@ export const ScoreCard = ({
   form,
   line,
   scored,
+  badge,
   meaning,
   earlier,
   actions,
@@ -48,7 +51,12 @@ export const ScoreCard = ({
         className={`gap-2.5 rounded-xl border-field px-3 pt-3 ${missing ? 'border-low' : resting}`}
       >
         <View className="gap-0.5">
-          <Text variant="strong">{line.text}</Text>
+          <View className="flex-row items-start gap-2">
+            <Text variant="strong" className="flex-1">
+              {line.text}
+            </Text>
+            {badge}
+          </View>
           {!!line.guidance && <Text variant="caption">{line.guidance}</Text>}
         </View>
         {children}

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { Screen } from '@/components/common';
 import { Text } from '@/components/ui';
+import { linesOf } from '@sprout/core';
 
 import { AttentionNotice } from './AttentionNotice';
 import { FormTotals } from './FormTotals';
@@ -17,6 +18,8 @@ interface ScoredFormProps<G extends Group> {
   subtitle: string;
   /** Draws a group's line, by its place in that group. */
   renderLine: (group: G, place: number) => ReactNode;
+  /** Drawn before the groups' chips. */
+  chips?: ReactNode;
   /** Above the first line and below the last. */
   intro?: ReactNode;
   outro?: ReactNode;
@@ -30,6 +33,7 @@ export const ScoredForm = <G extends Group>({
   title,
   subtitle,
   renderLine,
+  chips,
   intro,
   outro,
   buttons,
@@ -43,12 +47,25 @@ export const ScoredForm = <G extends Group>({
       const index = starts.findLastIndex(start => start <= line);
       const group = groups[index];
       const place = line - (starts[index] ?? 0);
+      const lines: readonly { text: string; subgroup?: string }[] = group ? linesOf(group) : [];
+      const subgroup = lines[place]?.subgroup;
       return (
         group && (
           <>
             {place === 0 && (
               <Text role="heading" aria-level={2} variant="overline" className="px-1 pb-0.5 pt-2.5">
                 {group.name}
+              </Text>
+            )}
+            {!!subgroup && subgroup !== lines[place - 1]?.subgroup && (
+              <Text
+                role="heading"
+                aria-level={3}
+                variant="label"
+                color="muted"
+                className="px-1 pt-1.5"
+              >
+                {subgroup}
               </Text>
             )}
             {renderLine(group, place)}
@@ -65,7 +82,7 @@ export const ScoredForm = <G extends Group>({
       subtitle={subtitle}
       scroll={false}
       action={<SaveState targets={targets} />}
-      toolbar={<FormTotals form={form} />}
+      toolbar={<FormTotals form={form}>{chips}</FormTotals>}
       footer={
         <>
           <AttentionNotice targets={targets} />

@@ -1,18 +1,19 @@
 import { selectionAsync } from 'expo-haptics';
 import { memo, useCallback } from 'react';
-import { useWindowDimensions } from 'react-native';
+
+import { YES_NO } from '@/components/quality/wording';
+import { useWidths } from '@/hooks/useWidths';
 
 import { ScoreChoice } from './ScoreChoice';
 import { ScoreGroup } from './ScoreGroup';
 import { type ScoreInputProps, useScore } from './useScore';
 
 const TARGET = 44;
-const PAGE_WIDTH = 680;
 const MARGINS = 54;
 
 /** As few rows as keep every target wide enough, filled evenly: 6 + 5, never 10 + 1. */
-const columnsFor = (count: number, windowWidth: number): number => {
-  const fit = Math.max(1, Math.floor((Math.min(windowWidth, PAGE_WIDTH) - MARGINS) / TARGET));
+const columnsFor = (count: number, pageWidth: number): number => {
+  const fit = Math.max(1, Math.floor((pageWidth - MARGINS) / TARGET));
   return Math.ceil(count / Math.ceil(count / fit));
 };
 
@@ -20,7 +21,8 @@ export const ScoreButtons = memo(
   ({ target, lineId, label, min, max, meanings, disabled }: ScoreInputProps) => {
     const [score, setScore] = useScore(target, lineId);
     const values = Array.from({ length: max - min + 1 }, (_, index) => min + index);
-    const columns = columnsFor(values.length, useWindowDimensions().width);
+    const columns = columnsFor(values.length, useWidths().page);
+    const words = min === 0 && max === 1 ? YES_NO : undefined;
 
     const choose = useCallback(
       (chosen: number) => {
@@ -36,7 +38,8 @@ export const ScoreButtons = memo(
           <ScoreChoice
             key={value}
             value={value}
-            label={meanings ? `${value}, ${meanings[index]}` : String(value)}
+            text={words?.[index] ?? String(value)}
+            label={words?.[index] ?? (meanings ? `${value}, ${meanings[index]}` : String(value))}
             checked={value === score}
             tabStop={value === (score ?? min)}
             width={`${Math.floor(10_000 / columns) / 100}%`}

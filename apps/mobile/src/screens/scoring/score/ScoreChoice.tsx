@@ -6,7 +6,7 @@ import { Text } from '@/components/ui';
 import { CHOICE_TARGET, choiceLook, type ScoreChoiceProps } from './common';
 
 export const ScoreChoice = memo(
-  ({ value, label, checked, width, disabled, onChoose }: ScoreChoiceProps) => {
+  ({ value, text, label, checked, width, disabled, onChoose }: ScoreChoiceProps) => {
     const { box, ink } = choiceLook(checked, disabled);
 
     return (
@@ -21,7 +21,7 @@ export const ScoreChoice = memo(
       >
         <View className={box}>
           <Text variant="strong" color={ink}>
-            {value}
+            {text}
           </Text>
         </View>
       </Pressable>

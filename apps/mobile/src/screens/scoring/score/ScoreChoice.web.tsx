@@ -20,7 +20,7 @@ function usePressed(): [pressed: boolean, follow: (down: boolean) => void] {
 
 /** Plain elements, since a `Pressable` renders again at each step of a tap: press, hover and focus. */
 export const ScoreChoice = memo(
-  ({ value, label, checked, tabStop, width, disabled, onChoose }: ScoreChoiceProps) => {
+  ({ value, text, label, checked, tabStop, width, disabled, onChoose }: ScoreChoiceProps) => {
     const [pressed, follow] = usePressed();
     const { box, ink } = choiceLook(checked, disabled, pressed);
 
@@ -45,7 +45,7 @@ export const ScoreChoice = memo(
         className={`select-none ${CHOICE_TARGET} ${disabled ? '' : 'cursor-pointer'}`}
         style={{ width }}
       >
-        <div className={`flex ${box} ${textClasses('strong', ink)}`}>{value}</div>
+        <div className={`flex ${box} ${textClasses('strong', ink)}`}>{text}</div>
       </div>
     );
   }

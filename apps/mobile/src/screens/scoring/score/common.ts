@@ -14,6 +14,8 @@ export interface ScoreGroupProps {
 
 export interface ScoreChoiceProps {
   value: number;
+  /** What the button shows, and what is spoken. */
+  text: string;
   label: string;
   checked: boolean;
   /** On the web, the one choice of its group at which the Tab key stops. */

@@ -36,10 +36,17 @@ function recordsIn(query: Query): Identified[] {
   return (data as InfiniteData<Page<Identified>>).pages.flatMap(page => page.items);
 }
 
+/** A list that was asked for in brief leaves parts out, so it cannot stand in for the record. */
+function wholeRecordsIn(query: Query): Identified[] {
+  const [, name, , input] = keyOf(query);
+  if (name === 'listResources') return recordsIn(query).filter(record => 'body' in record);
+  return input && 'brief' in input && input.brief ? [] : recordsIn(query);
+}
+
 /** The records of an operation's kind in the cached lists. A later one is from a newer list. */
 export function listedRecords<N extends OperationName>(scope: string, name: N): OutputOf<N>[] {
   const sources = SOURCES[name];
-  return (sources ? cachedQueries(scope, ...sources).flatMap(recordsIn) : []) as OutputOf<N>[];
+  return (sources ? cachedQueries(scope, ...sources).flatMap(wholeRecordsIn) : []) as OutputOf<N>[];
 }
 
 /** The record that an operation would answer, from the newest cached list that holds it. */

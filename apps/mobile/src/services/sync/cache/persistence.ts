@@ -28,6 +28,7 @@ const RANKS: Partial<Record<OperationName, number>> = {
   getAssessment: 2,
   getHome: 2,
   listClasses: 2,
+  listAreas: 2,
   listTerms: 2,
   listFrameworks: 2,
   getFramework: 2,
