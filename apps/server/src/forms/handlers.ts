@@ -1,7 +1,6 @@
 import {
   FORM_WORDS,
   type FileData,
-  type FormGroup,
   type FormKind,
   type Framework,
   groupsAsDimensions,
@@ -17,7 +16,8 @@ import {
 } from '@sprout/core';
 
 import { frameworkContent, templateContent } from './content';
-import { formSheet } from './form-sheet';
+import { formTable } from './form-table';
+import type { FormPreview } from './import/read-form';
 import { readFormJob } from './jobs';
 import { insertForm, pageOfForms, reviseForm } from './store';
 import { formAt, type StoredForm } from './versions';
@@ -28,6 +28,7 @@ import { exportTableJob } from '../files/file-jobs';
 import type { Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { settleScheduleFor } from '../quality/class-changes';
+import { demandAreasOf } from '../quality/places';
 import { contentOf } from '../uploads/file-input';
 
 type FormRow = Tables['forms'];
@@ -80,9 +81,13 @@ function readVersion<Form extends StoredForm>(
 const preview = (
   { services }: Context,
   kind: FormKind,
-  { file }: ParsedInputOf<'importFramework'>
-): Promise<FormGroup[]> =>
-  services.jobs.run(readFormJob, { kind, bytes: contentOf(file, LIMITS.importBytes).bytes });
+  { file, choices }: ParsedInputOf<'importFramework'>
+): Promise<FormPreview> =>
+  services.jobs.run(readFormJob, {
+    kind,
+    choices,
+    bytes: contentOf(file, LIMITS.importBytes).bytes,
+  });
 
 const exporting = (kind: FormKind) => ({
   allow: mayRead(kind),
@@ -95,7 +100,7 @@ const exporting = (kind: FormKind) => ({
     return ctx.services.jobs.run(exportTableJob, {
       title: form.name,
       format: input.format,
-      sheets: [formSheet(kind, groupsOf(form))],
+      sheets: [formTable(kind, groupsOf(form))],
     });
   },
 });
@@ -121,14 +126,18 @@ export const formHandlers = {
   }),
   ...read('importFramework', {
     allow: mayImport,
-    run: async (ctx, input) => ({
-      domains: groupsAsDomains(await preview(ctx, 'framework', input)),
-    }),
+    async run(ctx, input) {
+      const { groups, ...reading } = await preview(ctx, 'framework', input);
+      return { domains: groupsAsDomains(groups), ...reading };
+    },
   }),
   ...read('exportFramework', exporting('framework')),
 
   ...write('createQualityTemplate', {
-    allow: mayCreate,
+    async allow(ctx, input) {
+      mayCreate(ctx, input);
+      await demandAreasOf(ctx.db, input.kindergartenId, input.areaIds ?? []);
+    },
     run: (ctx, input) => insertForm<QualityTemplate>(ctx, input, templateContent(input)),
     creates: 'forms',
     again: createdBefore<QualityTemplate>('template'),
@@ -141,7 +150,8 @@ export const formHandlers = {
   ...write('updateQualityTemplate', {
     allow: mayEdit('template'),
     async run(ctx, input, stored) {
-      const { archived } = input;
+      const { archived, areaIds = [] } = input;
+      await demandAreasOf(ctx.db, stored.kindergartenId, areaIds);
       if (archived !== undefined && flag(archived) !== stored.archived) {
         await settleScheduleFor(ctx, stored, archived);
       }
@@ -151,9 +161,10 @@ export const formHandlers = {
   }),
   ...read('importQualityTemplate', {
     allow: mayImport,
-    run: async (ctx, input) => ({
-      dimensions: groupsAsDimensions(await preview(ctx, 'template', input)),
-    }),
+    async run(ctx, input) {
+      const { groups, ...reading } = await preview(ctx, 'template', input);
+      return { dimensions: groupsAsDimensions(groups), ...reading };
+    },
   }),
   ...read('exportQualityTemplate', exporting('template')),
 };

@@ -2,5 +2,6 @@ import { job } from '../files/jobs';
 
 export const readFormJob = job(
   'readForm',
-  async () => (await import('./import/read-form')).readForm
+  async () => (await import('./import/read-form')).readForm,
+  'short'
 );

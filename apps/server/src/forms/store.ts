@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { type Page, type ParsedInputOf, type VisitEvery, wrongState } from '@sprout/core';
 
 import { formAt, presentForm, selectVersions, type StoredForm } from './versions';
@@ -105,7 +107,9 @@ export async function reviseForm<Form extends StoredForm>(
   return presentForm({ ...stored, ...head, content: json });
 }
 
-/** The latest version of each form, in the order in which they were added. */
+const PAGE_CHARACTERS = 2_000_000;
+
+/** The latest version of each form, in the order in which they were added. Long forms make a page shorter. */
 export async function pageOfForms<Form extends StoredForm>(
   db: Db,
   kinds: FormRow['kind'][],
@@ -116,8 +120,11 @@ export async function pageOfForms<Form extends StoredForm>(
     .where('kindergartenId', '=', kindergartenId)
     .where('kind', 'in', kinds);
   if (archived !== undefined) query = query.where('archived', '=', flag(archived));
-  return mapPage(
-    await fetchPage(query, page, { by: ['forms.seq', 'forms.id'] }),
-    presentForm<Form>
-  );
+  const order = { by: ['forms.seq', 'forms.id'] };
+  const sizes = query.clearSelect().select(['id', 'seq', sql<number>`length(content)`.as('size')]);
+  let room = PAGE_CHARACTERS;
+  const { items } = await fetchPage(sizes, page, order);
+  const tooMany = items.findIndex(({ size }) => (room -= size) < 0);
+  const limit = tooMany === -1 ? page.limit : Math.max(1, tooMany);
+  return mapPage(await fetchPage(query, { ...page, limit }, order), presentForm<Form>);
 }

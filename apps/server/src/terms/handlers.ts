@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { type Term, wrongState } from '@sprout/core';
 
-import { ApiError, badField, type Term, termKey, wrongState } from '@sprout/core';
-
-import { insertTerm, nameTerm, termNamesOf } from './store';
+import { addTerm, checkDays, freeName } from './rules';
+import { nameTerm } from './store';
 import { demand, open, openLocked } from '../access';
-import { type Db, lock } from '../db/database';
 import { fetchPage, mapPage } from '../db/paging';
 import { read, write } from '../kernel/handler';
 
@@ -17,45 +15,10 @@ const present = ({ id, kindergartenId, name, startsOn, endsOn, assessmentsDueOn 
   assessmentsDueOn,
 });
 
-function checkDays(term: Term): void {
-  for (const field of ['endsOn', 'assessmentsDueOn'] as const) {
-    const day = term[field];
-    if (day !== null && day < term.startsOn)
-      throw badField(field, 'Must not be before the first day');
-  }
-}
-
-/** Frees a name for a term. Another term may once have had it, but must not have it now. */
-async function freeName(db: Db, { id, kindergartenId, name }: Term): Promise<void> {
-  await lock(db, `terms ${kindergartenId}`);
-  const alike = (await termNamesOf(db, kindergartenId)).filter(
-    ({ key }) => termKey(key) === termKey(name)
-  );
-  if (alike.length === 0) return;
-  if (alike.some(({ term }) => term.id !== id && termKey(term.name) === termKey(name))) {
-    const message = 'Another term has this name';
-    throw new ApiError('wrong_state', message, { fields: { name: message } });
-  }
-  await db
-    .deleteFrom('termNames')
-    .where('kindergartenId', '=', kindergartenId)
-    .where(
-      'nameKey',
-      'in',
-      alike.map(({ key }) => key)
-    )
-    .execute();
-}
-
 export const termHandlers = {
   ...write('createTerm', {
     allow: ({ caller }, { kindergartenId }) => demand(caller, 'term.manage', { kindergartenId }),
-    async run(ctx, { id = randomUUID(), endsOn = null, assessmentsDueOn = null, ...fields }) {
-      const term = { id, ...fields, endsOn, assessmentsDueOn };
-      checkDays(term);
-      await freeName(ctx.db, term);
-      return insertTerm(ctx, term);
-    },
+    run: addTerm,
     creates: 'terms',
     again: 'getTerm',
   }),

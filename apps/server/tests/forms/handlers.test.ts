@@ -256,6 +256,23 @@ describe('a template', () => {
   });
 });
 
+it('lists long forms in shorter pages, and all of them', async () => {
+  const { api, create, kindergartenId } = await withTemplate();
+  const items = Array.from({ length: 90 }, () => item('x'.repeat(10_000)));
+  for (let count = 0; count < 3; count++) await create([{ name: 'Long', items }]);
+  const first = await api.listQualityTemplates({ kindergartenId });
+  const rest = await api.listQualityTemplates({ kindergartenId, cursor: first.nextCursor });
+  expect([first.items.length, rest.items.length, rest.nextCursor]).toEqual([6, 1, null]);
+});
+
+it('takes only the kindergarten’s own areas for a checklist', async () => {
+  const { api, template, kindergartenId, classId } = await withTemplate();
+  const kitchen = await api.createArea({ kindergartenId, name: 'Kitchen' });
+  const update = areaIds => api.updateQualityTemplate({ id: template.id, areaIds });
+  expect(await update([kitchen.id])).toMatchObject({ version: 1, areaIds: [kitchen.id] });
+  expect(await statusOf(update([classId]))).toBe(404);
+});
+
 describe('files', () => {
   it('previews an export as what can be saved, and stores nothing', async () => {
     const { principal, kindergartenId } = await setUp();

@@ -5,7 +5,6 @@ import {
   ageBandField,
   byId,
   download,
-  fileField,
   idField,
   kindergartenPage,
   listOf,
@@ -22,6 +21,7 @@ import {
   versionField,
   wholeNumber,
 } from './fields';
+import { importInput, previewing, readingSchema } from './imports';
 import { about } from './operation';
 
 export const templateKindField = z.enum(['inspection', 'selfcheck']);
@@ -168,8 +168,6 @@ const updated = {
 const listed = kindergartenPage.extend({ archived: z.boolean().optional() });
 const versioned = byId.extend({ version: versionField.optional() });
 const exported = versioned.extend({ format: sheetFormatField });
-const imported = z.object({ file: fileField });
-const importLimit = { uploadBytes: LIMITS.importBytes, outdates: [] };
 
 const { get, patch, post } = about({ shows: ['forms'], outdates: ['forms'] });
 
@@ -201,9 +199,9 @@ export const formOperations = {
   importFramework: post(
     '/frameworks/import',
     'Read a CSV or XLSX file as a preview',
-    imported,
-    z.object({ domains: z.array(domainSchema) }),
-    importLimit
+    importInput,
+    readingSchema.extend({ domains: z.array(domainSchema) }),
+    previewing
   ),
   exportFramework: get(
     '/frameworks/:id/export',
@@ -239,9 +237,9 @@ export const formOperations = {
   importQualityTemplate: post(
     '/quality-templates/import',
     'Read a CSV or XLSX file as a preview',
-    imported,
-    z.object({ dimensions: z.array(dimensionSchema) }),
-    importLimit
+    importInput,
+    readingSchema.extend({ dimensions: z.array(dimensionSchema) }),
+    previewing
   ),
   exportQualityTemplate: get(
     '/quality-templates/:id/export',

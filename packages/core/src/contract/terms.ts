@@ -11,6 +11,7 @@ import {
   nothing,
   pageOf,
   str,
+  wasField,
 } from './fields';
 import { about } from './operation';
 
@@ -25,7 +26,7 @@ export const termSchema = z.object({
 });
 export type Term = z.infer<typeof termSchema>;
 
-const termFields = z.object({
+export const termFields = z.object({
   name: nameField,
   startsOn: dateField,
   endsOn: dateField.nullish(),
@@ -49,7 +50,7 @@ export const termOperations = {
   updateTerm: patch(
     '/terms/:id',
     'Rename or move a term',
-    termFields.partial().extend({ id: idField }),
+    termFields.partial().extend({ id: idField, ...wasField }),
     termSchema
   ),
   deleteTerm: remove('/terms/:id', 'Delete an unused term', byId, nothing),

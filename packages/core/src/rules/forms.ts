@@ -19,11 +19,36 @@ export const FORM_WORDS = {
   template: { form: 'checklist', group: 'dimension', item: 'item' },
 } as const;
 
-/** The header row of an export, and the one that an import is told to use. */
-export const FORM_COLUMNS: Record<FormKind, string[]> = {
-  framework: ['Domain', 'Indicator', 'Guidance'],
-  template: ['Dimension', 'Item', 'Max score', 'Guidance'],
-};
+/** What a column of each kind's file can hold, with its heading in an export. */
+export const FORM_COLUMNS = {
+  framework: {
+    group: 'Domain',
+    subgroup: 'Sub-domain',
+    text: 'Indicator',
+    guidance: 'Guidance',
+    level1: 'Level 1',
+    level2: 'Level 2',
+    level3: 'Level 3',
+    level4: 'Level 4',
+    level5: 'Level 5',
+    atHome: 'Try at home',
+    number: 'Numbering',
+  },
+  template: {
+    group: 'Dimension',
+    subgroup: 'Sub-dimension',
+    text: 'Item',
+    maxScore: 'Max score',
+    guidance: 'Guidance',
+    critical: 'Critical',
+    yesNo: 'Yes or No',
+    number: 'Numbering',
+  },
+} as const;
+
+export type FormColumn = keyof typeof FORM_COLUMNS.framework | keyof typeof FORM_COLUMNS.template;
+
+export const LEVEL_COLUMNS = ['level1', 'level2', 'level3', 'level4', 'level5'] as const;
 
 export const DEFAULT_LEVELS = [
   'Just beginning',

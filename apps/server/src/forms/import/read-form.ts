@@ -1,136 +1,134 @@
 import { randomUUID } from 'node:crypto';
 
-import type { z } from 'zod';
-
 import {
-  foldText,
   FORM_WORDS,
+  type FormColumn,
   type FormGroup,
   type FormItem,
   type FormKind,
   formRules,
+  type ImportProblem,
   LIMITS,
   nameKey,
+  type Reading,
 } from '@sprout/core';
 
-import { type Header, readHeader } from './columns';
-import { readText } from './read-text';
-import { isZip, readWorkbook } from './read-workbook';
-import { badLines, type Problem, type Row } from './table';
+import { isDash } from './cells';
+import { formSubject } from './columns';
+import { groupHeadings } from './group-rows';
+import { check, readItem } from './read-item';
+import { isTotal } from './totals';
+import { type ListFile, readList } from '../../files/tables/read-list';
+import { type Entry, NOTHING_READ, type Section, type Skip } from '../../files/tables/subject';
+import { badLines } from '../../files/tables/table';
 
-interface Entry {
-  line: number;
-  group: string;
-  text: string;
-  maxScore: string;
-  guidance: string;
-  /** Has cells past the header's last column. */
-  overruns: boolean;
+export type FormPreview = Reading & { groups: FormGroup[] };
+
+type FormEntry = Entry<FormColumn>;
+
+const ONLY_GROUP = 'General';
+
+/** A row that only names the group, or the middle level, of the rows under it. */
+function isHeading({ values }: FormEntry, next: FormEntry | undefined): boolean {
+  if (values.text || values.maxScore || !next) return false;
+  const continues = !next.values.group || next.values.group === values.group;
+  return (
+    Boolean(values.group || values.subgroup) &&
+    continues &&
+    Boolean(next.values.text || next.values.subgroup)
+  );
 }
 
-const TOTAL = /^((sub|grand)?-?total|sum|合计|总计|小计|总分):?$/;
-/** 10, 10.0, 10,00, 1E+01 or "10 points". Not 1,000, which may mean a thousand. */
-const NUMBER = /^(\+?\d+(?:[.,](?!000(?![\de]))\d+)?(?:e[+-]?\d+)?)\s?(?:pts?|points?|分)?$/;
-const SPREADSHEET_ERROR = /^#(REF!|N\/A|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+const hasOnlyNumber = ({ values: { number, ...others }, overruns }: FormEntry): boolean =>
+  Boolean(number) && !overruns && !Object.values(others).some(Boolean);
 
-/** The rows under the header, without its repeats from further pages and without totals. */
-function entriesUnder(header: Header, rows: Row[]): Entry[] {
-  const headerKey = nameKey(header.cells.join('|'));
-  return rows
-    .filter(row => row.line > header.line && nameKey(row.cells.join('|')) !== headerKey)
-    .map(({ line, cells }) => ({
-      line,
-      group: cells[header.group] ?? '',
-      text: cells[header.text] ?? '',
-      maxScore: cells[header.maxScore] ?? '',
-      guidance: cells[header.guidance] ?? '',
-      overruns: cells.slice(header.cells.length).some(Boolean),
-      total: cells.some(cell => TOTAL.test(nameKey(cell))),
-    }))
-    .filter(entry => entry.group || entry.text || entry.maxScore || entry.guidance)
-    .filter(entry => !entry.total || (entry.group && entry.text));
-}
+/** Gathers a form from its rows, in the order of the file. */
+class FormReader {
+  readonly groups = new Map<string, FormGroup>();
+  readonly items: FormItem[] = [];
+  readonly problems: ImportProblem[] = [];
+  /** The headings that a blank or merged cell continues. */
+  private above = { group: '', subgroup: '' };
+  /** The group's name whose faults have been reported. */
+  private checked: string | undefined;
 
-/** A row that only names the group of the rows under it. */
-const isHeading = (entry: Entry, next: Entry | undefined): boolean =>
-  Boolean(entry.group && !entry.text && !entry.maxScore && next?.text && !next.group);
+  constructor(
+    private readonly kind: FormKind,
+    private readonly usualMax: number | undefined,
+    private readonly skip: Skip
+  ) {}
 
-/** What is wrong with a cell, if anything. `value` is what its text was read as. */
-function check(label: string, rule: z.ZodType, shown: string, value: unknown = shown): string[] {
-  if (SPREADSHEET_ERROR.test(shown)) return [`The ${label} shows the error ${shown}`];
-  const issue = rule.safeParse(value).error?.issues[0];
-  if (!issue) return [];
-  if (shown === '') return [`The ${label} is missing`];
-  const excerpt = shown.slice(0, 100).replace(/^(.{30}).+/su, '$1…');
-  return [`The ${label} “${excerpt}” cannot be used. ${issue.message}`];
-}
-
-function itemProblems(entry: Entry, kind: FormKind, item: FormItem): string[] {
-  if (entry.overruns) {
-    return ['There are more cells than columns. Put text that holds a comma in quotation marks'];
+  /** `label` names the group of a list that has no column for it. */
+  read(entries: FormEntry[], label: string): void {
+    const headings = groupHeadings(entries);
+    this.above = { group: entries[0]?.values.group === undefined ? label : '', subgroup: '' };
+    entries.forEach((entry, at) => {
+      const total = this.isTotal(entry);
+      if (total && (entry.leftOut || this.skip(entry, 'It is a total'))) return;
+      // A merged cell's text is in its first row, which may be the one that is left out.
+      if (entry.leftOut && !entry.hidden && !entry.values.text) return;
+      this.follow(headings.get(entry) ?? entry.values.group, entry.values.subgroup);
+      if (entry.leftOut || headings.has(entry) || isHeading(entry, entries[at + 1])) return;
+      if (!(hasOnlyNumber(entry) && this.skip(entry, NOTHING_READ))) this.add(entry);
+    });
   }
-  return [
-    ...check(FORM_WORDS[kind].item, formRules.text, entry.text),
-    ...(kind === 'template'
-      ? check('maximum score', formRules.maxScore, entry.maxScore, item.maxScore)
-      : []),
-    ...check('guidance', formRules.guidance, entry.guidance),
-  ];
+
+  private isTotal(entry: FormEntry): boolean {
+    const { group } = this.above;
+    return isTotal(entry, group, [this.items, this.groups.get(nameKey(group))?.items ?? []]);
+  }
+
+  private follow(group = '', subgroup = ''): void {
+    if (group && nameKey(group) !== nameKey(this.above.group)) this.above = { group, subgroup: '' };
+    if (subgroup) this.above.subgroup = isDash(subgroup) ? '' : subgroup;
+  }
+
+  private add(entry: FormEntry): void {
+    const words = FORM_WORDS[this.kind];
+    const { group: name, subgroup } = this.above;
+    const { item, problems } = readItem(this.kind, entry, subgroup, this.usualMax);
+    if (name !== this.checked || name === '')
+      problems.unshift(...check(words.group, formRules.name, name));
+    this.checked = name;
+
+    const known = this.groups.get(nameKey(name));
+    if (!known && this.groups.size === LIMITS.formGroups) {
+      problems.push(`A ${words.form} may have at most ${LIMITS.formGroups} ${words.group}s`);
+    }
+    if (this.items.push(item) === LIMITS.formItems + 1) {
+      problems.push(`A ${words.form} may have at most ${LIMITS.formItems} ${words.item}s`);
+    }
+    if (known) known.items.push(item);
+    else this.groups.set(nameKey(name), { id: randomUUID(), name, items: [item] });
+    const { sheet, line, key } = entry;
+    this.problems.push(...problems.map(message => ({ sheet, line, key, message })));
+  }
 }
 
-const itemOf = ({ text, guidance, maxScore }: Entry, kind: FormKind): FormItem => ({
-  id: randomUUID(),
-  text,
-  ...(guidance && { guidance }),
-  ...(kind === 'template' && {
-    maxScore: Number(NUMBER.exec(foldText(maxScore))?.[1]?.replace(',', '.')),
-  }),
-});
+/** Has a column for the maximum with something in it, or is answered Yes or No. */
+const statesMaximum = ({ entries }: Section<FormColumn>): boolean =>
+  entries.length === 0 ||
+  entries.some(({ values }) => values.maxScore || values.yesNo !== undefined);
 
 /** The groups and items in a CSV or XLSX file, or a refusal that names every bad line. */
-export async function readForm({
-  kind,
-  bytes,
-}: {
-  kind: FormKind;
-  bytes: Uint8Array;
-}): Promise<FormGroup[]> {
-  const rows = isZip(bytes) ? await readWorkbook(bytes) : readText(bytes);
-  const header = readHeader(rows, kind);
-  const entries = entriesUnder(header, rows);
-  const words = FORM_WORDS[kind];
-  const groups = new Map<string, FormGroup>();
-  const problems: Problem[] = [];
-  let group: FormGroup | undefined;
-  let count = 0;
-
-  entries.forEach((entry, index) => {
-    const report = (messages: string[]): void => {
-      problems.push(...messages.map(message => ({ line: entry.line, message })));
-    };
-    // A blank or merged cell continues the group above it.
-    if (entry.group || !group) report(check(words.group, formRules.name, entry.group));
-    if (entry.group) {
-      const key = nameKey(entry.group);
-      if (!groups.has(key) && groups.size === LIMITS.formGroups) {
-        report([`A ${words.form} may have at most ${LIMITS.formGroups} ${words.group}s`]);
-      }
-      group = groups.get(key) ?? { id: randomUUID(), name: entry.group, items: [] };
-      groups.set(key, group);
+export const readForm = ({ kind, ...file }: ListFile & { kind: FormKind }): Promise<FormPreview> =>
+  readList(file, formSubject(kind), (sections, skip) => {
+    const usualMax = file.choices?.maxScore;
+    const unscored =
+      kind === 'template' && !usualMax && sections.find(section => !statesMaximum(section));
+    if (unscored) {
+      const message =
+        'No maximum score is given. Choose one for all, or add a column named “Max score”';
+      throw badLines([{ line: unscored.headerLine || 1, message }], 'maxScore');
     }
-    if (isHeading(entry, entries[index + 1])) return;
 
-    const item = itemOf(entry, kind);
-    report(itemProblems(entry, kind, item));
-    group?.items.push(item);
-    if (++count === LIMITS.formItems + 1) {
-      report([`A ${words.form} may have at most ${LIMITS.formItems} ${words.item}s`]);
+    const reader = new FormReader(kind, usualMax, skip);
+    for (const { entries, label } of sections)
+      reader.read(entries, (sections.length > 1 && label) || ONLY_GROUP);
+    if (reader.problems.length > 0) throw badLines(reader.problems);
+    if (reader.items.length === 0) {
+      const message = `There are no ${FORM_WORDS[kind].item}s under the header`;
+      throw badLines([{ line: sections[0]?.headerLine || 1, message }]);
     }
+    return { groups: [...reader.groups.values()] };
   });
-
-  if (count === 0) {
-    problems.push({ line: header.line, message: `There are no ${words.item}s under the header` });
-  }
-  if (problems.length > 0) throw badLines(problems);
-  return [...groups.values()];
-}

@@ -88,11 +88,11 @@ Play,"The ""café"" corner",1,
     ['a quotation mark left open', 'Domain,Indicator\nA,x\nA,"Runs\nA,y', 3, 'quotation mark'],
     ['one closed by a later row', 'Domain,Indicator\nA,"Runs\nA,"Hops"\nA,z', 2, 'quotation mark'],
     ['a domain with no indicator', 'Domain,Indicator\nA,\nB,x', 2, 'indicator is missing'],
-    ['a doubled column', 'Domain,Item,Item\nA,1,x', 1, 'Two columns'],
+    ['a doubled column', 'Domain,Item,Item\nA,x,y', 1, 'which column'],
     ['an overlong name, once', `Domain,Item\n${'g'.repeat(201)},x\n,y`, 2, 'At most 200'],
-    ['no header', 'A,x\nA,y', 1, 'Domain, Indicator'],
+    ['no header', 'A,x\nA,y', 1, 'which column'],
     ['only a header', 'Title\nDomain,Indicator\n', 2, 'no indicators'],
-    ['an empty file', '', 1, 'No header'],
+    ['an empty file', '', 1, 'empty'],
   ])('refuses %s', async (_, file, line, words) => {
     const error = await refusalOf(file, 'framework');
     expect(error.details.lines).toEqual([line]);

@@ -65,7 +65,7 @@ describe('importing a workbook', () => {
 
   it('names a cell in error by its row', async () => {
     const file = await withRawRows(
-      '<row r="7"><c r="A7" t="e"><v>#REF!</v></c><c r="B7"><v>1</v></c><c r="C7"><v>5</v></c></row>'
+      '<row r="7"><c r="A7" t="e"><v>#REF!</v></c><c r="B7" t="str"><v>Exits</v></c><c r="C7"><v>5</v></c></row>'
     );
     expect((await refusalOf(file)).message).toBe('Line 7: The dimension shows the error #REF!.');
   });

@@ -1,8 +1,8 @@
 import { readForm } from '../../../src/forms/import/read-form';
 
 /** What a file gives, as one `[group, text, maxScore, guidance]` per item. */
-export async function rowsOf(file, kind = 'template') {
-  const groups = await readForm({ kind, bytes: Buffer.from(file) });
+export async function rowsOf(file, kind = 'template', choices) {
+  const { groups } = await readForm({ kind, choices, bytes: Buffer.from(file) });
   return groups.flatMap(group =>
     group.items.map(item => [group.name, item.text, item.maxScore, item.guidance])
   );

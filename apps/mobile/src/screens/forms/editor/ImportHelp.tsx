@@ -1,11 +1,16 @@
 import { View } from 'react-native';
 
 import { RowGroup, Text } from '@/components/ui';
-import { FORM_COLUMNS, FORM_WORDS, type FormKind } from '@sprout/core';
+import { FORM_WORDS, type FormKind } from '@sprout/core';
 
 interface ImportHelpProps {
   kind: FormKind;
 }
+
+const HEADINGS: Record<FormKind, string[]> = {
+  framework: ['Domain', 'Indicator', 'Guidance'],
+  template: ['Dimension', 'Item', 'Max score', 'Guidance'],
+};
 
 const EXAMPLES: Record<FormKind, string[]> = {
   framework: ['Health', 'Hops on one foot', 'Watch outdoors'],
@@ -19,7 +24,7 @@ export const ImportHelp = ({ kind }: ImportHelpProps) => (
       Guidance is optional. You see a preview before anything changes.
     </Text>
     <RowGroup>
-      {FORM_COLUMNS[kind].map((header, column) => (
+      {HEADINGS[kind].map((header, column) => (
         <View key={header} className="flex-row justify-between gap-3 py-2.5">
           <Text variant="strong">{header}</Text>
           <Text color="muted" className="shrink text-right">

@@ -1,6 +1,6 @@
-import type { ApiError } from '@sprout/core';
+import { type ApiError, LIMITS } from '@sprout/core';
 
-import { badFile, MOST_COLUMNS, MOST_ROWS } from './table';
+import { badFile, MOST_COLUMNS, MOST_ROWS, type Row } from './table';
 
 /** The reader fills in every empty cell up to a sheet's last row and column. */
 const MOST_CELLS = MOST_ROWS * MOST_COLUMNS * 4;
@@ -58,4 +58,12 @@ export function assertModest(sheets: string[]): void {
     area += rows * columns;
   }
   if (area > MOST_CELLS) throw tooBig(`${MOST_ROWS} rows and ${MOST_COLUMNS} columns`);
+}
+
+/** For the rows of all the sheets that are read. */
+export function assertShortEnough(rows: Row[]): void {
+  if (rows.length > MOST_ROWS) throw tooBig(`${MOST_ROWS} rows`);
+  // A workbook stores a repeated text once, so its size does not bound what its cells hold.
+  const length = rows.flatMap(row => row.cells).reduce((sum, cell) => sum + cell.length, 0);
+  if (length > LIMITS.importBytes) throw tooBig(`${LIMITS.importBytes} characters`);
 }

@@ -3,9 +3,9 @@ import readExcelFile from 'read-excel-file/node';
 
 import { ApiError, LIMITS } from '@sprout/core';
 
-import { findHeader } from './columns';
+import { hiddenIn } from './hidden';
 import { showingValues } from './shown-values';
-import { badFile, MOST_ROWS, type Row } from './table';
+import { badFile, type Grid, MOST_COLUMNS } from './table';
 import { assertModest, assertQuickToParse, tooBig } from './workbook-limits';
 
 /** Deflate packs at most about 1,000 to 1, so one slice unpacks to 4 MB at worst. */
@@ -43,39 +43,44 @@ function unpack(bytes: Uint8Array): Map<string, string> {
   return parts;
 }
 
-async function readSheets(bytes: Uint8Array): Promise<Row[][]> {
+function textOf(value: unknown): string {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  return typeof value === 'boolean' ? String(value).toUpperCase() : String(value ?? '');
+}
+
+async function readGrids(bytes: Uint8Array, exactDates: boolean): Promise<Grid[]> {
   const parts = unpack(bytes);
   assertQuickToParse(parts.values());
-  const show = showingValues(parts.get('xl/workbook.xml') ?? '', parts.get('xl/styles.xml') ?? '');
+  const show = showingValues(
+    parts.get('xl/workbook.xml') ?? '',
+    parts.get('xl/styles.xml') ?? '',
+    exactDates
+  );
+  const hidden = hiddenIn(parts);
   const sheetParts = [...parts].filter(([, xml]) => xml.includes('sheetData'));
   assertModest(sheetParts.map(([, xml]) => xml));
   for (const [path, xml] of sheetParts) parts.set(path, show(xml));
 
   const files = Object.fromEntries([...parts].map(([path, xml]) => [path, Buffer.from(xml)]));
   const sheets = await readExcelFile(Buffer.from(zipSync(files, { level: 0 })));
-  return sheets.map(({ data }) =>
-    data.flatMap((values, index) => {
+  return sheets.map(({ sheet: name, data = [] }, at) => ({
+    name,
+    hidden: hidden[at]?.sheet ?? false,
+    rows: data.flatMap((values, index) => {
       if (values.every(value => value === null)) return [];
-      const cells = values.map(value =>
-        typeof value === 'boolean' ? String(value).toUpperCase() : String(value ?? '')
-      );
-      return [{ line: index + 1, cells }];
-    })
-  );
+      const [line, cells] = [index + 1, values.slice(0, MOST_COLUMNS).map(textOf)];
+      return cells.some(Boolean)
+        ? [{ line, cells, hidden: hidden[at]?.lines.has(line) ?? false }]
+        : [];
+    }),
+  }));
 }
 
-/** The rows of the first sheet that has a header. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Row[]> {
-  const sheets = await readSheets(bytes).catch((error: unknown) => {
+/** Every sheet, with its cells as Excel shows them. With `exactDates`, a date is YYYY-MM-DD. */
+export const readWorkbook = (bytes: Uint8Array, exactDates: boolean): Promise<Grid[]> =>
+  readGrids(bytes, exactDates).catch((error: unknown) => {
     if (error instanceof ApiError) throw error;
     throw badFile(
       'This file is damaged, or is not an XLSX workbook. Save it again as .xlsx or CSV.'
     );
   });
-  const rows = sheets.find(findHeader) ?? sheets[0] ?? [];
-  if (rows.length > MOST_ROWS) throw tooBig(`${MOST_ROWS} rows`);
-  // A workbook stores a repeated text once, so its size does not bound what its cells hold.
-  const length = rows.flatMap(row => row.cells).reduce((sum, cell) => sum + cell.length, 0);
-  if (length > LIMITS.importBytes) throw tooBig(`${LIMITS.importBytes} characters`);
-  return rows;
-}

@@ -3,9 +3,12 @@ import ssf from 'ssf';
 const ENTITIES: Record<string, string> = { amp: '&', apos: "'", gt: '>', lt: '<', quot: '"' };
 const CELL_WITH_VALUE = /<c( [^<>]*)>(?:<f\b[^<>]*>(?:[^<]*<\/f>)?)?<v>([^<]+)<\/v>/g;
 
-const attribute = (tag: string, name: string): string | undefined =>
+/** The built-in formats of dates, with those that only East Asian editions have. */
+const BUILT_IN_DATE = /^(1[4-7]|22|2[7-9]|3[01]|36|5[0-478])$/;
+
+export const attribute = (tag: string, name: string): string | undefined =>
   tag
-    .match(` ${name}="([^"]*)"`)?.[1]
+    .match(`\\s${name}=(["'])(.*?)\\1`)?.[2]
     ?.replace(/&(\w+);/g, (entity, word: string) => ENTITIES[word] ?? entity);
 
 /** Each cell style's number format: a built-in one's id, or the workbook's own code. */
@@ -22,12 +25,21 @@ function numberFormats(styles: string): (number | string)[] {
   });
 }
 
+const isDateFormat = (format: number | string): boolean =>
+  typeof format === 'number' ? BUILT_IN_DATE.test(String(format)) : ssf.is_date(format);
+
 /**
  * The workbook reader gives a number without its format, and an error such as #REF! as an empty
  * cell. This rewrites both kinds of cell, in a sheet's XML, as the text that Excel shows.
  */
-export function showingValues(workbook: string, styles: string): (sheet: string) => string {
-  const formats = numberFormats(styles);
+export function showingValues(
+  workbook: string,
+  styles: string,
+  exactDates: boolean
+): (sheet: string) => string {
+  const formats = numberFormats(styles).map(format =>
+    exactDates && isDateFormat(format) ? 'yyyy-mm-dd' : format
+  );
   const options = { date1904: /date1904="(1|true)"/.test(workbook), dateNF: 'yyyy-mm-dd' };
   const show = (value: string, style = '0'): string => {
     try {

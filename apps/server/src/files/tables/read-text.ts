@@ -1,10 +1,17 @@
 import { CsvError, parse } from 'csv-parse/sync';
 
-import { HEADER_SEARCH_ROWS, isHeader } from './columns';
-import { badFile, badLines, MOST_COLUMNS, MOST_ROWS, type Row } from './table';
-import { unguardFormula } from '../../files/formula-guard';
+import {
+  badFile,
+  badLines,
+  type Grid,
+  HEADER_SEARCH_ROWS,
+  MOST_COLUMNS,
+  MOST_ROWS,
+  type Row,
+} from './table';
+import { unguardFormula } from '../formula-guard';
 
-const SEPARATORS = [',', ';', '\t'];
+const SEPARATORS = ['\t', ';', ','];
 const UTF16_BY_MARK: Record<string, string> = { fffe: 'utf-16le', feff: 'utf-16be' };
 
 const hasContent = (line: string): boolean => /[^\s,;]/.test(line);
@@ -46,6 +53,7 @@ function splitRows(source: string[], delimiter: string): Row[] {
         if (lines > line) assertClosed(source.slice(line - 1, lines), delimiter);
         rows.push({
           line,
+          hidden: false,
           cells: cells.slice(0, MOST_COLUMNS).map(cell => unguardFormula(cell).trim()),
         });
         line = lines + 1;
@@ -59,16 +67,27 @@ function splitRows(source: string[], delimiter: string): Row[] {
   return rows.filter(row => row.cells.some(Boolean));
 }
 
-/** The rows of a text file, split by whichever separator shows a header. */
-export function readText(bytes: Uint8Array): Row[] {
+/** The separator that shows the most known headings, or else the one that is in the most lines. */
+function separatorOf(lines: string[], knownIn: (cells: string[]) => number): string {
+  const top = lines.filter(hasContent).slice(0, HEADER_SEARCH_ROWS);
+  const unquoted = top.map(line => line.replace(/"[^"]*"/g, ''));
+  const [best] = SEPARATORS.map(separator => ({
+    separator,
+    known: Math.max(1, ...top.map(line => knownIn(line.split(separator, MOST_COLUMNS)))),
+    found: unquoted.filter(line => line.includes(separator)).length,
+  }))
+    .filter(({ known, found }) => known > 1 || found > top.length / 2)
+    .sort((a, b) => b.known - a.known || b.found - a.found);
+  return best?.separator ?? ',';
+}
+
+/** `knownIn` counts the headings that a row's cells would be known as. */
+export function readText(bytes: Uint8Array, knownIn: (cells: string[]) => number): Grid {
   const lines = decode(bytes).split(/\r\n|\r|\n/);
   // Spreadsheets save thousands of rows of bare separators after the last real one.
   lines.length = lines.findLastIndex(hasContent) + 1;
   if (lines.length > MOST_ROWS) throw badFile(`A file may have at most ${MOST_ROWS} lines.`);
-
-  const top = lines.filter(hasContent).slice(0, HEADER_SEARCH_ROWS);
-  const delimiter = SEPARATORS.find(separator =>
-    top.some(line => isHeader(line.split(separator, MOST_COLUMNS)))
-  );
-  return splitRows(lines, delimiter ?? ',');
+  // Excel's hint at the separator is no content.
+  if (/^"?sep=."?$/i.test(lines[0] ?? '')) lines[0] = '';
+  return { name: null, hidden: false, rows: splitRows(lines, separatorOf(lines, knownIn)) };
 }
