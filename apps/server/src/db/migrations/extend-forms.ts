@@ -1,6 +1,7 @@
 import type { Db } from '../database';
+import { createTable, integer, partOf, text } from './define';
 
-/** A template's areas and rhythm of visits, and the day by which a term's assessments are due. */
+/** A template's areas and rhythm of visits, a term's day for assessments, and each moving up. */
 export async function extendForms(db: Db): Promise<void> {
   await db.schema
     .alterTable('forms')
@@ -8,4 +9,17 @@ export async function extendForms(db: Db): Promise<void> {
     .execute();
   await db.schema.alterTable('forms').addColumn('visitEvery', 'text').execute();
   await db.schema.alterTable('terms').addColumn('assessmentsDueOn', 'text').execute();
+  await createTable(
+    db,
+    'rollovers',
+    {
+      kindergartenId: partOf('kindergartens'),
+      id: text,
+      doneOn: text,
+      moved: integer,
+      left: integer,
+      stayed: integer,
+    },
+    { primary: ['kindergartenId', 'id'] }
+  );
 }

@@ -1,4 +1,10 @@
-import type { Framework, QualityTemplate, TemplateKind, VisitEvery } from '@sprout/core';
+import type {
+  Framework,
+  QualityTemplate,
+  RolloverCounts,
+  TemplateKind,
+  VisitEvery,
+} from '@sprout/core';
 
 import type { Flag } from '../database';
 import type { Json } from './common';
@@ -41,6 +47,8 @@ export interface FormTables {
   };
   /** Every name that a term has had. */
   termNames: { kindergartenId: string; nameKey: string; termId: string };
+  /** Each moving up that was carried out, with what it answered. */
+  rollovers: RolloverCounts & { kindergartenId: string; id: string; doneOn: string };
 }
 
-export const FORM_TABLES = ['forms', 'formVersions', 'terms', 'termNames'] as const;
+export const FORM_TABLES = ['forms', 'formVersions', 'terms', 'termNames', 'rollovers'] as const;

@@ -1,0 +1,4 @@
+import { rolloverHandlers } from './rollover';
+import { rosterFileHandlers } from './roster-files';
+
+export const schoolYearHandlers = { ...rosterFileHandlers, ...rolloverHandlers };
