@@ -13,6 +13,7 @@ import { qualityOperations } from './contract/quality';
 import { reportOperations } from './contract/reports';
 import { resourceOperations } from './contract/resources';
 import { rosterOperations } from './contract/roster';
+import { schoolYearOperations } from './contract/school-year';
 import { serverOperations } from './contract/server';
 import { signInOperations } from './contract/sign-in';
 import { summaryOperations } from './contract/summaries';
@@ -30,6 +31,7 @@ export const operations = {
   ...uploadOperations,
   ...formOperations,
   ...termOperations,
+  ...schoolYearOperations,
   ...assessmentOperations,
   ...reportOperations,
   ...summaryOperations,

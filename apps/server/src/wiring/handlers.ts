@@ -14,6 +14,7 @@ import { qualityHandlers } from '../quality/handlers';
 import { monitoringHandlers } from '../quality/monitoring-handlers';
 import { resourceHandlers } from '../resources/handlers';
 import { rosterHandlers } from '../roster/handlers';
+import { schoolYearHandlers } from '../school-year/handlers';
 import { termHandlers } from '../terms/handlers';
 import { uploadHandlers } from '../uploads/handlers';
 
@@ -28,6 +29,7 @@ export const handlers: Handlers = {
   ...uploadHandlers,
   ...formHandlers,
   ...termHandlers,
+  ...schoolYearHandlers,
   ...assessmentHandlers,
   ...qualityHandlers,
   ...monitoringHandlers,

@@ -7,6 +7,7 @@ import * as actionExports from '../quality/actions/jobs';
 import * as qualityExports from '../quality/export/jobs';
 import * as qualityPdfs from '../quality/pdf/jobs';
 import * as resources from '../resources/jobs';
+import * as schoolYear from '../school-year/jobs';
 
 /** Every job that a worker thread can be asked for. */
 export const JOBS = [
@@ -18,4 +19,5 @@ export const JOBS = [
   qualityExports,
   qualityPdfs,
   resources,
+  schoolYear,
 ].flatMap(feature => Object.values<Job<never, unknown>>(feature));

@@ -21,8 +21,8 @@ function* withEachIdReplaced(input, replacement: (index: number) => string) {
   const json = JSON.stringify(input);
   for (const [index, match] of [...json.matchAll(ID)].entries()) {
     const before = json.slice(0, match.index);
-    // A term's name is free text, though these tests make it from an id.
-    if (!/"(term|name)":"$/.test(before))
+    // A term's name is free text, though these tests make it from an id. A rollover's id is the caller's to make.
+    if (!/"(term|name|rolloverId)":"$/.test(before))
       yield JSON.parse(before + replacement(index) + json.slice(match.index + match[0].length));
   }
 }
