@@ -8,6 +8,7 @@ import { lockAsManager } from './managing';
 import { addToClasses, enrol, readMembership } from './memberships';
 import { withPresentGrants } from './sessions';
 import { demand, locate, open, openIn } from '../access';
+import { demandOwnPassword } from './reset-codes';
 import { lookUp } from '../db/look-up';
 import { fetchPage, mapPage, newestFirst } from '../db/paging';
 import { audit } from '../kernel/audit';
@@ -127,6 +128,7 @@ export const inviteHandlers = {
       // Revoking does not wait for the roster, so the invite may have gone since it was read.
       if (!invite || !used) return inviteInvalid();
 
+      await demandOwnPassword(ctx, invite.kindergartenId);
       const membershipId = await enrol(ctx, invite.kindergartenId, invite.role);
       const child =
         invite.childId === null ? undefined : await locate(db, 'children', invite.childId);

@@ -5,6 +5,7 @@ import { ApiError, dateIn, type Kindergarten } from '@sprout/core';
 import { enrol } from './memberships';
 import { withPresentGrants } from './sessions';
 import { open, openLocked } from '../access';
+import { demandOwnPassword } from './reset-codes';
 import { flag } from '../db/database';
 import type { Tables } from '../db/tables';
 import { fromJson, toJson } from '../db/tables/common';
@@ -42,6 +43,7 @@ export const kindergartenHandlers = {
         );
     },
     async run(ctx, { id = randomUUID(), name, timeZone }) {
+      await demandOwnPassword(ctx);
       const row = {
         id,
         name,

@@ -1,5 +1,6 @@
 import { extentOf, type Membership } from '@sprout/core';
 
+import { refuseDeletedAccount } from './erasure';
 import { barCodes } from './invite-store';
 import { endMembership } from './leaving';
 import { lockAsManager } from './managing';
@@ -126,8 +127,10 @@ export const memberHandlers = {
     async run(ctx, { id, status, classIds }, member) {
       const { db } = ctx;
       if (status === 'removed' && member.status === 'active') await endMembership(ctx, member);
-      if (status === 'active')
+      if (status === 'active') {
+        await refuseDeletedAccount(db, member.userId);
         await db.updateTable('memberships').set({ status }).where('id', '=', id).execute();
+      }
       if (classIds) await setClasses(ctx, member, classIds);
       if (status ?? classIds)
         await audit(

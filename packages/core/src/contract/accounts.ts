@@ -9,7 +9,6 @@ import {
   listOf,
   nameField,
   newIdField,
-  nothing,
   pageFields,
   pageOf,
   roleField,
@@ -21,7 +20,6 @@ import {
 import { about } from './operation';
 import { termSchema } from './terms';
 import { isTimeZone } from '../rules/calendar';
-import { loginKey } from '../rules/login';
 
 export const userSchema = z.object({
   id: str,
@@ -62,19 +60,12 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-const sessionSchema = z.object({ token: str, user: userSchema });
 const meSchema = z.object({
   user: userSchema,
   memberships: z.array(membershipSchema),
   /** Of the kindergartens that the caller is a principal of, oldest first. */
   terms: z.array(termSchema).default([]),
 });
-
-const givenPassword = textUpTo(LIMITS.passwordMax).min(1, 'Required');
-export const passwordField = textUpTo(LIMITS.passwordMax).min(
-  LIMITS.passwordMin,
-  `At least ${LIMITS.passwordMin} characters`
-);
 
 const timeZoneField = textUpTo(LIMITS.name).refine(
   isTimeZone,
@@ -94,34 +85,6 @@ const { get, patch, post } = about({
 });
 
 export const accountOperations = {
-  register: post(
-    '/auth/register',
-    'Create an account and sign in',
-    z.object({
-      displayName: nameField,
-      phoneOrEmail: nameField.refine(
-        value => loginKey(value) !== null,
-        'Enter a phone number or an e-mail address'
-      ),
-      password: passwordField,
-    }),
-    sessionSchema,
-    { public: true }
-  ),
-  login: post(
-    '/auth/login',
-    'Sign in',
-    z.object({ phoneOrEmail: nameField, password: givenPassword }),
-    sessionSchema,
-    { public: true }
-  ),
-  logout: post('/auth/logout', 'End this token', z.object({}), nothing),
-  changePassword: post(
-    '/auth/password',
-    'Change the password and end every other token',
-    z.object({ currentPassword: givenPassword, newPassword: passwordField }),
-    nothing
-  ),
   getMe: get('/me', 'The caller and their active memberships', z.object({}), meSchema),
   updateMe: patch(
     '/me',
