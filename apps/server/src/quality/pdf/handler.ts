@@ -21,9 +21,9 @@ export const pdfHandlers = read('getQualityRecordPdf', {
       ...result.record.scores.flatMap(score => score.photoUrls ?? []),
       ...result.actionItems.flatMap(item => item.photoUrls),
     ]);
-    const photos = new Map<string, Uint8Array>();
-    for (const url of [...urls].slice(0, MOST_PHOTOS))
-      photos.set(url, await files.get(uploadIdOf(url)));
+    const photos = new Map(
+      [...urls].slice(0, MOST_PHOTOS).map(url => [url, files.source(uploadIdOf(url))])
+    );
     return jobs.run(qualityPdfJob, {
       ...result,
       kindergartenName: kindergarten.name,

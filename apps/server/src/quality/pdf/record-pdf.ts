@@ -13,6 +13,7 @@ import {
 } from '@sprout/core';
 
 import { drawEvidence, drawItems } from './items';
+import type { FileSource } from '../../files/file-store';
 import {
   drawBars,
   drawFacts,
@@ -28,7 +29,7 @@ export interface QualityPdfInput extends QualityResult {
   kindergartenName: string;
   printedOn: string;
   /** By address. One that is missing is counted, not drawn. */
-  photos: Map<string, Uint8Array>;
+  photos: Map<string, FileSource>;
 }
 
 type Compared = QualityResult['previous'];
