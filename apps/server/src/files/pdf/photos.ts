@@ -20,25 +20,37 @@ async function shrink(photo: FileSource, width: number, height: number): Promise
     .catch(() => null);
 }
 
-/** Stored photos in rows, each whole and at its own proportions. A lost one is marked as missing. */
+/** A stored photo in a box, whole and at its own proportions. A lost one is marked as missing. */
+export async function drawPhoto(
+  pdf: PdfWriter,
+  source: FileSource,
+  { x, y, width, height }: { x: number; y: number; width: number; height: number }
+): Promise<void> {
+  const photo = await shrink(source, width, height);
+  pdf.doc.save().roundedRect(x, y, width, height, 6).clip();
+  pdf.doc.rect(x, y, width, height).fill(ink.panel);
+  if (photo)
+    pdf.doc.image(photo, x, y, { fit: [width, height], align: 'center', valign: 'center' });
+  else {
+    const middle = { x, y: y + height / 2 - 6, width };
+    pdf.textAt('Photo missing', middle, { ...textStyles.small, align: 'center' });
+  }
+  pdf.doc.restore();
+}
+
+/** Stored photos in rows. */
 export async function drawPhotos(pdf: PdfWriter, photos: FileSource[], perRow = 4): Promise<void> {
   const width = (page.width - GAP * (perRow - 1)) / perRow;
   const height = width * 0.75;
   for (const row of inBatches(photos, perRow)) {
     pdf.keep(height);
-    for (const [index, source] of row.entries()) {
-      const photo = await shrink(source, width, height);
-      const x = page.left + index * (width + GAP);
-      pdf.doc.save().roundedRect(x, pdf.y, width, height, 6).clip();
-      pdf.doc.rect(x, pdf.y, width, height).fill(ink.panel);
-      if (photo)
-        pdf.doc.image(photo, x, pdf.y, { fit: [width, height], align: 'center', valign: 'center' });
-      else {
-        const middle = { x, y: pdf.y + height / 2 - 6, width };
-        pdf.textAt('Photo missing', middle, { ...textStyles.small, align: 'center' });
-      }
-      pdf.doc.restore();
-    }
+    for (const [index, source] of row.entries())
+      await drawPhoto(pdf, source, {
+        x: page.left + index * (width + GAP),
+        y: pdf.y,
+        width,
+        height,
+      });
     pdf.space(height + GAP);
   }
 }
