@@ -1,12 +1,15 @@
 import { LineBreaker } from 'linebreak';
 
-import { type FontName, fontRuns, letters, loadFont } from './fonts';
+import { type FamilyName, loadFont } from './fonts';
 import { ink, type TextStyle } from './look';
+import { isRightToLeft, letters, runsOf } from './runs';
 
 export interface Line {
   text: string;
   style: TextStyle;
   height: number;
+  /** Its paragraph is read from the right. */
+  rightToLeft: boolean;
 }
 
 export interface Box {
@@ -36,7 +39,7 @@ function* unbreakablePieces(paragraph: string): Generator<string> {
 
 /** Measures, wraps and draws text across several fonts, which pdfkit cannot do by itself. */
 export class Typesetter {
-  private readonly registered = new Set<FontName>();
+  private readonly registered = new Set<string>();
   private readonly unitWidths = new Map<string, number>();
 
   constructor(private readonly doc: PDFKit.PDFDocument) {}
@@ -46,8 +49,8 @@ export class Typesetter {
     const key = `${Number(bold)}${text}`;
     let width = this.unitWidths.get(key);
     if (width === undefined) {
-      width = fontRuns(text, bold).reduce(
-        (sum, run) => sum + this.select(run.font, 1).widthOfString(run.text),
+      width = runsOf(text, bold).reduce(
+        (sum, run) => sum + this.select(run.family, bold, 1).widthOfString(run.text),
         0
       );
       this.unitWidths.set(key, width);
@@ -57,29 +60,38 @@ export class Typesetter {
 
   /** Breaks text into lines no wider than `width`. Past `maxLines` it ends in an ellipsis. */
   wrap(text: string, width: number, style: TextStyle, maxLines = Infinity): Line[] {
-    const texts = text
+    const lines = text
       .normalize('NFC')
       .replaceAll('\t', ' ')
       .split(/\r\n|[\n\v\f\r\x85\u2028\u2029]/)
-      .flatMap(paragraph => this.wrapParagraph(paragraph, width, style));
-    if (texts.length > maxLines) {
-      const kept = letters(texts[maxLines - 1] ?? '');
+      .flatMap(paragraph => {
+        const texts = this.wrapParagraph(paragraph, width, style);
+        const rightToLeft = isRightToLeft(paragraph);
+        // A name stays where any other would stand. Running text starts at its own edge.
+        const align = style.align ?? (rightToLeft && texts.length > 1 ? 'right' : 'left');
+        const height = style.size * LINE_HEIGHT;
+        return texts.map(line => ({ text: line, style: { ...style, align }, height, rightToLeft }));
+      });
+    const last = lines[maxLines - 1];
+    if (last && lines.splice(maxLines).length > 0) {
+      const kept = letters(last.text);
       while (kept.length > 0 && this.widthOf(kept.join('') + ELLIPSIS, style) > width) kept.pop();
-      texts.splice(maxLines - 1, Infinity, kept.join('').trimEnd() + ELLIPSIS);
+      last.text = kept.join('').trimEnd() + ELLIPSIS;
     }
-    return texts.map(line => ({ text: line, style, height: style.size * LINE_HEIGHT }));
+    return lines;
   }
 
   /** Draws lines downwards from the top of `box`. */
   draw(lines: readonly Line[], box: Box): void {
     let y = box.y;
-    for (const { text, style, height } of lines) {
+    for (const { text, style, height, rightToLeft } of lines) {
+      const { size, bold = false } = style;
       const share = { left: 0, center: 0.5, right: 1 }[style.align ?? 'left'];
       let x = share === 0 ? box.x : box.x + (box.width - this.widthOf(text, style)) * share;
       this.doc.fillColor(style.color ?? ink.text);
-      for (const run of fontRuns(text, style.bold ?? false)) {
-        const width = this.select(run.font, style.size).widthOfString(run.text);
-        this.doc.text(run.text, x, y + style.size * BASELINE, {
+      for (const run of runsOf(text, bold, rightToLeft)) {
+        const width = this.select(run.family, bold, size).widthOfString(run.text);
+        this.doc.text(run.text, x, y + size * BASELINE, {
           lineBreak: false,
           baseline: 'alphabetic',
         });
@@ -124,11 +136,12 @@ export class Typesetter {
     return [...parts, part];
   }
 
-  private select(font: FontName, size: number): PDFKit.PDFDocument {
-    if (!this.registered.has(font)) {
-      this.doc.registerFont(font, loadFont(font).bytes);
-      this.registered.add(font);
+  private select(family: FamilyName, bold: boolean, size: number): PDFKit.PDFDocument {
+    const name = `${family} ${bold}`;
+    if (!this.registered.has(name)) {
+      this.doc.registerFont(name, loadFont(family, bold).bytes);
+      this.registered.add(name);
     }
-    return this.doc.font(font).fontSize(size);
+    return this.doc.font(name).fontSize(size);
   }
 }
