@@ -6,7 +6,7 @@ import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 
-import { create, extract, Parser } from 'tar';
+import { create, extract, Parser, type WriteEntry } from 'tar';
 import { z } from 'zod';
 
 import { OperatorError } from '../cli/operator-error';
@@ -20,6 +20,7 @@ const MANIFEST = 'manifest.json';
 const member = z.union([z.literal(SNAPSHOT), z.string().regex(/^uploads\/\w[\w.-]*$/)]);
 const manifestSchema = z.object({
   schemaVersion: z.number(),
+  takenAt: z.iso.datetime().optional(),
   sha256: z.record(member, z.string()),
 });
 
@@ -29,32 +30,42 @@ async function checksum(bytes: AsyncIterable<Buffer>): Promise<string> {
   return hash.digest('hex');
 }
 
-/** Packs `files`, which lie in `folder`, into the new file `archive` and syncs it to disk. */
+/** Packs files, each under its member's name, into the new file `archive` and syncs it to disk. */
 export async function writeArchive(
   archive: string,
-  folder: string,
-  files: string[],
-  schemaVersion: number
+  scratch: string,
+  members: Map<string, string>,
+  facts: Required<Omit<z.infer<typeof manifestSchema>, 'sha256'>>
 ): Promise<void> {
   const sha256: Record<string, string> = {};
-  for (const file of files)
-    sha256[file] = await checksum(createReadStream(path.join(folder, file)));
-  await writeFile(path.join(folder, MANIFEST), JSON.stringify({ schemaVersion, sha256 }));
+  for (const [name, file] of members) sha256[name] = await checksum(createReadStream(file));
+  const manifest = path.join(scratch, MANIFEST);
+  await writeFile(manifest, JSON.stringify({ ...facts, sha256 }));
+
+  const names = new Map([[path.resolve(manifest), MANIFEST]]);
+  for (const [name, file] of members) names.set(path.resolve(file), name);
+  const rename = (entry: WriteEntry): string =>
+    (entry.path = names.get(path.resolve(entry.absolute))!);
   await pipeline(
-    create({ cwd: folder, portable: true, strict: true }, [MANIFEST, ...files]),
+    create({ portable: true, strict: true, preservePaths: true, onWriteEntry: rename }, [
+      ...names.keys(),
+    ]),
     createGzip({ level: 1 }),
     createWriteStream(archive, { flags: 'wx', mode: 0o600, flush: true })
   );
 }
 
-async function compareWithManifest(archive: string): Promise<void> {
+async function compareWithManifest(archive: string): Promise<Date> {
+  let packedAt = new Date(0);
   const manifest: Buffer[] = [];
   const found = new Map<string, Hash>();
   const parser = new Parser({ strict: true });
   parser.on('entry', entry => {
     if (entry.type !== 'File') parser.abort(new Error(`${entry.path} is not a plain file`));
-    else if (entry.path === MANIFEST) entry.on('data', (chunk: Buffer) => manifest.push(chunk));
-    else {
+    else if (entry.path === MANIFEST) {
+      packedAt = entry.mtime ?? packedAt;
+      entry.on('data', (chunk: Buffer) => manifest.push(chunk));
+    } else {
       const hash = createHash('sha256');
       found.set(entry.path, hash);
       entry.on('data', (chunk: Buffer) => hash.update(chunk));
@@ -64,19 +75,21 @@ async function compareWithManifest(archive: string): Promise<void> {
 
   const parsed = manifestSchema.safeParse(JSON.parse(Buffer.concat(manifest).toString() || '{}'));
   if (!parsed.success) throw new Error('it has no manifest');
-  const { schemaVersion, sha256 } = parsed.data;
+  const { schemaVersion, takenAt, sha256 } = parsed.data;
   if (schemaVersion > SCHEMA_VERSION) throw new NewerDatabaseError(schemaVersion);
   for (const file of new Set([SNAPSHOT, ...Object.keys(sha256), ...found.keys()])) {
     const hash = found.get(file);
     if (!hash) throw new Error(`${file} is missing`);
     if (hash.digest('hex') !== sha256[file]) throw new Error(`${file} has been changed`);
   }
+  // An older Sprout wrote no time, but packed the manifest just after it copied the database.
+  return takenAt ? new Date(takenAt) : packedAt;
 }
 
-/** Reads the whole archive and writes nothing. It fails unless every byte is as it was backed up. */
-export async function verifyArchive(archive: string): Promise<void> {
+/** Reads the whole archive, and answers when it was taken. It fails unless every file is as it was backed up. */
+export async function verifyArchive(archive: string): Promise<Date> {
   try {
-    await compareWithManifest(archive);
+    return await compareWithManifest(archive);
   } catch (error) {
     if (!(error instanceof Error) || 'syscall' in error || error instanceof NewerDatabaseError)
       throw error;

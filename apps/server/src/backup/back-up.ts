@@ -1,66 +1,55 @@
 import { existsSync } from 'node:fs';
-import { copyFile, link, mkdir, readdir, rename } from 'node:fs/promises';
+import { mkdir, rename, rmdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { SNAPSHOT, UPLOADS, writeArchive } from './archive';
 import { type Contents, contentsOf, takeSnapshot, withSnapshot } from './snapshot';
 import { type DataLocation, storedVersion, withStoredData } from './stored-data';
 import { OperatorError } from '../cli/operator-error';
-import { withScratchFolder } from '../cli/scratch-folder';
 import type { Database } from '../db/database';
+import { BACKUPS_FOLDER, diskFileStore } from '../files/file-store';
+import { pointTo, sweepScratchFolders, withScratchFolder } from '../files/scratch-folder';
+import { removeDeletedFiles } from '../uploads/removal';
 import { UPLOADS_FOLDER } from '../wiring/services';
 
 export type Stage = (label: string) => void;
-
-export interface BackupResult extends Contents {
-  /** Uploads that the database names but whose files are gone. */
-  missingIds: string[];
-}
-
-/** Adds to `held` a hard link to each upload, or a copy where the disk has no links. */
-async function holdUploads(uploads: string, held: string): Promise<Set<string>> {
-  const ids = new Set(await readdir(held));
-  for (const id of await readdir(uploads)) {
-    if (ids.has(id)) continue;
-    const [from, to] = [path.join(uploads, id), path.join(held, id)];
-    try {
-      await link(from, to).catch(() => copyFile(from, to));
-      ids.add(id);
-    } catch (error) {
-      const { code } = error as NodeJS.ErrnoException;
-      // Deleted a moment ago, or a folder such as lost+found.
-      if (code !== 'ENOENT' && code !== 'EISDIR') throw error;
-    }
-  }
-  return ids;
-}
 
 async function gatherAndPack(
   database: Database,
   { uploads, scratch, archive }: Record<'uploads' | 'scratch' | 'archive', string>,
   stage: Stage
-): Promise<BackupResult> {
-  const [held, snapshotFile] = [path.join(scratch, UPLOADS), path.join(scratch, SNAPSHOT)];
-  await mkdir(held);
-
-  // The first pass keeps the files that are deleted meanwhile, the second finds those added.
+): Promise<Contents> {
+  const takenAt = new Date().toISOString();
+  const snapshotFile = path.join(scratch, SNAPSHOT);
   stage('Copying the database');
-  await holdUploads(uploads, held);
   await takeSnapshot(database, snapshotFile);
-  const heldIds = await holdUploads(uploads, held);
+  const [contents, schemaVersion] = await withSnapshot(snapshotFile, ({ reader }) =>
+    Promise.all([contentsOf(reader, diskFileStore(uploads)), storedVersion(reader)])
+  );
 
-  const [contents, version] = await withSnapshot(snapshotFile, ({ reader }) =>
-    Promise.all([contentsOf(reader), storedVersion(reader)])
-  );
-  const uploadIds = contents.uploadIds.filter(id => heldIds.has(id));
   stage('Packing it with the uploads');
-  await writeArchive(
-    archive,
-    scratch,
-    [SNAPSHOT, ...uploadIds.map(id => `${UPLOADS}/${id}`)],
-    version
-  );
-  return { ...contents, uploadIds, missingIds: contents.uploadIds.filter(id => !heldIds.has(id)) };
+  const members = new Map([[SNAPSHOT, snapshotFile]]);
+  for (const id of contents.uploadIds) members.set(`${UPLOADS}/${id}`, path.join(uploads, id));
+  await writeArchive(archive, scratch, members, { schemaVersion, takenAt });
+  return contents;
+}
+
+/** Runs `work` in a scratch folder among the uploads. While that is in use, no process deletes one. */
+async function holdingUploads<T>(
+  database: Database,
+  uploads: string,
+  work: (scratch: string) => Promise<T>
+): Promise<T> {
+  const backups = path.join(uploads, BACKUPS_FOLDER);
+  await sweepScratchFolders(backups);
+  await mkdir(backups, { recursive: true, mode: 0o700 });
+  try {
+    return await withScratchFolder(backups, work);
+  } finally {
+    // Another backup may be using the folder, and the server too finishes the deletions that waited.
+    await rmdir(backups).catch(() => {});
+    await removeDeletedFiles({ database, files: diskFileStore(uploads) }).catch(() => {});
+  }
 }
 
 /** Saves the database and the uploads while the server runs. `file` appears only once it is whole. */
@@ -68,18 +57,20 @@ export async function backUp(
   location: DataLocation,
   file: string,
   stage: Stage
-): Promise<BackupResult> {
+): Promise<Contents> {
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Choose another name.`);
-  const uploads = path.join(location.dataDir, UPLOADS_FOLDER);
+  const [uploads, folder] = [path.join(location.dataDir, UPLOADS_FOLDER), path.dirname(file)];
   return withStoredData(location, async database => {
-    await mkdir(path.dirname(file), { recursive: true, mode: 0o700 });
-    return withScratchFolder(path.dirname(file), async beside => {
-      const archive = path.join(beside, path.basename(file));
-      const result = await withScratchFolder(location.dataDir, scratch =>
-        gatherAndPack(database, { uploads, scratch, archive }, stage)
-      );
-      await rename(archive, file);
-      return result;
-    });
+    await mkdir(folder, { recursive: true, mode: 0o700 });
+    for (const parent of [folder, location.dataDir]) await sweepScratchFolders(parent);
+    return holdingUploads(database, uploads, scratch =>
+      withScratchFolder(folder, async beside => {
+        await pointTo(scratch, folder);
+        const archive = path.join(beside, path.basename(file));
+        const contents = await gatherAndPack(database, { uploads, scratch, archive }, stage);
+        await rename(archive, file);
+        return contents;
+      })
+    );
   });
 }

@@ -1,20 +1,21 @@
-import { existsSync } from 'node:fs';
-import { readdir, readFile, rm } from 'node:fs/promises';
+import { createReadStream, existsSync, rmSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import { SNAPSHOT, unpackArchive, UPLOADS, verifyArchive } from './archive';
 import type { Stage } from './back-up';
 import { copyRows } from './copy-rows';
 import { type Contents, contentsOf, withSnapshot } from './snapshot';
-import { databaseName, type DataLocation, holdsRecords } from './stored-data';
+import { databaseName, type DataLocation, peekAt } from './stored-data';
 import { OperatorError } from '../cli/operator-error';
-import { withScratchFolder } from '../cli/scratch-folder';
 import { inBatches } from '../db/batches';
-import type { Database } from '../db/database';
+import type { Database, Db } from '../db/database';
 import { migrate } from '../db/migrate';
 import { TABLE_NAMES } from '../db/tables';
 import { inlineJobs } from '../files/jobs';
+import { withScratchFolder } from '../files/scratch-folder';
 import type { Services } from '../kernel/context';
+import { noteArriving } from '../uploads/removal';
 import { openServices, UPLOADS_FOLDER } from '../wiring/services';
 
 const FILES_AT_ONCE = 8;
@@ -24,39 +25,64 @@ const filesIn = async (folder: string): Promise<string[]> =>
     .filter(entry => entry.isFile())
     .map(entry => entry.name);
 
-async function refuseIfOccupied(location: DataLocation): Promise<void> {
+/** Answers the files that an interrupted restore left, which do not count as data. */
+async function refuseIfOccupied(location: DataLocation): Promise<string[]> {
   const refusal = (place: string): OperatorError =>
     new OperatorError(
       `There is already data in ${place}. Restore into an empty one. Nothing was changed.`
     );
-  if (await holdsRecords(location)) throw refusal(databaseName(location));
+  const { holdsRecords, arrivingIds } = await peekAt(location);
+  if (holdsRecords) throw refusal(databaseName(location));
   const uploads = await filesIn(path.join(location.dataDir, UPLOADS_FOLDER));
-  if (uploads.length > 0) throw refusal(location.dataDir);
+  if (uploads.some(id => !arrivingIds.has(id))) throw refusal(location.dataDir);
+  return uploads;
+}
+
+async function moveFiles({ files }: Services, ids: string[], unpacked: string): Promise<void> {
+  const move = async (id: string): Promise<void> => {
+    await files.put(id, createReadStream(path.join(unpacked, id)));
+    await rm(path.join(unpacked, id));
+  };
+  for (const batch of inBatches(ids, FILES_AT_ONCE)) await Promise.all(batch.map(move));
+}
+
+async function replaceRows(snapshot: Db, db: Db): Promise<void> {
+  // With no account there is no record, only notes of the server's own.
+  for (const table of TABLE_NAMES.toReversed()) await db.deleteFrom(table).execute();
+  await copyRows(snapshot, db, TABLE_NAMES);
 }
 
 /** The files go first and the records in one transaction, so no record is ever without its file. */
 async function load(
   target: Services,
   snapshot: Database,
-  unpacked: string,
+  { unpacked, uploads }: Record<'unpacked' | 'uploads', string>,
   stage: Stage
 ): Promise<Contents> {
   await migrate(snapshot);
-  const uploadIds = await filesIn(unpacked);
-  const move = async (id: string): Promise<void> => {
-    await target.files.put(id, await readFile(path.join(unpacked, id)));
-    await rm(path.join(unpacked, id));
+  const ids = await filesIn(unpacked);
+  await target.database.write(async db => {
+    await db.deleteFrom('arrivingUploads').execute();
+    await noteArriving(db, ids, target.clock());
+  });
+  let mayHaveCommitted = false;
+  const undo = (): void => {
+    if (!mayHaveCommitted) for (const id of ids) rmSync(path.join(uploads, id), { force: true });
   };
+  process.once('exit', undo);
   try {
     stage('Restoring the uploads');
-    for (const batch of inBatches(uploadIds, FILES_AT_ONCE)) await Promise.all(batch.map(move));
+    await moveFiles(target, ids, unpacked);
     stage('Restoring the records');
-    await target.database.write(db => copyRows(snapshot.reader, db, TABLE_NAMES));
-  } catch (error) {
-    await target.files.remove(uploadIds);
-    throw error;
+    await target.database.write(async db => {
+      await replaceRows(snapshot.reader, db);
+      mayHaveCommitted = true;
+    });
+  } finally {
+    process.off('exit', undo);
+    undo();
   }
-  return { ...(await contentsOf(snapshot.reader)), uploadIds };
+  return contentsOf(snapshot.reader, target.files);
 }
 
 /** Loads a backup of either kind of database into an empty one of either kind. */
@@ -64,17 +90,23 @@ export async function restoreBackup(
   location: DataLocation,
   archive: string,
   stage: Stage
-): Promise<Contents> {
-  await refuseIfOccupied(location);
+): Promise<Contents & { takenAt: Date }> {
+  const leftovers = await refuseIfOccupied(location);
   stage('Checking the backup');
-  await verifyArchive(archive);
+  const takenAt = await verifyArchive(archive);
 
   const target = await openServices({ ...location, jobs: inlineJobs() });
   return withScratchFolder(location.dataDir, async scratch => {
+    await target.files.remove(leftovers);
     stage('Unpacking it');
     await unpackArchive(archive, scratch);
-    return withSnapshot(path.join(scratch, SNAPSHOT), snapshot =>
-      load(target, snapshot, path.join(scratch, UPLOADS), stage)
+    const folders = {
+      unpacked: path.join(scratch, UPLOADS),
+      uploads: path.join(location.dataDir, UPLOADS_FOLDER),
+    };
+    const contents = await withSnapshot(path.join(scratch, SNAPSHOT), snapshot =>
+      load(target, snapshot, folders, stage)
     );
+    return { ...contents, takenAt };
   }).finally(target.close);
 }

@@ -5,6 +5,7 @@ import { storedVersion } from './stored-data';
 import { type Database, type Db, isPostgres } from '../db/database';
 import { migrate } from '../db/migrate';
 import { openSqlite } from '../db/sqlite';
+import type { FileStore } from '../files/file-store';
 
 export async function withSnapshot<T>(
   file: string,
@@ -44,15 +45,21 @@ export async function takeSnapshot({ reader, write }: Database, file: string): P
 export interface Contents {
   accounts: number;
   children: number;
+  /** The uploads whose files are there. */
   uploadIds: string[];
+  /** Those that the database names but whose files are not. */
+  missingIds: string[];
 }
 
-export async function contentsOf(db: Db): Promise<Contents> {
+export async function contentsOf(db: Db, files: FileStore): Promise<Contents> {
   const idsIn = async (table: 'users' | 'children' | 'uploads'): Promise<string[]> =>
     (await db.selectFrom(table).select('id').execute()).map(row => row.id);
+  const ids = await idsIn('uploads');
+  const missing = new Set(await files.missing(ids));
   return {
     accounts: (await idsIn('users')).length,
     children: (await idsIn('children')).length,
-    uploadIds: await idsIn('uploads'),
+    uploadIds: ids.filter(id => !missing.has(id)),
+    missingIds: [...missing],
   };
 }

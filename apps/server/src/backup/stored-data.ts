@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 
 import { OperatorError } from '../cli/operator-error';
 import { type Database, type Db, isPostgres } from '../db/database';
+import { SCHEMA_VERSION } from '../db/migrate';
 import { openDatabase, SQLITE_FILE } from '../db/open';
 
 export interface DataLocation {
@@ -25,13 +26,27 @@ export async function storedVersion(db: Db): Promise<number> {
   return (await db.selectFrom('migrations').select('version').execute()).length;
 }
 
-/** Every record hangs on an account, so a database with none holds nothing. Nothing is created. */
-export async function holdsRecords({ dataDir, databaseUrl }: DataLocation): Promise<boolean> {
-  if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) return false;
+interface Peek {
+  /** Every record hangs on an account, so a database with none holds nothing. */
+  holdsRecords: boolean;
+  arrivingIds: Set<string>;
+}
+
+/** Looks into a place that may be empty. Nothing is created. */
+export async function peekAt({ dataDir, databaseUrl }: DataLocation): Promise<Peek> {
+  const empty = { holdsRecords: false, arrivingIds: new Set<string>() };
+  if (!databaseUrl && !existsSync(path.join(dataDir, SQLITE_FILE))) return empty;
   const { reader, close } = await openDatabase(dataDir, databaseUrl);
   try {
-    if ((await storedVersion(reader)) === 0) return false;
-    return (await reader.selectFrom('users').select('id').limit(1).execute()).length > 0;
+    const version = await storedVersion(reader);
+    if (version === 0) return empty;
+    const accounts = await reader.selectFrom('users').select('id').limit(1).execute();
+    // Only this version's restore notes its files.
+    const arriving =
+      version === SCHEMA_VERSION
+        ? await reader.selectFrom('arrivingUploads').select('id').execute()
+        : [];
+    return { holdsRecords: accounts.length > 0, arrivingIds: new Set(arriving.map(row => row.id)) };
   } finally {
     await close();
   }

@@ -2,13 +2,15 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import { OperatorError } from './operator-error';
-import { print, tell, withProgress } from './output';
+import { missingFiles, print, tell, withProgress } from './output';
 import type { Settings } from './settings';
 import { stopSignal } from './stop-signal';
 import { backUp } from '../backup/back-up';
 import { restoreBackup } from '../backup/restore';
 import type { Contents } from '../backup/snapshot';
 import { databaseName } from '../backup/stored-data';
+
+const IDS_LISTED = 20;
 
 const summary = ({ accounts, children, uploadIds }: Contents): string =>
   `accounts: ${accounts}, children: ${children}, uploads: ${uploadIds.length}`;
@@ -28,17 +30,29 @@ export async function backup(settings: Settings, target: string): Promise<void> 
   exitWhenStopped();
   const datedName = `sprout-${new Date().toISOString().replace(/[-:]|\.\d+/g, '')}.tar.gz`;
   const file = path.resolve(target, isFolder(target) ? datedName : '');
-  const result = await withProgress(stage => backUp(settings, file, stage));
-  if (result.missingIds.length > 0) {
-    tell(`Warning: the files of these uploads are not in DATA_DIR, so the backup lacks them:`);
-    tell(result.missingIds.join('\n'));
-  }
-  print(`Backed up to ${file} (${summary(result)}).`);
+  const contents = await withProgress(stage => backUp(settings, file, stage));
+  print(`Backed up to ${file} (${summary(contents)}).`);
+  const { missingIds } = contents;
+  if (missingIds.length === 0) return;
+  tell(
+    `This backup is incomplete: ${missingFiles(missingIds)} from the uploads in ${settings.dataDir}.`,
+    'Check that the volume is mounted, and keep the earlier backups.',
+    ...missingIds.slice(0, IDS_LISTED).map(id => `  ${id}`),
+    ...(missingIds.length > IDS_LISTED ? ['  ...'] : [])
+  );
+  process.exitCode = 1;
 }
 
 export async function restore(settings: Settings, archive: string): Promise<void> {
   exitWhenStopped();
   if (isFolder(archive)) throw new OperatorError(`${archive} is a folder. Name one backup file.`);
-  const contents = await withProgress(stage => restoreBackup(settings, archive, stage));
-  print(`Restored into ${databaseName(settings)} (${summary(contents)}).`);
+  const restored = await withProgress(stage => restoreBackup(settings, archive, stage));
+  const time = restored.takenAt.toISOString().slice(0, 16).replace('T', ' ');
+  print(
+    `Restored into ${databaseName(settings)} (${summary(restored)}).`,
+    `The backup was taken on ${time} UTC. Members removed since then have access again,`,
+    'and what was deleted since then is back. Ask each principal to check their members.'
+  );
+  if (restored.missingIds.length > 0)
+    tell(`Warning: ${missingFiles(restored.missingIds)} from this backup.`);
 }

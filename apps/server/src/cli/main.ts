@@ -11,6 +11,9 @@ process.stdout.on('error', (error: NodeJS.ErrnoException) => {
   process.exit();
 });
 
+// Nor is a terminal that has hung up: the command must still clear up after itself.
+process.stderr.on('error', () => {});
+
 try {
   await sproutCommand().parseAsync();
 } catch (error) {

@@ -4,8 +4,8 @@ export function print(...lines: string[]): void {
 }
 
 /** Progress and warnings, on standard error. */
-export function tell(line: string): void {
-  process.stderr.write(`${line}\n`);
+export function tell(...lines: string[]): void {
+  process.stderr.write(`${lines.join('\n')}\n`);
 }
 
 /** Runs work that reports its stages, and repeats the present stage while it lasts. */
@@ -25,3 +25,6 @@ export async function withProgress<T>(
     clearInterval(ticker);
   }
 }
+
+export const missingFiles = ({ length }: string[]): string =>
+  length === 1 ? '1 uploaded file is missing' : `${length} uploaded files are missing`;

@@ -7,10 +7,13 @@ import { version } from '../../../../package.json';
 
 const SETTINGS_HELP = `
 Settings are environment variables:
-  HOST, PORT     where to listen (127.0.0.1 and 3000)
-  DATA_DIR       the folder for the database and the uploads (./data)
-  DATABASE_URL   a PostgreSQL database, in place of the file in DATA_DIR
-  TRUST_PROXY    the address of a proxy whose forwarded client address is believed`;
+  HOST, PORT         where to listen (127.0.0.1 and 3000)
+  DATA_DIR           the folder for the database and the uploads (./data)
+  DATABASE_URL       a PostgreSQL database, in place of the file in DATA_DIR
+  TRUST_PROXY        the address of a proxy whose forwarded client address is believed
+  NEW_KINDERGARTENS  "closed" lets people join only by invite (open)
+  PRIVACY_URL        the address of your privacy page, which the app links to
+  DISK_RESERVE_MB    uploads are refused while less than this is free (500)`;
 
 const settings = (): Settings => readSettings(process.env);
 

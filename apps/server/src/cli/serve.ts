@@ -34,10 +34,8 @@ export async function serve(
 
   await stopped;
   tell('Stopping once the requests under way have finished...');
-  // A kept-alive connection outlives its last answer, and a stalled client would hold on for ever.
-  const sweep = setInterval(() => http.server.closeIdleConnections(), 100);
+  // A stalled client would hold on for ever.
   const deadline = setTimeout(() => http.server.closeAllConnections(), GRACE_MS);
   await http.close();
-  clearInterval(sweep);
   clearTimeout(deadline);
 }

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { OperatorError } from './operator-error';
+import type { Policy } from '../kernel/context';
+import { USUAL_RESERVE_BYTES } from '../uploads/reserve';
 
 const PORT_RULE = 'a whole number from 0 to 65535';
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
@@ -42,6 +44,15 @@ const environment = z.object({
       "the proxy's address or range, such as 127.0.0.1 or 10.0.0.0/24, or several with commas"
     )
     .optional(),
+  NEW_KINDERGARTENS: z.enum(['open', 'closed'], 'open or closed').default('open'),
+  PRIVACY_URL: z
+    .url({ protocol: /^https?$/, error: 'an address such as https://example.org/privacy' })
+    .optional(),
+  DISK_RESERVE_MB: z
+    .string()
+    .regex(/^\d+$/, 'a whole number of megabytes')
+    .transform(megabytes => Number(megabytes) * 1024 * 1024)
+    .default(USUAL_RESERVE_BYTES),
 });
 
 export interface Settings {
@@ -50,6 +61,7 @@ export interface Settings {
   dataDir: string;
   databaseUrl?: string;
   trustProxy?: string;
+  policy: Policy;
 }
 
 /** Reads the settings from the environment, where an empty variable counts as unset. */
@@ -71,5 +83,10 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     dataDir: path.resolve(DATA_DIR),
     databaseUrl: DATABASE_URL,
     trustProxy: TRUST_PROXY,
+    policy: {
+      openToNewKindergartens: parsed.data.NEW_KINDERGARTENS === 'open',
+      privacyUrl: parsed.data.PRIVACY_URL ?? null,
+      reserveBytes: parsed.data.DISK_RESERVE_MB,
+    },
   };
 }

@@ -1,14 +1,10 @@
 import { fromJson, type Json } from './tables/common';
 
-/** An answer that is JSON already, as text or in UTF-8, for one that has a quicker way there than `JSON.stringify`. */
+/** An answer that the database has written as JSON already. */
 export class Serialised<T> {
-  constructor(
-    readonly json: Json<T> | Buffer,
-    /** Hands the bytes back for another answer. Call it at most once, when nothing will read them again. */
-    readonly release?: () => void
-  ) {}
+  constructor(readonly json: Json<T>) {}
 
   toJSON(): T {
-    return fromJson<T>(this.json.toString());
+    return fromJson(this.json);
   }
 }

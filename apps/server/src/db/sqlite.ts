@@ -16,6 +16,7 @@ import { queriesThrough, transactionEnded } from './driver';
 const CACHED_STATEMENTS = 500;
 const TURN_MS = 1;
 const WRITES_PER_COMMIT = 64;
+const SCRUB_RETRY_MS = 1000;
 
 function connect(file: string): Sqlite.Database {
   const handle = new Sqlite(file);
@@ -32,6 +33,20 @@ function connect(file: string): Sqlite.Database {
   // As in PostgreSQL.
   handle.pragma('case_sensitive_like = ON');
   return handle;
+}
+
+/** Answers whether it could. It waits for no other process, since waiting would stop every request. */
+function emptyLog(handle: Sqlite.Database): boolean {
+  const patienceMs = handle.pragma('busy_timeout', { simple: true });
+  handle.pragma('busy_timeout = 0');
+  try {
+    return handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } catch {
+    // The disk is full.
+    return false;
+  } finally {
+    handle.pragma(`busy_timeout = ${patienceMs}`);
+  }
 }
 
 class QueryCompiler extends SqliteQueryCompiler {
@@ -103,6 +118,7 @@ export function openSqlite(file: string): Database {
   const inMemory = writeHandle.memory;
   const readHandle = inMemory ? writeHandle : connect(file);
   const waiting: WaitingWrite[] = [];
+  let scrubLater: NodeJS.Timeout | undefined;
   let draining: Promise<void> | undefined;
 
   const writer = queriesOn(writeHandle, () => {
@@ -148,6 +164,14 @@ export function openSqlite(file: string): Database {
     }
   }
 
+  /** The log holds earlier versions of pages until it is emptied, which a backup's long read puts off. */
+  async function scrub(): Promise<void> {
+    while (draining) await draining;
+    clearTimeout(scrubLater);
+    if (writeHandle.open && !emptyLog(writeHandle))
+      scrubLater = setTimeout(scrub, SCRUB_RETRY_MS).unref();
+  }
+
   return {
     // A database in memory has only one connection, so there a read waits for the writes.
     reader: queriesOn(readHandle, () => (inMemory ? draining : undefined)),
@@ -156,11 +180,9 @@ export function openSqlite(file: string): Database {
         waiting.push({ work, resolve: result => resolve(result as T), reject });
         draining ??= drain();
       }),
-    async scrub() {
-      while (draining) await draining;
-      writeHandle.pragma('wal_checkpoint(TRUNCATE)');
-    },
+    scrub,
     async close() {
+      clearTimeout(scrubLater);
       await draining;
       readHandle.close();
       writeHandle.close();

@@ -1,9 +1,18 @@
 import { job } from './jobs';
 
-export const cleanPhotoJob = job(
-  'cleanPhoto',
-  async () => (await import('./clean-photo')).cleanPhoto
+const photos = () => import('./clean-photo');
+
+export const measurePhotoJob = job(
+  'measurePhoto',
+  async () => (await photos()).measurePhoto,
+  'short'
 );
+
+export const cleanPhotoJob = job('cleanPhoto', async () => (await photos()).cleanPhoto, 'short');
+
+export const cleanLargePhotoJob = job('cleanLargePhoto', cleanPhotoJob.load, 'largePhoto');
+
+export const copyPhotoJob = job('copyPhoto', async () => (await photos()).copyPhoto, 'short');
 
 export const exportTableJob = job(
   'exportTable',

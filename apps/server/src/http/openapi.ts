@@ -16,19 +16,21 @@ import { inputJsonSchema } from './request-input';
 const BINARY = { type: 'string', contentMediaType: 'application/octet-stream' };
 const json = (schema: object): object => ({ 'application/json': { schema } });
 
-function successOf({ output }: Operation): object {
+function successOf({ method, output }: Operation): object {
   if (output === nothing) return { 204: { description: 'Done' } };
   const content =
     output === download
       ? { '*/*': { schema: BINARY } }
       : json(z.toJSONSchema(output, { io: 'input' }));
-  return { 200: { description: 'Done', content } };
+  const unchanged = { 304: { description: 'The ETag in If-None-Match still holds' } };
+  return { 200: { description: 'Done', content }, ...(method === 'GET' && unchanged) };
 }
 
 function describe(name: OperationName, operation: Operation): object {
   const { properties = {}, required = [] } = inputJsonSchema(operation);
   const inPath = pathFields(operation);
-  const inBody = (field: string): boolean => hasBody(operation) && !inPath.includes(field);
+  const inBody = (field: string): boolean =>
+    operation.uploadBytes ? field === 'file' : hasBody(operation) && !inPath.includes(field);
   const fields = Object.entries(properties);
   const body = {
     type: 'object',

@@ -1,10 +1,12 @@
 import { unescape } from 'node:querystring';
 
+import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { ApiError, badField, hasBody, type FileData, type Operation } from '@sprout/core';
+import { ApiError, badField, hasBody, type Operation } from '@sprout/core';
 
+import { StreamedFile } from '../files/streamed-file';
 import { tooLarge } from '../uploads/file-input';
 
 /** React Native sends a file's name percent-encoded, where a browser sends it as it is. */
@@ -36,12 +38,12 @@ function queryReader(
   };
 }
 
-/** Makes the function that gathers an operation's flat input from a request's path, query or body. */
-export function inputReader(operation: Operation): (request: FastifyRequest) => unknown {
+/** Makes the function that gathers an operation's flat input from a request's path, query or body. A file is left out. */
+export function inputReader(operation: Operation): (request: FastifyRequest) => object {
   let readQuery: ReturnType<typeof queryReader> | undefined;
   return request => {
     const { body = {}, query, params } = request;
-    if (!hasBody(operation)) {
+    if (!hasBody(operation) || operation.uploadBytes) {
       readQuery ??= queryReader(operation);
       return { ...readQuery(query as Record<string, unknown>), ...(params as object) };
     }
@@ -51,29 +53,38 @@ export function inputReader(operation: Operation): (request: FastifyRequest) => 
   };
 }
 
-export async function readFile(request: FastifyRequest, maxBytes: number): Promise<FileData> {
-  const missing = (): ApiError =>
-    badField('file', 'Send the file as multipart form data, in the field "file"');
-  if (!request.isMultipart()) throw missing();
+const cutOff = (): ApiError => badField('file', 'The upload was cut off or is malformed');
+
+async function* contentOf({ file }: MultipartFile, maxBytes: number): AsyncGenerator<Uint8Array> {
   try {
-    const part = await request.file({
-      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
-    });
-    if (part?.fieldname !== 'file') throw missing();
-    const chunks: Buffer[] = [];
-    part.file.once('limit', () => part.file.destroy(tooLarge('This file', maxBytes)));
-    for await (const chunk of part.file) chunks.push(chunk as Buffer);
-    if (part.file.truncated) throw tooLarge('This file', maxBytes);
-    return {
-      name: fileNameOf(part.filename ?? ''),
-      contentType: part.mimetype,
-      bytes: Buffer.concat(chunks),
-    };
-  } catch (error) {
-    // A client that is still sending reads the refusal only if the rest is taken and dropped.
+    for await (const chunk of file) yield chunk as Buffer;
+  } catch {
+    if (!file.truncated) throw cutOff();
+  }
+  if (file.truncated) throw tooLarge('This file', maxBytes);
+}
+
+/** Hands `take` a request's file as it arrives. Reading it fails past `maxBytes`. */
+export async function withSentFile<T>(
+  request: FastifyRequest,
+  maxBytes: number,
+  take: (file: StreamedFile) => Promise<T>
+): Promise<T> {
+  try {
+    const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
+    const part = request.isMultipart()
+      ? await request.file({ limits }).catch(() => Promise.reject(cutOff()))
+      : undefined;
+    if (part?.fieldname !== 'file')
+      throw badField('file', 'Send the file as multipart form data, in the field "file"');
+    // The error reaches whoever reads the content, which may start later or never.
+    part.file.on('error', () => {}).once('limit', () => part.file.destroy(cutOff()));
+    const name = fileNameOf(part.filename ?? '');
+    return await take(
+      new StreamedFile({ name, contentType: part.mimetype, content: contentOf(part, maxBytes) })
+    );
+  } finally {
+    // A client that is still sending reads the answer only if the rest is taken and dropped.
     request.raw.unpipe().resume();
-    throw error instanceof ApiError
-      ? error
-      : badField('file', 'The upload was cut off or is malformed');
   }
 }

@@ -1,4 +1,3 @@
-import contentDisposition from 'content-disposition';
 import type {
   FastifyInstance,
   FastifyReply,
@@ -13,20 +12,22 @@ import {
   operations,
   type FileData,
   type Operation,
+  type OperationName,
 } from '@sprout/core';
 
-import { inputReader, readFile } from './request-input';
+import { sendFile, sendJson } from './answers';
+import { inputReader, withSentFile } from './request-input';
 import { authenticate, signInFirst } from '../accounts/sessions';
-import { Serialised } from '../db/serialised';
+import type { StreamedFile } from '../files/streamed-file';
 import type { Services } from '../kernel/context';
-import { gathered } from '../files/streamed-file';
 import { dispatch, type CallRequest } from '../wiring/dispatch';
 
-const callRequestOf = ({ headers, ip }: FastifyRequest): CallRequest => ({
+const callRequestOf = ({ headers, ip, protocol, host }: FastifyRequest): CallRequest => ({
   token: /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1],
   role: headers['x-role']?.toString(),
   idempotencyKey: headers['idempotency-key']?.toString(),
   address: ip,
+  origin: `${protocol}://${host}`,
 });
 
 /** Refuses a request with no token before its body is read. */
@@ -38,31 +39,34 @@ function needToken(
   done(request.headers.authorization ? undefined : signInFirst());
 }
 
-const sendFile = (reply: FastifyReply, { name, contentType, bytes }: FileData): FastifyReply =>
-  reply
-    .header('content-type', contentType)
-    .header('content-disposition', contentDisposition(name))
-    .header('content-security-policy', "default-src 'none'; sandbox")
-    .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
+/** The services for one request, whose jobs are dropped once its client has gone. */
+const servicesFor = (services: Services, reply: FastifyReply): Services => ({
+  ...services,
+  jobs: {
+    ...services.jobs,
+    run: (job, input) => services.jobs.run(job, input, () => reply.raw.destroyed),
+  },
+});
 
-function sendSerialised(reply: FastifyReply, { json, release }: Serialised<unknown>): FastifyReply {
-  // By this event the system has taken all the bytes, or the connection is closed.
-  if (release) reply.raw.once('finish', release);
-  return reply.type('application/json; charset=utf-8').send(json);
+async function dispatchWithFile(
+  services: Services,
+  name: OperationName,
+  input: object,
+  request: FastifyRequest
+): Promise<unknown> {
+  const call = callRequestOf(request);
+  // Only a member may make the server take in a file.
+  const caller = await authenticate(services.database, call, services.clock());
+  if (caller.grants.length === 0) throw noAccess();
+  return withSentFile(request, operations[name].uploadBytes!, async sent => {
+    // An upload goes to the disk as it arrives. An import is small, and is read whole.
+    const file = name === 'createUpload' ? sent : await sent.whole();
+    return dispatch(services, name, { ...input, file }, call);
+  });
 }
 
 /** Binds every operation of the table to its route. */
-export function addOperationRoutes(app: FastifyInstance, services: Services): void {
-  async function readUpload(
-    request: FastifyRequest,
-    maxBytes: number
-  ): Promise<{ file: FileData }> {
-    // Only a member may make the server hold a file in memory.
-    const caller = await authenticate(services.database, callRequestOf(request), services.clock());
-    if (caller.grants.length === 0) throw noAccess();
-    return { file: await readFile(request, maxBytes) };
-  }
-
+export function addOperationRoutes(app: FastifyInstance, shared: Services): void {
   for (const name of operationNames) {
     const operation: Operation = operations[name];
     const readInput = inputReader(operation);
@@ -72,13 +76,15 @@ export function addOperationRoutes(app: FastifyInstance, services: Services): vo
       onRequest: operation.public ? [] : [needToken],
       async handler(request, reply) {
         reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-        const input = operation.uploadBytes
-          ? await readUpload(request, operation.uploadBytes)
-          : readInput(request);
-        const output = await dispatch(services, name, input, callRequestOf(request)).then(gathered);
+        const services = servicesFor(shared, reply);
+        const input = readInput(request);
+        const output = await (operation.uploadBytes
+          ? dispatchWithFile(services, name, input, request)
+          : dispatch(services, name, input, callRequestOf(request)));
         if (output === undefined) return reply.status(204).send();
-        if (output instanceof Serialised) return sendSerialised(reply, output);
-        return operation.output === download ? sendFile(reply, output as FileData) : output;
+        return operation.output === download
+          ? sendFile(reply, output as FileData | StreamedFile)
+          : sendJson(reply, output as object);
       },
     });
   }

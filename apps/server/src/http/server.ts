@@ -3,11 +3,11 @@ import { isUtf8 } from 'node:buffer';
 import cors from '@fastify/cors';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 
 import { badField, HOUR_MS, LIMITS, notFound } from '@sprout/core';
 
 import { loggable, sendError, sendUnreadable } from './errors';
+import { addHealthRoute } from './health';
 import { openApiDocument } from './openapi';
 import { addOperationRoutes } from './routes';
 import { serveWebApp } from './web-app';
@@ -59,6 +59,19 @@ function tidyHourly(app: FastifyInstance, services: Services): void {
   });
 }
 
+function warnOfProxy(app: FastifyInstance): void {
+  let warned = false;
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    if (!warned && (headers['x-forwarded-for'] ?? headers.forwarded) !== undefined) {
+      warned = true;
+      app.log.warn(
+        "Requests arrive through a proxy, but TRUST_PROXY is not set. Until it is, one person's wrong guesses count against everybody."
+      );
+    }
+    done();
+  });
+}
+
 /** Closing waits for the requests in flight, but not for their connections' keep-alive to run out. */
 function closePromptly(app: FastifyInstance): void {
   app.addHook('preClose', async () => {
@@ -91,14 +104,12 @@ export async function buildHttpServer(
   // Access rests on a bearer token, never on a cookie, so any origin may call.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
-    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    exposedHeaders: ['Content-Disposition', 'Date', 'ETag', 'Retry-After'],
     maxAge: 7200,
   });
 
-  app.get('/health', async () => {
-    await sql`select 1`.execute(services.database.reader);
-    return { status: 'ok' };
-  });
+  if (!trustProxy) warnOfProxy(app);
+  addHealthRoute(app, services);
   let document: object | undefined;
   app.get('/openapi.json', () => (document ??= openApiDocument(manifest.version)));
   addOperationRoutes(app, services);

@@ -1,79 +1,24 @@
-import { randomUUID } from 'node:crypto';
+import { LIMITS, noAccess, uploadIdOf, uploadUrl } from '@sprout/core';
 
-import {
-  ApiError,
-  badField,
-  DAY_MS,
-  LIMITS,
-  noAccess,
-  uploadIdOf,
-  uploadUrl,
-  type FileData,
-} from '@sprout/core';
-
-import { contentOf, tooLarge } from './file-input';
-import { confirmArrival, storeArriving } from './removal';
+import { streamOf } from './file-input';
+import { refuseOverQuota } from './quota';
+import { receiveUpload } from './receive';
+import { confirmArrival } from './removal';
+import { storedUpload } from './send';
 import { openUpload } from '../access';
-import { flag, lock } from '../db/database';
-import { cleanPhotoJob } from '../files/file-jobs';
+import { lock } from '../db/database';
 import { instantOf, type Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
-
-const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP)/s;
-
-/** By its content too, so that a photo sent under another type still loses its location. */
-const looksLikePhoto = ({ bytes, contentType }: FileData): boolean =>
-  /^image\/(jpe?g|png|gif|webp|hei[cf]|avif)$/.test(contentType) ||
-  PHOTO_SIGNATURE.test(String.fromCharCode(...bytes.subarray(0, 12)));
-
-const cleanName = (name: string): string =>
-  [...name.replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}/\\]/gu, '')].slice(-LIMITS.name).join('') ||
-  'file';
 
 function demandMembership({ caller }: Context): void {
   if (caller.grants.length === 0) throw noAccess();
 }
 
-async function refuseOverQuota(ctx: Context, size: number): Promise<void> {
-  const { used, oldest } = await ctx.db
-    .selectFrom('uploads')
-    .select(({ fn }) => [
-      fn.sum<number | null>('size').as('used'),
-      fn.min<string | null>('createdAt').as('oldest'),
-    ])
-    .where('createdBy', '=', ctx.caller.userId)
-    .where('createdAt', '>', instantOf({ now: ctx.now - DAY_MS }))
-    .executeTakeFirstOrThrow();
-  if (oldest === null || (used ?? 0) + size <= LIMITS.uploadBytesPerDay) return;
-  throw new ApiError('too_many', 'An account may upload at most 1 GB a day', {
-    retryAfterSeconds: Math.ceil((Date.parse(oldest) + DAY_MS - ctx.now) / 1000),
-  });
-}
-
 export const uploadHandlers = {
   ...write('createUpload', {
-    async prepare(ctx, input) {
+    async prepare(ctx, { file, as }) {
       demandMembership(ctx);
-      const file = contentOf(input.file, LIMITS.attachmentBytes);
-      const size = file.bytes.length;
-      if (size === 0) throw badField('file', 'This file is empty');
-      const isPhoto = looksLikePhoto(file);
-      if (isPhoto && size > LIMITS.photoBytes) throw tooLarge('A photo', LIMITS.photoBytes);
-      await refuseOverQuota(ctx, size);
-
-      // Whatever type the sender claims, only a PDF or a re-encoded photo is served under its own.
-      const { bytes, contentType } = isPhoto
-        ? await ctx.services.jobs.run(cleanPhotoJob, file.bytes)
-        : {
-            bytes: file.bytes,
-            contentType:
-              file.contentType === 'application/pdf'
-                ? file.contentType
-                : 'application/octet-stream',
-          };
-      const id = randomUUID();
-      await storeArriving(ctx, id, bytes);
-      return { id, name: cleanName(file.name), contentType, isPhoto: flag(isPhoto), size };
+      return receiveUpload(ctx, streamOf(file, LIMITS.attachmentBytes), as === 'attachment');
     },
     allow: demandMembership,
     async run(ctx, _input, _subject, upload) {
@@ -92,10 +37,6 @@ export const uploadHandlers = {
   }),
   ...read('getUpload', {
     allow: (ctx, { id }) => openUpload(ctx, id),
-    run: async (ctx, { id }, { name, contentType }) => ({
-      name,
-      contentType,
-      bytes: await ctx.services.files.get(id),
-    }),
+    run: ({ services }, { width }, upload) => storedUpload(services, upload, width),
   }),
 };

@@ -20,16 +20,20 @@ async function noteDeleted(db: Db, uploads: { id: string }[]): Promise<void> {
     await db.insertInto('deletedUploads').values(batch).execute();
 }
 
+/** Files that are deleted again unless their notes are taken back. */
+export async function noteArriving(db: Db, ids: string[], atMs: number): Promise<void> {
+  for (const batch of inBatches(ids.map(id => ({ id, atMs }))))
+    await db.insertInto('arrivingUploads').values(batch).execute();
+}
+
 /** Stores a file that is deleted again unless `confirmArrival` commits. */
 export async function storeArriving(
   { services, now }: Context,
   id: string,
-  bytes: Uint8Array
+  content: AsyncIterable<Uint8Array>
 ): Promise<void> {
-  await services.database.write(db =>
-    db.insertInto('arrivingUploads').values({ id, atMs: now }).execute()
-  );
-  await services.files.put(id, bytes);
+  await services.database.write(db => noteArriving(db, [id], now));
+  await services.files.put(id, content);
 }
 
 export async function confirmArrival(db: Db, id: string): Promise<void> {
@@ -73,8 +77,14 @@ export const dropStaleUploads = (db: Db, now: number): Promise<void> =>
     db.deleteFrom('uploads').where('createdAt', '<', new Date(now - LOOSE_UPLOAD_MS).toISOString())
   );
 
-export async function removeDeletedFiles({ database, files }: Services): Promise<void> {
+export async function removeDeletedFiles({
+  database,
+  files,
+}: Pick<Services, 'database' | 'files'>): Promise<void> {
   const notes = await database.reader.selectFrom('deletedUploads').select('id').execute();
+  // A backup under way may name these files, and comes back here when it is done. One that starts
+  // after this check cannot, since their rows are gone already.
+  if (await files.inBackup()) return;
   for (const ids of inBatches(notes.map(note => note.id))) {
     await files.remove(ids);
     await database.write(db => db.deleteFrom('deletedUploads').where('id', 'in', ids).execute());

@@ -6,17 +6,20 @@ import { migrate } from '../db/migrate';
 import { openDatabase } from '../db/open';
 import { diskFileStore, type FileStore } from '../files/file-store';
 import type { Jobs } from '../files/jobs';
-import type { Clock, Services } from '../kernel/context';
+import { sweepScratchFolders } from '../files/scratch-folder';
+import type { Clock, Policy, Services } from '../kernel/context';
+import { USUAL_RESERVE_BYTES } from '../uploads/reserve';
 
 export const UPLOADS_FOLDER = 'uploads';
 
-const USUAL_POLICY = {
+const USUAL_POLICY: Policy = {
   openToNewKindergartens: true,
   privacyUrl: null,
-  reserveBytes: 500 * 1024 * 1024,
+  reserveBytes: USUAL_RESERVE_BYTES,
 };
 
 interface ServiceParts {
+  policy?: Policy | undefined;
   database: Database;
   files: FileStore;
   jobs: Jobs;
@@ -35,14 +38,14 @@ export async function startServices(parts: ServiceParts): Promise<Services> {
     await close();
     throw error;
   }
-  const services = { policy: USUAL_POLICY, ...parts, close };
-  return services;
+  return { ...parts, policy: parts.policy ?? USUAL_POLICY, close };
 }
 
 export interface ServiceSettings {
   dataDir: string;
   databaseUrl?: string | undefined;
   jobs: Jobs;
+  policy?: Policy;
   clock?: Clock;
 }
 
@@ -50,14 +53,17 @@ export async function openServices({
   dataDir,
   databaseUrl,
   jobs,
+  policy,
   clock = () => Date.now(),
 }: ServiceSettings): Promise<Services> {
   const uploads = join(dataDir, UPLOADS_FOLDER);
   await mkdir(uploads, { recursive: true, mode: 0o700 });
+  await sweepScratchFolders(dataDir);
   return startServices({
     database: await openDatabase(dataDir, databaseUrl),
     files: diskFileStore(uploads),
     jobs,
+    policy,
     clock,
   });
 }

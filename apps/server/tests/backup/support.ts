@@ -4,8 +4,7 @@ import path from 'node:path';
 import { backUp } from '../../src/backup/back-up';
 import { restoreBackup } from '../../src/backup/restore';
 import type { DataLocation } from '../../src/backup/stored-data';
-import { TABLE_NAMES } from '../../src/db/tables';
-import { createSchool } from '../support';
+import { createBackend, createSchool } from '../support';
 import { scratchFolder } from '../support/command';
 import { type DatabaseKind, emptyLocation, openAt } from '../support/installation';
 
@@ -32,11 +31,19 @@ export async function smallSchool(kind?: DatabaseKind) {
   return { location, server, uploadId: path.basename(url), ...school };
 }
 
+/** The tables that the migrations make, as the database itself lists them. */
+export async function tablesOfSchema(): Promise<string[]> {
+  const backend = await createBackend({ sqlite: true });
+  const { reader } = backend.services.database;
+  const tables = await reader.introspection.getTables().finally(backend.close);
+  return tables.filter(({ isView, name }) => !isView && name !== 'migrations').map(t => t.name);
+}
+
 /** Every row and every file, in a form that compares equal across kinds of database. */
 export async function everythingAt(location: DataLocation) {
   const { reader } = (await openAt(location)).services.database;
   const all: Record<string, unknown> = {};
-  for (const table of TABLE_NAMES) {
+  for (const table of await tablesOfSchema()) {
     const rows = await reader.selectFrom(table).selectAll().execute();
     all[table] = rows.map(row => JSON.stringify(row)).sort();
   }

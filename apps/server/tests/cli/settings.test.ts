@@ -9,6 +9,7 @@ test('with nothing set, it serves loopback from ./data and trusts no proxy', () 
     host: '127.0.0.1',
     port: 3000,
     dataDir: path.resolve('data'),
+    policy: { openToNewKindergartens: true, privacyUrl: null, reserveBytes: 500 * 2 ** 20 },
   });
 });
 
@@ -23,6 +24,9 @@ test.each([
 });
 
 test.each([
+  ['NEW_KINDERGARTENS', 'no'],
+  ['PRIVACY_URL', 'javascript:alert(1)'],
+  ['DISK_RESERVE_MB', '1 GB'],
   ['PORT', 'eighty'],
   ['PORT', '65536'],
   ['PORT', '-1'],

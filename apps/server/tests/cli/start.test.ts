@@ -9,9 +9,10 @@ import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { version } from '../../../../package.json';
-import { PASSWORD } from '../support';
+import { PASSWORD, signUp } from '../support';
 import { scratchFolder, sproutFromSource as sprout } from '../support/command';
 import { emptyLocation, settingsFor } from '../support/installation';
+import { statusOf } from '../support/vitest';
 
 /** A loopback port of this test's own, on which every connection is dropped. */
 async function occupiedPort() {
@@ -51,6 +52,21 @@ test('a stop signal lets a request under way finish, and its record is there aft
   expect((await stopped).code).toBe(0);
   const second = await sprout.serve('start', settings);
   expect((await second.connect().login(account)).user.displayName).toBe('Pat');
+});
+
+test('the operator’s privacy page and closed doors are known before sign-in, and hold', async () => {
+  const privacyUrl = 'https://example.org/privacy';
+  const settings = { PRIVACY_URL: privacyUrl, NEW_KINDERGARTENS: 'closed' };
+  const server = await sprout.serve('start', {
+    ...settingsFor(await emptyLocation()),
+    ...settings,
+  });
+
+  const info = await server.connect().getServerInfo({});
+
+  expect(info).toEqual({ privacyUrl, openToNewKindergartens: false });
+  const { api } = await signUp(server);
+  expect(await statusOf(api.createKindergarten({ name: 'New', timeZone: 'UTC' }))).toBe(403);
 });
 
 test('only the owner can read what it stores', async () => {

@@ -5,6 +5,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { migrate, NewerDatabaseError, SCHEMA_VERSION } from '../../src/db/migrate';
 import { openDatabase } from '../../src/db/open';
+import { TABLE_NAMES } from '../../src/db/tables';
+import { tablesOfSchema } from '../backup/support';
 import { createBackend, postgresUrl } from '../support';
 import { emptyLocation, openAt } from '../support/installation';
 
@@ -21,6 +23,20 @@ test('every foreign key is the first column of an index', async () => {
 
   expect(rows.map(row => row.key)).toContain('children.classId');
   expect(rows.filter(row => !row.indexed)).toEqual([]);
+});
+
+test('the list that restore copies has every table, each after those that it refers to', async () => {
+  expect(TABLE_NAMES.toSorted()).toEqual((await tablesOfSchema()).sort());
+
+  const backend = await createBackend({ sqlite: true });
+  onTestFinished(backend.close);
+  const { rows } = await sql<{ from: string; to: string }>`
+    select t.name as "from", k."table" as "to"
+    from sqlite_schema t, pragma_foreign_key_list(t.name) k where t.type = 'table'
+  `.execute(backend.services.database.reader);
+  expect(rows.filter(row => TABLE_NAMES.indexOf(row.to) >= TABLE_NAMES.indexOf(row.from))).toEqual(
+    []
+  );
 });
 
 test('servers that start together take turns, and migrate once', async () => {

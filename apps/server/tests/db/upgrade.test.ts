@@ -1,60 +1,88 @@
-import { cp } from 'node:fs/promises';
+// The fixtures were made by Sprout 0.1.0 from made-up data: a backup, and what that version
+// answered about it. They are never made again.
+import { cp, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { extract } from 'tar';
+import { expect, onTestFinished, test } from 'vitest';
 
-import { inBatches } from '../../src/db/batches';
+import { uploadIdOf } from '@sprout/core';
+
+import released from './fixtures/0.1.0.json';
+import { copyRows } from '../../src/backup/copy-rows';
+import { withSnapshot } from '../../src/backup/snapshot';
+import { storedVersion, type DataLocation } from '../../src/backup/stored-data';
 import { migrate } from '../../src/db/migrate';
 import { openDatabase } from '../../src/db/open';
-import { openSqlite } from '../../src/db/sqlite';
-import { TABLE_NAMES } from '../../src/db/tables';
-import { seedDemo } from '../../src/demo';
-import { movableClock } from '../../src/demo/movable-clock';
-import { everythingAt, restore, saveBackup } from '../backup/support';
-import { emptyLocation, openAt } from '../support/installation';
+import { inlineJobs } from '../../src/files/jobs';
+import { localApi } from '../../src/wiring/local-api';
+import { openServices } from '../../src/wiring/services';
+import { restore, saveBackup } from '../backup/support';
+import { PASSWORD } from '../support';
+import { scratchFolder } from '../support/command';
+import { emptyLocation } from '../support/installation';
 
-/** The tables and columns of the first format. */
-async function firstFormat(): Promise<Map<string, string[]>> {
-  const database = openSqlite(':memory:');
-  await migrate(database, 1);
-  const tables = await database.reader.introspection.getTables().finally(database.close);
-  return new Map(tables.map(({ name, columns }) => [name, columns.map(each => each.name)]));
+const BACKUP = path.join(import.meta.dirname, 'fixtures/0.1.0.tar.gz');
+
+async function unpacked() {
+  const cwd = await scratchFolder();
+  await extract({ file: BACKUP, cwd });
+  return { snapshot: path.join(cwd, 'database.sqlite'), uploads: path.join(cwd, 'uploads') };
 }
 
-/** The demo as it is stored today, and the same in the first format. */
-async function demoInBothFormats() {
-  const [present, old] = [await emptyLocation(), await emptyLocation()];
-  const { services } = await openAt(present);
-  const clock = movableClock();
-  await seedDemo({ ...services, clock: clock.now }, clock);
-
-  await cp(path.join(present.dataDir, 'uploads'), path.join(old.dataDir, 'uploads'), {
-    recursive: true,
-  });
-  const database = await openDatabase(old.dataDir, old.databaseUrl);
-  await migrate(database, 1);
-  const format = await firstFormat();
-  for (const table of TABLE_NAMES.filter(name => format.has(name))) {
-    const query = services.database.reader.selectFrom(table).select(format.get(table));
-    for (const rows of inBatches(await query.execute()))
-      await database.write(db => db.insertInto(table).values(rows).execute());
+/** The backup's data as that version's server held it, not yet migrated. */
+async function oldInstallation(): Promise<DataLocation> {
+  const [location, { snapshot, uploads }] = [await emptyLocation(), await unpacked()];
+  await cp(uploads, path.join(location.dataDir, 'uploads'), { recursive: true });
+  if (!location.databaseUrl) {
+    await cp(snapshot, path.join(location.dataDir, 'sprout.db'));
+    return location;
   }
-  const counted = sql`select count(*) from "actionCounts"`.execute(database.reader);
-  await expect(counted).rejects.toThrow('actionCounts');
-  await database.close();
-  return { expected: await everythingAt(present), old };
+  const database = await openDatabase(location.dataDir, location.databaseUrl);
+  await withSnapshot(snapshot, async ({ reader }) => {
+    await migrate(database, await storedVersion(reader));
+    const { rows } = await sql<{ name: string }>`
+      select name from sqlite_schema where type = 'table' and name <> 'migrations' order by rowid
+    `.execute(reader);
+    const tables = rows.map(row => row.name);
+    await database.write(db => copyRows(reader, db, tables));
+  }).finally(database.close);
+  return location;
 }
 
-test('a database and a backup in the first format open with every row, and all that is derived', async () => {
-  const { expected, old } = await demoInBothFormats();
-  expect(expected.actionCounts.length).toBeGreaterThan(5);
-  expect(expected.observationLinks.length).toBeGreaterThan(5);
+async function restored(backup: string): Promise<DataLocation> {
+  const location = await emptyLocation();
+  const { missingIds, takenAt } = await restore(location, backup);
+  expect(missingIds).toEqual([]);
+  expect(takenAt.getUTCFullYear()).toBeGreaterThan(2000);
+  return location;
+}
 
-  const { file } = await saveBackup(old);
-  const restored = await emptyLocation();
-  await restore(restored, file);
+test.each<[string, () => Promise<DataLocation>]>([
+  ['its database', oldInstallation],
+  ['its backup', () => restored(BACKUP)],
+  [
+    'a new backup of its database',
+    async () => restored((await saveBackup(await oldInstallation())).file),
+  ],
+])('what 0.1.0 stored opens whole from %s', async (_, install) => {
+  const clock = () => Date.parse(released.at);
+  const services = await openServices({ ...(await install()), jobs: inlineJobs(), clock });
+  onTestFinished(services.close);
+  const [principal, parent] = [released.principal, released.parent].map(person =>
+    localApi(services, person)
+  );
 
-  expect(await everythingAt(restored)).toEqual(expected);
-  expect(await everythingAt(old)).toEqual(expected);
+  for (const { name, input, answer } of released.answers)
+    expect(JSON.parse(JSON.stringify(await principal[name](input))), name).toMatchObject(answer);
+
+  const id = uploadIdOf(released.photoUrl);
+  const stored = await readFile(path.join((await unpacked()).uploads, id));
+  expect((await parent.getUpload({ id })).bytes).toEqual(stored);
+  expect((await parent.getUpload({ id, width: 320 })).contentType).toBe('image/jpeg');
+  expect((await parent.getReportPdf({ id: released.reportId })).bytes.length).toBeGreaterThan(0);
+  const { phoneOrEmail } = released.principal;
+  const { user } = await localApi(services).login({ phoneOrEmail, password: PASSWORD });
+  expect(user.displayName).toBe('Pat Principal');
 });

@@ -28,12 +28,21 @@ test('when SQLite is full a write is a 500 that stores nothing, reads go on, and
   const storedIds = async () =>
     (await teacher.api.listObservations({ childId })).items.map(({ id }) => id).sort();
 
+  const health = async () => {
+    const response = await fetch(`${server.url}/health`);
+    return [response.status, (await response.json()).status];
+  };
+
   await allowPages(1);
   const outcomes = await saveAll();
 
   expect([outcomes[1].status, outcomes[3].status]).toEqual([500, 500]);
   expect(await storedIds()).toEqual(outcomes.flatMap(({ body }) => body.id ?? []).sort());
+  expect(await health()).toEqual([503, 'read_only']);
   await allowPages(1_000_000);
+  expect(await health()).toEqual([200, 'ok']);
   expect((await saveAll()).map(each => each.status)).toEqual([200, 200, 200, 200]);
   expect(await storedIds()).toHaveLength(4);
+  services.policy.reserveBytes = Infinity;
+  expect(await health()).toEqual([200, 'low_space']);
 });

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { inTurn, startAt, writerFor } from './support';
+import { inTurn, KILLS, startAt, writerFor } from './support';
 import { createBusySchool } from '../support/busy-school';
 import { emptyLocation, openAt } from '../support/installation';
 
@@ -10,6 +10,7 @@ async function stopDuringWrites(location, signal: NodeJS.Signals, times: number)
   const writer = writerFor(await createBusySchool(inTurn(servers)));
   const exitCodes = new Set();
   for (let round = 0; round < times; round++) {
+    await writer.writeOneOfEach();
     const ends = await writer.writeUntilFailure(3 + ((round * 7) % 20), () =>
       servers[0].stop(signal)
     );
@@ -22,14 +23,15 @@ async function stopDuringWrites(location, signal: NodeJS.Signals, times: number)
 }
 
 test(
-  '50 SIGKILLs during writes to SQLite lose nothing acknowledged, and halve no submit',
+  `${KILLS} SIGKILLs during writes to SQLite lose nothing acknowledged, and halve no submit`,
   { timeout: 600_000 },
   async () => {
     const location = await emptyLocation('SQLite');
 
-    const { acknowledged } = await stopDuringWrites(location, 'SIGKILL', 50);
+    const { acknowledged } = await stopDuringWrites(location, 'SIGKILL', KILLS);
 
-    for (const writes of Object.values(acknowledged)) expect(writes.length).toBeGreaterThan(10);
+    for (const writes of Object.values(acknowledged))
+      expect(writes.length).toBeGreaterThanOrEqual(KILLS);
     const { database } = (await openAt(location)).services;
     const pragma = async (name: string) =>
       (await database.write(db => sql`pragma ${sql.raw(name)}`.execute(db))).rows;

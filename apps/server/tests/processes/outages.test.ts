@@ -24,6 +24,7 @@ test('while no file can be written, writes are 500s and reads go on, and it reco
   for (const count of [5, 12]) {
     expect(await writer.writeUntilFailure(count, () => limitFiles('10'))).toEqual(ALL_FAIL);
     expect((await school.parent.api.getReport(school.report)).id).toBe(school.report.id);
+    expect((await fetch(`${server.url}/health`)).status).toBe(503);
     const before = await uploads();
     const file = { name: 'a', contentType: 'text/plain', bytes: Buffer.alloc(100) };
     expect(await statusOf(school.teacher.api.createUpload({ file }))).toBe(500);

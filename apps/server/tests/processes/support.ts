@@ -12,6 +12,9 @@ import type { BusySchool } from '../support/busy-school';
 import { sproutCommand } from '../support/command';
 import { settingsFor } from '../support/installation';
 
+/** How often a test kills its server. `KILLS=50` gives the full count. */
+export const KILLS = Number(process.env.KILLS ?? 6);
+
 /** The built server, which starts several times faster than its source. */
 export const startAt = location =>
   sproutCommand([process.execPath, SERVER_ENTRY]).serve('start', settingsFor(location));
@@ -105,6 +108,10 @@ export function writerFor(school: BusySchool) {
 
   return {
     acknowledged,
+    async writeOneOfEach() {
+      for (const [kind, write] of Object.entries(writes)) acknowledged[kind].push(await write());
+    },
+
     /** Writes from eight clients until each has failed, and calls `interrupt` after `count` answers. */
     async writeUntilFailure(count: number, interrupt: () => unknown) {
       let answers = 0;

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { DAY_MS, uploadIdOf } from '@sprout/core';
 
-import { inTurn, startAt, writerFor } from './support';
+import { inTurn, KILLS, startAt, writerFor } from './support';
 import { inlineJobs } from '../../src/files/jobs';
 import { localApi } from '../../src/wiring/local-api';
 import { openServices } from '../../src/wiring/services';
@@ -57,13 +57,13 @@ test('the self-checks owed after ten weeks of downtime are each made once', asyn
   for (const list of lists) expect(list).toEqual(lists[0]);
 });
 
-test('killing one during writes, ten times, loses nothing and holds up no write to the other', async () => {
+test('killing one during writes, again and again, loses nothing and holds up no write to the other', async () => {
   const location = await emptyLocation('PostgreSQL');
   const servers = await startTwo(location);
   const school = await createBusySchool(inTurn(servers));
   const writer = writerFor(school);
 
-  for (let round = 0; round < 10; round++) {
+  for (let round = 0; round < KILLS / 2; round++) {
     const [killed, survivor] = [round % 2, 1 - (round % 2)];
     const ends = await writer.writeUntilFailure(5 + round * 2, () =>
       servers[killed].stop('SIGKILL')

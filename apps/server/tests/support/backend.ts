@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
@@ -7,6 +8,7 @@ import {
   apiOver,
   operations,
   download,
+  PHOTO_WIDTHS,
   type Api,
   type ErrorCode,
   type OperationName,
@@ -34,15 +36,24 @@ export interface Fault {
 
 export function memoryFileStore(): FileStore & { ids(): string[] } {
   const files = new Map<string, Uint8Array>();
+  const keyOf = (id: string, width?: number) => (width ? `${id}.${width}` : id);
   return {
-    put: async (id, bytes) => void files.set(id, bytes),
+    put: async (id, content) =>
+      void files.set(id, ArrayBuffer.isView(content) ? content : await buffer(content)),
+    putCopy: async (id, width, bytes) => void (files.has(id) && files.set(keyOf(id, width), bytes)),
+    async read(id, width) {
+      const bytes = files.get(keyOf(id, width));
+      return bytes && { size: bytes.length, content: Readable.from([bytes]) };
+    },
     get: async id => files.get(id)!,
-    read: async id =>
-      files.has(id)
-        ? { size: files.get(id)!.length, content: Readable.from([files.get(id)]) }
-        : undefined,
-    source: id => files.get(id) ?? `lost/${id}`,
-    remove: async ids => ids.forEach(id => files.delete(id)),
+    source: id => files.get(id) ?? new Uint8Array(1),
+    async remove(ids) {
+      for (const id of ids)
+        for (const width of [undefined, ...PHOTO_WIDTHS]) files.delete(keyOf(id, width));
+    },
+    missing: async ids => ids.filter(id => !files.has(id)),
+    inBackup: async () => false,
+    freeBytes: async () => Infinity,
     ids: () => [...files.keys()],
   };
 }

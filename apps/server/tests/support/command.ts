@@ -38,8 +38,11 @@ export const overHttp = (url: string): Connector => ({
       if (role) headers.set('x-role', role);
       if (idempotencyKey) headers.set('idempotency-key', idempotencyKey);
       let body;
-      if (operation.uploadBytes) body = multipart(fields.file);
-      else if (hasBody(operation)) {
+      if (operation.uploadBytes) {
+        const { file, ...query } = fields;
+        body = multipart(file);
+        address.search = new URLSearchParams(query).toString();
+      } else if (hasBody(operation)) {
         body = JSON.stringify(fields);
         headers.set('content-type', 'application/json');
       } else address.search = new URLSearchParams(fields).toString();
@@ -58,7 +61,14 @@ export const overHttp = (url: string): Connector => ({
 /** Runs `sprout` as a process of its own, with none of this process's settings. */
 export function sproutCommand([program, ...leading]: string[], cwd?: string) {
   function launch(args: string[], env: Env) {
-    const unset = { HOST: '', PORT: '0', DATA_DIR: '', DATABASE_URL: '', TRUST_PROXY: '' };
+    const unset = {
+      HOST: '',
+      PORT: '0',
+      DATA_DIR: '',
+      DATABASE_URL: '',
+      TRUST_PROXY: '',
+      DISK_RESERVE_MB: '0',
+    };
     const child = spawn(program, [...leading, ...args], {
       cwd,
       env: { ...process.env, ...unset, ...env },
@@ -76,6 +86,7 @@ export function sproutCommand([program, ...leading]: string[], cwd?: string) {
   }
 
   return {
+    launch,
     run: (args: string[], env: Env = {}) => launch(args, env).ended,
     /** Resolves once the server has said where it listens. */
     async serve(command: 'start' | 'demo', env: Env = {}) {

@@ -6,8 +6,10 @@ import { postgresUrl, scratchPostgres } from './backend';
 import { scratchFolder } from './command';
 import type { DataLocation } from '../../src/backup/stored-data';
 import { inlineJobs } from '../../src/files/jobs';
+import type { Services } from '../../src/kernel/context';
 import { localApi } from '../../src/wiring/local-api';
 import { openServices } from '../../src/wiring/services';
+import { tidy } from '../../src/wiring/tidy';
 
 export type DatabaseKind = 'SQLite' | 'PostgreSQL';
 
@@ -30,6 +32,16 @@ export const settingsFor = ({ dataDir, databaseUrl }: DataLocation) => ({
 /** The server's code on real storage, in this process, until the test ends. */
 export async function openAt(location: DataLocation) {
   const services = await openServices({ ...location, jobs: inlineJobs() });
+  // Or uploads would fail on a machine whose disk is nearly full.
+  services.policy = { ...services.policy, reserveBytes: 0 };
   onTestFinished(services.close);
   return { services, connect: (credentials = {}) => localApi(services, credentials) };
+}
+
+/** Tidies as often as it takes for tidying to catch up with a clock that was moved on. */
+export async function tidyUpToNow(services: Services) {
+  const reached = () => services.database.reader.selectFrom('tidyClock').select('atMs').execute();
+  const now = services.clock();
+  do await tidy(services);
+  while ((await reached())[0].atMs < now);
 }

@@ -15,6 +15,10 @@ export interface UploadTables {
   /** Uploads whose rows are gone, and whose files may still be on the disk. */
   deletedUploads: { id: string };
   attachments: { uploadId: string; recordKind: string; recordId: string; childId: string | null };
+  /** One row: the time up to which what has expired was cleared. */
+  tidyClock: { id: 1; atMs: number };
+  /** Written and deleted again by `/health`. */
+  healthProbes: { id: string; filler: string };
 }
 
 export const UPLOAD_TABLES = [
@@ -22,4 +26,6 @@ export const UPLOAD_TABLES = [
   'attachments',
   'arrivingUploads',
   'deletedUploads',
+  'tidyClock',
+  'healthProbes',
 ] as const;
