@@ -5,13 +5,13 @@ import { extendFamilyRecords } from './migrations/extend-family-records';
 import { extendForms } from './migrations/extend-forms';
 import { indexAssessmentsByTerm } from './migrations/index-assessments-by-term';
 import { createInitialTables } from './migrations/initial';
-import { keepPhotoCopies } from './migrations/keep-photo-copies';
 import { noteArrivingUploads } from './migrations/note-arriving-uploads';
 import { orderObservationLinks } from './migrations/order-observation-links';
 import { planMonitoring } from './migrations/plan-monitoring';
 import { recoverAccounts } from './migrations/recover-accounts';
 import { reviewReports } from './migrations/review-reports';
 import { runSchoolYear } from './migrations/run-school-year';
+import { watchTheServer } from './migrations/watch-the-server';
 
 /** In order. A released migration is never changed: add another. */
 const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
@@ -27,7 +27,7 @@ const MIGRATIONS: readonly ((db: Db) => Promise<void>)[] = [
   planMonitoring,
   reviewReports,
   runSchoolYear,
-  keepPhotoCopies,
+  watchTheServer,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
