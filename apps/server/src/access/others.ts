@@ -1,7 +1,6 @@
 import { noAccess, notFound } from '@sprout/core';
-import { extentOf, type Action } from '@sprout/core';
 
-import type { Caller, Scope } from './caller';
+import type { Caller } from './caller';
 import { locate } from './locate';
 import { mayRead } from './records';
 import type { Db } from '../db/database';
@@ -25,25 +24,4 @@ export async function openUser(
     if (located && mayRead(caller, 'memberships', located)) return user;
   }
   throw noAccess();
-}
-
-/** Whether somebody other than the caller could do this in a class, and so may be given it as a task. */
-export async function mayBeGiven(
-  db: Db,
-  userId: string,
-  action: Action,
-  scope: Scope
-): Promise<boolean> {
-  const places = await db
-    .selectFrom('memberships')
-    .leftJoin('memberClasses', 'membershipId', 'id')
-    .select(['role', 'classId'])
-    .where('userId', '=', userId)
-    .where('kindergartenId', '=', scope.kindergartenId)
-    .where('status', '=', 'active')
-    .execute();
-  return places.some(({ role, classId }) => {
-    const extent = extentOf(action, role);
-    return extent === 'kindergarten' || (extent === 'class' && classId === scope.classId);
-  });
 }

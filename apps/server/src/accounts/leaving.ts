@@ -4,6 +4,7 @@ import { barCodes, revokeCodes, type Codes } from './invite-store';
 import { classesOfMember } from './memberships';
 import type { Tables } from '../db/tables';
 import type { WriteContext } from '../kernel/context';
+import { releaseActionItems } from '../quality/actions/release';
 import { dropLinks } from '../roster/placement';
 
 // All of these need the roster's lock.
@@ -45,6 +46,7 @@ export async function endMembership(ctx: WriteContext, member: Member): Promise<
   const { id, kindergartenId, userId, role } = member;
   if (extentOf('member.manage', role)) await refuseLastManager(ctx, member);
   await db.updateTable('memberships').set({ status: 'removed' }).where('id', '=', id).execute();
+  await releaseActionItems(ctx, kindergartenId);
 
   const extent = extentOf('child.read', role);
   if (extent === 'child') {

@@ -17,6 +17,7 @@ import { fetchPage, mapPage } from '../db/paging';
 import { audit } from '../kernel/audit';
 import type { Context, WriteContext } from '../kernel/context';
 import { anyone, read, write } from '../kernel/handler';
+import { releaseActionItems } from '../quality/actions/release';
 import { demandClassesOf } from '../roster/guards';
 
 const BY_JOINING = { by: ['memberships.seq', 'memberships.id'] };
@@ -71,7 +72,9 @@ async function setClasses(
   const left = (await classesOfMember(db, id)).filter(classId => !classIds.includes(classId));
   await db.deleteFrom('memberClasses').where('membershipId', '=', id).execute();
   await addToClasses(db, id, classIds);
-  if (left.length > 0) await barCodes(ctx, userId, { kindergartenId, only: ['classId', left] });
+  if (left.length === 0) return;
+  await barCodes(ctx, userId, { kindergartenId, only: ['classId', left] });
+  await releaseActionItems(ctx, kindergartenId);
 }
 
 export const memberHandlers = {

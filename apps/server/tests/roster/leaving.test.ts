@@ -116,3 +116,19 @@ it('keeps a class that a teacher joined after the principal’s list was opened'
   });
   expect(classIds).toEqual([classId, ticked.id, joined.id].sort());
 });
+
+it('hands a teacher’s action items back when she leaves their class, or is removed', async () => {
+  const { principal, teacher, classId, addClass, addMember, setStatus } = await school();
+  const maple = await addClass('Maple');
+  await addMember('teacher', '', { classId: maple.id }, teacher);
+  const items = await Promise.all(
+    [classId, maple.id].map(place =>
+      principal.api.createActionItem({ classId: place, text: 'Mend the gate', assigneeId: teacher.id })
+    )
+  );
+  const owners = () => Promise.all(items.map(async item => (await principal.api.getActionItem(item)).assigneeId));
+  await principal.api.updateMembership({ id: teacher.membership.id, classIds: [maple.id] });
+  expect(await owners()).toEqual([null, teacher.id]);
+  await setStatus(teacher, 'removed');
+  expect(await owners()).toEqual([null, null]);
+});

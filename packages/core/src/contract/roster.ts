@@ -21,10 +21,7 @@ import {
   uploadUrlField,
   wasField,
 } from './fields';
-import { inviteOperations } from './invites';
 import { about } from './operation';
-
-export * from './invites';
 
 export const classSchema = z.object({
   id: str,
@@ -73,7 +70,6 @@ const archived = z.boolean().optional();
 const { get, patch, post, remove } = about({ shows: ['members', 'roster'], outdates: ['roster'] });
 
 export const rosterOperations = {
-  ...inviteOperations,
   createClass: post(
     '/classes',
     'Add a class',
