@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { QueryState } from '@/components/common';
 import { useMembership } from '@/store/session';
-import { classLabels, type SchoolClass } from '@sprout/core';
+import { classLabels, nameKey, type SchoolClass } from '@sprout/core';
 
 import { useWholeList } from './useApiList';
 
@@ -23,6 +23,10 @@ function toldApart(classes: SchoolClass[]): SchoolClass[] {
     name: (each.archived ? archivedLabel : openLabel)(each),
   }));
 }
+
+/** Whether a class that is not archived has this name. */
+export const isNameInUse = (classes: SchoolClass[] | undefined, name: string): boolean =>
+  !!classes?.some(each => !each.archived && nameKey(each.name) === nameKey(name));
 
 export const useClasses = (): Classes => {
   const query = useWholeList('listClasses', { kindergartenId: useMembership().kindergartenId });

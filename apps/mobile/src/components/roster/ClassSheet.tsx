@@ -1,14 +1,17 @@
+import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 
 import { FormSheet } from '@/components/common';
 import { FormField, ListRow, RowGroup, Segmented } from '@/components/ui';
 import { AGE_BAND_LABELS, choicesOf } from '@/config/labels';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { isNameInUse, useClasses } from '@/hooks/useClasses';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { confirm } from '@/store/overlays';
 import { useMembership } from '@/store/session';
 import { announce } from '@/utils/announce';
-import { operations, type SchoolClass } from '@sprout/core';
+import { badField, nameKey, operations, type SchoolClass } from '@sprout/core';
 
 const classInput = operations.createClass.input.pick({ name: true, ageBand: true });
 
@@ -21,17 +24,30 @@ interface ClassSheetProps {
 
 export const ClassSheet = ({ schoolClass, onCreated, onClose }: ClassSheetProps) => {
   const { kindergartenId } = useMembership();
-  const create = useApiWrite('createClass');
+  const { query } = useClasses();
+  const [opened] = useState(schoolClass);
   const update = useApiWrite('updateClass');
+  const editor = useRecordEditor({
+    create: 'createClass',
+    update: 'updateClass',
+    opened,
+    fieldsOf: ({ name, ageBand }) => ({ name, ageBand }),
+    names: { name: 'Class name', ageBand: ['Age band', band => AGE_BAND_LABELS[band]] },
+  });
   const state = useSubmitForm(classInput, {
     name: schoolClass?.name ?? '',
     ageBand: schoolClass?.ageBand ?? 'middle',
   });
+  // A name that was sent from here may be in the list as this class's own.
+  const [ownNames] = useState(() => new Set([nameKey(schoolClass?.name ?? '')]));
 
   const save = () =>
     state.submit(async values => {
-      if (schoolClass) return update.run({ ...values, id: schoolClass.id });
-      const outcome = await create.run({ ...values, kindergartenId });
+      const { name } = values;
+      if (!ownNames.has(nameKey(name)) && isNameInUse(query.data, name))
+        throw badField('name', 'Another class has this name');
+      ownNames.add(nameKey(name));
+      const outcome = await editor.save(values, { kindergartenId });
       if (outcome.ok) onCreated?.(outcome.data.id);
       return outcome;
     }, onClose);

@@ -1,22 +1,46 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
 import { Screen } from '@/components/common';
 import { Button, Card, FormField, InlineMessage, Titled } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { signOut } from '@/services/session';
+import { useInvitation } from '@/store/invitation';
 import { useSession } from '@/store/session';
 import { operations } from '@sprout/core';
 
+import { JoinQuestion } from './JoinQuestion';
+import { MembershipRemovals } from './MembershipRemovals';
 import { MembershipRows } from './MembershipRows';
-import { useJoining } from './useJoining';
+import { type Attempt, useJoining } from './useJoining';
 
 const kindergartenInput = operations.createKindergarten.input.pick({ name: true });
 
 export const JoinOrCreateScreen = () => {
   const { user, memberships, activeId } = useSession();
-  const { join, create } = useJoining();
-  const joining = useSubmitForm(operations.redeemInvite.input, { code: '' });
+  const { lookUp, join, create } = useJoining();
+  const mayCreate = useApiQuery('getServerInfo', {}).data?.openToNewKindergartens ?? true;
+  const linkCode = useInvitation(({ code }) => code);
+  const [asked, setAsked] = useState<Attempt>();
+  const joining = useSubmitForm(operations.previewInvite.input, { code: '' });
   const creating = useSubmitForm(kindergartenInput, { name: '' });
-  const sendCode = () => joining.submit(join);
+  // A code that was typed is meant. One that was only opened, or that names a child, is asked about.
+  const tryCode = (typed: boolean) =>
+    joining.submit(async ({ code }) => {
+      const attempt = await lookUp(code);
+      return typed && attempt.invite.childId === null ? join(attempt) : setAsked(attempt);
+    });
+  const sendCode = () => tryCode(true);
   const sendName = () => creating.submit(create);
+
+  const takeUp = useEffectEvent((code: string) => {
+    useInvitation.setState({ code: null });
+    joining.form.setValue('code', code);
+    void tryCode(false);
+  });
+  useEffect(() => {
+    if (linkCode) takeUp(linkCode);
+  }, [linkCode]);
 
   return (
     <Screen
@@ -24,6 +48,7 @@ export const JoinOrCreateScreen = () => {
       subtitle={user?.phoneOrEmail}
       action={!activeId && <Button title="Sign out" variant="plain" compact onPress={signOut} />}
     >
+      {!activeId && <MembershipRemovals />}
       {!activeId && memberships.length > 0 && (
         <Titled title="Choose a kindergarten">
           <MembershipRows />
@@ -47,27 +72,36 @@ export const JoinOrCreateScreen = () => {
           <Button title="Join" loading={joining.saving} onPress={sendCode} />
         </Card>
       </Titled>
-      <Titled title="I run a kindergarten">
-        <Card>
-          <FormField
-            control={creating.control}
-            name="name"
-            label="Kindergarten name"
-            hint="You become its principal, with starter checklists and frameworks ready to use."
-            icon="school-outline"
-            autoCapitalize="words"
-            returnKeyType="go"
-            onSubmitEditing={sendName}
-          />
-          <InlineMessage text={creating.failure} />
-          <Button
-            title="Create kindergarten"
-            variant="secondary"
-            loading={creating.saving}
-            onPress={sendName}
-          />
-        </Card>
-      </Titled>
+      {mayCreate && (
+        <Titled title="I run a kindergarten">
+          <Card>
+            <FormField
+              control={creating.control}
+              name="name"
+              label="Kindergarten name"
+              hint="You become its principal, with starter checklists and frameworks ready to use."
+              icon="school-outline"
+              autoCapitalize="words"
+              returnKeyType="go"
+              onSubmitEditing={sendName}
+            />
+            <InlineMessage text={creating.failure} />
+            <Button
+              title="Create kindergarten"
+              variant="secondary"
+              loading={creating.saving}
+              onPress={sendName}
+            />
+          </Card>
+        </Titled>
+      )}
+      {asked && (
+        <JoinQuestion
+          invite={asked.invite}
+          onAccept={relation => join(asked, relation)}
+          onClose={() => setAsked(undefined)}
+        />
+      )}
     </Screen>
   );
 };

@@ -1,14 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { api } from '@/services/api';
+import { accountApi } from '@/services/account';
 import { activate, refreshMe } from '@/services/session';
+import { refreshQueries } from '@/services/sync/query-client';
+import { useInvitation } from '@/store/invitation';
 import { useSession } from '@/store/session';
 import { newId } from '@/utils/ids';
-import type { Membership } from '@sprout/core';
+import { type InvitePreview, type Membership, outdatedBy } from '@sprout/core';
+
+export interface Attempt {
+  code: string;
+  invite: InvitePreview;
+  idempotencyKey: string;
+}
 
 interface Joining {
-  join: (input: { code: string }) => Promise<void>;
+  /** Finds out what a code is for, without using it. */
+  lookUp: (code: string) => Promise<Attempt>;
+  join: (attempt: Attempt, relation?: string) => Promise<void>;
   create: (input: { name: string }) => Promise<void>;
 }
 
@@ -18,32 +28,45 @@ interface Joining {
  */
 export const useJoining = (): Joining => {
   const navigation = useNavigation();
+  const api = accountApi(useSession(session => session.token));
   const [kindergartenId] = useState(newId);
-  const attempt = useRef<{ code: string; idempotencyKey: string }>(null);
+  const latest = useRef<Attempt>(null);
 
-  const enter = async ({ kindergartenId, role }: Pick<Membership, 'kindergartenId' | 'role'>) => {
+  const enter = async (
+    { kindergartenId, role }: Pick<Membership, 'kindergartenId' | 'role'>,
+    childId: string | null = null
+  ) => {
     await refreshMe();
     const { memberships, activeId } = useSession.getState();
-    const membership = memberships.find(
+    const membershipId = memberships.find(
       held => held.kindergartenId === kindergartenId && held.role === role
-    );
+    )?.id;
+    if (membershipId && childId) useInvitation.setState({ landing: { membershipId, childId } });
     // A further invite for the active role only adds its class or child.
-    if (membership?.id !== activeId) activate(membership?.id ?? null);
-    else if (navigation.canGoBack()) navigation.goBack();
+    if (membershipId !== activeId) activate(membershipId ?? null);
+    else if (!childId && navigation.canGoBack()) navigation.goBack();
   };
 
   return {
-    join: async ({ code }) => {
-      if (attempt.current?.code !== code) attempt.current = { code, idempotencyKey: newId() };
-      const { membership } = await api.redeemInvite(
-        { code },
-        { idempotencyKey: attempt.current.idempotencyKey }
-      );
-      await enter(membership);
+    lookUp: async code => {
+      if (latest.current?.code !== code)
+        latest.current = {
+          code,
+          invite: await api.previewInvite({ code }),
+          idempotencyKey: newId(),
+        };
+      return latest.current;
+    },
+    join: async ({ code, invite, idempotencyKey }, relation) => {
+      const { membership } = await api.redeemInvite({ code, relation }, { idempotencyKey });
+      void refreshQueries(outdatedBy('redeemInvite'));
+      await enter(membership, invite.childId);
     },
     create: async ({ name }) => {
       const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-      await api.createKindergarten({ id: kindergartenId, name, timeZone });
+      const stored = await api.createKindergarten({ id: kindergartenId, name, timeZone });
+      // An unanswered try may have stored it under a name that has been corrected since.
+      if (stored.name !== name) await api.updateKindergarten({ id: kindergartenId, name });
       await enter({ kindergartenId, role: 'principal' });
     },
   };

@@ -2,7 +2,7 @@ import { PendingScreen } from '@/components/common';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { RouteProps } from '@/navigation/types';
 
-import { ChildForm } from './ChildForm';
+import { ChildForm } from './child/ChildForm';
 
 export const ChildEditorScreen = ({ route }: RouteProps<'ChildEditor'>) => {
   const { childId, classId = '' } = route.params ?? {};

@@ -1,28 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ChildAvatar } from '@/components/roster/ChildAvatar';
-import { CheckRow, ListRow, RowGroup } from '@/components/ui';
+import { CheckRow, IconButton, ListRow, RowGroup } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { ageText } from '@/utils/dates';
-import type { Child } from '@sprout/core';
+import { type Child, childLabels } from '@sprout/core';
 
 interface ChildRowsProps {
   list: Child[];
+  /** Neither the children nor their class are archived, so they can be observed. */
+  attending: boolean;
   /** When present, the rows are ticked in place of opened. */
   selected: string[] | undefined;
   onSelect: (childIds: string[]) => void;
 }
 
-export const ChildRows = ({ list, selected, onSelect }: ChildRowsProps) => {
+export const ChildRows = ({ list, attending, selected, onSelect }: ChildRowsProps) => {
   const navigation = useNavigation();
   const today = useToday();
+  const labelOf = childLabels(list);
 
   return (
     <RowGroup>
       {list.map(child => {
         const { id } = child;
         const row = {
-          title: child.name,
+          title: labelOf(child),
           subtitle: ageText(child.birthDate, today),
           leading: <ChildAvatar child={child} />,
         };
@@ -40,6 +43,15 @@ export const ChildRows = ({ list, selected, onSelect }: ChildRowsProps) => {
             key={id}
             {...row}
             onPress={() => navigation.navigate('ChildDetail', { childId: id })}
+            actions={
+              attending && (
+                <IconButton
+                  icon="eye-outline"
+                  label={`Observe ${row.title}`}
+                  onPress={() => navigation.navigate('ObservationEditor', { childId: id })}
+                />
+              )
+            }
           />
         );
       })}

@@ -9,6 +9,7 @@ import type { SchoolClass } from '@sprout/core';
 import { childCount } from './captions';
 import { ChildRows } from './ChildRows';
 import { ClassLinks } from './ClassLinks';
+import { FamiliesMissing } from './FamiliesMissing';
 import { SelectionActions } from './SelectionActions';
 
 interface ClassRosterProps {
@@ -29,6 +30,7 @@ export const ClassRoster = ({ schoolClass, ...frame }: ClassRosterProps) => {
   const query = useWholeList('listChildren', archived ? { classId, archived } : { classId });
   const ids = query.data?.map(child => child.id) ?? [];
   const selected = selection?.filter(id => ids.includes(id));
+  const attending = !schoolClass.archived && !archived;
   const stopSelecting = () => setSelection(undefined);
 
   const footer = selected ? (
@@ -36,12 +38,12 @@ export const ClassRoster = ({ schoolClass, ...frame }: ClassRosterProps) => {
       classId={classId}
       childIds={selected}
       archived={archived}
+      attending={attending}
       onSelectAll={selected.length < ids.length ? () => setSelection(ids) : undefined}
       onDone={stopSelecting}
     />
   ) : (
-    !schoolClass.archived &&
-    !archived && (
+    attending && (
       <Button
         title="Add child"
         icon="add"
@@ -53,6 +55,7 @@ export const ClassRoster = ({ schoolClass, ...frame }: ClassRosterProps) => {
   return (
     <Screen {...frame} footer={footer} onRefresh={query.refetch}>
       <ClassLinks classId={classId} />
+      {!schoolClass.archived && <FamiliesMissing classId={classId} />}
       <Titled
         title={
           archived ? 'Archived children' : childCount(query.data?.length ?? schoolClass.childCount)
@@ -80,11 +83,20 @@ export const ClassRoster = ({ schoolClass, ...frame }: ClassRosterProps) => {
               : {
                   icon: 'happy-outline',
                   title: 'No children yet',
-                  message: 'Add the children of this class to assess and observe them.',
+                  message: attending
+                    ? 'Add the children of this class to assess and observe them.'
+                    : undefined,
                 }
           }
         >
-          {children => <ChildRows list={children} selected={selected} onSelect={setSelection} />}
+          {children => (
+            <ChildRows
+              list={children}
+              attending={attending}
+              selected={selected}
+              onSelect={setSelection}
+            />
+          )}
         </QueryView>
       </Titled>
       {!selected && (

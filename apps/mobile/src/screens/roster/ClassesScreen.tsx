@@ -2,17 +2,18 @@ import { useState } from 'react';
 
 import { QueryView, Screen } from '@/components/common';
 import { ClassSheet } from '@/components/roster/ClassSheet';
+import { SlipsSheet } from '@/components/roster/SlipsSheet';
 import { Avatar, Button, ButtonRow, ListRow, RowGroup, Titled } from '@/components/ui';
 import { useClasses } from '@/hooks/useClasses';
 import type { RouteProps } from '@/navigation/types';
 import type { SchoolClass } from '@sprout/core';
 
 import { classCaption } from './captions';
-import { InviteSheet } from './InviteSheet';
+import { InviteSheet } from './invites/InviteSheet';
 
 export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
   const { query, all, open } = useClasses();
-  const [sheet, setSheet] = useState<'class' | 'invite'>();
+  const [sheet, setSheet] = useState<'class' | 'invite' | 'slips'>();
   const close = () => setSheet(undefined);
   const archived = all.filter(schoolClass => schoolClass.archived);
 
@@ -48,6 +49,16 @@ export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
         </ButtonRow>
       }
     >
+      {open.some(({ childCount }) => childCount > 0) && (
+        <RowGroup>
+          <ListRow
+            icon="qr-code-outline"
+            title="Print invitations"
+            subtitle="For every family that is not in the app"
+            onPress={() => setSheet('slips')}
+          />
+        </RowGroup>
+      )}
       <QueryView
         query={query}
         empty={{
@@ -65,6 +76,7 @@ export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
       </QueryView>
       {sheet === 'class' && <ClassSheet onClose={close} />}
       {sheet === 'invite' && <InviteSheet onClose={close} />}
+      {sheet === 'slips' && <SlipsSheet onClose={close} />}
     </Screen>
   );
 };

@@ -9,8 +9,10 @@ import { useMembership } from '@/store/session';
 import { dotted } from '@/utils/wording';
 import type { Membership } from '@sprout/core';
 
-import { InviteSheet } from './InviteSheet';
-import { MemberSheet } from './MemberSheet';
+import { InviteSheet } from './invites/InviteSheet';
+import { MemberSearchField } from './members/MemberSearchField';
+import { MemberSheet } from './members/MemberSheet';
+import { useMemberSearch } from './members/useMemberSearch';
 
 const GROUPS = {
   teacher: 'Teachers',
@@ -27,24 +29,36 @@ export const MembersScreen = () => {
   const [inviting, setInviting] = useState(false);
   const removed = group === 'removed';
   const query = useMembers(removed ? { status: 'removed' } : { role: group, status: 'active' });
+  const search = useMemberSearch();
 
   return (
     <Screen
       title="Members"
       scroll={false}
-      toolbar={<Segmented options={choicesOf(GROUPS)} value={group} onChange={setGroup} />}
+      toolbar={
+        <>
+          <Segmented options={choicesOf(GROUPS)} value={group} onChange={setGroup} />
+          <MemberSearchField search={search} />
+        </>
+      }
       footer={<Button title="Invite" icon="person-add-outline" onPress={() => setInviting(true)} />}
     >
       <PagedList
-        query={query}
+        query={{ ...query, data: query.data?.filter(search.matches) }}
         empty={
-          removed
-            ? { icon: 'people-outline', title: 'Nobody has been removed' }
-            : {
-                icon: 'people-outline',
-                title: `No ${group}s yet`,
-                message: 'Create an invite code and send it to them.',
+          query.data?.length
+            ? {
+                icon: 'search-outline',
+                title: 'Nobody here matches',
+                message: 'Try another spelling, or another group.',
               }
+            : removed
+              ? { icon: 'people-outline', title: 'Nobody has been removed' }
+              : {
+                  icon: 'people-outline',
+                  title: `No ${group}s yet`,
+                  message: 'Create an invite code and send it to them.',
+                }
         }
         renderItem={member => (
           <ListRow
@@ -52,6 +66,7 @@ export const MembersScreen = () => {
             title={member.displayName}
             subtitle={dotted(
               removed && ROLE_LABELS[member.role],
+              search.childrenOf(member),
               ...member.classIds.map(nameOf),
               member.phoneOrEmail
             )}

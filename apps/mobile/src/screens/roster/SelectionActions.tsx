@@ -1,11 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, ButtonRow, PickerSheet, Text } from '@/components/ui';
-import { namedChoices } from '@/config/labels';
 import { useClasses } from '@/hooks/useClasses';
 
-import { childCount } from './captions';
+import { childCount, classChoices } from './captions';
 import { useChildMoves } from './useChildMoves';
 
 interface SelectionActionsProps {
@@ -13,6 +13,8 @@ interface SelectionActionsProps {
   childIds: string[];
   /** The selection is of archived children. */
   archived: boolean;
+  /** Neither they nor their class are archived. */
+  attending: boolean;
   onSelectAll?: () => void;
   onDone: () => void;
 }
@@ -21,15 +23,22 @@ export const SelectionActions = ({
   classId,
   childIds,
   archived,
+  attending,
   onSelectAll,
   onDone,
 }: SelectionActionsProps) => {
+  const navigation = useNavigation();
   const others = useClasses().open.filter(({ id }) => id !== classId);
   const who = childCount(childIds.length);
   const { busy, moveTo, setArchived } = useChildMoves(childIds, who);
   const [moving, setMoving] = useState(false);
   const disabled = busy || childIds.length === 0;
   const finish = (done: boolean) => done && onDone();
+  const observe = () => {
+    const [childId = '', ...rest] = childIds;
+    navigation.navigate('ObservationEditor', { childId, others: rest.join(',') });
+    onDone();
+  };
 
   return (
     <>
@@ -47,13 +56,19 @@ export const SelectionActions = ({
           onPress={() => setArchived(!archived).then(finish)}
         />
         {others.length > 0 && (
-          <Button title="Move to…" disabled={disabled} onPress={() => setMoving(true)} />
+          <Button
+            title="Move to…"
+            variant="secondary"
+            disabled={disabled}
+            onPress={() => setMoving(true)}
+          />
         )}
+        {attending && <Button title="Observe" disabled={disabled} onPress={observe} />}
       </ButtonRow>
       <PickerSheet
         visible={moving}
         title={`Move ${who} to`}
-        options={namedChoices(others)}
+        options={classChoices(others)}
         value={null}
         onChange={target => moveTo(target).then(finish)}
         onClose={() => setMoving(false)}

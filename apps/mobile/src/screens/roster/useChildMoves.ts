@@ -1,6 +1,9 @@
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { api } from '@/services/api';
 import { confirm } from '@/store/overlays';
-import { announce } from '@/utils/announce';
+import { announce, announceFailure } from '@/utils/announce';
+
+import { childCount } from './captions';
 
 interface ChildMoves {
   busy: boolean;
@@ -17,13 +20,27 @@ export const useChildMoves = (childIds: string[], who: string): ChildMoves => {
     confirm({
       title: `Archive ${who}?`,
       message:
-        'They leave the class list and its due tasks. Their families keep the records, and you can restore them.',
+        'They leave the class list and its due tasks. Their families keep the records, and get no more notices for the class. You can restore them.',
       confirmLabel: 'Archive',
     });
 
+  const askToMerge = async (classId: string) => {
+    const target = await api.getClass({ id: classId });
+    return (
+      target.childCount === 0 ||
+      confirm({
+        title: `Move ${who} to ${target.name}?`,
+        message: `It has ${childCount(target.childCount)} already, who stay there. Records and families move with the children.`,
+        confirmLabel: 'Move',
+      })
+    );
+  };
+
   return {
     busy,
-    moveTo: async classId => announce(await run({ childIds, classId }), `Moved ${who}`),
+    moveTo: async classId =>
+      (await askToMerge(classId).catch(announceFailure)) === true &&
+      announce(await run({ childIds, classId }), `Moved ${who}`),
     setArchived: async archived =>
       (!archived || (await askToArchive())) &&
       announce(await run({ childIds, archived }), `${archived ? 'Archived' : 'Restored'} ${who}`),

@@ -4,21 +4,21 @@ import { PagedList } from '@/components/common';
 import { Avatar, Button, ButtonRow, IconButton, ListRow } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useCan } from '@/hooks/useCan';
 import { confirm } from '@/store/overlays';
-import { useMembership } from '@/store/session';
 import { announce } from '@/utils/announce';
 import type { Child, Guardianship } from '@sprout/core';
 
 import { GuardianSheet } from './GuardianSheet';
-import { InviteSheet } from './InviteSheet';
+import { InviteSheet } from '../invites/InviteSheet';
 
 interface GuardiansProps {
   child: Child;
 }
 
 export const Guardians = ({ child }: GuardiansProps) => {
-  const { role } = useMembership();
-  const staff = role !== 'parent';
+  const staff = useCan('guardian.link');
+  const mayInvite = useCan('member.manage');
   const query = useWholeList('listGuardianships', { childId: child.id });
   const remove = useApiWrite('deleteGuardianship');
   const [sheet, setSheet] = useState<'link' | 'invite'>();
@@ -27,7 +27,7 @@ export const Guardians = ({ child }: GuardiansProps) => {
   const unlink = async ({ id, displayName }: Guardianship) => {
     const sure = await confirm({
       title: `Unlink ${displayName}?`,
-      message: `They will no longer see ${child.name}'s reports, observations, growth books or conversations.`,
+      message: `They will no longer see ${child.name}'s reports, observations, growth books or conversations, nor the class's notices unless they have another child there.\n\nEvery unused invite code for ${child.name} is revoked, and no code made so far will work for them.`,
       confirmLabel: 'Unlink',
       danger: true,
     });
@@ -47,7 +47,7 @@ export const Guardians = ({ child }: GuardiansProps) => {
                 compact
                 onPress={() => setSheet('link')}
               />
-              {role === 'principal' && (
+              {mayInvite && (
                 <Button
                   title="Invite a parent"
                   variant="secondary"

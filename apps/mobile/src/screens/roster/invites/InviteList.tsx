@@ -10,19 +10,29 @@ import { shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 import type { Invite } from '@sprout/core';
 
-import { inviteCaption } from './captions';
 import { useInviteSharing } from './useInviteSharing';
 
-interface UnusedInvitesProps {
+const PAGE = 10;
+
+interface InviteListProps {
+  /** Lists the used codes and who used them, in place of those that still work. */
+  used?: boolean;
+  /** The class or child whose codes are listed; all of them if empty. */
+  about: { classId?: string; childId?: string };
   /** The invite that is already shown above the list. */
   except?: string;
 }
 
-export const UnusedInvites = ({ except }: UnusedInvitesProps) => {
+export const InviteList = ({ used = false, about, except }: InviteListProps) => {
   const { kindergartenId } = useMembership();
-  const query = usePagedList('listInvites', { kindergartenId, usable: true });
+  const query = usePagedList('listInvites', {
+    kindergartenId,
+    ...about,
+    ...(used ? { used } : { usable: true }),
+    limit: PAGE,
+  });
   const remove = useApiWrite('revokeInvite');
-  const { verb, icon, share } = useInviteSharing();
+  const { verb, icon, share, captionOf } = useInviteSharing();
   const invites = query.data?.filter(({ id }) => id !== except);
   if (invites?.length === 0) return null;
 
@@ -37,7 +47,7 @@ export const UnusedInvites = ({ except }: UnusedInvitesProps) => {
   };
 
   return (
-    <Titled title="Unused codes">
+    <Titled title={used ? 'Used codes' : 'Unused codes'}>
       <QueryView
         query={query}
         placeholder={
@@ -51,22 +61,24 @@ export const UnusedInvites = ({ except }: UnusedInvitesProps) => {
             {invites?.map(invite => (
               <ListRow
                 key={invite.id}
-                title={invite.code}
-                subtitle={dotted(inviteCaption(invite), `until ${shortDay(invite.expiresAt)}`)}
+                title={dotted(invite.code, used && `used by ${invite.usedByName}`)}
+                subtitle={dotted(captionOf(invite), !used && `until ${shortDay(invite.expiresAt)}`)}
                 actions={
-                  <>
-                    <IconButton
-                      icon={icon}
-                      label={`${verb} ${invite.code}`}
-                      onPress={() => share(invite)}
-                    />
-                    <IconButton
-                      icon="trash-outline"
-                      label={`Revoke ${invite.code}`}
-                      color="low"
-                      onPress={() => revoke(invite)}
-                    />
-                  </>
+                  !used && (
+                    <>
+                      <IconButton
+                        icon={icon}
+                        label={`${verb} ${invite.code}`}
+                        onPress={() => share(invite)}
+                      />
+                      <IconButton
+                        icon="trash-outline"
+                        label={`Revoke ${invite.code}`}
+                        color="low"
+                        onPress={() => revoke(invite)}
+                      />
+                    </>
+                  )
                 }
               />
             ))}

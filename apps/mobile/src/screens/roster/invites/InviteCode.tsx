@@ -2,7 +2,6 @@ import { Button, ButtonRow, Card, Text } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
 import type { Invite } from '@sprout/core';
 
-import { inviteCaption } from './captions';
 import { useInviteSharing } from './useInviteSharing';
 
 interface InviteCodeProps {
@@ -11,13 +10,13 @@ interface InviteCodeProps {
 }
 
 export const InviteCode = ({ invite, onAnother }: InviteCodeProps) => {
-  const { verb, icon, share } = useInviteSharing();
+  const { verb, icon, share, captionOf } = useInviteSharing();
 
   return (
     <>
       <Card bare className="items-center gap-1 rounded-xl px-3.5 py-5">
         <Text variant="strong" className="text-center">
-          {inviteCaption(invite)}
+          {captionOf(invite)}
         </Text>
         <Text selectable variant="hero" color="action" className="tracking-[4px]">
           {invite.code}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Screen } from '@/components/common';
 import { FormDate } from '@/components/common/FormDate';
 import { Button, Card, FormField, InlineMessage, Segmented, SelectField } from '@/components/ui';
-import { choicesOf, namedChoices, SEX_LABELS } from '@/config/labels';
+import { choicesOf, SEX_LABELS } from '@/config/labels';
 import { useClasses } from '@/hooks/useClasses';
 import { useToday } from '@/hooks/useToday';
 import type { Child } from '@sprout/core';
@@ -12,6 +12,7 @@ import type { Child } from '@sprout/core';
 import { ChildPhotoInput } from './ChildPhotoInput';
 import { ChildRemoval } from './ChildRemoval';
 import { useChildForm } from './useChildForm';
+import { classChoices } from '../captions';
 
 interface ChildFormProps {
   /** The child to edit; without one, a child is added to `classId`. */
@@ -85,7 +86,7 @@ export const ChildForm = ({ child, classId }: ChildFormProps) => {
           render={({ field, fieldState }) => (
             <SelectField
               label="Class"
-              options={namedChoices(classes)}
+              options={classChoices(classes)}
               value={field.value}
               onChange={field.onChange}
               hint={child && 'Records and guardians move with the child.'}
