@@ -123,10 +123,15 @@ it('hands a teacher’s action items back when she leaves their class, or is rem
   await addMember('teacher', '', { classId: maple.id }, teacher);
   const items = await Promise.all(
     [classId, maple.id].map(place =>
-      principal.api.createActionItem({ classId: place, text: 'Mend the gate', assigneeId: teacher.id })
+      principal.api.createActionItem({
+        classId: place,
+        text: 'Mend the gate',
+        assigneeId: teacher.id,
+      })
     )
   );
-  const owners = () => Promise.all(items.map(async item => (await principal.api.getActionItem(item)).assigneeId));
+  const owners = () =>
+    Promise.all(items.map(async item => (await principal.api.getActionItem(item)).assigneeId));
   await principal.api.updateMembership({ id: teacher.membership.id, classIds: [maple.id] });
   expect(await owners()).toEqual([null, teacher.id]);
   await setStatus(teacher, 'removed');

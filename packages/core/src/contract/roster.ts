@@ -146,7 +146,8 @@ export const rosterOperations = {
       threads: num,
       /** Notes that other children's records also hold, their photos, and the latest few of those. */
       shared: z.object({ observations: num, photos: num, photoUrls: strings }),
-    })
+    }),
+    { shows: ['roster', 'assessments', 'observations', 'books', 'messages'] }
   ),
   deleteChild: remove(
     '/children/:id',

@@ -31,7 +31,7 @@ export const ClassSheet = ({ schoolClass, onCreated, onClose }: ClassSheetProps)
     create: 'createClass',
     update: 'updateClass',
     opened,
-    fieldsOf: ({ name, ageBand }) => ({ name, ageBand }),
+    fieldsOf: ({ name, ageBand }: SchoolClass) => ({ name, ageBand }),
     names: { name: 'Class name', ageBand: ['Age band', band => AGE_BAND_LABELS[band]] },
   });
   const state = useSubmitForm(classInput, {

@@ -4,11 +4,11 @@ import { Screen } from '@/components/common';
 import { Button, Card, FormField, InlineMessage, Titled } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
-import { signOut } from '@/services/session';
 import { useInvitation } from '@/store/invitation';
 import { useSession } from '@/store/session';
 import { operations } from '@sprout/core';
 
+import { AccountRows } from './AccountRows';
 import { JoinQuestion } from './JoinQuestion';
 import { MembershipRemovals } from './MembershipRemovals';
 import { MembershipRows } from './MembershipRows';
@@ -43,11 +43,7 @@ export const JoinOrCreateScreen = () => {
   }, [linkCode]);
 
   return (
-    <Screen
-      title="Join or create"
-      subtitle={user?.phoneOrEmail}
-      action={!activeId && <Button title="Sign out" variant="plain" compact onPress={signOut} />}
-    >
+    <Screen title="Join or create" subtitle={user?.phoneOrEmail}>
       {!activeId && <MembershipRemovals />}
       {!activeId && memberships.length > 0 && (
         <Titled title="Choose a kindergarten">
@@ -95,6 +91,7 @@ export const JoinOrCreateScreen = () => {
           </Card>
         </Titled>
       )}
+      {!activeId && <AccountRows />}
       {asked && (
         <JoinQuestion
           invite={asked.invite}

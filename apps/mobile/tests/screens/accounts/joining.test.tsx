@@ -62,8 +62,10 @@ test('a code whose answer was lost still works on the second try', async () => {
   backend.addFault({ on: 'redeemInvite', fail: 'unreachable', afterEffect: true, times: 1 });
 
   await redeem(code);
+  await press('Mother');
+  await press('Accept invitation');
   await screen.findByText("Can't reach the server. Try again.");
-  await press('Join');
+  await press('Accept invitation');
   expect(await screen.findByRole('tab', { name: 'Growth' })).toBeOnTheScreen();
 });
 
@@ -81,4 +83,63 @@ test('someone with two roles picks one at sign-in, and switches on Me', async ()
   await press('Teacher', 'radio');
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   expect(tabs()).toContain('Children');
+});
+
+test('a join link carries its code through Register, and lands on the child', async () => {
+  const { principal, kindergartenId, childId } = await startSchool();
+  const { code } = await principal.api.createInvite({ kindergartenId, role: 'parent', childId });
+  await renderApp(null, { path: `join#${code}` });
+  await fillIn('Your name', 'Gran');
+  await fillIn('Phone or e-mail', 'gran@example.org');
+  await fillIn('Password', PASSWORD);
+  await press('Create account');
+  await screen.findByText('For the family of Amara O. in Sunflower');
+  await press('Grandparent');
+  await press('Accept invitation');
+
+  expect(await screen.findByRole('tab', { name: 'Growth', selected: true })).toBeOnTheScreen();
+  expect((await principal.api.listGuardianships({ childId })).items[1]).toMatchObject({
+    displayName: 'Gran',
+    relation: 'Grandparent',
+  });
+});
+
+test('a teacher who tries a slip is asked, and leaves it unused', async () => {
+  const { principal, teacher, kindergartenId, childId } = await startSchool();
+  const invite = await principal.api.createInvite({ kindergartenId, role: 'parent', childId });
+  await renderApp(teacher, { path: `join#${invite.code}` });
+  await screen.findByText(/^You work here/);
+  await press('Close');
+  expect((await principal.api.getInvite(invite)).usedBy).toBeNull();
+});
+
+test('somebody who was removed is told so', async () => {
+  const { principal, teacher } = await startSchool();
+  await principal.api.updateMembership({ id: teacher.membership.id, status: 'removed' });
+  await renderApp(teacher);
+  expect(
+    await screen.findByText(/removed from Riverside Kindergarten as a teacher/)
+  ).toBeOnTheScreen();
+});
+
+test('a kindergarten whose answer was lost takes its corrected name, and can be renamed on Me', async () => {
+  const backend = await startBackend();
+  const person = await signUp(backend);
+  const held = async () => (await person.api.getMe({})).memberships;
+  await renderApp(person);
+  backend.addFault({ on: 'createKindergarten', fail: 'unreachable', afterEffect: true, times: 1 });
+  for (const name of ['Riversdie', 'Riverside']) {
+    await fillIn('Kindergarten name', name);
+    await press('Create kindergarten');
+  }
+  await press('Me', 'tab');
+  expect(await held()).toMatchObject([{ kindergartenName: 'Riverside' }]);
+
+  await press('Name and time zone');
+  await fillIn('Time zone', 'Oslo');
+  await press('Save');
+  await screen.findByText(/^Must be an IANA time zone/);
+  await fillIn('Time zone', 'Europe/Oslo');
+  await press('Save');
+  await screen.findByText('Riverside · Europe/Oslo');
 });

@@ -71,7 +71,7 @@ test('several children are moved, archived and restored at once', async () => {
   await press('Amara O.', 'checkbox');
   await press('Ben K.', 'checkbox');
   await press('Move to…');
-  await press('Maple', 'radio');
+  await press(/^Maple/, 'radio');
   await gone('Ben K.');
   expect(await principal.api.getClass({ id: maple.id })).toMatchObject({ childCount: 2 });
 

@@ -45,7 +45,9 @@ test("a child's invite is shared, listed as unused, and revoked", async () => {
   await press('Share invite');
   const [invite] = await unused();
   expect(invite).toMatchObject({ role: 'parent', childId });
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(invite!.code) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(`parent of Amara O. in Sunflower.*/app/join#${invite!.code}`),
+  });
 
   await press('Another code');
   await press(`Revoke ${invite!.code}`);
@@ -63,12 +65,14 @@ test("a principal changes a teacher's classes, then removes them", async () => {
   await press('Maple', 'checkbox');
   await press('Sunflower', 'checkbox');
   await press('Save');
+  await screen.findByText(/action items there return to its teachers/);
+  await press('Take out');
   await screen.findByText(/^Maple · /);
   expect((await teacher.api.getMe({})).memberships).toMatchObject([{ classIds: [maple.id] }]);
 
   await press('Tess Teacher');
   await press('Remove');
-  await screen.findByText(/^Remove .+\?$/);
+  await screen.findByText(/action items return.*code for their classes is revoked/);
   await press('Remove');
   await screen.findByText('No teachers yet');
   expect((await teacher.api.getMe({})).memberships).toEqual([]);
@@ -80,10 +84,8 @@ test('the last principal is told why they cannot be removed', async () => {
 
   await press('Principals', 'tab');
   await press('Pat Principal');
-  await press('Remove');
-  await screen.findByText(/^Remove .+\?$/);
-  await press('Remove');
-  expect(await screen.findByText(/(last|one) principal/)).toBeOnTheScreen();
+  expect(await screen.findByText(/last principal/)).toBeOnTheScreen();
+  expect(screen.queryByText('Remove')).toBeNull();
 });
 
 test('members are listed by name, not by when they joined', async () => {

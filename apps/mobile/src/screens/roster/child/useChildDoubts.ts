@@ -27,7 +27,9 @@ export const useChildDoubts = (stored: Child | undefined, today: string): ChildD
   const settled = useRef(new Set(stored ? [whoOf(stored), placingOf(stored)] : []));
 
   const isAnotherChild = async (entered: Entered) => {
-    const twin = [...present, ...archived].find(child => whoOf(child) === whoOf(entered));
+    const twin = [...present, ...archived].find(
+      child => child.id !== stored?.id && whoOf(child) === whoOf(entered)
+    );
     return (
       !twin ||
       confirm({

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ResetCodeButton } from '@/components/accounts/ResetCodeButton';
 import {
   Button,
   ButtonRow,
@@ -39,7 +40,7 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
   const editor = useRecordEditor({
     update: 'updateMembership',
     opened: member,
-    fieldsOf: ({ classIds }) => ({ classIds }),
+    fieldsOf: ({ classIds }: Membership) => ({ classIds }),
     names: { classIds: ['Classes', namesOf] },
   });
   const [classIds, setClassIds] = useState(member.classIds);
@@ -122,6 +123,7 @@ export const MemberSheet = ({ member, onClose }: MemberSheetProps) => {
           text="The last principal cannot be removed. Invite another first."
         />
       )}
+      {active && !extentOf('member.manage', role) && <ResetCodeButton member={member} />}
       {hasClasses && (
         <Titled title="Classes">
           <RowGroup>
