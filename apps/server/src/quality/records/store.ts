@@ -48,7 +48,10 @@ export const isCorrection = ({ status, completedOn }: RecordRow): boolean =>
 export const acknowledgementsOf = ({ acknowledgements }: RecordRow): StoredAcknowledgement[] =>
   acknowledgements === null ? [] : fromJson(acknowledgements);
 
-const scorerIdsOf = ({ raterId, authorship }: RecordRow): string[] =>
+export const scorerIdsOf = ({
+  raterId,
+  authorship,
+}: Pick<RecordRow, 'raterId' | 'authorship'>): string[] =>
   raterId === null ? [] : [...new Set([raterId, ...scorersOf(fromJson(authorship))])];
 
 /** `names` has those of everybody but the rater. */
