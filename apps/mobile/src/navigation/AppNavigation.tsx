@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 
+import { JoinLinkGuide } from '@/components/roster/JoinLinkGuide';
 import { usePalette } from '@/config/theme';
 import { keepAppOnDevice } from '@/services/keep-app';
 import { dismissOverlays } from '@/store/overlays';
@@ -65,6 +66,7 @@ export const AppNavigation = () => {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <JoinLinkGuide />
     </NavigationContainer>
   );
 };

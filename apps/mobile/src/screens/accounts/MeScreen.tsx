@@ -6,7 +6,9 @@ import type { RouteProps } from '@/navigation/types';
 import { useSession } from '@/store/session';
 
 import { AccountRows } from './AccountRows';
+import { MembershipRemovals } from './MembershipRemovals';
 import { MembershipRows } from './MembershipRows';
+import { MembershipSettings } from './MembershipSettings';
 
 export const MeScreen = ({ navigation }: RouteProps<'Me'>) => {
   const user = useSession(session => session.user);
@@ -23,6 +25,8 @@ export const MeScreen = ({ navigation }: RouteProps<'Me'>) => {
       </Card>
       <Titled title="Kindergarten and role">
         <MembershipRows />
+        <MembershipRemovals />
+        <MembershipSettings />
         <RowGroup>
           <ListRow
             icon="add"

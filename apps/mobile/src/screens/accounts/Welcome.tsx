@@ -6,6 +6,7 @@ import { KeyboardRoom } from '@/components/common/KeyboardRoom';
 import { Card, Icon, Text } from '@/components/ui';
 import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
 
+import { JoinLinkNote } from './JoinLinkNote';
 import { PrivacyLink } from './PrivacyLink';
 
 interface WelcomeProps {
@@ -43,6 +44,7 @@ export const Welcome = ({ tagline, links, children }: WelcomeProps) => {
             </Text>
           </View>
           <Card bare className="gap-3.5 rounded-2xl p-5">
+            <JoinLinkNote />
             {children}
           </Card>
           <View className="mt-2 flex-row flex-wrap items-center justify-center gap-x-1">
