@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { ListedNotice, Notice, Page } from '@sprout/core';
+import type { Notice, Page } from '@sprout/core';
 
 import { can, findReach, takesPart, within, type Caller } from '../access';
 import type { Db } from '../db/database';
@@ -134,11 +134,8 @@ export async function noticePage(
   return mapPage(notices, await noticePresenter(ctx, notices.items));
 }
 
-/** What a row in a list needs, which stays small however many have read the notice. */
-export const briefly = (
-  { userId }: Caller,
-  { body: _body, readBy, ...notice }: Notice
-): ListedNotice => ({
+/** The notice, of a size that does not grow with its readers. */
+export const briefly = ({ userId }: Caller, notice: Notice): Notice => ({
   ...notice,
-  readBy: readBy.filter(id => id === userId),
+  readBy: notice.readBy.filter(id => id === userId),
 });

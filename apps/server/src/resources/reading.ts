@@ -14,7 +14,11 @@ import { read } from '../kernel/handler';
 /** A page ends early once its articles hold this much. The longest article is about half of it. */
 const PAGE_BYTES = 2 * 1024 * 1024;
 
-const selectBriefs = (db: Db) =>
+/** A brief page still carries articles up to this size, so that they can be read offline. */
+const SHORT_BYTES = 8 * 1024;
+const BODY_BYTES = sql<number>`octet_length(body)`;
+
+const selectWithoutBody = (db: Db) =>
   db
     .selectFrom('resources')
     .innerJoin('users', 'users.id', 'resources.createdBy')
@@ -34,7 +38,7 @@ const selectBriefs = (db: Db) =>
     ]);
 
 export const readResource = ({ db }: Context, { id }: { id: string }): Promise<Resource> =>
-  selectBriefs(db).select('body').where('resources.id', '=', id).executeTakeFirstOrThrow();
+  selectWithoutBody(db).select('body').where('resources.id', '=', id).executeTakeFirstOrThrow();
 
 const withoutSeq = <Row extends { seq: number }>({ seq: _seq, ...rest }: Row): Omit<Row, 'seq'> =>
   rest;
@@ -55,18 +59,18 @@ export const readingHandlers = {
     allow: isReader,
     async run({ db }, { kindergartenId, category, q, brief, ...asked }, reads) {
       if (!reads) return { items: [], nextCursor: null };
-      let query = selectBriefs(db).select('seq').where('kindergartenId', '=', kindergartenId);
+      let query = selectWithoutBody(db).select('seq').where('kindergartenId', '=', kindergartenId);
       if (category)
         query = query.where('category', '=', await spellingOf(db, kindergartenId, category));
       for (const word of q ? wordsOf(q) : []) query = query.where(containing('searchText', word));
       const order = newestFirst('resources');
 
-      if (brief) return mapPage(await fetchPage(query, asked, order), withoutSeq);
-      const sizes = await pageQuery(
-        query.select(sql<number>`octet_length(body)`.as('bytes')),
-        asked,
-        order
-      ).execute();
+      if (brief) {
+        const body = sql<string | null>`case when ${BODY_BYTES} <= ${SHORT_BYTES} then body end`;
+        const page = await fetchPage(query.select(body.as('body')), asked, order);
+        return mapPage(page, row => ({ ...withoutSeq(row), body: row.body ?? undefined }));
+      }
+      const sizes = await pageQuery(query.select(BODY_BYTES.as('bytes')), asked, order).execute();
       const limit = Math.min(asked.limit, countThatFit(sizes));
       return mapPage(await fetchPage(query.select('body'), { ...asked, limit }, order), withoutSeq);
     },

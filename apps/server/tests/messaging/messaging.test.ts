@@ -1,8 +1,56 @@
 import { describe, expect, it } from 'vitest';
 
+import { DAY_MS } from '@sprout/core';
+
+import { uploadPhoto } from '../support/photos';
 import { setUp, statusOf } from '../support/vitest';
 
+const takeDowns = ({ services }) =>
+  services.database.reader
+    .selectFrom('audits')
+    .select(['action', 'userId', 'subjectId'])
+    .where('action', 'like', '%.takeDown')
+    .orderBy('seq')
+    .execute();
+
 describe('a thread', () => {
+  it('is read only as far as its reader was shown', async () => {
+    const { teacher, parent, childId } = await setUp();
+    const { id } = await teacher.api.createThread({ childId, participantId: parent.id });
+    const sent = [];
+    for (const text of ['One', 'Two', 'Three'])
+      sent.push(await teacher.api.createMessage({ threadId: id, text }));
+    await parent.api.createMessage({ threadId: id, text: 'Mine' });
+    const unreadAfter = async (upTo: string) => {
+      await parent.api.markThreadRead({ id, upTo });
+      return (await parent.api.getThread({ id })).unread;
+    };
+    expect(await unreadAfter('a deleted message')).toBe(3);
+    expect(await unreadAfter(sent[0].id)).toBe(2);
+    expect(await unreadAfter(sent[2].id)).toBe(0);
+    expect(await unreadAfter(sent[1].id)).toBe(0);
+  });
+
+  it('loses a message and its photo when the principal takes it down, however old', async () => {
+    const { backend, teacher, parent, principal, childId } = await setUp();
+    const { id: threadId } = await teacher.api.createThread({ childId, participantId: parent.id });
+    const message = await teacher.api.createMessage({
+      threadId,
+      photoUrl: await uploadPhoto(teacher.api),
+    });
+    backend.advance(2 * DAY_MS);
+    expect(await statusOf(teacher.api.deleteMessage(message))).toBe(409);
+    await principal.api.deleteMessage(message);
+    expect(await parent.api.getThread({ id: threadId })).toMatchObject({
+      unread: 0,
+      lastMessage: null,
+    });
+    expect(backend.files.ids()).toEqual([]);
+    expect(await takeDowns(backend)).toEqual([
+      { action: 'message.takeDown', userId: principal.id, subjectId: message.id },
+    ]);
+  });
+
   it('is one per pair and child, and counts what is unread', async () => {
     const { teacher, parent, childId, kindergartenId } = await setUp();
     const { id: threadId } = await teacher.api.createThread({ childId, participantId: parent.id });
@@ -45,6 +93,94 @@ describe('a thread', () => {
 });
 
 describe('a notice', () => {
+  it('is taken down at any time by its author or the principal', async () => {
+    const { backend, teacher, parent, principal, classId, kindergartenId, addMember } =
+      await setUp();
+    const post = () =>
+      teacher.api.createNotice({ kindergartenId, classId, title: 'Trip', body: 'Friday' });
+    const [first, second] = [await post(), await post()];
+    await parent.api.markNoticeRead(first);
+    backend.advance(2 * DAY_MS);
+    const colleague = await addMember('teacher', 'Colleague', { classId });
+    expect(await statusOf(colleague.api.deleteNotice(first))).toBe(403);
+    await teacher.api.deleteNotice(first);
+    await principal.api.deleteNotice(second);
+    expect((await parent.api.listNotices({ kindergartenId })).items).toEqual([]);
+    expect(await takeDowns(backend)).toEqual([
+      { action: 'notice.takeDown', userId: teacher.id, subjectId: first.id },
+      { action: 'notice.takeDown', userId: principal.id, subjectId: second.id },
+    ]);
+  });
+
+  it.each(['left', 'was unlinked'])(
+    'neither reaches nor counts a parent whose child %s',
+    async how => {
+      const { parent, principal, childId, classId, kindergartenId, addMember } = await setUp();
+      const neverLinked = await addMember('parent', 'Never linked', { classId });
+      if (how === 'left') await principal.api.updateChild({ id: childId, archived: true });
+      else
+        await principal.api.deleteGuardianship(
+          (await principal.api.listGuardianships({ childId })).items[0]
+        );
+
+      for (const to of [classId, null]) {
+        const notice = await principal.api.createNotice({
+          kindergartenId,
+          classId: to,
+          title: 'Zoo',
+          body: 'Friday 9:00',
+        });
+        expect(notice.recipientCount).toBe(1);
+        expect((await principal.api.listNoticeNonReaders(notice)).items).toMatchObject([
+          { id: neverLinked.id },
+        ]);
+        expect(await statusOf(parent.api.getNotice(notice))).toBe(403);
+      }
+      expect((await parent.api.listNotices({ kindergartenId })).items).toEqual([]);
+      expect((await parent.api.getHome({ kindergartenId })).notices).toEqual([]);
+      expect((await neverLinked.api.listNotices({ kindergartenId })).items).toHaveLength(2);
+    }
+  );
+
+  it('is unread again once its words are corrected', async () => {
+    const { teacher, parent, classId, kindergartenId } = await setUp();
+    const { id } = await teacher.api.createNotice({
+      kindergartenId,
+      classId,
+      title: 'Trip',
+      body: 'Friday',
+    });
+    await parent.api.markNoticeRead({ id });
+    expect(await teacher.api.updateNotice({ id, body: 'Friday' })).toMatchObject({ readCount: 1 });
+    expect(await teacher.api.updateNotice({ id, body: 'Monday' })).toMatchObject({
+      classId,
+      title: 'Trip',
+      body: 'Monday',
+      readCount: 0,
+    });
+  });
+
+  it('is listed briefly with its counts, but without its other readers', async () => {
+    const { teacher, parent, classId, kindergartenId } = await setUp();
+    const notice = await teacher.api.createNotice({
+      kindergartenId,
+      classId,
+      title: 'Trip',
+      body: 'Friday',
+    });
+    await parent.api.markNoticeRead(notice);
+    const first = async ({ api }, brief?: boolean) =>
+      (await api.listNotices({ kindergartenId, brief })).items[0];
+    expect(await first(teacher)).toEqual({ ...notice, readBy: [parent.id], readCount: 1 });
+    expect(await first(teacher, true)).toEqual({
+      ...notice,
+
+      readBy: [],
+      readCount: 1,
+    });
+    expect((await first(parent, true)).readBy).toEqual([parent.id]);
+  });
+
   it('counts the class’s parents who have read it, for its author alone', async () => {
     const { teacher, parent, principal, classId, kindergartenId, addMember } = await setUp();
     const second = await addMember('parent', 'Second', { classId });

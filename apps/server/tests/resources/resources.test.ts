@@ -105,8 +105,9 @@ it('ends a page early when its articles are long, and leaves them out if asked',
     'ba',
   ]);
   expect(rest).toMatchObject({ items: [{ body }, { body }], nextCursor: null });
+  await teacher.api.createResource({ kindergartenId, title: 'f', category: 'C', body: 'Short' });
   const { items } = await teacher.api.listResources({ kindergartenId, brief: true });
-  expect(items.map(item => item.body)).toEqual(Array(5).fill(undefined));
+  expect(items.map(item => item.body)).toEqual(['Short', ...Array(5).fill(undefined)]);
 });
 
 it('closes to a family whose children have all left', async () => {

@@ -62,9 +62,6 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-const listedNoticeSchema = noticeSchema.partial({ body: true });
-export type ListedNotice = z.infer<typeof listedNoticeSchema>;
-
 const noticeFields = z.object({
   classId: idField.nullish(),
   title: nameField,
@@ -147,9 +144,9 @@ export const messagingOperations = {
   ),
   listNotices: get(
     '/notices',
-    'Notices, newest first; `brief` leaves out `body`, and all but the caller from `readBy`',
+    'Notices, newest first; `brief` leaves all but the caller out of `readBy`',
     kindergartenPage.extend({ brief: z.boolean().optional() }),
-    pageOf(listedNoticeSchema)
+    pageOf(noticeSchema)
   ),
   getNotice: get('/notices/:id', 'A notice', byId, noticeSchema),
   deleteNotice: remove(

@@ -53,7 +53,7 @@ export const resourceOperations = {
   ),
   listResources: get(
     '/resources',
-    'Resources, newest first; each word of `q` must occur; `brief` leaves out `body`',
+    'Resources, newest first; each word of `q` must occur; `brief` leaves out a long `body`',
     kindergartenPage.extend({
       category: nameField.optional(),
       q: textUpTo(LIMITS.name).optional(),
