@@ -169,7 +169,9 @@ test('a resource is written, found, read in a sealed frame in both schemes, and 
   const article = page.frameLocator('iframe').locator('article');
   const colour = () => article.evaluate(node => getComputedStyle(node).color);
 
-  expect(await article.innerHTML()).toBe('<h2>午餐</h2>Soup\nBread');
+  expect(await article.innerHTML()).toBe(
+    '<h2>午餐</h2>Soup\nBread&lt;img src="/health"&gt;&lt;script&gt;document.body.remove()&lt;/script&gt;'
+  );
   expect(await page.locator('iframe').getAttribute('sandbox')).not.toMatch(/scripts|same-origin/);
   expect(await colour()).toBe('rgb(31, 36, 46)');
   await setDark(true);

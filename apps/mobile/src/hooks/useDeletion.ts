@@ -4,8 +4,12 @@ import { announce } from '@/utils/announce';
 import { useApiWrite } from './useApiWrite';
 
 const WORDING = {
-  deleteObservation: ['Delete', 'observation', 'Its photos go too, and it leaves any growth book.'],
-  deleteMessage: ['Delete', 'message', 'It disappears for both of you.'],
+  deleteMessage: ['Delete', 'message', 'It disappears from the conversation, for everyone.'],
+  deleteNotice: [
+    'Delete',
+    'notice',
+    'It disappears for everyone. Those who have read it are not told.',
+  ],
   deleteResource: ['Delete', 'resource', 'It disappears for everyone, with its attachment.'],
   deleteGrowthBook: ['Discard', 'book', 'The reports and observations in it stay.'],
 } as const;

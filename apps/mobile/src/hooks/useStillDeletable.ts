@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { useMembership } from '@/store/session';
 import { isStillDeletable } from '@sprout/core';
+
+import { useCan } from './useCan';
 
 const RECHECK_MS = 60_000;
 
@@ -16,4 +19,11 @@ export function useStillDeletable(storedAt: string): boolean {
   }, [deletable]);
 
   return deletable;
+}
+
+/** For an observation or a message: its author may for a day, and the principal always. */
+export function useMayDelete(authorId: string, storedAt: string): boolean {
+  const { userId } = useMembership();
+  const recent = useStillDeletable(storedAt);
+  return useCan('content.takeDown') || (authorId === userId && recent);
 }

@@ -5,7 +5,7 @@ import {
   noAccess,
   notFound,
   plusDays,
-  plusMonths,
+  observedOnProblem,
   uploadIdOf,
   type Observation,
 } from '@sprout/core';
@@ -24,7 +24,6 @@ import { attach } from '../uploads/attachments';
 type Row = Tables['observations'];
 
 const WRITE_ACTIONS = { school: 'observation.writeSchool', home: 'observation.writeHome' } as const;
-const YEARS_BACK = 5;
 
 /** The other children of a note. The caller must have the same right over each as over the first. */
 async function openOthers(
@@ -50,10 +49,9 @@ async function openOthers(
 }
 
 function refuseDistantDay(observedOn: string, today: string): void {
-  if (observedOn > plusDays(today, 1))
-    throw badField('observedOn', 'The date cannot be in the future');
-  if (observedOn < plusMonths(today, -12 * YEARS_BACK))
-    throw badField('observedOn', `The date cannot be more than ${YEARS_BACK} years ago`);
+  // Tomorrow has begun already for a family that is further east.
+  const problem = observedOnProblem(observedOn, today, plusDays(today, 1));
+  if (problem) throw badField('observedOn', problem);
 }
 
 /** Each copy holds the photos that the first was allowed to attach. */

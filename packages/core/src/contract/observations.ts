@@ -18,6 +18,7 @@ import {
   strings,
 } from './fields';
 import { about } from './operation';
+import { plusMonths } from '../rules/calendar';
 
 export const observationSchema = z.object({
   id: str,
@@ -48,6 +49,16 @@ export const noteOrPhoto = z.refine<{ text: string; photoUrls: string[] }>(
   input => input.text.trim() !== '' || input.photoUrls.length > 0,
   { path: ['text'], error: 'Write a note or add a photo' }
 );
+
+const YEARS_BACK = 5;
+
+/** Why an observation cannot be of this day, if it cannot. */
+export function observedOnProblem(day: string, today: string, latest: string): string | undefined {
+  if (day > latest) return 'The date cannot be in the future';
+  if (day < plusMonths(today, -12 * YEARS_BACK))
+    return `The date cannot be more than ${YEARS_BACK} years ago`;
+  return undefined;
+}
 
 /** How many children one note may be written for. */
 export const CHILDREN_PER_NOTE = 200;

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { PagedList } from '@/components/common';
+import { useTakesRecords } from '@/components/observations/useTakesRecords';
 import { Badge, Button, ListRow } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
-import { useMembership } from '@/store/session';
+import { useCan } from '@/hooks/useCan';
 
-import { summaryOf } from './pages';
+import { BOOKS_PER_PAGE, hasCorrection, summaryOf } from './pages';
 
 interface ChildBooksProps {
   childId: string;
@@ -13,18 +14,19 @@ interface ChildBooksProps {
 
 export const ChildBooks = ({ childId }: ChildBooksProps) => {
   const navigation = useNavigation();
-  const isStaff = useMembership().role !== 'parent';
-  const query = usePagedList('listGrowthBooks', { childId });
+  const isStaff = useCan('book.write');
+  const mayBuild = useTakesRecords(childId) && isStaff;
+  const query = usePagedList('listGrowthBooks', { childId, limit: BOOKS_PER_PAGE });
   const build = () => navigation.navigate('BookBuilder', { childId });
 
   return (
     <PagedList
       query={query}
-      header={isStaff ? <Button icon="add" title="New growth book" onPress={build} /> : undefined}
+      header={<>{mayBuild && <Button icon="add" title="New growth book" onPress={build} />}</>}
       empty={{
         icon: 'book-outline',
         title: 'No growth books yet',
-        message: isStaff
+        message: mayBuild
           ? 'Gather reports and observations into a book for the family.'
           : 'A book appears here once a teacher has published it.',
       }}
@@ -33,7 +35,12 @@ export const ChildBooks = ({ childId }: ChildBooksProps) => {
           icon="book-outline"
           title={book.title}
           subtitle={summaryOf(book)}
-          trailing={book.status === 'draft' && <Badge text="Draft" tone="mid" />}
+          trailing={
+            <>
+              {hasCorrection(book) && <Badge text="Report corrected" tone="mid" />}
+              {book.status === 'draft' && <Badge text="Draft" tone="mid" />}
+            </>
+          }
           onPress={() => navigation.navigate('Book', { bookId: book.id })}
         />
       )}

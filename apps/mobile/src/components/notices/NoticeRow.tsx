@@ -1,27 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Badge, ListRow } from '@/components/ui';
+import { useReadMarks } from '@/services/sync/read-marks';
 import { useMembership } from '@/store/session';
 import { recentDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
-import type { ListedNotice } from '@sprout/core';
+import type { Notice } from '@sprout/core';
 
 import { EVERYONE, isNewTo, receiptsOf } from './wording';
 
 interface NoticeRowProps {
-  notice: ListedNotice;
+  notice: Notice;
 }
 
 export const NoticeRow = ({ notice }: NoticeRowProps) => {
   const navigation = useNavigation();
   const { userId } = useMembership();
   const { id, title, createdAt, className } = notice;
+  const readHere = useReadMarks().includes(id);
 
   return (
     <ListRow
       title={title}
       subtitle={dotted(recentDay(createdAt), className ?? EVERYONE, receiptsOf(notice))}
-      trailing={isNewTo(userId, notice) && <Badge text="New" tone="action" />}
+      trailing={!readHere && isNewTo(userId, notice) && <Badge text="New" tone="action" />}
       onPress={() => navigation.navigate('Notice', { noticeId: id })}
     />
   );

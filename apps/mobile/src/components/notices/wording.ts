@@ -1,10 +1,10 @@
-import type { ListedNotice } from '@sprout/core';
+import type { Notice } from '@sprout/core';
 
 export const EVERYONE = 'Everyone';
 
 /** "1/3 read", for those who may see the receipts. */
-export const receiptsOf = ({ readCount, recipientCount }: ListedNotice): string | undefined =>
+export const receiptsOf = ({ readCount, recipientCount }: Notice): string | undefined =>
   readCount === undefined ? undefined : `${readCount}/${recipientCount} read`;
 
-export const isNewTo = (userId: string, { readBy, authorId }: ListedNotice): boolean =>
+export const isNewTo = (userId: string, { readBy, authorId }: Notice): boolean =>
   authorId !== userId && !readBy.includes(userId);

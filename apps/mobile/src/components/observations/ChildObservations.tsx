@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { PagedList } from '@/components/common';
-import { DeleteOwn } from '@/components/common/DeleteOwn';
 import { Button } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
+import { useCan } from '@/hooks/useCan';
 import { useIndicators } from '@/hooks/useIndicators';
 import { useObservationDrafts } from '@/hooks/useObservationDraft';
-import { useMembership } from '@/store/session';
 import type { Observation } from '@sprout/core';
 
+import { DeleteObservation } from './DeleteObservation';
 import { DraftCard } from './DraftCard';
+import { HomeSharing } from './HomeSharing';
 import { IndicatorTags } from './IndicatorTags';
 import { ObservationCard } from './ObservationCard';
+import { useTakesRecords } from './useTakesRecords';
 import { bylineOf, PLACE_ICONS } from './wording';
 
 interface ChildObservationsProps {
@@ -20,7 +22,8 @@ interface ChildObservationsProps {
 
 export const ChildObservations = ({ childId }: ChildObservationsProps) => {
   const navigation = useNavigation();
-  const { role, userId } = useMembership();
+  const atHome = useCan('observation.writeHome');
+  const takesRecords = useTakesRecords(childId);
   const query = usePagedList('listObservations', { childId });
   const { textsOf } = useIndicators(childId);
   // The server may have stored one whose answer has not reached the queue yet.
@@ -33,17 +36,10 @@ export const ChildObservations = ({ childId }: ChildObservationsProps) => {
       content={observation}
       icon={PLACE_ICONS[observation.type]}
       byline={bylineOf(observation)}
-      corner={
-        observation.authorId === userId && (
-          <DeleteOwn
-            operation="deleteObservation"
-            id={observation.id}
-            storedAt={observation.createdAt}
-          />
-        )
-      }
+      corner={<DeleteObservation observation={observation} />}
     >
       <IndicatorTags texts={textsOf(observation.indicatorIds)} />
+      {observation.type === 'home' && <HomeSharing observation={observation} />}
     </ObservationCard>
   );
 
@@ -53,20 +49,22 @@ export const ChildObservations = ({ childId }: ChildObservationsProps) => {
       query={query}
       header={
         <>
-          <Button
-            icon="add"
-            title={role === 'parent' ? 'Add a home observation' : 'New observation'}
-            onPress={() => navigation.navigate('ObservationEditor', { childId })}
-          />
+          {takesRecords && (
+            <Button
+              icon="add"
+              title={atHome ? 'Add a home observation' : 'New observation'}
+              onPress={() => navigation.navigate('ObservationEditor', { childId })}
+            />
+          )}
           {drafts.map(draft => (
-            <DraftCard key={draft.id} childId={childId} draft={draft} />
+            <DraftCard key={draft.id} draft={draft} />
           ))}
         </>
       }
       empty={{
         icon: 'eye-outline',
         title: drafts.length > 0 ? 'Nothing shared yet' : 'No observations yet',
-        message: 'A sentence or a photo is enough to keep a moment.',
+        message: takesRecords ? 'A sentence or a photo is enough to keep a moment.' : undefined,
       }}
       renderItem={card}
     />

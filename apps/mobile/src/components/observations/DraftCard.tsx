@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Badge, Button } from '@/components/ui';
 import type { LocalObservation } from '@/hooks/useObservationDraft';
+import { dotted } from '@/utils/wording';
 
 import { ObservationCard } from './ObservationCard';
 
@@ -12,11 +13,10 @@ const STATES = {
 } as const;
 
 interface DraftCardProps {
-  childId: string;
   draft: LocalObservation;
 }
 
-export const DraftCard = ({ childId, draft: { id, content, state } }: DraftCardProps) => {
+export const DraftCard = ({ draft: { id, childId, label, content, state } }: DraftCardProps) => {
   const navigation = useNavigation();
   const { icon, ...badge } = STATES[state];
 
@@ -24,7 +24,7 @@ export const DraftCard = ({ childId, draft: { id, content, state } }: DraftCardP
     <ObservationCard
       content={content}
       icon={icon}
-      byline="On this device"
+      byline={dotted('On this device', !!content.otherChildIds?.length && label)}
       corner={<Badge {...badge} />}
     >
       {state === 'attention' && (

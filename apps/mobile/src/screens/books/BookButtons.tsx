@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Button, ButtonRow } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useCan } from '@/hooks/useCan';
 import { useDeletion } from '@/hooks/useDeletion';
 import { useStillDeletable } from '@/hooks/useStillDeletable';
 import { confirm } from '@/store/overlays';
@@ -13,9 +14,11 @@ interface BookButtonsProps {
   book: GrowthBook;
 }
 
-export const BookButtons = ({ book: { id, status, authorId, createdAt } }: BookButtonsProps) => {
+export const BookButtons = ({ book }: BookButtonsProps) => {
+  const { id, status, authorId, createdAt, items } = book;
   const navigation = useNavigation();
-  const { role, userId } = useMembership();
+  const { userId } = useMembership();
+  const discardsAny = useCan('draft.discardAny');
   const publish = useApiWrite('publishGrowthBook');
   const unpublish = useApiWrite('unpublishGrowthBook');
   const deletion = useDeletion('deleteGrowthBook');
@@ -35,7 +38,7 @@ export const BookButtons = ({ book: { id, status, authorId, createdAt } }: BookB
   }
   return (
     <ButtonRow>
-      {(role === 'principal' || (authorId === userId && recent)) && (
+      {(discardsAny || (authorId === userId && recent)) && (
         <Button
           title="Discard"
           variant="danger"
@@ -45,6 +48,7 @@ export const BookButtons = ({ book: { id, status, authorId, createdAt } }: BookB
       )}
       <Button
         title="Publish"
+        disabled={items.every(page => page.removed)}
         loading={publish.busy}
         onPress={async () => announce(await publish.run({ id }), 'Published to the family')}
       />

@@ -1,9 +1,10 @@
+import { CorrectionOffer } from '@/components/books/CorrectionOffer';
 import { pagesOf, summaryOf } from '@/components/books/pages';
 import { PendingScreen, Screen } from '@/components/common';
 import { IconButton } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
 import type { RouteProps } from '@/navigation/types';
-import { useMembership } from '@/store/session';
 import { dotted } from '@/utils/wording';
 
 import { BookButtons } from './BookButtons';
@@ -11,7 +12,7 @@ import { BookPages } from './reading/BookPages';
 
 export const BookScreen = ({ route, navigation }: RouteProps<'Book'>) => {
   const { bookId } = route.params;
-  const isStaff = useMembership().role !== 'parent';
+  const isStaff = useCan('book.write');
   const query = useApiQuery('getGrowthBookContent', { id: bookId });
   if (!query.data) return <PendingScreen title="Growth book" query={query} />;
 
@@ -30,7 +31,14 @@ export const BookScreen = ({ route, navigation }: RouteProps<'Book'>) => {
           />
         )
       }
-      footer={isStaff && <BookButtons book={book} />}
+      footer={
+        isStaff && (
+          <>
+            <CorrectionOffer book={book} />
+            <BookButtons book={book} />
+          </>
+        )
+      }
     >
       <BookPages
         childName={childName}

@@ -1,22 +1,32 @@
+import { useEffect } from 'react';
+
 import { PendingScreen, Screen } from '@/components/common';
-import { EVERYONE, isNewTo } from '@/components/notices/wording';
-import { Card, Text } from '@/components/ui';
+import { EVERYONE } from '@/components/notices/wording';
+import { Card, IconButton, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
+import { useDeletion } from '@/hooks/useDeletion';
 import type { RouteProps } from '@/navigation/types';
+import { markRead } from '@/services/sync/read-marks';
 import { useMembership } from '@/store/session';
 import { recentDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 
 import { Receipts } from './notices/Receipts';
 import { LIST_POLL_MS } from './polling';
-import { useMarkRead } from './useMarkRead';
 
-export const NoticeScreen = ({ route }: RouteProps<'Notice'>) => {
+export const NoticeScreen = ({ route, navigation }: RouteProps<'Notice'>) => {
   const id = route.params.noticeId;
   const { userId } = useMembership();
   const query = useApiQuery('getNotice', { id }, { pollMs: LIST_POLL_MS });
   const notice = query.data;
-  useMarkRead('markNoticeRead', id, notice && isNewTo(userId, notice) ? id : undefined);
+  const takesDown = useCan('content.takeDown');
+  const deletion = useDeletion('deleteNotice');
+  // Its author reads it too: she may be one of the class's parents.
+  const unread = notice !== undefined && !notice.readBy.includes(userId);
+  useEffect(() => {
+    if (unread) void markRead('markNoticeRead', { id });
+  }, [unread, id]);
   if (!notice) return <PendingScreen title="Notice" query={query} />;
 
   const hasReceipts = notice.readCount !== undefined;
@@ -31,7 +41,22 @@ export const NoticeScreen = ({ route }: RouteProps<'Notice'>) => {
   );
 
   return (
-    <Screen title="Notice" subtitle={notice.className ?? EVERYONE} scroll={!hasReceipts}>
+    <Screen
+      title="Notice"
+      subtitle={notice.className ?? EVERYONE}
+      scroll={!hasReceipts}
+      action={
+        (takesDown || notice.authorId === userId) && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete notice"
+            color="muted"
+            loading={deletion.busy}
+            onPress={async () => (await deletion.run(id)) && navigation.goBack()}
+          />
+        )
+      }
+    >
       {hasReceipts ? <Receipts notice={notice}>{text}</Receipts> : text}
     </Screen>
   );

@@ -4,21 +4,23 @@ import { PendingScreen, QueryView, Screen } from '@/components/common';
 import { InlineMessage } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { RouteProps } from '@/navigation/types';
+import { confirm } from '@/store/overlays';
 import { useMembership } from '@/store/session';
 
 import { THREAD_POLL_MS } from './polling';
 import { Composer, isBlank, NO_MESSAGE } from './threads/Composer';
 import { MessageList } from './threads/MessageList';
+import { useMarkThreadRead } from './threads/useMarkThreadRead';
 import { useOutbox } from './threads/useOutbox';
-import { partnersOf } from './threads/wording';
-import { useMarkRead } from './useMarkRead';
+import { leavingQuestion, partnersOf } from './threads/wording';
 
 export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
   const { threadId } = route.params;
-  const { userId, role } = useMembership();
-  const takesPart = role !== 'principal';
+  const { userId } = useMembership();
+  const takesPart = !useCan('thread.oversee');
   const threadQuery = useApiQuery('getThread', { id: threadId });
   const query = usePagedList('listMessages', { threadId }, { pollMs: THREAD_POLL_MS });
   const messages = query.data ?? [];
@@ -26,8 +28,9 @@ export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
   const [draft, setDraft] = useState(NO_MESSAGE);
 
   const received = messages.find(({ senderId }) => senderId !== userId);
-  useMarkRead('markThreadRead', threadId, takesPart ? received?.id : undefined);
-  useLeaveGuard(!isBlank(draft) || outbox.outgoing.some(({ state }) => state !== 'sent'));
+  useMarkThreadRead(threadId, takesPart ? received?.id : undefined);
+  const question = leavingQuestion(!isBlank(draft), outbox.outgoing);
+  useLeaveGuard(question !== undefined, undefined, async () => !question || confirm(question));
 
   const thread = threadQuery.data;
   if (!thread) return <PendingScreen title="Conversation" query={threadQuery} />;

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { PendingScreen } from '@/components/common';
+import { EmptyState, PendingScreen, Screen } from '@/components/common';
+import { useTakesRecords } from '@/components/observations/useTakesRecords';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useObservationDrafts } from '@/hooks/useObservationDraft';
 import type { RouteProps } from '@/navigation/types';
@@ -11,20 +12,34 @@ import { ObservationForm } from './ObservationForm';
 export const ObservationEditorScreen = ({ route, navigation }: RouteProps<'ObservationEditor'>) => {
   const { childId } = route.params;
   const query = useApiQuery('getChild', { id: childId });
-  const editable = useObservationDrafts(childId).filter(({ state }) => state !== 'queued');
+  const takesRecords = useTakesRecords(childId);
+  const editable = useObservationDrafts().filter(({ state }) => state !== 'queued');
   // An old address may name a draft that has been saved since, whose id would swallow a new note.
-  const [draftId] = useState(
-    () => editable.find(({ id }) => id === route.params.draftId)?.id ?? newId()
-  );
+  const [resumed] = useState(() => editable.find(({ id }) => id === route.params.draftId));
+  const [draftId] = useState(() => resumed?.id ?? newId());
   // With the draft in its address, a reloaded page carries on where it was.
   useEffect(() => navigation.setParams({ draftId }), [navigation, draftId]);
 
-  if (!query.data) return <PendingScreen title="Observation" query={query} />;
+  // A draft stays open whatever has become of its child, so that it can be changed or discarded.
+  const draft = editable.find(({ id }) => id === draftId);
+  const subject = draft ?? resumed ?? (query.data && { childId, label: query.data.name });
+  if (!subject) return <PendingScreen title="Observation" query={query} />;
+  if (!takesRecords && !draft && !resumed) {
+    return (
+      <Screen title="Observation" subtitle={subject.label}>
+        <EmptyState
+          icon="archive-outline"
+          title="This class is archived"
+          message="Its records can be read, and nothing can be added to them."
+        />
+      </Screen>
+    );
+  }
   return (
     <ObservationForm
-      child={query.data}
-      draftId={draftId}
-      started={editable.some(({ id }) => id === draftId)}
+      about={{ draftId, childId: subject.childId, label: subject.label }}
+      classId={query.data?.classId}
+      started={draft !== undefined}
     />
   );
 };

@@ -1,30 +1,38 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { z } from 'zod';
 
 import { requiredDate } from '@/components/common/FormDate';
+import { useCan } from '@/hooks/useCan';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useObservationDraft } from '@/hooks/useObservationDraft';
 import { type SubmitForm, useSubmitForm } from '@/hooks/useSubmitForm';
-import type { ObservationContent } from '@/services/sync/queue/draft';
-import { confirm } from '@/store/overlays';
-import { useMembership } from '@/store/session';
-import { type Child, noteOrPhoto, operations, strings } from '@sprout/core';
+import { confirm, toast } from '@/store/overlays';
+import { noteOrPhoto, observedOnProblem, operations, strings } from '@sprout/core';
 
 const observationInput = (today: string) =>
   z
     .object({
       text: operations.createObservation.input.shape.text,
-      observedOn: requiredDate.refine(date => date <= today, 'Cannot be in the future'),
+      observedOn: requiredDate.superRefine((date, check) => {
+        const problem = observedOnProblem(date, today, today);
+        if (problem) check.addIssue(problem);
+      }),
       // A photo has no upload address until the queue has sent it.
       photoUrls: strings,
       indicatorIds: strings,
+      sharedWithFamily: z.boolean().optional(),
     })
     .check(noteOrPhoto);
 
 type Values = z.infer<ReturnType<typeof observationInput>>;
 
+export type Subject = Parameters<typeof useObservationDraft>[0];
+
 interface ObservationForm extends Pick<SubmitForm<Values, Values>, 'control' | 'saving'> {
+  /** Everybody whom the note is about. */
+  childIds: [string, ...string[]];
+  setChildren: (childIds: string[], label: string) => void;
   /** The device could not store the latest change. */
   notStored: boolean;
   save: () => Promise<void>;
@@ -32,27 +40,29 @@ interface ObservationForm extends Pick<SubmitForm<Values, Values>, 'control' | '
 }
 
 /** The form over a draft on the device, which takes every change as it is made. */
-export function useObservationForm(child: Child, draftId: string, today: string): ObservationForm {
-  const draft = useObservationDraft({ draftId, childId: child.id, label: child.name });
+export function useObservationForm(about: Subject, today: string): ObservationForm {
+  const draft = useObservationDraft(about);
+  const { otherChildIds = [], ...content } = draft.content;
   const { form, control, submit, saving } = useSubmitForm(
     useMemo(() => observationInput(today), [today]),
-    draft.content
+    content
   );
   const leave = useLeaveGuard(draft.notStored);
   const navigation = useNavigation();
-  const { role } = useMembership();
-  // Going back is not enough: after a reload, the timeline is no longer under the editor.
-  const toTimeline = () =>
-    navigation.dispatch(
-      role === 'parent'
-        ? StackActions.popTo('Tabs', {
-            screen: 'Growth',
-            params: { childId: child.id, part: 'observations' },
-          })
-        : StackActions.popTo('ChildDetail', { childId: child.id })
-    );
+  const atHome = useCan('observation.writeHome');
+  const { childId } = draft;
+  // An editor that was opened by its address has only the tabs under it, and gives way to the timeline.
+  const reloaded = useRoute().path !== undefined;
+  const goOn = () => {
+    if (atHome)
+      navigation.dispatch(
+        StackActions.popTo('Tabs', { screen: 'Growth', params: { childId, part: 'observations' } })
+      );
+    else if (reloaded) navigation.dispatch(StackActions.popTo('ChildDetail', { childId }));
+    else navigation.goBack();
+  };
 
-  const keep = useEffectEvent((values: ObservationContent) => draft.update(values));
+  const keep = useEffectEvent((values: Values) => draft.update(values));
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
     [form]
@@ -61,11 +71,18 @@ export function useObservationForm(child: Child, draftId: string, today: string)
   return {
     control,
     saving,
+    childIds: [childId, ...otherChildIds],
+    setChildren: ([first, ...others], label) =>
+      draft.update({ childId: first, otherChildIds: others, label }),
     notStored: draft.notStored,
     save: () =>
       submit(async values => {
         draft.update(values);
-        if (await draft.save()) leave(toTimeline);
+        if (!(await draft.save())) return;
+        toast(
+          otherChildIds.length > 0 ? `Saved for ${otherChildIds.length + 1} children` : 'Saved'
+        );
+        leave(goOn);
       }),
     discard: async () => {
       const sure = await confirm({
@@ -76,7 +93,7 @@ export function useObservationForm(child: Child, draftId: string, today: string)
       });
       if (!sure) return;
       draft.discard();
-      leave(toTimeline);
+      leave(goOn);
     },
   };
 }

@@ -5,6 +5,7 @@ import { PendingScreen, Screen } from '@/components/common';
 import { Button, IconButton } from '@/components/ui';
 import { usePalette } from '@/config/theme';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
 import { useDeletion } from '@/hooks/useDeletion';
 import { useDownload } from '@/hooks/useDownload';
 import type { RouteProps } from '@/navigation/types';
@@ -18,7 +19,9 @@ import { SealedPage } from './article/SealedPage';
 
 export const ResourceScreen = ({ route, navigation }: RouteProps<'Resource'>) => {
   const { resourceId } = route.params;
-  const { role, userId } = useMembership();
+  const { userId } = useMembership();
+  const writes = useCan('resource.write');
+  const editsAny = useCan('resource.editAny');
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
@@ -29,7 +32,7 @@ export const ResourceScreen = ({ route, navigation }: RouteProps<'Resource'>) =>
   const resource = query.data;
   if (!resource) return <PendingScreen title="Resource" query={query} />;
   const { title, category, authorId, authorName, createdAt, fileUrl, fileName } = resource;
-  const mayEdit = role === 'principal' || (role === 'teacher' && authorId === userId);
+  const mayEdit = editsAny || (writes && authorId === userId);
 
   return (
     <Screen

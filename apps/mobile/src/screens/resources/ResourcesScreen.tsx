@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { PagedList, Screen } from '@/components/common';
 import { Button, Chip, ChipRow, Field, ListRow } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
+import { useCan } from '@/hooks/useCan';
 import type { RouteProps } from '@/navigation/types';
 import { useMembership } from '@/store/session';
 import { shortDay } from '@/utils/dates';
@@ -14,8 +15,8 @@ import { useCategories } from './useCategories';
 const TYPING_PAUSE_MS = 250;
 
 export const ResourcesScreen = ({ navigation }: RouteProps<'Resources'>) => {
-  const { kindergartenId, role } = useMembership();
-  const isStaff = role !== 'parent';
+  const { kindergartenId } = useMembership();
+  const isStaff = useCan('resource.write');
   const categories = useCategories();
   const [chosen, setChosen] = useState<string>();
   // A category ends with its last resource.
@@ -28,7 +29,7 @@ export const ResourcesScreen = ({ navigation }: RouteProps<'Resources'>) => {
   }, [typed]);
   const query = usePagedList(
     'listResources',
-    { kindergartenId, category, q },
+    { kindergartenId, category, q, brief: true },
     { keepPrevious: true }
   );
   const add = () => navigation.navigate('ResourceEditor');

@@ -53,8 +53,8 @@ test('an empty book is not published, and a failed publish neither loses nor dou
   expect(await books()).toEqual([]);
 
   await press('Choose', 'tab');
-  await press('First term', 'checkbox');
-  await press('Second term', 'checkbox');
+  await press('Select all reports');
+  await gone(/^Tick at least one/);
   await press('Next');
   await press('Move up: Second term');
   await press('Next');
@@ -117,4 +117,40 @@ test('a reopened report reads "Item removed"; a book is edited, unpublished and 
   await press('Discard');
   await screen.findByText('No growth books yet');
   expect(await books()).toEqual([]);
+});
+
+test('a retry after a lost answer leaves one book, with the corrected title', async () => {
+  const { backend, books, startBook } = await withTwoReports();
+  await startBook();
+  await press('First term', 'checkbox');
+  await press('Next');
+  backend.addFault({ on: 'createGrowthBook', fail: 'unreachable', afterEffect: true, times: 1 });
+  await press('Save draft');
+  await screen.findByText(/reach the server/);
+  await fillIn('Cover title', 'Spring');
+  await press('Next');
+  backend.addFault({ on: 'publishGrowthBook', fail: 'unreachable', afterEffect: true, times: 1 });
+  await press('Publish');
+  await screen.findByText(/reach the server/);
+  await press('Back');
+
+  await screen.findByRole('button', { name: 'New growth book' });
+  expect(screen.queryByText(/has not been saved/)).toBeNull();
+  expect(await books()).toMatchObject([{ title: 'Spring', status: 'published' }]);
+});
+
+test('an edit keeps a colleague’s pages, and a clash over the title goes to the user', async () => {
+  const { teacher, principal, childId, books, reports } = await withTwoReports();
+  const { id } = await teacher.api.createGrowthBook({ childId, title: 'Year' });
+  await renderApp(teacher, { path: `children/${childId}/book-builder?bookId=${id}` });
+  await press('Arrange', 'tab');
+  await fillIn('Cover title', 'Mine');
+  await fillIn('Teacher’s message', 'Well done');
+  const items = [{ kind: 'report' as const, refId: reports[0].id }];
+  await principal.api.updateGrowthBook({ id, title: 'Theirs', items });
+  await press('Save draft');
+  await press('Keep theirs');
+
+  await screen.findByText('Saved');
+  expect(await books()).toMatchObject([{ title: 'Theirs', message: 'Well done', items }]);
 });

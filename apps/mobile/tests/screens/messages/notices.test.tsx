@@ -1,6 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillIn, gone, press, renderApp, startSchool } from '../../support/app';
+import {
+  fillIn,
+  gone,
+  press,
+  renderApp,
+  restartApp,
+  setOnline,
+  startSchool,
+} from '../../support/app';
 
 const path = 'messages?part=notices';
 
@@ -39,7 +47,7 @@ test('acceptance check 10: once one of three parents opens a notice, its author 
   expect(screen.queryByText('Paul Parent')).toBeNull();
 });
 
-test('the principal must choose who gets a notice, and a failed post keeps its text', async () => {
+test('the principal must choose who gets a notice, and a corrected retry leaves one, which she can delete', async () => {
   const { backend, principal, parent, kindergartenId } = await startSchool();
   await renderApp(principal, { path });
   await write('Closed on Monday');
@@ -50,10 +58,49 @@ test('the principal must choose who gets a notice, and a failed post keeps its t
   backend.addFault({ on: 'createNotice', fail: 'timeout', afterEffect: true, times: 1 });
   await press('Post');
   await screen.findByText(/Can't reach the server/);
+  await fillIn('Title', 'Closed on Tuesday');
   await press('Post');
 
   await screen.findByText(/Everyone · 0\/1 read/);
   expect((await parent.api.listNotices({ kindergartenId })).items).toMatchObject([
-    { title: 'Closed on Monday', classId: null },
+    { title: 'Closed on Tuesday', classId: null },
   ]);
+
+  await press('Closed on Tuesday');
+  await press('Delete notice');
+  await press('Delete');
+  await screen.findByText('No notices yet');
+});
+
+test('a teacher who is also a parent counts as having read her own notice', async () => {
+  const { teacher, classId, kindergartenId, addMember } = await startSchool();
+  await addMember('parent', '', { classId }, teacher);
+  const { id } = await teacher.api.createNotice({
+    kindergartenId,
+    classId,
+    title: 'Trip',
+    body: 'Friday',
+  });
+  await renderApp(teacher, { path: `notices/${id}`, role: 'parent' });
+  await waitFor(async () => expect((await teacher.api.getNotice({ id })).readCount).toBe(1));
+});
+
+test('a notice that is read offline counts once the signal is back, after a restart too', async () => {
+  const { teacher, parent, classId, kindergartenId } = await startSchool();
+  const { id } = await teacher.api.createNotice({
+    kindergartenId,
+    classId,
+    title: 'Trip',
+    body: 'Friday',
+  });
+  await renderApp(parent, { path });
+  await screen.findByText('New');
+  await setOnline(false);
+  await press('Trip');
+  await screen.findByText('Friday');
+  await press('Back');
+  await gone('New');
+  await restartApp(path);
+  await setOnline(true);
+  await waitFor(async () => expect((await teacher.api.getNotice({ id })).readCount).toBe(1));
 });

@@ -47,7 +47,7 @@ test.each([
   backend.addFault({ on: 'createMessage', fail: 'timeout', afterEffect, times: 1 });
 
   await send('Boots, please');
-  await screen.findByText(/^Not sent\./);
+  await screen.findByText(/^It may not have arrived\./);
   await press('Retry sending');
   await screen.findByText('Sent');
   backend.clearFaults();
@@ -70,7 +70,8 @@ test('a failed message is not left behind without a question, and a sent one can
   await send('Stuck');
   await screen.findByRole('button', { name: 'Retry sending' });
   await press('Back');
-  await press('Keep editing');
+  await screen.findByText('A message was not sent, and will be lost.');
+  await press('Stay');
   await press('Discard message');
   await press('Discard');
   await gone('Stuck');
@@ -91,4 +92,40 @@ test('the principal pages back through a thread, cannot write, and leaves it unr
   );
   expect(screen.queryByLabelText('Message')).toBeNull();
   expect((await parent.api.getThread({ id: threadId })).unread).toBe(51);
+});
+
+test('a thread that opens on what it had before leaves newer messages unread', async () => {
+  const { backend, teacher, parent, threadId } = await withThread();
+  await teacher.api.createMessage({ threadId, text: 'Old' });
+  await renderApp(parent, { path: 'messages' });
+  await press('1 new');
+  await screen.findByText('Old');
+  await press('Back');
+  await gone('1 new');
+
+  await teacher.api.createMessage({ threadId, text: 'New' });
+  backend.addFault({ on: 'listMessages', fail: 'server_error' });
+  await press('Tess Teacher');
+  await screen.findByRole('button', { name: 'Send' });
+  await press('Back');
+  await screen.findByText('1 new');
+});
+
+test('leaving does not call a message lost that may have arrived, and the principal can take it down', async () => {
+  const { backend, teacher, principal, path, texts } = await withThread();
+  await renderApp(teacher, { path });
+  backend.addFault({ on: 'createMessage', fail: 'timeout', afterEffect: true });
+  backend.addFault({ on: 'listMessages', fail: 'server_error' });
+  await send('Wrong family');
+  await screen.findByRole('button', { name: 'Retry sending' });
+  await press('Back');
+  await screen.findByText('A message may not have arrived, and will not be tried again.');
+  await press('Leave');
+  backend.clearFaults();
+
+  await renderApp(principal, { path });
+  await press('Delete message');
+  await press('Delete');
+  await gone('Wrong family');
+  expect(await texts()).toEqual([]);
 });

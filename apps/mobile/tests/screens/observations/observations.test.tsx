@@ -127,9 +127,83 @@ test('a parent adds a home observation from Growth, and can delete only their ow
   await press('Save');
   expect(await screen.findAllByRole('button', { name: 'Delete observation' })).toHaveLength(1);
   expect(screen.getAllByText('At home · Paul Parent')).toHaveLength(2);
+  await press('Share with other guardians');
+  await screen.findByText('Shared with all guardians');
   await press('Delete observation');
+  await screen.findByText(/the family will read “Item removed”/);
   await press('Delete');
 
   await gone('Laid the table');
   expect((await parent.api.listObservations({ childId })).items).toHaveLength(2);
+});
+
+test('one note goes to a whole class from offline, and deleting one copy offers all', async () => {
+  const { teacher, classId, childId, addChild } = await startSchool();
+  const twins = [
+    await addChild(classId, 'Mia Chen'),
+    await addChild(classId, 'Mia Chen', '2022-07-09'),
+  ];
+  const counts = () =>
+    Promise.all(
+      [{ id: childId }, ...twins].map(
+        async ({ id }) => (await teacher.api.listObservations({ childId: id })).items.length
+      )
+    );
+  await renderApp(teacher, { path: `classes/${classId}/observations` });
+  await screen.findByText(/^Nothing since .* \(3\)$/);
+  await setOnline(false);
+
+  await press('Observe Mia Chen (born 9 July 2022)');
+  await press(/^About:/);
+  await press('Select all');
+  await press('Done');
+  await screen.findByText(/^Each of these 3 children’s families will see/);
+  await fillIn('Note', 'Fed the ducks');
+  await press('Save');
+  await screen.findByText('Waiting to sync');
+  await setOnline(true);
+  await screen.findByText(/^Observed since .* \(3\)$/);
+  expect(await counts()).toEqual([1, 1, 1]);
+
+  await press(/^Amara/);
+  await press('Delete observation');
+  await press('Delete for all 3');
+  await screen.findByText('No observations yet');
+  expect(await counts()).toEqual([0, 0, 0]);
+});
+
+test('a draft about a child who has changed class still opens, and can go to the others', async () => {
+  const { teacher, principal, classId, childId, addChild, addClass } = await startSchool();
+  const ben = await addChild(classId, 'Ben');
+  await renderApp(teacher, { path: `children/${childId}` });
+  await press('New observation');
+  await press(/^About:/);
+  await press('Select all');
+  await press('Done');
+  await fillIn('Note', 'Fed the ducks');
+  await principal.api.updateChild({ id: childId, classId: (await addClass('Maple')).id });
+  await press('Save');
+  await restartApp(`children/${ben.id}`);
+
+  await screen.findByText('Not sent');
+  await press('Continue writing');
+  await press(/^About:/);
+  await press('Done');
+  await press('Save');
+  await waitFor(async () =>
+    expect((await teacher.api.listObservations({ childId: ben.id })).items).toHaveLength(1)
+  );
+});
+
+test('in an archived class neither an observation nor a book is offered', async () => {
+  const { principal, classId, childId } = await startSchool();
+  await principal.api.updateClass({ id: classId, archived: true });
+  await renderApp(principal, { path: `children/${childId}/observe` });
+  await screen.findByText('This class is archived');
+  await restartApp(`children/${childId}`);
+  await screen.findByText('No observations yet');
+  await gone('New observation');
+  await press('Growth books', 'tab');
+  await screen.findByText('No growth books yet');
+  await gone('New growth book');
 });

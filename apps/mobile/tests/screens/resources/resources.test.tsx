@@ -107,3 +107,48 @@ test('a failed upload and a failed save each say so and keep what was typed', as
     { title: 'Menu', body: 'For <b>June</b>', fileName: 'menu.txt' },
   ]);
 });
+
+test('a resource is not saved empty, and a retry after a lost answer leaves one, with the correction', async () => {
+  const { backend, teacher, kindergartenId } = await startSchool();
+  await renderApp(teacher, { path: 'resource-editor' });
+  await fillIn('Title', 'Raito');
+  await fillIn('Category', 'Safety');
+  await fillIn('Text', '<p> </p>');
+  await press('Save');
+  await screen.findByText('Write some text or attach a file');
+
+  await fillIn('Text', 'Keep adults<children low.');
+  backend.addFault({ on: 'createResource', fail: 'unreachable', afterEffect: true, times: 1 });
+  await press('Save');
+  await screen.findByText(/reach the server/);
+  await fillIn('Title', 'Ratio');
+  await press('Save');
+
+  await screen.findByText('Saved');
+  expect((await teacher.api.listResources({ kindergartenId })).items).toMatchObject([
+    { title: 'Ratio', body: 'Keep adults&lt;children low.' },
+  ]);
+});
+
+test('a new title keeps the text and the file that the principal has saved meanwhile', async () => {
+  const { teacher, principal, kindergartenId } = await startSchool();
+  const { id } = await teacher.api.createResource({
+    kindergartenId,
+    title: 'Nap',
+    category: 'Health',
+    body: 'Old',
+  });
+  await renderApp(teacher, { path: `resource-editor?resourceId=${id}` });
+  await fillIn('Title', 'Nap time');
+  const file = { name: 'Nap.pdf', contentType: 'application/pdf', bytes: Buffer.from('%PDF') };
+  const { url } = await principal.api.createUpload({ file });
+  await principal.api.updateResource({ id, body: 'New', fileUrl: url });
+  await press('Save');
+
+  await screen.findByText('Saved');
+  expect(await teacher.api.getResource({ id })).toMatchObject({
+    title: 'Nap time',
+    body: 'New',
+    fileName: 'Nap.pdf',
+  });
+});

@@ -26,7 +26,7 @@ interface BookBuilderProps {
 }
 
 export const BookBuilder = ({ firstChild, content }: BookBuilderProps) => {
-  const { form, control, saving, failure, stored, save } = useBookForm(firstChild, content);
+  const { form, control, saving, failure, sent, save } = useBookForm(firstChild, content);
   const [child, title, message, pages] = useWatch({
     control,
     name: ['child', 'title', 'message', 'pages'],
@@ -84,7 +84,7 @@ export const BookBuilder = ({ firstChild, content }: BookBuilderProps) => {
     >
       {step === 'choose' && (
         <PageChoice childId={child.id} range={range} pages={pages} onChange={setPages}>
-          {!stored && (
+          {!sent && (
             <ChildChoice
               child={child}
               hasPages={pages.length > 0}

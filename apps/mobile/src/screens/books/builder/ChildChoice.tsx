@@ -1,8 +1,7 @@
 import { SelectField } from '@/components/ui';
-import { namedChoices } from '@/config/labels';
 import { useWholeList } from '@/hooks/useApiList';
 import { confirm } from '@/store/overlays';
-import type { Child } from '@sprout/core';
+import { type Child, childLabels } from '@sprout/core';
 
 interface ChildChoiceProps {
   child: Child;
@@ -13,6 +12,7 @@ interface ChildChoiceProps {
 export const ChildChoice = ({ child, hasPages, onChange }: ChildChoiceProps) => {
   const classmates = useWholeList('listChildren', { classId: child.classId }).data ?? [];
   const listed = classmates.some(({ id }) => id === child.id) ? classmates : [child, ...classmates];
+  const labelOf = childLabels(listed);
 
   const choose = async (childId: string) => {
     const chosen = listed.find(({ id }) => id === childId);
@@ -20,14 +20,19 @@ export const ChildChoice = ({ child, hasPages, onChange }: ChildChoiceProps) => 
     const sure =
       !hasPages ||
       (await confirm({
-        title: `Make this book for ${chosen.name}?`,
-        message: `The pages that you ticked for ${child.name} are cleared.`,
+        title: `Make this book for ${labelOf(chosen)}?`,
+        message: `The pages that you ticked for ${labelOf(child)} are cleared.`,
         confirmLabel: 'Change child',
       }));
     if (sure) onChange(chosen);
   };
 
   return (
-    <SelectField label="Child" options={namedChoices(listed)} value={child.id} onChange={choose} />
+    <SelectField
+      label="Child"
+      options={listed.map(each => ({ value: each.id, label: labelOf(each) }))}
+      value={child.id}
+      onChange={choose}
+    />
   );
 };

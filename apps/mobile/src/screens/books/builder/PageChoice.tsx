@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { type BookPage, captionOf, pageKey } from '@/components/books/pages';
 import { QueryView } from '@/components/common';
 import { ShowMore } from '@/components/common/ShowMore';
-import { Card, CheckRow, DateField, RowGroup, Text, Titled } from '@/components/ui';
+import { Button, Card, CheckRow, DateField, RowGroup, Text, Titled } from '@/components/ui';
 import { textBasis } from '@/config/text-room';
 import { usePagedList, useWholeList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
 import { dayIn } from '@/utils/dates';
+import { LIMITS } from '@sprout/core';
 
 import type { DateRange } from './useDateRange';
 
@@ -25,7 +26,12 @@ export const PageChoice = ({ childId, range, pages, onChange, children }: PageCh
   const { timeZone } = useMembership();
   const { from, to } = range.bounds;
   const reports = useWholeList('listReports', { childId });
-  const observations = usePagedList('listObservations', { childId, from, to });
+  const observations = usePagedList('listObservations', {
+    childId,
+    from,
+    to,
+    limit: LIMITS.bookPages,
+  });
 
   const reportPages = (reports.data ?? [])
     .filter(({ createdAt }) => {
@@ -41,6 +47,30 @@ export const PageChoice = ({ childId, range, pages, onChange, children }: PageCh
   const ticked = new Set(pages.map(pageKey));
   const listed = new Set([...reportPages, ...observationPages].map(pageKey));
   const unlisted = pages.filter(page => !listed.has(pageKey(page)));
+
+  const tickAll = (offered: BookPage[], what: string) => {
+    const lacking = offered.filter(page => !ticked.has(pageKey(page)));
+    const keys = new Set(offered.map(pageKey));
+    const title = lacking.length > 0 ? 'Select all' : 'Clear';
+    return (
+      offered.length > 1 && (
+        <Button
+          compact
+          variant="plain"
+          title={title}
+          label={`${title} ${what}`}
+          // The lists are newest first, and a book reads from the oldest.
+          onPress={() =>
+            onChange(
+              lacking.length > 0
+                ? [...pages, ...[...lacking].reverse()]
+                : pages.filter(page => !keys.has(pageKey(page)))
+            )
+          }
+        />
+      )
+    );
+  };
 
   const ticks = (offered: BookPage[]) =>
     offered.length === 0 ? (
@@ -83,10 +113,10 @@ export const PageChoice = ({ childId, range, pages, onChange, children }: PageCh
           </View>
         </View>
       </Card>
-      <Titled title="Reports">
+      <Titled title="Reports" action={tickAll(reportPages, 'reports')}>
         <QueryView query={reports}>{() => ticks(reportPages)}</QueryView>
       </Titled>
-      <Titled title="Observations">
+      <Titled title="Observations" action={tickAll(observationPages, 'observations')}>
         <QueryView query={observations}>{() => ticks(observationPages)}</QueryView>
         <ShowMore query={observations} />
       </Titled>

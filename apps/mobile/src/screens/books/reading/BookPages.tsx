@@ -1,8 +1,9 @@
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type BookPage, pageKey, REMOVED } from '@/components/books/pages';
-import { Card, Text } from '@/components/ui';
+import { type BookPage, pageKey, REMOVED, withheldNote } from '@/components/books/pages';
+import { Card, InlineMessage, Text } from '@/components/ui';
+import { useCan } from '@/hooks/useCan';
 
 import { Cover, type CoverProps } from './Cover';
 import { ObservationPage } from './ObservationPage';
@@ -15,6 +16,7 @@ interface BookPagesProps extends CoverProps {
 /** A book as the family reads it. It scrolls by itself. */
 export const BookPages = ({ pages, ...cover }: BookPagesProps) => {
   const paddingBottom = 24 + useSafeAreaInsets().bottom;
+  const isStaff = useCan('book.write');
 
   return (
     <FlatList
@@ -26,6 +28,7 @@ export const BookPages = ({ pages, ...cover }: BookPagesProps) => {
       renderItem={({ item: page, index }) => (
         <Card>
           <Text variant="overline">{`Page ${index + 1} of ${pages.length}`}</Text>
+          {isStaff && <InlineMessage tone="mid" icon="eye-off-outline" text={withheldNote(page)} />}
           {!page.record && <Text color="muted">{REMOVED}</Text>}
           {page.kind === 'report' && page.record && <ReportPage report={page.record} />}
           {page.kind === 'observation' && page.record && (

@@ -4,13 +4,13 @@ import { z } from 'zod';
 import { FormSheet } from '@/components/common';
 import { EVERYONE } from '@/components/notices/wording';
 import { FormField, SelectField } from '@/components/ui';
-import { namedChoices } from '@/config/labels';
-import { useApiWrite } from '@/hooks/useApiWrite';
-import { useClasses } from '@/hooks/useClasses';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { toast } from '@/store/overlays';
 import { useMembership } from '@/store/session';
-import { operations } from '@sprout/core';
+import { type Notice, operations } from '@sprout/core';
+
+import { useAudiences } from './useAudiences';
 
 const noticeInput = operations.createNotice.input
   .pick({ title: true, body: true })
@@ -21,13 +21,23 @@ interface NoticeSheetProps {
 }
 
 export const NoticeSheet = ({ onClose }: NoticeSheetProps) => {
-  const { kindergartenId, role } = useMembership();
-  const audiences = [
-    ...(role === 'principal' ? [{ value: EVERYONE, label: EVERYONE }] : []),
-    ...namedChoices(useClasses().open),
-  ];
-  const create = useApiWrite('createNotice');
-  // A notice cannot be taken back, so among several audiences none is assumed.
+  const { kindergartenId } = useMembership();
+  const audiences = useAudiences();
+  const editor = useRecordEditor({
+    create: 'createNotice',
+    update: 'updateNotice',
+    opened: undefined,
+    fieldsOf: ({ classId, title, body }: Notice) => ({ classId, title, body }),
+    names: {
+      classId: [
+        'To',
+        classId => audiences.find(({ value }) => value === classId)?.label ?? EVERYONE,
+      ],
+      title: 'Title',
+      body: 'Text',
+    },
+  });
+  // Families read a notice at once, so among several audiences none is assumed.
   const state = useSubmitForm(noticeInput, {
     audience: audiences.length === 1 ? audiences[0]?.value : '',
     title: '',
@@ -37,7 +47,10 @@ export const NoticeSheet = ({ onClose }: NoticeSheetProps) => {
   const post = () =>
     state.submit(
       ({ audience, ...notice }) =>
-        create.run({ ...notice, kindergartenId, classId: audience === EVERYONE ? null : audience }),
+        editor.save(
+          { ...notice, classId: audience === EVERYONE ? null : audience },
+          { kindergartenId }
+        ),
       () => {
         toast('Notice posted');
         onClose();
@@ -64,7 +77,7 @@ export const NoticeSheet = ({ onClose }: NoticeSheetProps) => {
         name="body"
         label="Text"
         multiline
-        hint="A notice cannot be changed once it is posted."
+        hint="Families see it as soon as you post it."
       />
     </FormSheet>
   );

@@ -1,16 +1,17 @@
 import { format } from 'date-fns/format';
 import { FlatList, View } from 'react-native';
 
-import { DeleteOwn } from '@/components/common/DeleteOwn';
 import { ShowMore } from '@/components/common/ShowMore';
 import { IconButton } from '@/components/ui';
 import type { usePagedList } from '@/hooks/useApiList';
+import { useCan } from '@/hooks/useCan';
 import { useMembership } from '@/store/session';
 import { recentDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 import type { Message, Thread } from '@sprout/core';
 
 import { Bubble } from './Bubble';
+import { DeleteMessage } from './DeleteMessage';
 import type { Outbox, Outgoing } from './useOutbox';
 
 interface MessageListProps {
@@ -20,13 +21,13 @@ interface MessageListProps {
 }
 
 export const MessageList = ({ thread, query, outbox }: MessageListProps) => {
-  const { userId, role } = useMembership();
-  const onlooker = role === 'principal';
+  const { userId } = useMembership();
+  const onlooker = useCan('thread.oversee');
   // The principal sees the teacher's side on the right, and both names.
   const rightId = onlooker ? thread.participantIds[0] : userId;
 
   const stored = (message: Message) => {
-    const { id, senderId, sentAt } = message;
+    const { senderId, sentAt } = message;
     const sender = thread.participants.find(person => person.id === senderId);
     return (
       <Bubble
@@ -37,9 +38,9 @@ export const MessageList = ({ thread, query, outbox }: MessageListProps) => {
           `${recentDay(sentAt)}, ${format(sentAt, 'HH:mm')}`
         )}
       >
-        {!onlooker && senderId === userId && (
+        {(onlooker || senderId === userId) && (
           <View className="min-w-11">
-            <DeleteOwn operation="deleteMessage" id={id} storedAt={sentAt} />
+            <DeleteMessage message={message} />
           </View>
         )}
       </Bubble>
@@ -48,7 +49,11 @@ export const MessageList = ({ thread, query, outbox }: MessageListProps) => {
 
   const outgoing = (message: Outgoing) =>
     message.state === 'failed' ? (
-      <Bubble content={message} look="failed" caption={`Not sent. ${message.failure}`}>
+      <Bubble
+        content={message}
+        look="failed"
+        caption={`${message.unanswered ? 'It may not have arrived.' : 'Not sent.'} ${message.failure}`}
+      >
         <IconButton
           icon="close"
           label="Discard message"

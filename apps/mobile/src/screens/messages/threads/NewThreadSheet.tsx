@@ -4,17 +4,21 @@ import { QueryView } from '@/components/common';
 import { Contacts } from '@/components/messages/Contacts';
 import { SelectField, Sheet } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
+import { useCan } from '@/hooks/useCan';
 import { useClasses } from '@/hooks/useClasses';
 import { useMembership } from '@/store/session';
+import { childLabels } from '@sprout/core';
 
 interface NewThreadSheetProps {
   onClose: () => void;
 }
 
 export const NewThreadSheet = ({ onClose }: NewThreadSheetProps) => {
-  const { kindergartenId, role } = useMembership();
+  const { kindergartenId } = useMembership();
+  const isGuardian = useCan('thread.joinAsGuardian');
   const { nameOf } = useClasses();
   const query = useWholeList('listChildren', { kindergartenId });
+  const labelOf = childLabels(query.data ?? []);
   const [chosenId, setChosenId] = useState<string>();
   const childId = chosenId ?? (query.data?.length === 1 ? query.data[0]?.id : undefined);
 
@@ -25,20 +29,19 @@ export const NewThreadSheet = ({ onClose }: NewThreadSheetProps) => {
         empty={{
           icon: 'people-outline',
           title: 'No child to write about yet',
-          message:
-            role === 'parent'
-              ? 'Ask the teacher or the principal to add you as a guardian.'
-              : 'Add a child under Children first.',
+          message: isGuardian
+            ? 'Ask the teacher or the principal to add you as a guardian.'
+            : 'Add a child under Children first.',
         }}
       >
         {children => (
           <SelectField
             label="About"
             placeholder="Choose a child"
-            options={children.map(({ id, name, classId }) => ({
-              value: id,
-              label: name,
-              hint: nameOf(classId),
+            options={children.map(child => ({
+              value: child.id,
+              label: labelOf(child),
+              hint: nameOf(child.classId),
             }))}
             value={childId}
             onChange={setChosenId}

@@ -30,7 +30,9 @@ export const ThreadList = () => {
       : 'No messages yet';
     return (
       <ListRow
-        leading={<Avatar name={role === 'principal' ? childName : partners} size={40} />}
+        leading={
+          <Avatar name={thread.participantIds.includes(userId) ? partners : childName} size={40} />
+        }
         title={partners}
         subtitle={`About ${childName}\n${preview}`}
         subtitleLines={2}

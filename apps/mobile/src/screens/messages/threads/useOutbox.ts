@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { confirm } from '@/store/overlays';
-import { failureText } from '@/utils/failure';
+import { failureText, isUnreachable } from '@/utils/failure';
 import { newId } from '@/utils/ids';
 import type { Message } from '@sprout/core';
 
@@ -13,6 +13,8 @@ export interface Outgoing extends MessageContent {
   id: string;
   state: 'sending' | 'sent' | 'failed';
   failure?: string;
+  /** A try got no answer, so the server may have it. */
+  unanswered?: boolean;
 }
 
 export interface Outbox {
@@ -30,14 +32,19 @@ export function useOutbox(threadId: string, listed: readonly Message[]): Outbox 
   const outgoing = kept.filter(message => !listed.some(({ id }) => id === message.id));
   if (outgoing.length < kept.length) setKept(outgoing);
 
-  const mark = (id: string, state: Outgoing['state'], failure?: string) =>
-    setKept(all => all.map(each => (each.id === id ? { ...each, state, failure } : each)));
+  const mark = (id: string, change: Partial<Outgoing>) =>
+    setKept(all => all.map(each => (each.id === id ? { ...each, ...change } : each)));
 
   const deliver = async ({ id, text, photoUrl }: Outgoing) => {
-    mark(id, 'sending');
+    mark(id, { state: 'sending' });
     const outcome = await create.run({ id, threadId, text, photoUrl });
-    if (outcome.ok) mark(id, 'sent');
-    else mark(id, 'failed', failureText(outcome.error));
+    if (outcome.ok) return mark(id, { state: 'sent' });
+    const unanswered = isUnreachable(outcome.error);
+    mark(id, {
+      state: 'failed',
+      failure: failureText(outcome.error),
+      ...(unanswered && { unanswered }),
+    });
   };
 
   return {
@@ -51,7 +58,9 @@ export function useOutbox(threadId: string, listed: readonly Message[]): Outbox 
     discard: async message => {
       const sure = await confirm({
         title: 'Discard this message?',
-        message: 'It will not be tried again.',
+        message: message.unanswered
+          ? 'It will not be tried again. If it has arrived after all, it will show in the conversation.'
+          : 'It will not be tried again.',
         confirmLabel: 'Discard',
         danger: true,
       });

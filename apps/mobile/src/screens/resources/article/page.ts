@@ -1,12 +1,10 @@
 import type { Palette } from '@/config/theme';
-import { type Resource, withoutBlockSpacing } from '@sprout/core';
+import { escapeHtml, type Resource, withOutsideLinks, withoutBlockSpacing } from '@sprout/core';
 
 export interface SealedPageProps {
   html: string;
   label: string;
 }
-
-const asText = (text: string): string => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 
 /** A resource as a page that may load nothing. The server has cleaned its body. */
 export function articlePage(
@@ -21,7 +19,7 @@ export function articlePage(
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="referrer" content="no-referrer">
 <meta http-equiv="x-dns-prefetch-control" content="off">
-<title>${asText(title)}</title>
+<title>${escapeHtml(title)}</title>
 <style>
 html { background: ${card}; color: ${ink}; font: ${100 * fontScale}%/1.55 system-ui, sans-serif; }
 body { margin: 16px; overflow-wrap: anywhere; }
@@ -33,7 +31,8 @@ ul, ol { padding-inline-start: 1.4em; } li { margin: .25em 0; }
 a { color: ${action}; }
 blockquote { padding-inline-start: .9em; border-inline-start: 3px solid ${line}; color: ${muted}; }
 hr { border: 0; border-top: 1px solid ${line}; }
-table { border-collapse: collapse; } th, td { padding: .35em .6em; border: 1px solid ${line}; }
+table { display: block; overflow-x: auto; overflow-wrap: normal; border-collapse: collapse; }
+th, td { text-align: start; vertical-align: top; padding: .35em .6em; border: 1px solid ${line}; }
 </style>
-</head><body><h1 dir="auto">${asText(title)}</h1><article dir="auto">${withoutBlockSpacing(body)}</article></body></html>`;
+</head><body><h1 dir="auto">${escapeHtml(title)}</h1><article dir="auto">${withOutsideLinks(withoutBlockSpacing(body))}</article></body></html>`;
 }
