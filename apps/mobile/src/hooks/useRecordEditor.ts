@@ -35,7 +35,8 @@ export interface RecordEditor<
 
 const plainly = (value: unknown): string => String(value ?? '') || '(nothing)';
 
-async function keepsMine(
+/** Asks which of two changes to one thing stands. */
+export async function keepsMine(
   called: FieldName<never>,
   theirs: unknown,
   mine: unknown
