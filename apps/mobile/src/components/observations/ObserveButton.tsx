@@ -13,7 +13,7 @@ export const ObserveButton = ({ childId, name }: ObserveButtonProps) => {
 
   return (
     <IconButton
-      icon="create-outline"
+      icon="eye-outline"
       label={`Observe ${name}`}
       onPress={() => navigation.navigate('ObservationEditor', { childId })}
     />

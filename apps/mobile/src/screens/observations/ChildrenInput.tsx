@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { groupLabel } from '@/components/observations/wording';
 import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { Button, CheckRow, RowGroup, Sheet, Titled } from '@/components/ui';
 import { FieldButton } from '@/components/ui/FieldButton';
@@ -17,9 +18,6 @@ interface ChildrenInputProps {
   onChange: (childIds: string[], label: string) => void;
 }
 
-const labelFor = (firstName: string, count: number): string =>
-  count > 1 ? `${firstName} and ${count - 1} more` : firstName;
-
 /** Whom a note is about, among the children of one class. */
 export const ChildrenInput = ({ classId, childIds, label, onChange }: ChildrenInputProps) => {
   const { open } = useClasses();
@@ -36,7 +34,7 @@ export const ChildrenInput = ({ classId, childIds, label, onChange }: ChildrenIn
     if (chosen[0])
       onChange(
         chosen.map(({ id }) => id),
-        labelFor(labelOf(chosen[0]), chosen.length)
+        groupLabel(labelOf(chosen[0]), chosen.length)
       );
     setTicked(undefined);
   };
@@ -45,7 +43,7 @@ export const ChildrenInput = ({ classId, childIds, label, onChange }: ChildrenIn
     <>
       <FieldButton
         label="About"
-        value={first ? labelFor(labelOf(first), childIds.length) : label}
+        value={first ? groupLabel(labelOf(first), childIds.length) : label}
         placeholder="Choose children"
         icon="people-outline"
         onPress={() => setTicked(childIds)}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { EmptyState, PendingScreen, Screen } from '@/components/common';
 import { useTakesRecords } from '@/components/observations/useTakesRecords';
+import { groupLabel } from '@/components/observations/wording';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useObservationDrafts } from '@/hooks/useObservationDraft';
 import type { RouteProps } from '@/navigation/types';
@@ -11,6 +12,7 @@ import { ObservationForm } from './ObservationForm';
 
 export const ObservationEditorScreen = ({ route, navigation }: RouteProps<'ObservationEditor'>) => {
   const { childId } = route.params;
+  const others = route.params.others?.split(',').filter(Boolean) ?? [];
   const query = useApiQuery('getChild', { id: childId });
   const takesRecords = useTakesRecords(childId);
   const editable = useObservationDrafts().filter(({ state }) => state !== 'queued');
@@ -22,7 +24,10 @@ export const ObservationEditorScreen = ({ route, navigation }: RouteProps<'Obser
 
   // A draft stays open whatever has become of its child, so that it can be changed or discarded.
   const draft = editable.find(({ id }) => id === draftId);
-  const subject = draft ?? resumed ?? (query.data && { childId, label: query.data.name });
+  const subject =
+    draft ??
+    resumed ??
+    (query.data && { childId, label: groupLabel(query.data.name, others.length + 1) });
   if (!subject) return <PendingScreen title="Observation" query={query} />;
   if (!takesRecords && !draft && !resumed) {
     return (
@@ -37,7 +42,12 @@ export const ObservationEditorScreen = ({ route, navigation }: RouteProps<'Obser
   }
   return (
     <ObservationForm
-      about={{ draftId, childId: subject.childId, label: subject.label }}
+      about={{
+        draftId,
+        childId: subject.childId,
+        label: subject.label,
+        others: resumed ? [] : others,
+      }}
       classId={query.data?.classId}
       started={draft !== undefined}
     />

@@ -1,7 +1,8 @@
 import type { FeatureRoutes } from '@/navigation/types';
 
 export interface ObservationParams {
-  ObservationEditor: { childId: string; draftId?: string };
+  /** `others` holds the ids of more children for a new note, joined by commas. */
+  ObservationEditor: { childId: string; draftId?: string; others?: string };
   ClassObservations: { classId: string };
 }
 

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { z } from 'zod';
 
 import { requiredDate } from '@/components/common/FormDate';
@@ -27,7 +27,8 @@ const observationInput = (today: string) =>
 
 type Values = z.infer<ReturnType<typeof observationInput>>;
 
-export type Subject = Parameters<typeof useObservationDraft>[0];
+/** A draft, and whom it is about if it is a new one. */
+export type Subject = Parameters<typeof useObservationDraft>[0] & { others: string[] };
 
 interface ObservationForm extends Pick<SubmitForm<Values, Values>, 'control' | 'saving'> {
   /** Everybody whom the note is about. */
@@ -40,9 +41,10 @@ interface ObservationForm extends Pick<SubmitForm<Values, Values>, 'control' | '
 }
 
 /** The form over a draft on the device, which takes every change as it is made. */
-export function useObservationForm(about: Subject, today: string): ObservationForm {
+export function useObservationForm({ others, ...about }: Subject, today: string): ObservationForm {
   const draft = useObservationDraft(about);
-  const { otherChildIds = [], ...content } = draft.content;
+  const { otherChildIds: stored, ...content } = draft.content;
+  const [otherChildIds, setOtherChildIds] = useState(stored ?? others);
   const { form, control, submit, saving } = useSubmitForm(
     useMemo(() => observationInput(today), [today]),
     content
@@ -62,7 +64,8 @@ export function useObservationForm(about: Subject, today: string): ObservationFo
     else navigation.goBack();
   };
 
-  const keep = useEffectEvent((values: Values) => draft.update(values));
+  const store = (values: Values) => draft.update({ ...values, otherChildIds });
+  const keep = useEffectEvent(store);
   useEffect(
     () => form.subscribe({ formState: { values: true }, callback: ({ values }) => keep(values) }),
     [form]
@@ -72,12 +75,14 @@ export function useObservationForm(about: Subject, today: string): ObservationFo
     control,
     saving,
     childIds: [childId, ...otherChildIds],
-    setChildren: ([first, ...others], label) =>
-      draft.update({ childId: first, otherChildIds: others, label }),
+    setChildren: ([first, ...rest], label) => {
+      setOtherChildIds(rest);
+      draft.update({ childId: first, otherChildIds: rest, label });
+    },
     notStored: draft.notStored,
     save: () =>
       submit(async values => {
-        draft.update(values);
+        store(values);
         if (!(await draft.save())) return;
         toast(
           otherChildIds.length > 0 ? `Saved for ${otherChildIds.length + 1} children` : 'Saved'
