@@ -61,6 +61,8 @@ export type OutputOf<N extends OperationName> = z.output<(typeof operations)[N][
 export interface CallOptions {
   /** Makes a repeat of a write harmless. The repeat answers nothing if the record is gone. */
   idempotencyKey?: string;
+  /** For a file that never changes, of which the caller has a copy: answers nothing if it may still be read. */
+  hasCopy?: boolean;
 }
 
 export type Api = {

@@ -4,7 +4,7 @@ import type { UserRow } from './logins';
 import { activeMembershipsOf } from './memberships';
 import { ownAccount } from './passwords';
 import { openUser } from '../access';
-import type { Context } from '../kernel/context';
+import { type Context, instantOf } from '../kernel/context';
 import { anyone, read, write } from '../kernel/handler';
 import { termsOfPrincipal } from '../terms/store';
 
@@ -19,6 +19,7 @@ const describeCaller = async (ctx: Context): Promise<OutputOf<'getMe'>> => ({
   user: presentUser(await ownAccount(ctx)),
   memberships: await activeMembershipsOf(ctx.db, ctx.caller.userId),
   terms: await termsOfPrincipal(ctx.db, ctx.caller.userId),
+  now: instantOf(ctx),
 });
 
 export const userHandlers = {
