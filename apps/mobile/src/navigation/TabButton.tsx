@@ -39,7 +39,11 @@ export const TabButton = ({ name, active, inRail, unread, onPress }: TabButtonPr
           </View>
         )}
       </View>
-      <Text variant={active ? 'label' : 'caption'} color={color} {...(inRail ? {} : SMALL)}>
+      <Text
+        variant={inRail ? 'strong' : active ? 'label' : 'caption'}
+        color={color}
+        {...(inRail ? {} : SMALL)}
+      >
         {name}
       </Text>
     </Pressable>
