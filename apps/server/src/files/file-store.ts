@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { open, readdir, readFile, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
+import { open, readdir, rename, rm, stat, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { PHOTO_WIDTHS, type PhotoWidth } from '@sprout/core';
@@ -23,7 +23,6 @@ export interface FileStore {
   /** Nothing, if the file or that copy is not there. It is opened only once its content is asked for. */
   read(id: string, width?: PhotoWidth): Promise<StoredFile | undefined>;
   source(id: string): FileSource;
-  get(id: string): Promise<Uint8Array>;
   /** Removes files with their copies. */
   remove(ids: readonly string[]): Promise<void>;
   /** Those of these files that are not there. */
@@ -93,7 +92,6 @@ export function diskFileStore(folder: string): FileStore {
       return found && { size: found.size, content };
     },
     source: id => pathOf(id),
-    get: id => readFile(pathOf(id)),
     remove,
     async missing(ids) {
       const present = new Set(await readdir(folder).catch(ignoreMissing));

@@ -45,7 +45,6 @@ export function memoryFileStore(): FileStore & { ids(): string[] } {
       const bytes = files.get(keyOf(id, width));
       return bytes && { size: bytes.length, content: Readable.from([bytes]) };
     },
-    get: async id => files.get(id)!,
     source: id => files.get(id) ?? new Uint8Array(1),
     async remove(ids) {
       for (const id of ids)

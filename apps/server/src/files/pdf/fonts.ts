@@ -32,19 +32,14 @@ export type FamilyName = keyof typeof FAMILIES;
 
 const FAMILY_NAMES = Object.keys(FAMILIES) as FamilyName[];
 
-const loaded = new Map<string, { bytes: Buffer; glyphs: Font }>();
+const loaded = new Map<string, Font>();
 
 /** Reads a font on first use, so a document without Chinese never loads the 10 MB that hold it. */
-export function loadFont(family: FamilyName, bold: boolean): { bytes: Buffer; glyphs: Font } {
+export function loadFont(family: FamilyName, bold: boolean): Font {
   const { files }: Family = FAMILIES[family];
   const file = (bold && files[1]) || files[0];
-  let font = loaded.get(file);
-  if (!font) {
-    const bytes = readFileSync(require.resolve(file));
-    font = { bytes, glyphs: create(bytes) as Font };
-    loaded.set(file, font);
-  }
-  return font;
+  if (!loaded.has(file)) loaded.set(file, create(readFileSync(require.resolve(file))) as Font);
+  return loaded.get(file)!;
 }
 
 /** The first family that can print a letter with all its marks. */
@@ -53,8 +48,6 @@ export function familyOf(letter: string, bold: boolean): FamilyName | undefined 
   return FAMILY_NAMES.find(
     family =>
       FAMILIES[family].script.test(letter) &&
-      visible.every(char =>
-        loadFont(family, bold).glyphs.hasGlyphForCodePoint(char.codePointAt(0)!)
-      )
+      visible.every(char => loadFont(family, bold).hasGlyphForCodePoint(char.codePointAt(0)!))
   );
 }

@@ -1,7 +1,7 @@
 import { LineBreaker } from 'linebreak';
 
-import { type FamilyName, loadFont } from './fonts';
 import { ink, type TextStyle } from './look';
+import { Pen } from './pen';
 import { isRightToLeft, letters, runsOf } from './runs';
 
 export interface Line {
@@ -39,20 +39,20 @@ function* unbreakablePieces(paragraph: string): Generator<string> {
 
 /** Measures, wraps and draws text across several fonts, which pdfkit cannot do by itself. */
 export class Typesetter {
-  private readonly registered = new Set<string>();
+  private readonly pen: Pen;
+  private readonly wrapped = new Map<string, string[]>();
   private readonly unitWidths = new Map<string, number>();
 
-  constructor(private readonly doc: PDFKit.PDFDocument) {}
+  constructor(private readonly doc: PDFKit.PDFDocument) {
+    this.pen = new Pen(doc);
+  }
 
   /** The width of one line of text. */
   widthOf(text: string, { size, bold = false }: TextStyle): number {
     const key = `${Number(bold)}${text}`;
     let width = this.unitWidths.get(key);
     if (width === undefined) {
-      width = runsOf(text, bold).reduce(
-        (sum, run) => sum + this.select(run.family, bold, 1).widthOfString(run.text),
-        0
-      );
+      width = runsOf(text, bold).reduce((sum, run) => sum + this.pen.widthOf(run, bold), 0);
       this.unitWidths.set(key, width);
     }
     return width * size;
@@ -65,7 +65,9 @@ export class Typesetter {
       .replaceAll('\t', ' ')
       .split(/\r\n|[\n\v\f\r\x85\u2028\u2029]/)
       .flatMap(paragraph => {
-        const texts = this.wrapParagraph(paragraph, width, style);
+        const key = `${width} ${style.size} ${style.bold} ${paragraph}`;
+        const texts = this.wrapped.get(key) ?? this.wrapParagraph(paragraph, width, style);
+        this.wrapped.set(key, texts);
         const rightToLeft = isRightToLeft(paragraph);
         // A name stays where any other would stand. Running text starts at its own edge.
         const align = style.align ?? (rightToLeft && texts.length > 1 ? 'right' : 'left');
@@ -87,16 +89,9 @@ export class Typesetter {
     for (const { text, style, height, rightToLeft } of lines) {
       const { size, bold = false } = style;
       const share = { left: 0, center: 0.5, right: 1 }[style.align ?? 'left'];
-      let x = share === 0 ? box.x : box.x + (box.width - this.widthOf(text, style)) * share;
+      const x = share === 0 ? box.x : box.x + (box.width - this.widthOf(text, style)) * share;
       this.doc.fillColor(style.color ?? ink.text);
-      for (const run of runsOf(text, bold, rightToLeft)) {
-        const width = this.select(run.family, bold, size).widthOfString(run.text);
-        this.doc.text(run.text, x, y + size * BASELINE, {
-          lineBreak: false,
-          baseline: 'alphabetic',
-        });
-        x += width;
-      }
+      this.pen.draw(runsOf(text, bold, rightToLeft), { size, bold }, x, y + size * BASELINE);
       y += height;
     }
   }
@@ -134,14 +129,5 @@ export class Typesetter {
       part += letter;
     }
     return [...parts, part];
-  }
-
-  private select(family: FamilyName, bold: boolean, size: number): PDFKit.PDFDocument {
-    const name = `${family} ${bold}`;
-    if (!this.registered.has(name)) {
-      this.doc.registerFont(name, loadFont(family, bold).bytes);
-      this.registered.add(name);
-    }
-    return this.doc.font(name).fontSize(size);
   }
 }
