@@ -1,5 +1,8 @@
+import { attentionHandlers } from './dashboard/attention';
+import { placeHandlers } from './dashboard/place';
 import { allowDashboard, readDashboard } from './dashboard/read-dashboard';
 import { exportHandlers } from './export/handler';
+import { reportHandlers } from './report/handler';
 import { assignmentHandlers } from './schedule/assignments';
 import { excuseHandlers } from './schedule/excuse';
 import { punctualityHandlers } from './schedule/punctuality';
@@ -10,5 +13,8 @@ export const monitoringHandlers = {
   ...excuseHandlers,
   ...punctualityHandlers,
   ...exportHandlers,
+  ...attentionHandlers,
+  ...placeHandlers,
+  ...reportHandlers,
   ...read('getQualityDashboard', { allow: allowDashboard, run: readDashboard }),
 };

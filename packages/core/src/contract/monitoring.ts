@@ -22,8 +22,11 @@ import {
   wholeNumber,
 } from './fields';
 import { templateKindField } from './forms';
+import { visitDueSchema } from './monitoring-visits';
 import { about } from './operation';
 import { qualityRecordSchema } from './quality';
+
+export type { VisitDue } from './monitoring-visits';
 
 const repeatField = z.enum(['none', 'daily', 'weekly', 'monthly']);
 export type Repeat = z.infer<typeof repeatField>;
@@ -83,8 +86,8 @@ const classScoreSchema = z.object({
   latest: num,
   change: maybeNum,
   slipping: z.boolean(),
-  /** Up to eight scores that end with `latest`, whatever the period. */
-  history: z.array(num),
+  /** Up to eight scores that end with `latest`, whatever the period. Only with one template in view. */
+  history: z.array(num).optional(),
 });
 export type ClassScore = z.infer<typeof classScoreSchema>;
 
@@ -111,8 +114,8 @@ export const qualityDashboardSchema = z.object({
       dimensionId: str,
       percent: num,
       records: num,
-      /** In the class's last record of the period; null if that has no score for it. */
-      latest: maybeNum,
+      /** In the class's last record of the period, if that scored it. Only with one template in view. */
+      latest: maybeNum.optional(),
     })
   ),
   /** The longest overdue first; `overdueCount` counts those past the first page too. */
@@ -131,6 +134,33 @@ export const qualityDashboardSchema = z.object({
   templates: z.array(templateFiguresSchema),
 });
 export type QualityDashboard = z.infer<typeof qualityDashboardSchema>;
+
+const slippingSchema = z.object({
+  templateId: str,
+  templateName: str,
+  classId: str,
+  className: str,
+  latest: num,
+  /** The best of the three records before the latest. */
+  best: num,
+  /** The two dimensions that fell most since that one. */
+  dimensions: strings,
+});
+export type SlippingPlace = z.infer<typeof slippingSchema>;
+
+const placeFiguresSchema = checklistSchema.extend({
+  /** Null without a record in the period. */
+  score: classScoreSchema.nullable(),
+  /** Its last records of the period, oldest first. */
+  history: z.array(z.object({ recordId: str, completedOn: str, percent: num })),
+  /** `scores` go with `history`; `percent` is the period's mean, and `counterpart` the other kind's. */
+  dimensions: z.array(
+    named.extend({ scores: z.array(maybeNum), percent: maybeNum, counterpart: maybeNum })
+  ),
+  /** The matching checklist of the other kind, and the place's mean on it. */
+  counterpart: z.object({ name: str, percent: num }).nullable(),
+});
+export type PlaceFigures = z.infer<typeof placeFiguresSchema>;
 
 const period = z.object({
   kindergartenId: idField,
@@ -204,6 +234,36 @@ export const monitoringOperations = {
       brief: z.boolean().optional(),
     }),
     qualityDashboardSchema
+  ),
+  getQualityAttention: get(
+    '/quality-attention',
+    'The places that are slipping or due a visit, as of today',
+    z.object({ kindergartenId: idField }),
+    z.object({ slipping: z.array(slippingSchema), visitsDue: z.array(visitDueSchema) })
+  ),
+  getPlaceQuality: get(
+    '/quality-places/:id',
+    'A class’s or an area’s history on one checklist',
+    dashboardInput.omit({ kindergartenId: true }).extend(byId.shape),
+    named.extend({
+      archived: z.boolean(),
+      checklists: z.array(checklistSchema),
+      figures: placeFiguresSchema.nullable(),
+    })
+  ),
+  getQualityReportPdf: get(
+    '/quality-report/pdf',
+    'The self-evaluation report',
+    /** Photos and notes may show a child. */
+    period.extend({ withoutPhotosAndNotes: z.boolean().optional() }),
+    download
+  ),
+  getQualityExportProgress: get(
+    '/quality-dashboard/export/progress',
+    'How many records the caller’s export has read; null unless this process is making one',
+    z.object({ kindergartenId: idField }),
+    z.object({ records: maybeNum }),
+    { shows: [] }
   ),
   exportQualityDashboard: get(
     '/quality-dashboard/export',

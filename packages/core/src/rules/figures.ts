@@ -4,53 +4,45 @@ export interface Ratio {
   of: number;
 }
 
-/** Rounds once, half up, to one decimal. Floating point would turn 4.35 into 4.3. */
-const toTenth = (numerator: bigint, denominator: bigint): number =>
-  Number((numerator * 20n + denominator) / (denominator * 2n)) / 10;
-
-/** The exact mean of ratios that are added one by one. A ratio of nothing is left out. */
+/** The exact mean of ratios, where floating point would show 4.35 as 4.3. A ratio of nothing is left out. */
 export class Mean {
   count = 0;
   /** One for each different `of`, of which there are few. */
   private readonly totals: Ratio[] = [];
 
-  add({ sum, of }: Ratio): this {
-    if (of === 0) return this;
-    this.count++;
-    for (const total of this.totals) {
-      if (total.of !== of) continue;
-      total.sum += sum;
-      return this;
-    }
-    this.totals.push({ sum, of });
+  /** Ratios with the same `of` may come added up, with `count` saying how many they are. */
+  add({ sum, of }: Ratio, count = 1): this {
+    if (of === 0 || count === 0) return this;
+    this.count += count;
+    const total = this.totals.find(each => each.of === of);
+    if (total) total.sum += sum;
+    else this.totals.push({ sum, of });
     return this;
   }
 
-  /** Unrounded, as a numerator and a denominator. */
-  private exactly(): [bigint, bigint] {
-    let numerator = 0n;
-    let denominator = 1n;
-    for (const { sum, of } of this.totals) {
-      numerator = numerator * BigInt(of) + BigInt(sum) * denominator;
-      denominator *= BigInt(of);
-    }
-    return [numerator, denominator * BigInt(this.count)];
+  /** The whole part of the mean times `scale`. Plain numbers serve for as long as they are exact. */
+  private floorTimes(scale: number): number {
+    const common = this.totals.reduce((product, { of }) => product * of, 1);
+    const top = scale * this.totals.reduce((all, { sum, of }) => all + sum * (common / of), 0);
+    const bottom = common * this.count;
+    if (Number.isSafeInteger(top + bottom)) return Math.floor(top / bottom);
+    const exact = this.totals.reduce((product, { of }) => product * BigInt(of), 1n);
+    const sums = this.totals.map(({ sum, of }) => (BigInt(sum * scale) * exact) / BigInt(of));
+    return Number(sums.reduce((all, each) => all + each) / (exact * BigInt(this.count)));
   }
 
-  /** Rounded once; null if nothing was added. */
-  rounded(scale: bigint = 1n): number | null {
-    const [numerator, denominator] = this.exactly();
-    return this.count === 0 ? null : toTenth(numerator * scale, denominator);
+  /** Rounded once, half up, to one decimal; null if nothing was added. */
+  rounded(scale = 1): number | null {
+    return this.count === 0 ? null : Math.ceil(this.floorTimes(20 * scale) / 2) / 10;
   }
 
   percent(): number | null {
-    return this.rounded(100n);
+    return this.rounded(100);
   }
 
   /** Under 60% before it is rounded. */
   isLow(): boolean {
-    const [numerator, denominator] = this.exactly();
-    return numerator * 5n < denominator * 3n;
+    return this.count > 0 && this.floorTimes(5) < 3;
   }
 }
 
@@ -64,10 +56,9 @@ export const meanOf = (ratios: readonly Ratio[]): number | null => meanOver(rati
 export const meanPercentOf = (ratios: readonly Ratio[]): number | null =>
   meanOver(ratios).percent();
 
-export const averageOf = ({ sum, of }: Ratio): number | null =>
-  of === 0 ? null : toTenth(BigInt(sum), BigInt(of));
+export const averageOf = (ratio: Ratio): number | null => new Mean().add(ratio).rounded();
 
-export const percentOf = ({ sum, of }: Ratio): number | null => averageOf({ sum: sum * 100, of });
+export const percentOf = (ratio: Ratio): number | null => new Mean().add(ratio).percent();
 
 /** The difference between two figures as they are shown. */
 export const changeBetween = (before: number, after: number): number =>
@@ -102,4 +93,10 @@ export function directionOf(scores: readonly number[]): Direction {
     change: changes[changes.length - 1] ?? null,
     slipping: changes.some(change => change <= -SLIPPING.points),
   };
+}
+
+/** The ends of a chart's axis that shows the differences between percentages: tens, at least 20 apart. */
+export function percentScale(percents: readonly number[]): [min: number, max: number] {
+  const min = Math.floor(Math.min(80, ...percents) / 10) * 10;
+  return [min, Math.max(min + 20, Math.ceil(Math.max(...percents) / 10) * 10)];
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { dueDatesFrom, nextDueDate, plusDays, type Schedule } from '../../src';
+import { dueDatesFrom, nextDueDate, plusDays, visitRounds, type Schedule } from '../../src';
 
 const monthly: Schedule = {
   firstDueOn: '2027-12-31',
@@ -57,4 +57,20 @@ test('daily due dates match a walk through the calendar', () => {
       expect(dueDatesFrom(schedule, '2027-01-01', '2028-01-01')).toEqual(expected);
     })
   );
+});
+
+test('no visit is asked for in a closed month, between terms, or for a term inside another', () => {
+  const calendar = {
+    terms: [
+      { startsOn: '2027-09-01', endsOn: '2027-12-20' },
+      { startsOn: '2027-09-01', endsOn: '2027-09-20' },
+      { startsOn: '2028-01-05', endsOn: null },
+    ],
+    closedDays: [{ from: '2027-08-02', to: '2027-08-31' }],
+  };
+  const starts = (every, from, to) => visitRounds(every, calendar, { from, to }).map(r => r.from);
+
+  expect(starts('month', '2027-07-31', '2027-09-01')).toEqual(['2027-07-01', '2027-09-01']);
+  expect(starts('term', '2027-09-10', '2028-01-05')).toEqual(['2027-09-01', '2028-01-05']);
+  expect(starts('term', '2027-12-21', '2028-01-04')).toEqual([]);
 });

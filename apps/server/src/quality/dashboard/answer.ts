@@ -2,13 +2,16 @@ import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
 import {
   counterpartOf,
+  placesFor,
   withHistories,
   type Checklist,
   type ChecklistRow,
-  type PlaceRow,
 } from './checklists';
-import { figuresOf, meanScore, within, type Days } from './figures';
+import { meanIn } from './column';
+import { figuresOf } from './figures';
+import { countOf, spanOf, spansOf, type Days } from './history';
 import type { Histories } from './rows';
+import type { PlaceRow } from '../places';
 
 /** Everything but the records that the scores on the dashboard depend on. */
 export interface Question {
@@ -22,12 +25,21 @@ export interface Question {
 
 export type Scores = Pick<QualityDashboard, 'cells' | 'classes' | 'checklists' | 'templates'>;
 
-const countWithin = ({ history }: Checklist, days: Days): number =>
-  [...history.byPlace.values()].reduce((count, rows) => count + within(rows, days).length, 0);
+/** The checklists to choose from: those in use, those with records, and the one that is asked for. */
+export const listed = (
+  all: readonly Checklist[],
+  recordsOf: (checklist: Checklist) => number,
+  askedId: string | undefined
+): Scores['checklists'] =>
+  all.flatMap(checklist => {
+    const { id, name, kind, archived } = checklist;
+    const records = recordsOf(checklist);
+    return archived && records === 0 && id !== askedId ? [] : [{ id, name, kind, records }];
+  });
 
 /** The inspection with the most records, or else any checklist that has some. */
-const openingOf = (listed: Scores['checklists']): string | undefined =>
-  listed.toSorted(
+export const openingOf = (checklists: Scores['checklists']): string | undefined =>
+  checklists.toSorted(
     (a, b) =>
       Math.sign(b.records) - Math.sign(a.records) ||
       Number(b.kind === 'inspection') - Number(a.kind === 'inspection') ||
@@ -39,8 +51,10 @@ function compare(
   counterpart: Checklist | undefined,
   days: Days
 ): TemplateFigures['comparison'] {
+  if (!counterpart) return [];
+  const { history } = counterpart;
   return classScores.flatMap(({ classId, percent }) => {
-    const other = meanScore(within(counterpart?.history.byPlace.get(classId), days));
+    const other = meanIn(history.overall, [spanOf(history, classId, days)]).percent();
     if (other === null) return [];
     const [inspection, selfcheck] = kind === 'inspection' ? [percent, other] : [other, percent];
     return [{ classId, selfcheck, inspection }];
@@ -50,13 +64,18 @@ function compare(
 export function scoresOf(histories: Histories, question: Question): Scores {
   const { places, days, templateId, trendClassId, brief } = question;
   const all = withHistories(question.checklists, histories);
-  const checklists = all.flatMap(checklist => {
-    const { id, name, kind, archived } = checklist;
-    const records = countWithin(checklist, days);
-    return archived && records === 0 && id !== templateId ? [] : [{ id, name, kind, records }];
-  });
+  const checklists = listed(
+    all,
+    checklist => countOf(spansOf(checklist.history, days)),
+    templateId
+  );
   const onlyId = templateId ?? (brief ? openingOf(checklists) : undefined);
-  const view = { days, placeIds: places.map(({ id }) => id), trendClassId };
+  const view = {
+    days,
+    placeIds: places.map(({ id }) => id),
+    trendClassId,
+    detailed: onlyId !== undefined,
+  };
 
   const cells: Scores['cells'][] = [];
   const seen = new Set<string>();
@@ -67,22 +86,23 @@ export function scoresOf(histories: Histories, question: Question): Scores {
       const { cells: own, ...figures } = figuresOf(checklist, view);
       const visited = new Set(figures.classScores.map(({ classId }) => classId));
       cells.push(own);
-      for (const classId of visited) seen.add(classId);
+      const unvisitedClassIds = placesFor(checklist, places)
+        .map(place => place.id)
+        .filter(placeId => !visited.has(placeId));
+      for (const placeId of [...visited, ...unvisitedClassIds]) seen.add(placeId);
       return {
         id,
         name,
         kind,
         ...figures,
-        unvisitedClassIds: places
-          .filter(place => !place.archived && !visited.has(place.id))
-          .map(place => place.id),
+        unvisitedClassIds,
         comparison: compare({ kind, ...figures }, counterpartOf(checklist, all), days),
       };
     });
   return {
-    cells: cells.flat(),
+    cells: ([] as Scores['cells']).concat(...cells),
     classes: places
-      .filter(({ id, archived }) => !archived || seen.has(id))
+      .filter(({ id, archived, isArea }) => seen.has(id) || !(archived || isArea))
       .map(({ id, name }) => ({ id, name })),
     checklists,
     templates,

@@ -1,10 +1,16 @@
+import { LRUCache } from 'lru-cache';
+
 import type { TemplateKind } from '@sprout/core';
 
-import type { Histories, History, Parts } from './rows';
+import { NO_HISTORY, type History, type Parts } from './history';
+import { historiesAt, type Histories } from './rows';
 import type { Db } from '../../db/database';
 import { precompiled } from '../../db/precompiled';
 import { fromJson } from '../../db/tables/common';
 import type { TemplateContent } from '../../db/tables/forms';
+import type { Context } from '../../kernel/context';
+import { listPlaces, type PlaceRow } from '../places';
+import { momentOf } from '../schedule/checks';
 import { closestMatch, itemsOf } from '../templates';
 
 const selectChecklists = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
@@ -13,7 +19,16 @@ const selectChecklists = precompiled((db, { kindergartenId }: { kindergartenId: 
     .innerJoin('formVersions as v', join =>
       join.onRef('v.formId', '=', 'f.id').onRef('v.version', '=', 'f.version')
     )
-    .select(['f.id', 'f.kind', 'f.archived', 'f.seq', 'v.content'])
+    .select([
+      'f.id',
+      'f.kind',
+      'f.archived',
+      'f.seq',
+      'f.version',
+      'f.areaIds',
+      'f.visitEvery',
+      'v.content',
+    ])
     .where('f.kindergartenId', '=', kindergartenId)
     .where('f.kind', '!=', 'framework')
     .orderBy('f.seq')
@@ -27,41 +42,56 @@ export type ChecklistRow = Awaited<ReturnType<typeof selectChecklists>>[number];
 export const readChecklists = (db: Db, kindergartenId: string): Promise<ChecklistRow[]> =>
   selectChecklists(db, { kindergartenId });
 
-const selectPlaces = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
-  db
-    .selectFrom('classes')
-    .select(['id', 'name', 'archived'])
-    .where('kindergartenId', '=', kindergartenId)
-    .orderBy('sortName')
-    .orderBy('id')
-    .compile()
-);
+/** The places in use that a checklist is for: its areas, or else the classes. */
+export function placesFor(
+  { areaIds }: Pick<ChecklistRow, 'areaIds'>,
+  places: readonly PlaceRow[]
+): PlaceRow[] {
+  const areas = fromJson(areaIds);
+  return places.filter(
+    ({ id, archived, isArea }) => !archived && (areas.length > 0 ? areas.includes(id) : !isArea)
+  );
+}
 
-export type PlaceRow = Awaited<ReturnType<typeof selectPlaces>>[number];
-
-/** In the order in which they are shown. */
-export const readPlaces = (db: Db, kindergartenId: string): Promise<PlaceRow[]> =>
-  selectPlaces(db, { kindergartenId });
-
-export interface Checklist extends Omit<ChecklistRow, 'content'>, TemplateContent, Parts {
+export interface Checklist extends ChecklistRow, TemplateContent, Parts {
   history: History;
 }
 
+const contents = new LRUCache<ChecklistRow['content'], TemplateContent & Pick<Parts, 'items'>>({
+  maxSize: 4_000_000,
+  sizeCalculation: (_, text) => text.length,
+  memoMethod(text) {
+    const content = fromJson(text) as TemplateContent;
+    return { ...content, items: itemsOf(content.dimensions) };
+  },
+});
+
 export const withHistories = (rows: readonly ChecklistRow[], histories: Histories): Checklist[] =>
-  rows.map(({ content, ...row }) => {
-    const latest = fromJson(content) as TemplateContent;
-    return {
-      ...row,
-      ...latest,
-      items: itemsOf(latest.dimensions),
-      history: histories.get(row.id) ?? { versions: new Map(), byPlace: new Map() },
-    };
-  });
+  rows.map(row => ({
+    ...row,
+    ...contents.memo(row.content),
+    history: histories.get(row.id) ?? NO_HISTORY,
+  }));
+
+/** A kindergarten's checklists with all their records, and its places. */
+export interface Standing {
+  checklists: Checklist[];
+  places: PlaceRow[];
+}
+
+export async function readStanding(ctx: Context, kindergartenId: string): Promise<Standing> {
+  const [histories, checklists, places] = await Promise.all([
+    historiesAt(ctx, await momentOf(ctx, kindergartenId)),
+    readChecklists(ctx.db, kindergartenId),
+    listPlaces(ctx.db, kindergartenId),
+  ]);
+  return { checklists: withHistories(checklists, histories), places };
+}
 
 /** The self-check that an inspection is compared with, or the other way round. */
 export const counterpartOf = (own: Checklist, all: readonly Checklist[]): Checklist | undefined =>
   closestMatch(
     own.items,
-    all.filter(({ kind, history }) => kind !== own.kind && history.byPlace.size > 0),
+    all.filter(({ kind, history }) => kind !== own.kind && history.rows.length > 0),
     other => other.items
   );

@@ -1,14 +1,15 @@
-import { LRUCache } from 'lru-cache';
+import { isDeepStrictEqual } from 'node:util';
 
 import { LIMITS, type ParsedInputOf, type QualityDashboard } from '@sprout/core';
 
 import { scoresOf, type Question, type Scores } from './answer';
-import { readChecklists, readPlaces } from './checklists';
+import { readChecklists } from './checklists';
 import { historiesAt, type Histories } from './rows';
 import { demand, openIn } from '../../access';
 import type { Context } from '../../kernel/context';
 import { actionsByMonth, backlogOf } from '../backlog';
 import { boundsOf } from '../list-scope';
+import { listPlaces } from '../places';
 import { momentOf } from '../schedule/checks';
 import { overdueChecks } from '../schedule/overdue';
 import { openTemplate } from '../templates';
@@ -21,18 +22,17 @@ export async function allowDashboard(
 ): Promise<void> {
   demand(ctx.caller, 'quality.manage', { kindergartenId });
   if (templateId !== undefined) await openTemplate(ctx, kindergartenId, templateId);
-  if (trendClassId !== undefined) await openIn(ctx, kindergartenId, 'classes', trendClassId);
+  if (trendClassId !== undefined) await openIn(ctx, kindergartenId, 'places', trendClassId);
 }
 
-const ANSWERS_KEPT = 3;
-const answered = new WeakMap<Histories, LRUCache<string, Scores>>();
+const lastAnswers = new WeakMap<Histories, { question: Question; scores: Scores }>();
 
 /** The same question about the same records is not worked out again. */
 function rememberedScores(histories: Histories, question: Question): Scores {
-  const answers = answered.get(histories) ?? new LRUCache({ max: ANSWERS_KEPT });
-  const key = JSON.stringify(question);
-  const scores = answers.get(key) ?? scoresOf(histories, question);
-  answered.set(histories, answers.set(key, scores));
+  const last = lastAnswers.get(histories);
+  if (last && isDeepStrictEqual(last.question, question)) return last.scores;
+  const scores = scoresOf(histories, question);
+  lastAnswers.set(histories, { question, scores });
   return scores;
 }
 
@@ -47,13 +47,13 @@ export async function readDashboard(
   const [histories, checklists, places, overdue, backlog, byMonth] = await Promise.all([
     historiesAt(ctx, moment),
     readChecklists(ctx.db, kindergartenId),
-    readPlaces(ctx.db, kindergartenId),
+    listPlaces(ctx.db, kindergartenId),
     brief ? [] : overdueChecks(ctx.db, { kindergartenId, today, limit: LIMITS.page }),
     backlogOf(ctx, moment),
     actionsByMonth(ctx, moment),
   ]);
   return {
-    ...rememberedScores(histories, { checklists, places, days, templateId, trendClassId, brief }),
+    ...rememberedScores(histories, { days, templateId, trendClassId, brief, checklists, places }),
     overdue,
     overdueCount: backlog.overdueCount,
     actionItems: { open: backlog.actionItems.open, late: backlog.actionItems.late, byMonth },

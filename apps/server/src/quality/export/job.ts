@@ -1,15 +1,13 @@
 import type { FileData, QualityDashboard } from '@sprout/core';
 
-import { recordsSheet, type ExportedRecord } from './records-sheet';
+import type { ExportedRecords } from './read-records';
+import { recordsSheet } from './records-sheet';
 import { screenSheets } from './screen-sheets';
-import { fromJson, type Json } from '../../db/tables/common';
+import { fromJson } from '../../db/tables/common';
 import { exportTable, type TableExport } from '../../files/export-table';
-import type { TemplateVersion } from '../templates';
 
-interface QualityExportInput extends Pick<TableExport, 'title' | 'format'> {
+interface QualityExportInput extends ExportedRecords, Pick<TableExport, 'title' | 'format'> {
   dashboard: QualityDashboard;
-  pages: Json<ExportedRecord[]>[];
-  versions: TemplateVersion[];
 }
 
 export function qualityExport({

@@ -8,7 +8,7 @@ export interface ExportedRecord {
   templateId: string;
   version: number;
   className: string;
-  raterName: string | null;
+  scoredBy: string;
   completedOn: string;
   dueOn: string | null;
   percent: number | null;
@@ -84,7 +84,7 @@ function rowOf(record: ExportedRecord, plan: Plan, width: number): Cell[] {
     record.version,
     { date: record.completedOn },
     record.dueOn === null ? null : { date: record.dueOn },
-    record.raterName,
+    record.scoredBy,
     decimal(record.percent),
     ...new Array<Cell>(width - FIXED_COLUMNS.length).fill(null),
   ];

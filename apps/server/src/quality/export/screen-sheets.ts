@@ -28,15 +28,17 @@ function scoresSheet({ classes, cells, ...dashboard }: QualityDashboard): Sheet 
       const ownIds = new Map(template.dimensions.map(each => [columnKey(each), each.id]));
       const scores = new Map(template.classScores.map(score => [score.classId, score]));
       return [
-        ...classes.map(({ id, name }) => [
-          template.name,
-          name,
-          scores.get(id)?.records ?? 0,
-          decimal(scores.get(id)?.percent),
-          ...[...columns.keys()].map(key =>
-            decimal(percents.get(template.id + id + (ownIds.get(key) ?? '')))
-          ),
-        ]),
+        ...classes
+          .filter(({ id }) => scores.has(id) || template.unvisitedClassIds.includes(id))
+          .map(({ id, name }) => [
+            template.name,
+            name,
+            scores.get(id)?.records ?? 0,
+            decimal(scores.get(id)?.percent),
+            ...[...columns.keys()].map(key =>
+              decimal(percents.get(template.id + id + (ownIds.get(key) ?? '')))
+            ),
+          ]),
         [template.name, 'All classes', template.records, decimal(template.average)],
       ];
     }),
@@ -90,6 +92,15 @@ export function screenSheets(dashboard: QualityDashboard): Sheet[] {
       header: ['Month', 'Raised', 'Done'],
       rows: dashboard.actionItems.byMonth.map(({ month, raised, done }) => [month, raised, done]),
     },
+    perTemplate('Direction', ['Class', 'Last record', 'Latest %', 'Change', 'Slipping'], template =>
+      template.classScores.map(({ classId, lastOn, latest, change, slipping }) => [
+        classNames.get(classId) ?? null,
+        { date: lastOn },
+        decimal(latest),
+        decimal(change),
+        slipping ? 'Yes' : 'No',
+      ])
+    ),
   ];
   return sheets.filter(sheet => sheet.rows.length > 0);
 }

@@ -16,7 +16,8 @@ import type { Tables } from '../../db/tables';
 import { fromJson, toJson } from '../../db/tables/common';
 import { authored, todayAt, type Context, type WriteContext } from '../../kernel/context';
 import { read, write } from '../../kernel/handler';
-import { demandClassesOf, refuseArchived } from '../../roster/guards';
+import { refuseArchived } from '../../roster/guards';
+import { demandPlacesOf } from '../places';
 import { beginChange } from '../revision';
 
 async function readAssignment(ctx: Context, { id }: { id: string }): Promise<SelfCheckAssignment> {
@@ -79,7 +80,7 @@ export const assignmentHandlers = {
   ...write('createAssignment', {
     async allow(ctx, { templateId, classIds }) {
       const template = await open(ctx, 'forms', templateId, 'quality.manage');
-      return { template, places: await demandClassesOf(ctx.db, template.kindergartenId, classIds) };
+      return { template, places: await demandPlacesOf(ctx.db, template.kindergartenId, classIds) };
     },
     async run(ctx, plan, { template, places }) {
       const { kindergartenId } = template;
@@ -120,7 +121,7 @@ export const assignmentHandlers = {
       const joining = classIds.filter(each => !fromJson(row.classIds).includes(each));
       return {
         template: await openIn(ctx, row.kindergartenId, 'forms', templateId ?? row.templateId),
-        joining: await demandClassesOf(ctx.db, row.kindergartenId, joining),
+        joining: await demandPlacesOf(ctx.db, row.kindergartenId, joining),
       };
     },
     async run(ctx, { id, ...changes }, { template, joining }) {

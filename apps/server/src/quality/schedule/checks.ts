@@ -18,8 +18,8 @@ import {
   type Context,
   type WriteContext,
 } from '../../kernel/context';
-import { readPlaces } from '../dashboard/checklists';
 import type { Moment } from '../memory';
+import { listPlaces } from '../places';
 import { BLANK_RECORD } from '../records/store';
 import { beginChange } from '../revision';
 
@@ -105,7 +105,7 @@ export async function makeOwedChecks(ctx: WriteContext, kindergartenId: string):
     .where(eb => eb('a.pendingFrom', '<=', today).or('a.settledOn', '>', today))
     .execute();
   if (unsettled.length === 0) return;
-  const places = await readPlaces(db, kindergartenId);
+  const places = await listPlaces(db, kindergartenId);
   const inUse = new Set(places.filter(place => !place.archived).map(place => place.id));
 
   for (const assignment of unsettled) {
@@ -178,5 +178,3 @@ export async function momentOf(ctx: Context, kindergartenId: string): Promise<Mo
     return found;
   }
 }
-
-export const catchUp = momentOf;

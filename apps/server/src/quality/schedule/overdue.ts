@@ -3,7 +3,7 @@ import type { QualityRecord } from '@sprout/core';
 import type { Db } from '../../db/database';
 import { lookUp } from '../../db/look-up';
 import { precompiled } from '../../db/precompiled';
-import { presentRecord, selectRecords } from '../records/store';
+import { presentRecords, selectRecords } from '../records/store';
 
 /** The scheduled checks that classes in use have still to submit, the earliest due first. */
 export const selectWaitingChecks = (db: Db) =>
@@ -30,4 +30,4 @@ const selectOverdue = precompiled((db, { kindergartenId, today, limit }: Overdue
 );
 
 export const overdueChecks = async (db: Db, query: OverdueQuery): Promise<QualityRecord[]> =>
-  (await selectOverdue(db, query)).map(row => presentRecord(row, query.today));
+  presentRecords(db, await selectOverdue(db, query), query.today);

@@ -6,8 +6,8 @@ import { momentOf } from './checks';
 import { can, demandReach, within, type Reach } from '../../access';
 import type { Context } from '../../kernel/context';
 import { read } from '../../kernel/handler';
-import { readPlaces } from '../dashboard/checklists';
 import { boundsOf, type Period } from '../list-scope';
+import { listPlaces } from '../places';
 
 const REASONS_SHOWN = 10;
 
@@ -57,7 +57,7 @@ export async function readPunctuality(
   const checksOf = new Map(checks.map(row => [row.classId, row]));
   const excusedOf = new Map(byPlace.map(row => [row.classId, row.checks]));
   return {
-    classes: (await readPlaces(db, kindergartenId))
+    classes: (await listPlaces(db, kindergartenId))
       .filter(({ id }) => can(ctx.caller, 'quality.read', { kindergartenId, classId: id }))
       .filter(({ id, archived }) => !archived || checksOf.has(id) || excusedOf.has(id))
       .map(({ id, name }) => ({

@@ -10,5 +10,9 @@ export const monitoringCases: Cases = {
   excuseChecks: [[PRINCIPAL, s => ({ ...here(s), ids: [s.classId], reason: 'Snow' })]],
   getPunctuality: [[ALL_STAFF, here]],
   getQualityDashboard: [[PRINCIPAL, s => ({ ...here(s), templateId: s.inspectionTemplate.id, trendClassId: s.classId })]],
+  getQualityAttention: [[PRINCIPAL, here]],
+  getPlaceQuality: [[PRINCIPAL, s => ({ id: s.classId, templateId: s.inspectionTemplate.id })]],
+  getQualityReportPdf: [[PRINCIPAL, here]],
+  getQualityExportProgress: [[PRINCIPAL, here]],
   exportQualityDashboard: [[PRINCIPAL, s => ({ ...here(s), templateId: s.inspectionTemplate.id, format: 'csv' })]],
 };

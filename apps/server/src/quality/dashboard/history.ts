@@ -1,0 +1,115 @@
+import type { Dimension, QualityItem, Ratio } from '@sprout/core';
+
+import { columnOf, type Column, type Span } from './column';
+
+/** What one version of a checklist scores. */
+export interface Parts {
+  version: number;
+  dimensions: Dimension[];
+  items: QualityItem[];
+}
+
+export type PartKind = 'dimensions' | 'items';
+
+/** A submitted record. Its points are in its version's order; those out of 0 are not applicable. */
+export interface Row extends Record<PartKind, Ratio[]> {
+  id: string;
+  revision: number | null;
+  templateId: string;
+  parts: Parts;
+  classId: string;
+  day: string;
+  percent: number;
+  overall: Ratio;
+}
+
+/** The first and last day. */
+export type Days = readonly [string, string];
+
+/** All that has been submitted on one checklist. Its dimensions and items are matched by id. */
+export interface History extends Record<PartKind, Map<string, Column>> {
+  /** By place, and then in the order of time, so that a place's period is one span. */
+  rows: Row[];
+  places: Map<string, Span>;
+  /** Each place's rows again, by `YYYY-MM`. */
+  months: Map<string, Map<string, Span>>;
+  versions: Map<number, Parts>;
+  overall: Column;
+}
+
+function spansBy(
+  rows: readonly Row[],
+  within: Span,
+  keyOf: (row: Row) => string
+): Map<string, Span> {
+  const spans = new Map<string, Span>();
+  for (let at = within.first; at < within.end; at++) {
+    const key = keyOf(rows[at]!);
+    spans.set(key, { first: spans.get(key)?.first ?? at, end: at + 1 });
+  }
+  return spans;
+}
+
+function columnsOf(rows: readonly Row[], kind: PartKind): Map<string, Column> {
+  const points = new Map<string, Ratio[]>();
+  rows.forEach((row, at) =>
+    row.parts[kind].forEach(({ id }, part) => {
+      if (!points.has(id)) points.set(id, new Array<Ratio>(rows.length).fill({ sum: 0, of: 0 }));
+      points.get(id)![at] = row[kind][part]!;
+    })
+  );
+  return new Map([...points].map(([id, ratios]) => [id, columnOf(ratios)]));
+}
+
+/** `rows` are by place, and then in the order of time. */
+export function historyOf(rows: Row[]): History {
+  const places = spansBy(rows, { first: 0, end: rows.length }, row => row.classId);
+  return {
+    rows,
+    places,
+    months: new Map(
+      [...places].map(([id, span]) => [id, spansBy(rows, span, row => row.day.slice(0, 7))])
+    ),
+    versions: new Map(rows.map(({ parts }) => [parts.version, parts])),
+    overall: columnOf(rows.map(row => row.overall)),
+    dimensions: columnsOf(rows, 'dimensions'),
+    items: columnsOf(rows, 'items'),
+  };
+}
+
+export const NO_HISTORY = historyOf([]);
+
+/** Halves its way to the first row of a span that passes, after which all do. */
+function firstWhere({ first, end }: Span, passes: (at: number) => boolean): number {
+  while (first < end) {
+    const middle = (first + end) >> 1;
+    if (passes(middle)) end = middle;
+    else first = middle + 1;
+  }
+  return first;
+}
+
+/** A place's records in a period. */
+export function spanOf({ rows, places }: History, placeId: string, [from, to]: Days): Span {
+  const all = places.get(placeId) ?? { first: 0, end: 0 };
+  return {
+    first: firstWhere(all, at => rows[at]!.day >= from),
+    end: firstWhere(all, at => rows[at]!.day > to),
+  };
+}
+
+/** The same for each of these places that has any. */
+export const spansOf = (
+  history: History,
+  days: Days,
+  placeIds: readonly string[] = [...history.places.keys()]
+): Span[] => placeIds.map(id => spanOf(history, id, days)).filter(({ first, end }) => first < end);
+
+export const countOf = (spans: readonly Span[]): number =>
+  spans.reduce((count, { first, end }) => count + end - first, 0);
+
+/** The scores of a place's last few records before `end`, oldest first. */
+export function scoresBefore({ rows, places }: History, end: number, most: number): number[] {
+  const { first } = places.get(rows[end - 1]!.classId)!;
+  return rows.slice(Math.max(first, end - most), end).map(row => row.percent);
+}
