@@ -65,6 +65,8 @@ const meSchema = z.object({
   memberships: z.array(membershipSchema),
   /** Of the kindergartens that the caller is a principal of, oldest first. */
   terms: z.array(termSchema).default([]),
+  /** The server's time, which the app trusts over the device's. */
+  now: str.optional(),
 });
 
 const timeZoneField = textUpTo(LIMITS.name).refine(
