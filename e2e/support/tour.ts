@@ -70,6 +70,7 @@ async function stopsIn(demo: Demo, newcomer: Person): Promise<Partial<Record<Rou
     Report: [[parent, { reportId }]],
     AssessmentSummary: [[principal], [teacher, { classId }]],
     ObservationEditor: [[teacher, { childId }]],
+    ClassObservations: [[teacher, { classId }]],
     BookBuilder: [[teacher, { childId, bookId }]],
     Book: [[parent, { bookId }]],
     Messages: each(teacher, 'part', ['threads', 'notices']),
