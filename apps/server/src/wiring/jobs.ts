@@ -6,6 +6,7 @@ import * as forms from '../forms/jobs';
 import * as actionExports from '../quality/actions/jobs';
 import * as qualityExports from '../quality/export/jobs';
 import * as qualityPdfs from '../quality/pdf/jobs';
+import * as qualityReports from '../quality/report/jobs';
 import * as resources from '../resources/jobs';
 import * as schoolYear from '../school-year/jobs';
 
@@ -18,6 +19,7 @@ export const JOBS = [
   actionExports,
   qualityExports,
   qualityPdfs,
+  qualityReports,
   resources,
   schoolYear,
 ].flatMap(feature => Object.values<Job<never, unknown>>(feature));
