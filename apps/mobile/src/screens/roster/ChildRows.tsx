@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { ObserveButton } from '@/components/observations/ObserveButton';
 import { ChildAvatar } from '@/components/roster/ChildAvatar';
-import { CheckRow, IconButton, ListRow, RowGroup } from '@/components/ui';
+import { CheckRow, ListRow, RowGroup } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { ageText } from '@/utils/dates';
 import { type Child, childLabels } from '@sprout/core';
@@ -43,15 +44,7 @@ export const ChildRows = ({ list, attending, selected, onSelect }: ChildRowsProp
             key={id}
             {...row}
             onPress={() => navigation.navigate('ChildDetail', { childId: id })}
-            actions={
-              attending && (
-                <IconButton
-                  icon="eye-outline"
-                  label={`Observe ${row.title}`}
-                  onPress={() => navigation.navigate('ObservationEditor', { childId: id })}
-                />
-              )
-            }
+            actions={attending && <ObserveButton childId={id} name={row.title} />}
           />
         );
       })}

@@ -5,6 +5,7 @@ import { Avatar, Card, Text } from '@/components/ui';
 
 const LINKS = [
   { route: 'ClassAssessments', icon: 'trending-up', title: 'Assessments' },
+  { route: 'ClassObservations', icon: 'eye-outline', title: 'Observations' },
   { route: 'SelfChecks', icon: 'clipboard-outline', title: 'Self-checks' },
   { route: 'ActionItems', icon: 'flag-outline', title: 'Action items' },
 ] as const;
