@@ -13,6 +13,8 @@ import { openServices, UPLOADS_FOLDER } from '../wiring/services';
 export async function start(settings: Settings): Promise<void> {
   const { dataDir, databaseUrl, policy } = settings;
   keepHeapLean();
+  // Rewriting the database takes a temporary copy, which belongs on the same disk.
+  process.env.SQLITE_TMPDIR ??= dataDir;
   const stopped = stopSignal();
   const services = await openServices({ dataDir, databaseUrl, policy, jobs: pooledJobs() });
   const data = databaseUrl ? `PostgreSQL, with uploads in ${dataDir}` : dataDir;

@@ -11,6 +11,8 @@ export interface Database {
   write<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Clears what has been deleted out of the database's own files. Call it after the commit. */
   scrub(): Promise<void>;
+  /** Does what `scrub` put off because it takes long. Writes wait meanwhile, and reads go on. */
+  finishScrubs(rewriteFile: (file: string) => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -173,6 +173,7 @@ export function openPostgres(url: string): Database {
     },
     // PostgreSQL keeps deleted rows until it reuses their space, and no client can overwrite them.
     scrub: async () => {},
+    finishScrubs: async () => {},
     close: () => pool.end(),
   };
 }

@@ -12,11 +12,12 @@ import { LRUCache } from 'lru-cache';
 
 import type { Database, Db } from './database';
 import { queriesThrough, transactionEnded } from './driver';
+import { emptyLog, isSmall, oweRewrite, owesRewrite, rewrite } from './sqlite-scrub';
 
 const CACHED_STATEMENTS = 500;
 const TURN_MS = 1;
 const WRITES_PER_COMMIT = 64;
-const SCRUB_RETRY_MS = 1000;
+const RETRY_MS = 1000;
 
 function connect(file: string): Sqlite.Database {
   const handle = new Sqlite(file);
@@ -33,20 +34,6 @@ function connect(file: string): Sqlite.Database {
   // As in PostgreSQL.
   handle.pragma('case_sensitive_like = ON');
   return handle;
-}
-
-/** Answers whether it could. It waits for no other process, since waiting would stop every request. */
-function emptyLog(handle: Sqlite.Database): boolean {
-  const patienceMs = handle.pragma('busy_timeout', { simple: true });
-  handle.pragma('busy_timeout = 0');
-  try {
-    return handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
-  } catch {
-    // The disk is full.
-    return false;
-  } finally {
-    handle.pragma(`busy_timeout = ${patienceMs}`);
-  }
 }
 
 class QueryCompiler extends SqliteQueryCompiler {
@@ -118,7 +105,8 @@ export function openSqlite(file: string): Database {
   const inMemory = writeHandle.memory;
   const readHandle = inMemory ? writeHandle : connect(file);
   const waiting: WaitingWrite[] = [];
-  let scrubLater: NodeJS.Timeout | undefined;
+  const chores: (() => Promise<void>)[] = [];
+  let retry: NodeJS.Timeout | undefined;
   let draining: Promise<void> | undefined;
 
   const writer = queriesOn(writeHandle, () => {
@@ -155,21 +143,28 @@ export function openSqlite(file: string): Database {
 
   async function drain(): Promise<void> {
     try {
-      while (waiting.length > 0) {
+      while (waiting.length + chores.length > 0) {
         await setImmediate();
-        await commitTogether(waiting.splice(0, WRITES_PER_COMMIT));
+        if (waiting.length > 0) await commitTogether(waiting.splice(0, WRITES_PER_COMMIT));
+        await chores.shift()?.();
       }
     } finally {
       draining = undefined;
     }
   }
 
-  /** The log holds earlier versions of pages until it is emptied, which a backup's long read puts off. */
-  async function scrub(): Promise<void> {
-    while (draining) await draining;
-    clearTimeout(scrubLater);
-    if (writeHandle.open && !emptyLog(writeHandle))
-      scrubLater = setTimeout(scrub, SCRUB_RETRY_MS).unref();
+  /** Runs `chore` between two commits, while writes wait. */
+  const betweenCommits = (chore: () => Promise<void> | void): Promise<void> =>
+    new Promise((resolve, reject) => {
+      chores.push(() => Promise.resolve().then(chore).then(resolve, reject));
+      draining ??= drain();
+    });
+
+  /** A backup's long read keeps the log from being emptied, so that is tried until it works. */
+  function emptyLogSoon(): void {
+    clearTimeout(retry);
+    if (emptyLog(writeHandle)) return;
+    retry = setTimeout(() => betweenCommits(emptyLogSoon).catch(() => {}), RETRY_MS).unref();
   }
 
   return {
@@ -180,10 +175,24 @@ export function openSqlite(file: string): Database {
         waiting.push({ work, resolve: result => resolve(result as T), reject });
         draining ??= drain();
       }),
-    scrub,
+    scrub: () =>
+      betweenCommits(() => {
+        if (inMemory) return;
+        oweRewrite(writeHandle);
+        if (isSmall(writeHandle)) rewrite(writeHandle);
+        emptyLogSoon();
+        // The deletion itself has succeeded. What a full disk puts off, `finishScrubs` does.
+      }).catch(() => {}),
+    finishScrubs: rewriteFile =>
+      betweenCommits(async () => {
+        if (inMemory) return;
+        if (owesRewrite(writeHandle))
+          await (isSmall(writeHandle) ? rewrite(writeHandle) : rewriteFile(file));
+        emptyLogSoon();
+      }),
     async close() {
-      clearTimeout(scrubLater);
       await draining;
+      clearTimeout(retry);
       readHandle.close();
       writeHandle.close();
     },

@@ -4,24 +4,30 @@ import type { FileData } from '@sprout/core';
 
 import { fileName } from './file-name';
 import { guardFormula } from './formula-guard';
-import { rowBatches, shownText, type Cell, type LongSheet } from './table';
+import { rowBatches, shownText, type Cell, type LongWorksheet } from './table';
 import { SPREADSHEET_TYPE } from './workbook/parts';
 import { writeWorkbook } from './workbook/write-workbook';
 
-export type { Cell, LongSheet, Sheet } from './table';
+export type {
+  Cell,
+  LongWorksheet,
+  LongWorksheet as LongSheet,
+  Worksheet,
+  Worksheet as Sheet,
+} from './table';
 
 export interface TableExport {
   /** The file's name, without its extension. */
   title: string;
   format: 'xlsx' | 'csv';
   /** A CSV file holds only the first. */
-  sheets: [LongSheet, ...LongSheet[]];
+  sheets: [LongWorksheet, ...LongWorksheet[]];
 }
 
 const csvText = (cell: Cell): string =>
   typeof cell === 'string' ? guardFormula(cell) : shownText(cell);
 
-function writeCsv(sheet: LongSheet): Uint8Array {
+function writeCsv(sheet: LongWorksheet): Uint8Array {
   const chunks = Array.from(rowBatches(sheet), (rows, at) => {
     const records = rows.map(row => row.map(csvText));
     // Quoting the other separators too keeps a cell whole where Excel splits on those.

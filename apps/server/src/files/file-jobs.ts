@@ -18,3 +18,10 @@ export const exportTableJob = job(
   'exportTable',
   async () => (await import('./export-table')).exportTable
 );
+
+/** Writes wait for this one, so it must not wait behind long jobs. */
+export const rewriteDatabaseJob = job(
+  'rewriteDatabase',
+  async () => (await import('../db/sqlite-scrub')).rewriteFile,
+  'upkeep'
+);

@@ -1,5 +1,5 @@
 /** Each lane has threads of its own, so no job waits for one of another lane. */
-export type Lane = 'short' | 'long' | 'largePhoto';
+export type Lane = 'short' | 'long' | 'largePhoto' | 'upkeep';
 
 /**
  * Work that is too heavy for the main thread: a pure function of one argument, whose input and

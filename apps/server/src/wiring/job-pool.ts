@@ -12,6 +12,7 @@ const LANES: Record<Lane, { threads: number; limitMs: number }> = {
   short: { threads: 2, limitMs: 30_000 },
   long: { threads: 2, limitMs: 5 * 60_000 },
   largePhoto: { threads: 1, limitMs: 5 * 60_000 },
+  upkeep: { threads: 1, limitMs: 60 * 60_000 },
 };
 
 const startPool = (lane: Lane, idleMs: number): Piscina<JobTask, JobReply> =>

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@sprout/core';
 import { dropOldAttempts } from '../accounts/attempts';
 import { dropExpiredSessions } from '../accounts/sessions';
 import type { Db } from '../db/database';
+import { rewriteDatabaseJob } from '../files/file-jobs';
 import type { Services } from '../kernel/context';
 import { dropOldReceipts } from '../kernel/receipts';
 import { dropStaleUploads, dropUnconfirmedUploads, removeDeletedFiles } from '../uploads/removal';
@@ -32,7 +33,7 @@ async function advanceTidyClock(db: Db, now: number): Promise<number> {
 
 /** Clears what has expired, and finishes deletions that were cut short. Any number of processes may run it at once. */
 export async function tidy(services: Services): Promise<void> {
-  const { database, clock } = services;
+  const { database, jobs, clock } = services;
   const now = await database.write(db => advanceTidyClock(db, clock()));
   for (const drop of [
     dropExpiredSessions,
@@ -43,5 +44,5 @@ export async function tidy(services: Services): Promise<void> {
   ])
     await database.write(db => drop(db, now));
   await removeDeletedFiles(services);
-  await database.scrub();
+  await database.finishScrubs(file => jobs.run(rewriteDatabaseJob, file));
 }

@@ -71,4 +71,20 @@ describe('exportTable', () => {
       );
     }
   );
+
+  it('goes on in a further sheet past Excel’s 16,384 columns, and loses no cell', async () => {
+    const numbers = Array.from({ length: 16_390 }, (_, at) => at);
+    const wide = {
+      name: 'Records',
+      header: numbers.map(String),
+      rows: [numbers, numbers].values(),
+    };
+    const { bytes } = await exportTable({ title: 'Wide', format: 'xlsx', sheets: [wide, sheet] });
+
+    const [first, second, third] = await readExcelFile(Buffer.from(bytes));
+
+    expect([first.sheet, second.sheet, third.sheet]).toEqual(['Records', 'Records (2)', 'Scores']);
+    expect(first.data[2]).toEqual(numbers.slice(0, 16_384));
+    expect(second.data[2]).toEqual([...numbers.slice(0, 8), ...numbers.slice(16_384)]);
+  });
 });

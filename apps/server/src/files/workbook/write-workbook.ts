@@ -1,12 +1,17 @@
-import { Zip, ZipDeflate } from 'fflate';
+import { Zip } from 'fflate';
 
-import { daysBetween } from '@sprout/core';
+import { DAY_MS } from '@sprout/core';
 
 import { fixedParts, openPart, sheetPath, STYLE, xmlText } from './parts';
-import { rowBatches, shownText, type Cell, type LongSheet } from '../table';
+import { addZipPart } from './zip-part';
+import { inBatches } from '../../db/batches';
+import { rowBatches, shownText, type Cell, type LongWorksheet } from '../table';
 
 const COLUMN_WIDTH = { least: 10, most: 60 };
-const EXCEL_DAY_ZERO = '1899-12-30';
+const EXCEL_DAY_ZERO = Date.parse('1899-12-30');
+const EXCEL_COLUMNS = 16_384;
+/** Those that say what a row is about, which each further part of a wide sheet starts with. */
+const REPEATED_COLUMNS = 8;
 const FROZEN_HEADER =
   '<sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>';
 
@@ -34,62 +39,94 @@ function cellContent(cell: NonNullable<Cell>, isHeader: boolean, strings: String
     return `s="${isHeader ? STYLE.header : STYLE.text}" t="s"><v>${strings.get(cell)}`;
   }
   return 'date' in cell
-    ? `s="${STYLE.date}"><v>${daysBetween(EXCEL_DAY_ZERO, cell.date)}`
+    ? `s="${STYLE.date}"><v>${(Date.parse(cell.date) - EXCEL_DAY_ZERO) / DAY_MS}`
     : `s="${STYLE.decimal}"><v>${cell.decimal}`;
 }
 
-function* sheetXml(sheet: LongSheet, strings: Strings): Generator<string> {
-  const names = sheet.header.map((_, column) => columnName(column));
-  let line = 0;
-  for (const rows of rowBatches(sheet)) {
-    if (line === 0) {
-      const widths = names.map(
-        (_, at) =>
-          `<col min="${at + 1}" max="${at + 1}" width="${columnWidth(rows, at)}" customWidth="1"/>`
-      );
-      yield `${openPart('worksheet')}${FROZEN_HEADER}<cols>${widths.join('')}</cols><sheetData>`;
-    }
-    let xml = '';
-    for (const row of rows) {
-      xml += `<row r="${++line}">`;
-      names.forEach((name, column) => {
-        const cell = row[column] ?? null;
-        if (cell !== null)
-          xml += `<c r="${name}${line}" ${cellContent(cell, line === 1, strings)}</v></c>`;
-      });
-      xml += '</row>';
-    }
-    yield xml;
-  }
-  yield '</sheetData></worksheet>';
+/** A sheet of the file, and which of its source's columns it shows. */
+interface Band {
+  name: string;
+  columns: number[];
+}
+
+/** A sheet that is too wide for Excel goes on in further ones. */
+function bandsOf({ name, header }: LongWorksheet): Band[] {
+  const all = header.map((_, column) => column);
+  if (all.length <= EXCEL_COLUMNS) return [{ name, columns: all }];
+  const repeated = all.splice(0, REPEATED_COLUMNS);
+  return inBatches(all, EXCEL_COLUMNS - REPEATED_COLUMNS).map((columns, at) => ({
+    name: at === 0 ? name : `${name.slice(0, 25)} (${at + 1})`,
+    columns: [...repeated, ...columns],
+  }));
+}
+
+function openingXml({ columns }: Band, firstRows: Cell[][]): string {
+  const widths = columns.map(
+    (column, at) =>
+      `<col min="${at + 1}" max="${at + 1}" width="${columnWidth(firstRows, column)}" customWidth="1"/>`
+  );
+  return `${openPart('worksheet')}${FROZEN_HEADER}<cols>${widths.join('')}</cols><sheetData>`;
+}
+
+function rowsXml({ columns }: Band, rows: Cell[][], linesBefore: number, strings: Strings): string {
+  const openings = columns.map((_, at) => `<c r="${columnName(at)}`);
+  const lines = rows.map((row, index) => {
+    const line = linesBefore + index + 1;
+    const afterName = `${line}" `;
+    let xml = `<row r="${line}">`;
+    columns.forEach((column, at) => {
+      const cell = row[column] ?? null;
+      if (cell !== null)
+        xml += `${openings[at]}${afterName}${cellContent(cell, line === 1, strings)}</v></c>`;
+    });
+    return `${xml}</row>`;
+  });
+  return lines.join('');
 }
 
 /**
  * Compresses rows as they come, so memory follows the size of the file and not its number of cells.
  * Spreadsheet libraries that build the whole sheet first run a job out of memory on a long export.
  */
-export function writeWorkbook(sheets: LongSheet[]): Uint8Array {
+export function writeWorkbook(sheets: LongWorksheet[]): Uint8Array {
   const chunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error) throw error;
     chunks.push(chunk);
   });
-  const addPart = (path: string, pieces: Iterable<string>): void => {
-    const part = new ZipDeflate(path, { level: 3 });
-    zip.add(part);
-    for (const piece of pieces) part.push(Buffer.from(piece));
-    part.push(new Uint8Array(0), true);
+  const addWhole = (path: string, xml: string): void => {
+    const part = addZipPart(zip, path);
+    part.write(xml);
+    part.end();
   };
+  const names = sheets.flatMap(bandsOf).map(band => band.name);
+  for (const [path, xml] of Object.entries(fixedParts(names))) addWhole(path, xml);
 
   const strings: Strings = new Map();
-  for (const [path, xml] of Object.entries(fixedParts(sheets.map(sheet => sheet.name))))
-    addPart(path, [xml]);
-  sheets.forEach((sheet, at) => addPart(`xl/${sheetPath(at)}`, sheetXml(sheet, strings)));
+  let written = 0;
+  for (const sheet of sheets) {
+    const parts = bandsOf(sheet).map(band => ({
+      band,
+      part: addZipPart(zip, `xl/${sheetPath(written++)}`),
+    }));
+    let lines = 0;
+    for (const rows of rowBatches(sheet)) {
+      for (const { band, part } of parts)
+        part.write(
+          (lines === 0 ? openingXml(band, rows) : '') + rowsXml(band, rows, lines, strings)
+        );
+      lines += rows.length;
+    }
+    for (const { part } of parts) {
+      part.write('</sheetData></worksheet>');
+      part.end();
+    }
+  }
   const texts = Array.from(
     strings.keys(),
     text => `<si><t xml:space="preserve">${xmlText(text)}</t></si>`
   );
-  addPart('xl/sharedStrings.xml', [openPart('sst'), texts.join(''), '</sst>']);
+  addWhole('xl/sharedStrings.xml', `${openPart('sst')}${texts.join('')}</sst>`);
   zip.end();
   return Buffer.concat(chunks);
 }
