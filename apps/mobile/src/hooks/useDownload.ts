@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { api, asApiError, call } from '@/services/api';
+import { api, call } from '@/services/api';
 import { handOver } from '@/services/files/hand-over';
 import { toast } from '@/store/overlays';
+import { failureText } from '@/utils/failure';
 import type { FileData, InputOf, OperationName, OutputOf } from '@sprout/core';
 
 type DownloadName = {
@@ -24,7 +25,7 @@ export function useDownload<N extends DownloadName>(name: N): Download<N> {
       const file = (await call(api, name, input)) as FileData;
       await handOver({ ...file, name: fileName ?? file.name });
     } catch (error) {
-      toast(asApiError(error).message, 'failed');
+      toast(failureText(error) ?? '', 'failed');
     } finally {
       setBusy(false);
     }

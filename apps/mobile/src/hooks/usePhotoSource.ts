@@ -1,48 +1,38 @@
-import type { ImageSource } from 'expo-image';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { authorization } from '@/services/api/http';
 import { isLocalPhoto, localIdOf } from '@/services/photos/local-photo';
-import { photoStore } from '@/services/photos/photo-store';
+import { currentCopy, heldCopy, type PhotoSize } from '@/services/photos/photo-copies';
+import { preparedPhotos } from '@/services/photos/prepare';
 import { useOffline } from '@/store/connection';
-import { useSession } from '@/store/session';
 
-interface PhotoSourceState {
-  /** The same object while nothing changes: on the web a new one is fetched again. */
-  source: ImageSource | null;
-  failed: boolean;
-  onError: () => void;
+/** Hands over each better address of an upload as it is found: a held copy, then the checked one. */
+async function findUpload(
+  photo: string,
+  size: PhotoSize,
+  offline: boolean,
+  show: (uri: string | null) => void
+): Promise<void> {
+  const held = async () => (await heldCopy(photo, size)) ?? heldCopy(photo, 320);
+  const first = await held();
+  if (first !== null || offline) show(first);
+  if (!offline) show((await currentCopy(photo, size)) ?? (await held()));
 }
 
-/** Where to load a photo from, be it an upload or still on the device. A reconnect tries again. */
-export function usePhotoSource(photo: string): PhotoSourceState {
-  const server = useSession(session => session.server);
-  const token = useSession(session => session.token);
-  const attempt = `${photo} ${useOffline()}`;
-  const [failedAttempt, setFailedAttempt] = useState<string | null>(null);
-  const [local, setLocal] = useState<{ photo: string; uri: string | null } | null>(null);
+/** A photo's address on this device: undefined while it loads, and null if it cannot. A reconnect tries again. */
+export function usePhotoSource(photo: string, size: PhotoSize): string | null | undefined {
+  const offline = useOffline();
+  const [found, setFound] = useState<{ photo: string; uri: string | null }>();
 
   useEffect(() => {
-    if (!isLocalPhoto(photo)) return;
     let wanted = true;
-    void photoStore
-      .addressOf(localIdOf(photo))
-      .catch(() => null)
-      .then(uri => wanted && setLocal({ photo, uri }));
+    const show = (uri: string | null): void => void (wanted && setFound({ photo, uri }));
+    if (isLocalPhoto(photo))
+      preparedPhotos.addressOf(localIdOf(photo)).then(show, () => show(null));
+    else void findUpload(photo, size, offline, show);
     return () => {
       wanted = false;
     };
-  }, [photo]);
+  }, [photo, size, offline]);
 
-  const localUri = local?.photo === photo ? local.uri : undefined;
-  const source = useMemo(() => {
-    if (isLocalPhoto(photo)) return localUri ? { uri: localUri } : null;
-    return token ? { uri: server + photo, headers: authorization(token) } : null;
-  }, [photo, localUri, server, token]);
-
-  return {
-    source,
-    failed: localUri === null || failedAttempt === attempt,
-    onError: () => setFailedAttempt(attempt),
-  };
+  return found?.photo === photo ? found.uri : undefined;
 }

@@ -1,7 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
+import { hearServerTime } from '@/store/clock';
 import { changeSession, useSession } from '@/store/session';
-import type { Api, Membership } from '@sprout/core';
+import type { Api, Membership, OutputOf } from '@sprout/core';
 
 import { apiFor } from './api';
 
@@ -14,6 +15,13 @@ export const accountApi = (token: string | null): Api => {
 export const soleMembershipId = ([first, second]: Membership[]): string | null =>
   first && !second ? first.id : null;
 
+/** The user and their memberships. The same answer sets the app's clock. */
+export async function fetchMe(token: string): Promise<Omit<OutputOf<'getMe'>, 'now'>> {
+  const { now, ...me } = await accountApi(token).getMe({});
+  hearServerTime(now);
+  return me;
+}
+
 let latestRequest = 0;
 let latestAnswer = 0;
 
@@ -22,7 +30,7 @@ export async function refreshMe(): Promise<void> {
   const { token } = useSession.getState();
   if (token === null) return;
   const request = ++latestRequest;
-  const me = await accountApi(token).getMe({});
+  const me = await fetchMe(token);
 
   const session = useSession.getState();
   if (session.token !== token || request < latestAnswer) return;

@@ -5,12 +5,13 @@ import { changeSession, endSession, SIGNED_OUT, useSession } from '@/store/sessi
 import { countOf } from '@/utils/wording';
 import type { InputOf } from '@sprout/core';
 
-import { accountApi, soleMembershipId } from './account';
+import { accountApi, fetchMe, soleMembershipId } from './account';
+import { discardAllDrafts } from './sync/running-queue';
 
 export { refreshMe } from './account';
 
 async function enter({ token }: { token: string }): Promise<void> {
-  const me = await accountApi(token).getMe({});
+  const me = await fetchMe(token);
   await changeSession({ token, ...me, activeId: soleMembershipId(me.memberships) });
 }
 
@@ -22,6 +23,7 @@ export const signInWithCode = (input: InputOf<'redeemResetCode'>): Promise<void>
 
 export async function deleteAccount(input: InputOf<'deleteAccount'>): Promise<void> {
   await accountApi(useSession.getState().token).deleteAccount(input);
+  await discardAllDrafts();
   await endSession();
 }
 

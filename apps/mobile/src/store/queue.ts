@@ -5,6 +5,8 @@ export interface QueueSummary {
   unsent: number;
   /** Those that wait for a connection or a retry. One that is simply on its way does not count. */
   waiting: number;
+  /** A photo waits because the server has no room for it. */
+  serverFull: boolean;
   attention: number;
   storageFailed: boolean;
 }
@@ -12,6 +14,7 @@ export interface QueueSummary {
 export const useQueueSummary = create<QueueSummary>(() => ({
   unsent: 0,
   waiting: 0,
+  serverFull: false,
   attention: 0,
   storageFailed: false,
 }));

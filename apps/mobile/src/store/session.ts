@@ -8,6 +8,8 @@ import { dayIn } from '@/utils/dates';
 import { parseStored } from '@/utils/stored-text';
 import { type Membership, membershipSchema, termSchema, userSchema } from '@sprout/core';
 
+import { serverNow } from './clock';
+
 const STORAGE_KEY = 'sprout.session';
 
 const sessionSchema = z.object({
@@ -63,7 +65,7 @@ export const accountOf = ({ server, user }: Session): string | null =>
   user && `${user.id}@${encodeURIComponent(server)}`;
 
 export const todayOf = (session: Session): string =>
-  dayIn(activeMembershipOf(session)?.timeZone ?? 'UTC', Date.now());
+  dayIn(activeMembershipOf(session)?.timeZone ?? 'UTC', serverNow());
 
 export const useActiveMembership = (): Membership | null => useSession(activeMembershipOf);
 

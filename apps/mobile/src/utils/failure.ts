@@ -2,6 +2,9 @@ import { ApiError } from '@sprout/core';
 
 import { problemText } from './field-problems';
 
+/** A failure whose cause the app knows, and tells in place of the general sentence. */
+export class ExplainedFailure extends ApiError {}
+
 export const statusOf = (error: unknown): number | undefined =>
   error instanceof ApiError ? error.status : undefined;
 
@@ -15,6 +18,7 @@ export const isRefusal = (error: unknown): boolean =>
 /** A failure as one sentence for the user; nothing when there is no failure. */
 export const failureText = (error: unknown): string | undefined => {
   if (!error) return undefined;
+  if (error instanceof ExplainedFailure) return error.message;
   if (isUnreachable(error)) return "Can't reach the server. Try again.";
   if (error instanceof ApiError && error.status < 500) return problemText(error);
   return 'Something went wrong. Try again.';

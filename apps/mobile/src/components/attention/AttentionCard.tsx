@@ -29,7 +29,10 @@ export const AttentionCard = ({ target }: AttentionCardProps) => {
           <Text variant="caption">{longDay(draft.content.observedOn)}</Text>
           <Text selectable>{draft.content.text}</Text>
           <PhotoStrip photos={draft.content.photoUrls} />
-          <RefusalButtons target={target} retry={retryTitle(refusal, target)} />
+          <RefusalButtons
+            target={target}
+            retry={draft.finished ? retryTitle(refusal, target) : null}
+          />
         </>
       )}
     </Card>

@@ -24,7 +24,7 @@ export const FIELD_NAMES: Record<Difference['field'], string> = {
 };
 
 const GONE: Partial<Record<Draft['target']['kind'], string>> = {
-  quality: 'The principal has excused this check, or somebody has discarded its draft.',
+  quality: 'The principal has excused this check, or it was discarded or withdrawn.',
 };
 
 export function refusalText({ code, message, photo }: Refusal, { kind }: Draft['target']): string {

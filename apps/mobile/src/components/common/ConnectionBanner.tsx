@@ -1,15 +1,45 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Button, Icon, Text } from '@/components/ui';
 import { useRefreshFailed } from '@/hooks/useRefreshFailed';
 import { refreshQueries } from '@/services/sync/query-client';
-import { useOffline } from '@/store/connection';
+import { useConnection, useOffline } from '@/store/connection';
 import { useQueueSummary } from '@/store/queue';
 import { useActiveMembership } from '@/store/session';
 import { countOf } from '@/utils/wording';
 
-/** Says when the server is out of reach, how much waits for it, and when a draft needs a decision. */
+const STALE = 'Showing what was last loaded';
+const UPDATE = Platform.OS === 'web' ? 'reload the page' : 'update Sprout';
+
+const CAUSES = {
+  offline: {
+    icon: 'cloud-offline-outline',
+    title: 'Offline',
+    until: 'you reconnect',
+    shows: STALE,
+  },
+  outdated: {
+    icon: 'arrow-up-circle-outline',
+    title: 'Update needed',
+    until: `you ${UPDATE}`,
+    shows: `Some things are missing until you ${UPDATE}`,
+  },
+  full: {
+    icon: 'server-outline',
+    title: 'Server full',
+    until: 'it has room for photos',
+    shows: STALE,
+  },
+  failing: {
+    icon: 'warning-outline',
+    title: 'Server problem',
+    until: 'it is mended',
+    shows: STALE,
+  },
+} as const;
+
+/** Says when the server is out of reach or failing, how much waits for it, and when a draft needs a decision. */
 export const ConnectionBanner = () => {
   const navigation = useNavigation();
   const route = useRoute();
@@ -18,21 +48,24 @@ export const ConnectionBanner = () => {
   const attention = useQueueSummary(summary => summary.attention);
   const storageFailed = useQueueSummary(summary => summary.storageFailed);
   const refreshFailed = useRefreshFailed();
-  const when = offline ? 'you reconnect' : 'the server answers';
+  const serverFull = useQueueSummary(summary => summary.serverFull);
+  const outdated = useConnection(state => state.outdated);
+  const cause =
+    CAUSES[offline ? 'offline' : outdated ? 'outdated' : serverFull ? 'full' : 'failing'];
   if (!useActiveMembership()) return null;
 
   return (
     <>
-      {(offline || refreshFailed || waiting > 0) && (
+      {(offline || outdated || refreshFailed || waiting > 0) && (
         <View role="status" className="flex-row items-center justify-center gap-2 bg-mid-tint px-4">
-          <Icon name="cloud-offline-outline" size={18} color="mid" />
+          <Icon name={cause.icon} size={18} color="mid" />
           <Text variant="label" color="mid">
-            Offline
+            {cause.title}
           </Text>
           <Text variant="caption" color="mid" className="shrink py-2.5">
             {waiting > 0
-              ? `${countOf(waiting, 'draft')} will sync when ${when}`
-              : 'Showing what was last loaded'}
+              ? `${countOf(waiting, 'draft')} will sync when ${cause.until}`
+              : cause.shows}
           </Text>
           {refreshFailed && (
             <Button

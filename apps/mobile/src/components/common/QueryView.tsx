@@ -56,8 +56,8 @@ export const QueryView = <Data,>({
       <EmptyState
         icon="cloud-offline-outline"
         tone="mid"
-        title="Not saved on this device yet"
-        message="Connect to the server to see this."
+        title="Not loaded yet"
+        message="Connect to the server to see what it holds."
         action={retry}
       />
     );

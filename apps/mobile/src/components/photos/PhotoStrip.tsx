@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
-import type { PhotoSource } from '@/services/photos/pick';
+import { type PhotoSource, usePicking } from '@/services/photos/pick';
 import { LIMITS } from '@sprout/core';
 
 import { AddPhotoTile } from './AddPhotoTile';
@@ -25,22 +25,28 @@ export const PhotoStrip = ({
   max = LIMITS.photos,
   label = 'Photos',
 }: PhotoStripProps) => {
-  const { pick, busy, problem } = usePhotoPicker();
   const [shown, setShown] = useState<number | null>(null);
   // While the picker is open, a queued photo may be uploaded and so change its address.
   const latest = useRef({ photos, onChange });
   useEffect(() => {
     latest.current = { photos, onChange };
   });
+  const change = (next: string[]) => {
+    latest.current.photos = next;
+    latest.current.onChange?.(next);
+  };
+  const drop = (photo: string) => change(latest.current.photos.filter(other => other !== photo));
+  const { pick, busy, problem } = usePhotoPicker(drop);
+  const hasRescued = usePicking(({ rescued }) => rescued.length > 0);
   if (photos.length === 0 && !onChange) return null;
 
   const add = async (source: PhotoSource) => {
     const added = await pick(source, max - photos.length);
-    if (added.length > 0) latest.current.onChange?.([...latest.current.photos, ...added]);
+    if (added.length > 0) change([...latest.current.photos, ...added]);
   };
   const remove = (photo: string) => {
     setShown(null);
-    onChange?.(photos.filter(other => other !== photo));
+    drop(photo);
   };
 
   return (
@@ -63,6 +69,14 @@ export const PhotoStrip = ({
         ))}
         {onChange && photos.length < max && (
           <>
+            {hasRescued && (
+              <AddPhotoTile
+                icon="arrow-undo-outline"
+                title="Add last photo"
+                busy={busy}
+                onPress={() => add('rescued')}
+              />
+            )}
             <AddPhotoTile
               icon="camera-outline"
               title="Take photo"

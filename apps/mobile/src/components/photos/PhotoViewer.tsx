@@ -31,6 +31,7 @@ export const PhotoViewer = ({ photos, index, onShow, onClose, onRemove }: PhotoV
         <LayerHeading title={title} onClose={onClose} />
         <PrivateImage
           photo={photo}
+          size="full"
           label={title}
           contentFit="contain"
           className="flex-1"

@@ -1,5 +1,7 @@
 import { ApiError, ERROR_STATUS, type ErrorCode, type ErrorDetails } from '@sprout/core';
 
+import { ExplainedFailure } from '../../utils/failure';
+
 const SENTENCES: Record<ErrorCode, string> = {
   unreachable: 'Can’t reach the server. Check your connection and try again.',
   bad_input: 'The server did not accept that.',
@@ -22,9 +24,16 @@ const GATEWAY_STATUSES = [502, 504];
 export const failure = (code: ErrorCode): ApiError => new ApiError(code, SENTENCES[code]);
 
 export const foreignAnswer = (): ApiError =>
-  new ApiError(
+  new ExplainedFailure(
     'unreachable',
-    'The answer did not come from a Sprout server that this app understands. Check your connection and the server’s address.'
+    'The answer did not come from a Sprout server. Check your connection and the server’s address.'
+  );
+
+/** Never final, so a draft that meets it waits for the newer app. */
+export const unreadableAnswer = (): ApiError =>
+  new ExplainedFailure(
+    'server_error',
+    'This version of Sprout cannot read the server’s answer, and needs an update. Your drafts are kept.'
   );
 
 export interface ErrorBody {
@@ -38,6 +47,8 @@ export interface ErrorBody {
  */
 export function errorOfAnswer(status: number, body: ErrorBody | null): ApiError {
   if (GATEWAY_STATUSES.includes(status)) return failure('unreachable');
+  if (status === ERROR_STATUS.storage_full)
+    return new ExplainedFailure('storage_full', SENTENCES.storage_full);
   if (status >= 500) return failure('server_error');
   const code = CODES.find(known => ERROR_STATUS[known] === status) ?? 'bad_input';
   if (body) return new ApiError(code, body.message, body.details);

@@ -1,6 +1,7 @@
 import { type AxiosRequestConfig, type AxiosResponse, create, isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { ExplainedFailure } from '@/utils/failure';
 import { parseStored } from '@/utils/stored-text';
 import {
   type Api,
@@ -13,13 +14,18 @@ import {
   hasBody,
   nothing,
   type Operation,
+  type OperationName,
   operations,
   pathFields,
   type Role,
 } from '@sprout/core';
 
-import { errorOfAnswer, failure, foreignAnswer } from './errors';
+import { addressProblem } from './address-problem';
+import { readAnswer } from './answers';
+import { errorOfAnswer, failure } from './errors';
 import { filePart } from './file-part';
+import { lastAnswer, rememberAnswer } from './last-answers';
+import { transfer } from './transfers';
 
 export interface Credentials {
   server: string;
@@ -28,6 +34,7 @@ export interface Credentials {
 }
 
 const TIMEOUT_MS = 10_000;
+const NOT_MODIFIED = 304;
 
 const http = create({
   validateStatus: null,
@@ -61,7 +68,8 @@ async function requestFor(operation: Operation, input: object): Promise<AxiosReq
   const request = { method: operation.method, url };
 
   if (operation.uploadBytes) {
-    return { ...request, data: await formWith(fields.file as FileAddress | FileData) };
+    const { file, ...params } = fields;
+    return { ...request, params, data: await formWith(file as FileAddress | FileData) };
   }
   if (operation.output === download) {
     return { ...request, params: fields, responseType: 'arraybuffer' };
@@ -82,6 +90,7 @@ function fileOf({ headers, data }: AxiosResponse<ArrayBuffer>): FileData {
 
 function answerOf(operation: Operation, response: AxiosResponse, keyed: boolean): unknown {
   const { status, data } = response;
+  if (status === NOT_MODIFIED) return undefined;
   if (status >= 300) {
     const text = typeof data === 'string' ? data : new TextDecoder().decode(data);
     throw errorOfAnswer(status, parseStored(errorBody, text));
@@ -89,33 +98,59 @@ function answerOf(operation: Operation, response: AxiosResponse, keyed: boolean)
   if (operation.output === download) return fileOf(response);
   // The repeat of a keyed write has no body if its record has since been deleted.
   if (data === '' && (keyed || operation.output === nothing)) return undefined;
-  const answer = parseStored(operation.output, data);
-  if (answer === null) throw foreignAnswer();
-  return answer;
+  return readAnswer(operation.output, data, operation.method === 'GET');
 }
 
-export const authorization = (token: string): Record<string, string> => ({
-  Authorization: `Bearer ${token}`,
-});
+function failureOf(error: unknown, server: string): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError(error) || error.code === 'ERR_CANCELED') return failure('unreachable');
+  if (error.code === 'ETIMEDOUT') return failure('timeout');
+  // React Native puts the system's own report where the answer would be.
+  const { response: report } = (error.request ?? {}) as { response?: unknown };
+  const problem = addressProblem(server, String(report), globalThis.location?.protocol);
+  return problem ? new ExplainedFailure('unreachable', problem) : failure('unreachable');
+}
+
+/** Names the answer that the app has already, and puts it in place of a "not modified". */
+async function revalidate(request: AxiosRequestConfig): Promise<AxiosResponse> {
+  const key = JSON.stringify([request.baseURL, request.url, request.params, request.headers]);
+  const last = lastAnswer(key);
+  const headers = { ...request.headers, ...(last && { 'If-None-Match': last.etag }) };
+  const answered = await http.request({ ...request, headers });
+  const unchanged = last && answered.status === NOT_MODIFIED;
+  const response = unchanged ? { ...answered, status: 200, data: last.text } : answered;
+  const etag: unknown = unchanged ? last.etag : response.headers.etag;
+  if (response.status === 200 && typeof etag === 'string')
+    rememberAnswer(key, { etag, text: response.data });
+  return response;
+}
+
+function send(name: OperationName, request: AxiosRequestConfig): Promise<AxiosResponse> {
+  const operation: Operation = operations[name];
+  const watched = (watching: AxiosRequestConfig) => http.request({ ...request, ...watching });
+  if (operation.uploadBytes) return transfer('up', watched);
+  // A stored file needs no making, so it has no longer to begin than any other answer.
+  if (name === 'getUpload') return transfer('down', watched, 2 * TIMEOUT_MS);
+  if (operation.output === download) return transfer('down', watched);
+  return operation.method === 'GET' ? revalidate(request) : http.request(request);
+}
 
 export const httpApi = ({ server, token, role }: Credentials): Api =>
-  apiOver(async (name, input, { idempotencyKey }) => {
-    if (server === '') throw new ApiError('unreachable', 'Set your server’s address first.');
+  apiOver(async (name, input, { idempotencyKey, hasCopy }) => {
+    if (server === '')
+      throw new ExplainedFailure('unreachable', 'Set your server’s address first.');
     const operation: Operation = operations[name];
-    const response = await http
-      .request({
-        ...(await requestFor(operation, input as object)),
-        baseURL: server,
-        headers: {
-          ...(token && authorization(token)),
-          ...(role && { 'X-Role': role }),
-          ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
-        },
-      })
-      .catch((error: unknown) => {
-        throw failure(
-          isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable'
-        );
-      });
+    const response = await send(name, {
+      ...(await requestFor(operation, input as object)),
+      baseURL: server,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(role && { 'X-Role': role }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+        ...(hasCopy && { 'If-None-Match': '*' }),
+      },
+    }).catch((error: unknown) => {
+      throw failureOf(error, server);
+    });
     return answerOf(operation, response, idempotencyKey !== undefined);
   });

@@ -14,8 +14,9 @@ export const photoFile = (uri: string): FileAddress => ({
 });
 
 export interface PhotoStore {
-  /** Takes over a picked file, whose own address would not outlast a restart. */
+  /** Takes over a file whose own address would not outlast a restart, in place of any of that id. */
   keep(id: string, uri: string): Promise<void>;
+  write(id: string, bytes: Uint8Array): Promise<void>;
   /** Null if the photo is no longer on the device. */
   addressOf(id: string): Promise<string | null>;
   remove(id: string): Promise<void>;

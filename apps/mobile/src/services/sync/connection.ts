@@ -3,6 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
 import { checkAccount } from '@/services/account';
+import { abortTransfers } from '@/services/api/transfers';
 import { setOffline, useConnection } from '@/store/connection';
 
 const SHORTEST_PAUSE_MS = 1000;
@@ -36,16 +37,22 @@ export function watchConnection(onReconnect: () => void, onFront: () => void): (
   };
   if (useConnection.getState().offline) probeAfter(SHORTEST_PAUSE_MS);
 
-  const stopWatching = useConnection.subscribe(({ offline }) => {
+  const stopWatching = useConnection.subscribe(({ offline }, before) => {
+    if (offline === before.offline) return;
     clearTimeout(timer);
     const wait = last ? last.at + last.pause - performance.now() : 0;
     if (offline) probeAfter(Math.max(wait, SHORTEST_PAUSE_MS));
     else if (wait > 0) timer = setTimeout(reconnect, wait);
     else reconnect();
   });
-  const network = addNetworkStateListener(({ isConnected }) => {
+  // Android also reports every change of signal strength, which says nothing about the server.
+  let wasConnected: boolean | undefined;
+  const network = addNetworkStateListener(({ isConnected = true }) => {
+    if (isConnected === wasConnected) return;
+    wasConnected = isConnected;
     last = undefined;
-    setOffline(isConnected === false);
+    if (!isConnected) abortTransfers();
+    setOffline(!isConnected);
   });
   const appState = AppState.addEventListener('change', state => {
     focusManager.setFocused(state === 'active');

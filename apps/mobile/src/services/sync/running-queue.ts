@@ -1,9 +1,10 @@
 import { apiFor } from '@/services/api';
 import { localPhoto } from '@/services/photos/local-photo';
 import { photoStore } from '@/services/photos/photo-store';
+import { preparedPhotos } from '@/services/photos/prepare';
 import { useConnection } from '@/store/connection';
 import { useQueueSummary } from '@/store/queue';
-import { accountOf, type SessionState } from '@/store/session';
+import { accountOf, type SessionState, useSession } from '@/store/session';
 import { newId } from '@/utils/ids';
 
 import { shrinkCache } from './cache/persistence';
@@ -45,7 +46,7 @@ export const runningQueue = (): RunningQueue | null => running;
 
 /** True of a draft that cannot be sent just now, as opposed to one that is on its way. */
 const isHeldUp = (key: string): boolean =>
-  useConnection.getState().offline || (running?.sender.isDelayed(key) ?? false);
+  useConnection.getState().offline || !!running?.sender.delayOf(key);
 
 function saveStateOf(key: string, draft: Draft): DraftStatus['save'] {
   const storage = running?.store.stateOf(key);
@@ -66,6 +67,7 @@ function publish(): void {
   useQueueSummary.setState({
     unsent: drafts.length,
     waiting: held.filter(([key, { draft }]) => isSendable(draft) && isHeldUp(key)).length,
+    serverFull: held.some(([key]) => running?.sender.delayOf(key)?.code === 'storage_full'),
     attention: drafts.filter(needsAttention).length + unreadable.length,
     storageFailed: running?.store.hasFailed() ?? false,
   });
@@ -103,7 +105,7 @@ export async function openQueue(session: SessionState): Promise<void> {
   const sender = new Sender(store, {
     clock,
     newId,
-    photos: photoStore,
+    photos: preparedPhotos,
     apiAs: role => apiFor(() => ({ server, token, role })),
     isOnline: () => !useConnection.getState().offline,
     onDelay: publish,
@@ -114,8 +116,8 @@ export async function openQueue(session: SessionState): Promise<void> {
   });
 
   store.subscribe(publish);
-  const stopWatching = useConnection.subscribe(({ offline }) => {
-    if (!offline) sender.wake();
+  const stopWatching = useConnection.subscribe(({ offline }, before) => {
+    if (before.offline && !offline) sender.wake();
     publish();
   });
   const close = (): void => {
@@ -126,6 +128,13 @@ export async function openQueue(session: SessionState): Promise<void> {
   };
   running = { store, sender, close };
   await store.load();
+}
+
+/** For an account that no longer exists. Its photos go with the sweep that follows a sign-out. */
+export async function discardAllDrafts(): Promise<void> {
+  const prefix = `${PREFIX}${accountOf(useSession.getState())}/`;
+  closeQueue();
+  for (const [key] of await queueStorage.read(prefix)) await queueStorage.update(key, () => null);
 }
 
 /** Removes the photos kept before a moment that no draft of any account holds. */

@@ -64,3 +64,12 @@ test('a network that the device reports is never kept waiting', () => {
   for (const isConnected of [false, true, false, true]) report({ isConnected });
   expect(reloads).toEqual([0, 0]);
 });
+
+test('a report that the network is still there does not count as the server’s return', () => {
+  const reloads = watch();
+  const report = jest.mocked(addNetworkStateListener).mock.lastCall![0];
+  report({ isConnected: true });
+  setOffline(true);
+  for (let times = 0; times < 5; times++) report({ isConnected: true });
+  expect(reloads).toEqual([]);
+});

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 
 import { photoStore } from '@/services/photos/photo-store';
-import { signOut } from '@/services/session';
+import { refreshMe, signOut } from '@/services/session';
 import { scopeOf } from '@/services/sync/cache/keys';
 import { ownDrafts, viewOf } from '@/services/sync/draft-views';
 import {
@@ -23,7 +23,7 @@ import { useOverlays } from '@/store/overlays';
 import { useQueueSummary } from '@/store/queue';
 import { todayOf, useSession } from '@/store/session';
 import { newId } from '@/utils/ids';
-import { DAY_MS } from '@sprout/core';
+import { dateIn, DAY_MS } from '@sprout/core';
 
 import { restartApp, signInAs, storedValues, takePhoto, teachersPhone } from './phone';
 
@@ -321,4 +321,65 @@ test('a notice read with no signal counts as read after a restart and a reconnec
   phone.regainSignal();
   await waitFor(async () => expect(await storedValues('sprout.read')).toEqual([]));
   expect((await principal.api.getNotice({ id })).readBy).toHaveLength(1);
+});
+
+test.each([
+  ['ten years behind', -3650],
+  ['a week ahead', 7],
+])('on a device that is %s, a check gets the server’s day, with no signal too', async (_, days) => {
+  const phone = await teachersPhone();
+  const target = await selfCheckOn(phone);
+  const { timeZone } = useSession.getState().memberships[0];
+  // The server runs in this process, so it is moved back by as much as the device is moved on.
+  const realNow = Date.now;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + days * DAY_MS);
+  phone.backend.advance(-days * DAY_MS);
+  await refreshMe();
+  phone.loseSignal();
+  await restartApp();
+  editEntry(target, 'tidy', { mark: 9 });
+  submitDraft(target);
+  phone.regainSignal();
+  await allSent();
+  clock.mockRestore();
+
+  const record = await phone.principal.api.getQualityRecord({ id: target.recordId });
+  expect(record.completedOn).toBe(dateIn(timeZone, Date.parse(record.submittedAt)));
+});
+
+test('an unsaved note about a child who has changed class comes under Needs attention', async () => {
+  const phone = await teachersPhone();
+  const target = { kind: 'observation' as const, id: newId(), childId: phone.childId, label: '' };
+  editObservation(target, { text: 'Half written' });
+  await waitFor(async () => expect(await storedValues('sprout.queue')).toHaveLength(1));
+  const { id: classId } = await phone.addClass('Maple');
+  await phone.principal.api.updateChild({ id: phone.childId, classId });
+
+  await restartApp();
+  await held();
+
+  expect(ownDrafts()).toMatchObject([
+    { content: { text: 'Half written' }, refusal: { code: 'no_access' } },
+  ]);
+  await waitFor(async () =>
+    expect((await storedValues('sprout.cache')).join()).not.toContain(phone.childId)
+  );
+});
+
+test('one observation for several children, made with no signal, uploads its photo once', async () => {
+  const phone = await teachersPhone();
+  const ben = await phone.addChild(phone.classId, 'Ben');
+  phone.loseSignal();
+  const target = { kind: 'observation' as const, id: newId(), childId: phone.childId, label: '' };
+  editObservation(target, { text: 'Den', otherChildIds: [ben.id], photoUrls: [await takePhoto()] });
+  await saveObservation(target);
+  await restartApp();
+  phone.regainSignal();
+  await allSent();
+
+  for (const childId of [phone.childId, ben.id]) {
+    const { items } = await phone.principal.api.listObservations({ childId });
+    expect(items).toMatchObject([{ text: 'Den', photoUrls: [expect.any(String)] }]);
+  }
+  expect(phone.backend.files.ids()).toHaveLength(1);
 });

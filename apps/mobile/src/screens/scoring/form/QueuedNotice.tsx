@@ -1,29 +1,30 @@
 import { Button, InlineMessage } from '@/components/ui';
-import { useDraftStatus } from '@/hooks/useDraft';
+import { type DraftStatus, useDraftStatus } from '@/hooks/useDraft';
 import { withdrawSubmit } from '@/services/sync/drafts';
 import type { DraftTarget } from '@/services/sync/queue/draft';
+import { useOffline } from '@/store/connection';
 
 interface QueuedNoticeProps {
   target: DraftTarget;
 }
 
-const TEXTS = {
-  saved: 'Submitting…',
-  saving: 'Submitting…',
-  onDevice: 'Saved on this device. It will be submitted when you reconnect.',
-  notStored: 'Keep the app open. It will be submitted when you reconnect.',
-  attention: 'It will be submitted once what needs attention is settled.',
-};
+function textFor(save: DraftStatus['save'], when: string): string {
+  if (save === 'onDevice') return `Saved on this device. It will be submitted when ${when}.`;
+  if (save === 'notStored') return `Keep the app open. It will be submitted when ${when}.`;
+  if (save === 'attention') return 'It will be submitted once what needs attention is settled.';
+  return 'Submitting…';
+}
 
 export const QueuedNotice = ({ target }: QueuedNoticeProps) => {
   const { save } = useDraftStatus(target);
+  const offline = useOffline();
   const waiting = save !== 'saved' && save !== 'saving';
 
   return (
     <InlineMessage
       tone="action"
       icon={waiting ? 'time-outline' : 'cloud-upload-outline'}
-      text={TEXTS[save]}
+      text={textFor(save, offline ? 'you reconnect' : 'the server takes it')}
       action={
         waiting && (
           <Button

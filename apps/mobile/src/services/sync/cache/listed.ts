@@ -40,12 +40,17 @@ function recordsIn(query: Query): Identified[] {
 function wholeRecordsIn(query: Query): Identified[] {
   const [, name, , input] = keyOf(query);
   if (name === 'listResources') return recordsIn(query).filter(record => 'body' in record);
-  return input && 'brief' in input && input.brief ? [] : recordsIn(query);
+  const isBrief = input !== null && 'brief' in input && input.brief === true;
+  // A brief notice lacks only other people's read marks.
+  return isBrief && name !== 'listNotices' ? [] : recordsIn(query);
 }
 
 /** The records of an operation's kind in the cached lists. A later one is from a newer list. */
-export function listedRecords<N extends OperationName>(scope: string, name: N): OutputOf<N>[] {
-  const sources = SOURCES[name];
+export function listedRecords<N extends OperationName>(
+  scope: string,
+  name: N,
+  sources: OperationName[] | undefined = SOURCES[name]
+): OutputOf<N>[] {
   return (sources ? cachedQueries(scope, ...sources).flatMap(wholeRecordsIn) : []) as OutputOf<N>[];
 }
 

@@ -1,6 +1,8 @@
 import { hashKey, type Query } from '@tanstack/react-query';
 
 import { checkAccount } from '@/services/account';
+import { forgetAnswers } from '@/services/api/last-answers';
+import { sweepPhotoCopies } from '@/services/photos/photo-copies';
 import type { ApiError } from '@sprout/core';
 
 import { cachedQueries, queryClient } from '../query-client';
@@ -39,7 +41,11 @@ export function forgetRefused(key: CacheKey, error: ApiError): void {
   if (refused && isRepeat(refused)) return;
 
   const subject = subjectOf(input);
-  if (!subject) return;
+  if (subject) forgetMentions(scope, subject);
+}
+
+/** Empties every answer that mentions a record, and reloads those on screen. */
+export function forgetMentions(scope: string, subject: string): void {
   for (const query of cachedQueries(scope)) {
     const { data } = query.state;
     if (data !== undefined && (query.queryHash + JSON.stringify(data)).includes(subject)) {
@@ -47,4 +53,6 @@ export function forgetRefused(key: CacheKey, error: ApiError): void {
       void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     }
   }
+  forgetAnswers();
+  void sweepPhotoCopies();
 }

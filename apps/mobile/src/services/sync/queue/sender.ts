@@ -14,7 +14,7 @@ import { sendPhoto } from '../../photos/send-photo';
 const FIRST_RETRY_MS = 1000;
 const LAST_RETRY_MS = 60_000;
 
-/** Uploads have no time limit, so they go beside the other requests and not ahead of them. */
+/** An upload can take minutes, so uploads go beside the other requests and not ahead of them. */
 type Lane = 'uploads' | 'requests';
 
 const nextPhotoOf = (draft: Draft): string | undefined =>
@@ -29,9 +29,9 @@ const refusalOf = (error: ApiError): Refusal =>
 
 /** Sends drafts oldest first, a request at a time. One that must wait holds back no other. */
 export class Sender {
-  private readonly busy = new Map<Lane, { key: string }>();
+  private readonly busy = new Map<Lane, string>();
   private readonly notBefore = new Map<string, number>();
-  private readonly failures = new Map<string, number>();
+  private readonly failures = new Map<string, { count: number; latest: ApiError }>();
   private readonly unsubscribe: () => void;
   private cancelTimer: (() => void) | null = null;
   private stopped = false;
@@ -54,16 +54,15 @@ export class Sender {
     this.proceed();
   }
 
-  /** For a connection that has come back. An upload begun before may never be answered. */
+  /** For a connection that has come back. */
   wake(): void {
     this.notBefore.clear();
-    this.busy.delete('uploads');
     this.proceed();
   }
 
-  /** The draft's latest try failed, and it waits for the next. */
-  isDelayed(key: string): boolean {
-    return this.failures.has(key);
+  /** Why the draft's latest try failed, if it now waits for the next. */
+  delayOf(key: string): ApiError | undefined {
+    return this.failures.get(key)?.latest;
   }
 
   stop(): void {
@@ -81,7 +80,7 @@ export class Sender {
       const key = draftKey(draft.target);
       const due = this.notBefore.get(key) ?? now;
       const lane = laneOf(draft);
-      const underWay = [...this.busy.values()].some(turn => turn.key === key);
+      const underWay = [...this.busy.values()].includes(key);
       if (underWay || this.store.stateOf(key) === 'failed') continue;
       // A wait longer than any that is set here means that the clock was put back.
       if (due > now && due - now <= LAST_RETRY_MS) soonest = Math.min(soonest, due);
@@ -93,8 +92,7 @@ export class Sender {
   }
 
   private async takeTurn(key: string, lane: Lane): Promise<void> {
-    const turn = { key };
-    this.busy.set(lane, turn);
+    this.busy.set(lane, key);
     try {
       // Only what the device holds is sent.
       const draft = await this.store.reread(key);
@@ -104,7 +102,7 @@ export class Sender {
     } catch (error) {
       this.delay(key, asApiError(error));
     }
-    if (this.busy.get(lane) === turn) this.busy.delete(lane);
+    this.busy.delete(lane);
     this.proceed();
   }
 
@@ -161,10 +159,10 @@ export class Sender {
   }
 
   private delay(key: string, error: ApiError): void {
-    const failures = this.failures.get(key) ?? 0;
+    const failures = this.failures.get(key)?.count ?? 0;
     const asked = (error.details?.retryAfterSeconds ?? 0) * 1000;
     const wait = Math.min(Math.max(FIRST_RETRY_MS * 2 ** failures, asked), LAST_RETRY_MS);
-    this.failures.set(key, failures + 1);
+    this.failures.set(key, { count: failures + 1, latest: error });
     this.notBefore.set(key, this.ports.clock.now() + wait);
     this.ports.onDelay();
   }

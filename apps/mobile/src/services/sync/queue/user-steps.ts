@@ -1,4 +1,4 @@
-import { isSameValue } from '@sprout/core';
+import { isSameValue, plusMonths } from '@sprout/core';
 
 import {
   changeAt,
@@ -18,6 +18,7 @@ import type {
   ObservationContent,
   ObservationTarget,
   Origin,
+  Refusal,
   ScoredDraft,
   SeenContent,
 } from './draft';
@@ -131,6 +132,10 @@ export const settled =
     });
   };
 
+/** False of a day that a wrong clock gave, before the app had heard the server's. */
+const isBelievable = (day: string, today: string): boolean =>
+  day <= today && day >= plusMonths(today, -12);
+
 /** Goes on without a photo that was refused, and starts anew a record that has been deleted. */
 export const retried =
   (today: string): DraftChange =>
@@ -142,8 +147,8 @@ export const retried =
     return unlessDone({
       ...draft,
       serverId: code === 'not_found' && !photo ? null : draft.serverId,
-      // A clock that ran ahead gave a day that the server will not take.
-      completedOn: draft.completedOn && draft.completedOn > today ? today : draft.completedOn,
+      completedOn:
+        draft.completedOn && (isBelievable(draft.completedOn, today) ? draft.completedOn : today),
     });
   };
 
@@ -172,5 +177,11 @@ export const observed =
     const begun = { kind: 'observation' as const, ...start.origin, ...draft, target: start.target };
     return { ...begun, finished: false, refusal: null, uploads: {}, frozen: null, content };
   };
+
+/** Puts an unsaved observation under Needs attention, once its child is out of reach. */
+export const stranded =
+  (refusal: Refusal): DraftChange =>
+  draft =>
+    draft && !draft.finished ? { ...draft, refusal } : draft;
 
 export const saved: DraftChange = draft => draft && { ...draft, finished: true, refusal: null };
