@@ -57,7 +57,7 @@ test('offline, a list shows its cache under the banner and one never loaded says
   expect(screen.getByText('Sunflower')).toBeOnTheScreen();
 
   await restartApp('members');
-  await screen.findByText('Not saved on this device yet');
+  await screen.findByText('Not loaded yet');
   await setOnline(true);
   expect(await screen.findByText('Tess Teacher')).toBeOnTheScreen();
   await gone('Offline');
@@ -70,11 +70,12 @@ test('a failed refresh keeps the cached list, says so, and offers Retry', async 
   backend.addFault({ on: 'listClasses', fail: 'server_error' });
   await act(() => refreshQueries());
   await screen.findByText('Showing what was last loaded');
+  expect(screen.getByText('Server problem')).toBeOnTheScreen();
   expect(screen.getByText('Sunflower')).toBeOnTheScreen();
 
   backend.clearFaults();
   await addClass('Maple');
   await press('Retry loading');
   await screen.findByText('Maple');
-  await gone('Offline');
+  await gone('Server problem');
 });

@@ -1,5 +1,6 @@
 import { useEffect, useId } from 'react';
 
+import { PickingCover } from '@/components/photos/PickingCover';
 import { addOverlayHost, useOverlays } from '@/store/overlays';
 
 import { ConfirmDialog } from './ConfirmDialog';
@@ -17,6 +18,7 @@ export const Overlays = () => {
 
   return (
     <>
+      <PickingCover />
       {toast && <ToastBar toast={toast} />}
       {question && <ConfirmDialog question={question} />}
     </>
