@@ -89,6 +89,6 @@ test('the trend narrows to one class, and the dashboard outlasts its failure', a
   await setOnline(false);
   await press('Trend of: Willow');
   await press('Sunflower', 'radio');
-  await screen.findByText('Not saved on this device yet');
+  await screen.findByText('Not loaded yet');
   expect(playCells()).toHaveLength(2);
 });
