@@ -21,7 +21,8 @@ const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 function isHeld(reply: FastifyReply, tag: string): boolean {
   // Weak, since the compressed and the plain answer share it.
   reply.header('etag', `W/"${tag}"`);
-  return reply.request.headers['if-none-match']?.includes(`"${tag}"`) ?? false;
+  const held = reply.request.headers['if-none-match'];
+  return held === '*' || (held?.includes(`"${tag}"`) ?? false);
 }
 
 const percentEncoded = (text: string): string =>
