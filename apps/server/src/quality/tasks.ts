@@ -1,4 +1,4 @@
-import { plusDays, type ActionItem, type QualityTasks } from '@sprout/core';
+import { hasAcknowledged, plusDays, type ActionItem, type QualityTasks } from '@sprout/core';
 
 import { presentActions, selectActions } from './actions/store';
 import { backlogOf } from './backlog';
@@ -12,6 +12,7 @@ import {
 } from './records/store';
 import { momentOf } from './schedule/checks';
 import { selectWaitingChecks } from './schedule/overdue';
+import { visitsDue } from './schedule/visits-due';
 import { todayAt, type Context } from '../kernel/context';
 
 /** Of each kind of task. */
@@ -25,6 +26,8 @@ const NO_TASKS: QualityTasks = {
   records: [],
   critical: [],
   visitsToRead: [],
+  visitsDue: [],
+  visitsDueCount: 0,
   overdueCount: 0,
   actionItems: { open: 0, late: 0, nextDueOn: null },
 };
@@ -52,7 +55,6 @@ function ownDrafts(ctx: Context, reach: Reach): Promise<NamedRecordRow[]> {
   return query.orderBy('r.seq', 'desc').limit(MOST_SHOWN).execute();
 }
 
-/** A corrected visit is to be read again. */
 async function unreadVisits(ctx: Context, kindergartenId: string): Promise<NamedRecordRow[]> {
   const reach = findReach(ctx.caller, 'quality.acknowledge', kindergartenId);
   if (!reach) return [];
@@ -66,13 +68,11 @@ async function unreadVisits(ctx: Context, kindergartenId: string): Promise<Named
     .limit(VISITS_SEARCHED)
     .execute();
   const isRead = (row: NamedRecordRow): boolean =>
-    acknowledgementsOf(row).some(
-      ({ userId, at }) => userId === ctx.caller.userId && at >= row.submittedAt!
-    );
+    hasAcknowledged({ ...row, acknowledgements: acknowledgementsOf(row) }, ctx.caller.userId);
   return rows.filter(row => !isRead(row)).slice(0, MOST_SHOWN);
 }
 
-async function criticalItems(ctx: Context, reach: Reach): Promise<ActionItem[]> {
+export async function criticalItems(ctx: Context, reach: Reach): Promise<ActionItem[]> {
   const rows = await selectActions(ctx.db)
     .where('a.kindergartenId', '=', reach.kindergartenId)
     .where('a.critical', '=', 1)
@@ -91,17 +91,20 @@ export async function qualityTasks(ctx: Context, kindergartenId: string): Promis
   if (!reach) return NO_TASKS;
   const moment = await momentOf(ctx, kindergartenId);
   const { today } = moment;
-  const [scheduled, own, unread, critical, backlog] = await Promise.all([
+  const [scheduled, own, unread, critical, due, backlog] = await Promise.all([
     scheduledFor(ctx, reach, today),
     ownDrafts(ctx, reach),
     unreadVisits(ctx, kindergartenId),
     criticalItems(ctx, reach),
+    can(ctx.caller, 'quality.manage', { kindergartenId }) ? visitsDue(ctx, kindergartenId) : [],
     backlogOf(ctx, moment, classId => can(ctx.caller, 'quality.read', { kindergartenId, classId })),
   ]);
   return {
     records: await presentRecords(ctx.db, [...scheduled, ...own], today),
     visitsToRead: await presentRecords(ctx.db, unread, today),
     critical,
+    visitsDue: due.slice(0, MOST_SHOWN),
+    visitsDueCount: due.length,
     ...backlog,
   };
 }

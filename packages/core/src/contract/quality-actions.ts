@@ -114,6 +114,8 @@ export const actionOperations = {
       text: text.optional(),
       ...plan,
       critical: z.boolean().optional(),
+      /** Only one that was added by hand can move. */
+      classId: idField.optional(),
       ...wasField,
     }),
     actionItemSchema

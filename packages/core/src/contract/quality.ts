@@ -25,6 +25,7 @@ import {
   wholeNumber,
 } from './fields';
 import { qualityTemplateSchema, templateKindField } from './forms';
+import { visitDueSchema } from './monitoring-visits';
 import { about } from './operation';
 import { actionItemSchema, actionOperations } from './quality-actions';
 import { areaOperations } from './quality-areas';
@@ -91,6 +92,8 @@ export const qualityRecordSchema = z.object({
   status: recordStatusField,
   /** It was submitted, and has been reopened. */
   correcting: z.boolean().default(false),
+  /** The day that it was last submitted with, whatever a correction has made of `completedOn`. */
+  submittedDay: maybeStr.default(null),
   ...reopeningsField,
   dueOn: maybeStr,
   overdue: z.boolean(),
@@ -151,6 +154,9 @@ export const qualityTasksSchema = z.object({
   critical: z.array(actionItemSchema).default([]),
   /** Recent visits to a teacher's places that she has not acknowledged. */
   visitsToRead: z.array(qualityRecordSchema).default([]),
+  /** For a principal, the first places that are owed a visit, and how many are in all. */
+  visitsDue: z.array(visitDueSchema).default([]),
+  visitsDueCount: num.default(0),
   overdueCount: num,
   actionItems: z.object({ open: num, late: num, nextDueOn: maybeStr }),
 });
@@ -188,6 +194,8 @@ export const qualityOperations = {
       status: recordStatusField.optional(),
       from: dateField.optional(),
       to: dateField.optional(),
+      /** Leaves each record's scores, words and replies out. */
+      brief: z.boolean().optional(),
     }),
     pageOf(qualityRecordSchema)
   ),

@@ -20,3 +20,15 @@ export const MOST_YEARS_BACK = 5;
 
 /** The earliest day that a visit can be dated. */
 export const earliestVisitDay = (today: string): string => plusMonths(today, -12 * MOST_YEARS_BACK);
+
+interface Acknowledged {
+  submittedAt: string | null;
+  acknowledgements: readonly { userId: string; at: string }[];
+}
+
+/** A visit that has been corrected since is to be read again. */
+export const hasAcknowledged = (
+  { acknowledgements, submittedAt }: Acknowledged,
+  userId: string
+): boolean =>
+  acknowledgements.some(each => each.userId === userId && each.at >= (submittedAt ?? ''));

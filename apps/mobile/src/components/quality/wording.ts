@@ -5,7 +5,13 @@ import type { Tone } from '@/config/theme';
 import type { LocalDraft } from '@/hooks/useDraft';
 import { shortDay } from '@/utils/dates';
 import { countOf } from '@/utils/wording';
-import { bandOf, daysBetween, type QualityBand, type TemplateKind } from '@sprout/core';
+import {
+  type ActionItem,
+  bandOf,
+  daysBetween,
+  type QualityBand,
+  type TemplateKind,
+} from '@sprout/core';
 
 export interface Marker {
   text: string;
@@ -37,6 +43,37 @@ export function dueMarker(dueOn: string, today: string): Marker {
     ? { text: 'Due today', tone: 'mid' }
     : { text: `Due ${shortDay(dueOn)}`, tone: 'neutral' };
 }
+
+export const CRITICAL: Marker = { text: 'Critical', tone: 'low' };
+
+const OUTCOMES: Record<NonNullable<ActionItem['outcome']>, Marker> = {
+  confirmed: { text: 'Fix confirmed', tone: 'high' },
+  returned: { text: 'Came back', tone: 'low' },
+};
+
+/** When an action item is due, or what became of it. */
+export function standingOf(
+  { status, dueOn, outcome }: Pick<ActionItem, 'status' | 'dueOn' | 'outcome'>,
+  today: string
+): Marker {
+  if (status === 'open') return dueMarker(dueOn, today);
+  return outcome ? OUTCOMES[outcome] : { text: 'Done', tone: 'high' };
+}
+
+export const NO_OWNER = 'The teachers';
+
+export const ownerText = (
+  { assigneeId, assigneeName }: Pick<ActionItem, 'assigneeId' | 'assigneeName'>,
+  userId: string
+): string => (assigneeId === userId ? 'You' : (assigneeName ?? NO_OWNER));
+
+/** "Tom Reyes marked it done on 18 Dec". Older items do not know who did. */
+export const closedText = ({ doneByName, doneOn }: ActionItem): string =>
+  `${doneByName ? `${doneByName} marked it` : 'Marked'} done${doneOn ? ` on ${shortDay(doneOn)}` : ''}`;
+
+/** "Ana, Bo and Cy". */
+export const namesText = (names: readonly string[]): string =>
+  [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 
 /** "2 of 5", or No or Yes. */
 export function pointsText(value: number | null, maxScore: number | null): string {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { LOCAL_MARKERS } from '@/components/quality/wording';
+import { groupRepeats } from '@/components/quality/action-groups';
+import { CRITICAL, LOCAL_MARKERS, namesText, ownerText } from '@/components/quality/wording';
 import { useCan } from '@/hooks/useCan';
 import { useLocalDrafts } from '@/hooks/useDraft';
 import { useMembership } from '@/store/session';
@@ -10,7 +11,9 @@ import type { HomeSummary, QualityRecord } from '@sprout/core';
 
 import type { DueTask } from './due-task';
 
-const recordBadge = ({ overdue, dueOn }: QualityRecord, today: string): DueTask['badge'] => {
+const recordBadge = (record: QualityRecord, today: string): DueTask['badge'] => {
+  const { correcting, overdue, dueOn } = record;
+  if (correcting) return { text: 'To correct', tone: 'mid' };
   if (overdue) return { text: 'Overdue', tone: 'low' };
   if (dueOn === today) return { text: 'Due today', tone: 'mid' };
   return dueOn
@@ -18,7 +21,16 @@ const recordBadge = ({ overdue, dueOn }: QualityRecord, today: string): DueTask[
     : { text: 'Draft', tone: 'mid' };
 };
 
-/** A teacher gets a row for each check, and a principal their totals. */
+const QUOTED = 80;
+
+/** The start of what somebody wrote. */
+function quoted(text: string | null): string | undefined {
+  const whole = text?.trim().replace(/\s+/g, ' ') ?? '';
+  const letters = [...whole];
+  return whole && `“${letters.slice(0, QUOTED).join('')}${letters.length > QUOTED ? '…' : ''}”`;
+}
+
+/** Critical items come first, then visits. A teacher gets a row for each check, and a principal their totals. */
 export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
   const navigation = useNavigation();
   const { userId } = useMembership();
@@ -36,8 +48,37 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
     return holds && holds !== 'changes' ? LOCAL_MARKERS[holds] : undefined;
   };
 
+  const critical = groupRepeats(quality.critical).map(({ id, title, shown }): DueTask => ({
+    key: id,
+    icon: 'warning-outline',
+    title,
+    subtitle: dotted(
+      shown.className,
+      ownerText(shown, userId),
+      shown.late && `due ${shortDay(shown.dueOn)}`
+    ),
+    badge: CRITICAL,
+    onPress: () => navigation.navigate('ActionItem', { actionId: id }),
+  }));
+
+  const visits = quality.visitsToRead.map((visit): DueTask => ({
+    key: visit.id,
+    icon: 'chatbubble-ellipses-outline',
+    title: `Visit from ${namesText(visit.scorerNames)}`,
+    subtitle: dotted(
+      visit.className,
+      visit.completedOn && shortDay(visit.completedOn),
+      quoted(visit.strengths ?? visit.nextStep)
+    ),
+    badge: {
+      text: visit.acknowledgements.some(each => each.userId === userId) ? 'Corrected' : 'New',
+      tone: 'action',
+    },
+    onPress: () => navigation.navigate('QualityResult', { recordId: visit.id }),
+  }));
+
   const records = quality.records
-    .filter(record => !manages || record.raterId === userId)
+    .filter(record => !manages || record.raterId === userId || record.correcting)
     .map((record): DueTask => ({
       key: record.id,
       icon: 'clipboard-outline',
@@ -67,6 +108,16 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
   });
 
   const tasks: (DueTask | false)[] = [
+    ...critical,
+    ...visits,
+    quality.visitsDueCount > 0 && {
+      key: 'visits',
+      icon: 'calendar-outline',
+      title: `${countOf(quality.visitsDueCount, 'visit')} due`,
+      subtitle: `Next: ${namesText([...new Set(quality.visitsDue.map(due => due.className))].slice(0, 2))}`,
+      onPress: () =>
+        navigation.navigate('Tabs', { screen: 'Quality', params: { part: 'dashboard' } }),
+    },
     manages &&
       quality.overdueCount > 0 && {
         key: 'overdue',

@@ -1,8 +1,8 @@
 import { PagedList, Screen } from '@/components/common';
+import { usePlaces } from '@/components/quality/usePlaces';
 import { Button, Chip, ChipRow, SelectChip, Titled } from '@/components/ui';
 import { namedChoices } from '@/config/labels';
 import { usePagedList } from '@/hooks/useApiList';
-import { useClasses } from '@/hooks/useClasses';
 import type { RouteProps } from '@/navigation/types';
 import { useMembership } from '@/store/session';
 import { shortDay } from '@/utils/dates';
@@ -24,9 +24,11 @@ export const QualityRecordsScreen = ({ route, navigation }: RouteProps<'QualityR
     ...filters,
     kindergartenId,
     status: 'submitted',
+    brief: true,
   });
   const templates = useTemplates();
-  const room = useClasses().all.find(({ id }) => id === classId);
+  const places = usePlaces();
+  const room = places.all.find(({ id }) => id === classId);
   const { start } = useStartRecord();
 
   const template = templates.all.find(({ id }) => id === templateId);
@@ -68,10 +70,14 @@ export const QualityRecordsScreen = ({ route, navigation }: RouteProps<'QualityR
         )
       }
       footer={
-        room?.archived === false &&
+        room &&
         template?.kind === 'inspection' &&
-        !template.archived && (
-          <Button title="Inspect this class" onPress={() => start(template.id, room.id)} />
+        !template.archived &&
+        places.openFor(template).includes(room) && (
+          <Button
+            title={`Inspect this ${room.isArea ? 'area' : 'class'}`}
+            onPress={() => start(template.id, room.id)}
+          />
         )
       }
     >

@@ -1,6 +1,6 @@
 import type { QueryState } from '@/components/common/QueryView';
+import { usePlaces } from '@/components/quality/usePlaces';
 import { useWholeList } from '@/hooks/useApiList';
-import { useClasses } from '@/hooks/useClasses';
 import { type LocalDraft, useLocalDrafts } from '@/hooks/useDraft';
 import { useMembership } from '@/store/session';
 import type { QualityRecord } from '@sprout/core';
@@ -13,8 +13,8 @@ export interface Unfinished extends Pick<
   'id' | 'templateId' | 'templateName' | 'kind' | 'classId' | 'className' | 'dueOn' | 'raterId'
 > {
   raterName?: string | null;
-  /** Set on a record that was submitted and then reopened. */
-  completedOn?: string | null;
+  correcting?: boolean;
+  createdAt?: string;
   /** What this device still holds of it. */
   local?: LocalDraft['holds'];
 }
@@ -27,7 +27,7 @@ export function useUnfinished(): QueryState<Unfinished[]> {
   const { kindergartenId, userId } = useMembership();
   const query = useWholeList('listQualityRecords', { kindergartenId, status: 'draft' });
   const templates = useTemplates();
-  const classes = useClasses();
+  const places = usePlaces();
   const drafts = new Map<string, Unfinished>(query.data?.map(record => [record.id, record]));
 
   for (const { target, holds } of useLocalDrafts()) {
@@ -41,7 +41,7 @@ export function useUnfinished(): QueryState<Unfinished[]> {
         templateName: template.name,
         kind: template.kind,
         classId: target.classId,
-        className: classes.nameOf(target.classId) ?? '',
+        className: places.nameOf(target.classId) ?? '',
         dueOn: null,
         raterId: userId,
       });

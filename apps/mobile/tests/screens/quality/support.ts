@@ -28,7 +28,7 @@ export async function startQuality() {
   /** Submits scores for exits, water and choice; the note goes on the first. */
   const submit = async (
     values: number[],
-    { classId = school.classId, templateId = walk.id, note = undefined as string | undefined } = {}
+    { classId = school.classId, templateId = walk.id, note, on }: Record<string, string> = {}
   ) => {
     const scores = ['exits', 'water', 'choice'].map((itemId, index) => ({
       itemId,
@@ -36,7 +36,7 @@ export async function startQuality() {
       note: index === 0 ? note : undefined,
     }));
     const { id } = await api.createQualityRecord({ templateId, classId, scores });
-    return api.submitQualityRecord({ id });
+    return api.submitQualityRecord({ id, completedOn: on });
   };
   const actions = async (status: 'open' | 'done') =>
     (await api.listActionItems({ kindergartenId, status })).items;

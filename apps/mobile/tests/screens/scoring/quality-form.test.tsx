@@ -95,7 +95,7 @@ test('a draft keeps its items after the checklist is edited, and shows the last 
   await api.updateQualityTemplate({ id: template.id, dimensions });
   await renderApp(principal, { path });
 
-  expect(await (await inLine('Floor')).findByText('Last visit: 3')).toBeOnTheScreen();
+  expect(await (await inLine('Floor')).findByText('Last visit: 3 of 5')).toBeOnTheScreen();
   expect(await chosenIn('Floor')).toBeNull();
   expect(screen.queryByText('Lights')).toBeNull();
 });

@@ -5,7 +5,7 @@ import { COUNTED_COLUMNS, recount } from './counts';
 import { demandOwner } from './owners';
 import { releaseActionItems } from './release';
 import { holdPhotos, presentAction, readAction, selectActions, type ActionRow } from './store';
-import { demand, open } from '../../access';
+import { demand, open, openIn } from '../../access';
 import { flag } from '../../db/database';
 import { fetchPage, mapPage, newestFirst, type Ordering } from '../../db/paging';
 import { toJson } from '../../db/tables/common';
@@ -129,21 +129,32 @@ export const actionHandlers = {
   }),
 
   ...write('updateActionItem', {
-    async allow(ctx, { id, text, assigneeId, dueOn, critical }) {
-      const edits = [text, assigneeId, dueOn, critical].some(field => field !== undefined);
-      return open(ctx, 'actionItems', id, edits ? 'quality.manage' : 'actionItem.close');
+    async allow(ctx, { id, text, assigneeId, dueOn, critical, classId }) {
+      const edits = [text, assigneeId, dueOn, critical, classId].some(field => field !== undefined);
+      const item = await open(
+        ctx,
+        'actionItems',
+        id,
+        edits ? 'quality.manage' : 'actionItem.close'
+      );
+      if (classId) await openIn(ctx, item.kindergartenId, 'places', classId);
+      return item;
     },
     async run(ctx, input, { kindergartenId, scope }) {
       const { id, status, text, assigneeId, dueOn, critical } = input;
       const [stored] = await readForChange(ctx, kindergartenId, [id]);
       if (!stored) throw notFound('action item');
+      const { classId = stored.classId } = input;
+      const moves = classId !== stored.classId;
+      if (moves && stored.recordId) throw badField('classId', 'A finding stays where it was found');
       const reopens = status === 'open' && stored.status === 'done';
       if (reopens) demand(ctx.caller, 'quality.manage', scope);
-      await demandOwner(ctx.db, assigneeId, [stored]);
+      await demandOwner(ctx.db, assigneeId, [{ ...stored, classId }]);
       refuseDueBeforeVisit(dueOn, [stored]);
 
       const amendsOwn = stored.status === 'done' && stored.doneBy === ctx.caller.userId;
       await change(ctx, [stored], row => ({
+        classId,
         text,
         assigneeId,
         dueOn,
@@ -153,8 +164,8 @@ export const actionHandlers = {
           : replaceProof(row, input)),
         ...(reopens && OPEN),
       }));
-      // Its owner may have left since it was closed.
-      if (reopens) await releaseActionItems(ctx, kindergartenId);
+      // Its owner may have left since it was closed, or not teach where it has moved.
+      if (reopens || moves) await releaseActionItems(ctx, kindergartenId);
       return readAction(ctx, { id });
     },
     again: 'getActionItem',

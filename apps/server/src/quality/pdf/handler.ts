@@ -4,13 +4,14 @@ import { qualityPdfJob } from './jobs';
 import { open } from '../../access';
 import { todayAt } from '../../kernel/context';
 import { read } from '../../kernel/handler';
+import { openRecord } from '../records/guards';
 import { readResult } from '../records/result';
 
 /** Keeps a PDF's memory and size in bounds. The document says where it leaves photos out. */
 const MOST_PHOTOS = 120;
 
 export const pdfHandlers = read('getQualityRecordPdf', {
-  allow: (ctx, { id }) => open(ctx, 'qualityRecords', id),
+  allow: (ctx, input) => openRecord(ctx, input),
   async run(ctx, _, row) {
     const { files, jobs } = ctx.services;
     const result = await readResult(ctx, row);
@@ -19,7 +20,7 @@ export const pdfHandlers = read('getQualityRecordPdf', {
 
     const urls = new Set([
       ...result.record.scores.flatMap(score => score.photoUrls ?? []),
-      ...result.actionItems.flatMap(item => item.photoUrls),
+      ...[...result.actionItems, ...result.settled].flatMap(item => item.photoUrls),
     ]);
     const photos = new Map(
       [...urls].slice(0, MOST_PHOTOS).map(url => [url, files.source(uploadIdOf(url))])
@@ -27,6 +28,7 @@ export const pdfHandlers = read('getQualityRecordPdf', {
     return jobs.run(qualityPdfJob, {
       ...result,
       kindergartenName: kindergarten.name,
+      timeZone: kindergarten.timeZone,
       printedOn: todayAt(ctx, row.kindergartenId),
       photos,
     });

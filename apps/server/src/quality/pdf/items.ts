@@ -21,6 +21,10 @@ const PHOTOS_PER_ROW = 3;
 /** A caption and the first row of its photos. */
 const EVIDENCE_HEIGHT = 150;
 
+/** A cell's lines in small print, for the texts that are present. */
+export const small = (texts: (string | false | null | undefined)[]) =>
+  texts.flatMap(text => (text ? [{ text, ...textStyles.small }] : []));
+
 interface Evidence {
   caption: string;
   photoUrls: readonly string[];
@@ -45,7 +49,7 @@ export async function drawEvidence(
 
 function scoreCell({ maxScore }: QualityItem, { mark }: Entry): TableCell {
   if (typeof mark !== 'number') return { text: 'N/A', ...textStyles.muted };
-  const text = `${mark} / ${maxScore}`;
+  const text = maxScore === 1 ? (mark ? 'Yes' : 'No') : `${mark} / ${maxScore}`;
   return isLow(mark, maxScore)
     ? [
         { text, bold: true, color: ink.low },
@@ -76,7 +80,7 @@ export async function drawItems(
       ],
       lines.map(({ item, number, entry }) => [
         { text: number, ...textStyles.muted },
-        [item.text, ...(entry.note ? [{ text: entry.note, ...textStyles.small }] : [])],
+        [...small([item.subgroup]), item.text, ...small([item.critical && 'Critical', entry.note])],
         scoreCell(item, entry),
       ])
     );

@@ -6,13 +6,15 @@ import {
   formatPercent,
   longDay,
   lowItems,
+  dateIn,
   entriesOf,
+  instructionOf,
   type ActionItem,
   type FileData,
   type QualityResult,
 } from '@sprout/core';
 
-import { drawEvidence, drawItems } from './items';
+import { drawEvidence, drawItems, small } from './items';
 import type { FileSource } from '../../files/file-store';
 import {
   drawBars,
@@ -27,6 +29,7 @@ import { KIND_NAMES } from '../kind-names';
 
 export interface QualityPdfInput extends QualityResult {
   kindergartenName: string;
+  timeZone: string;
   printedOn: string;
   /** By address. One that is missing is counted, not drawn. */
   photos: Map<string, FileSource>;
@@ -99,19 +102,76 @@ function drawCounterpart(pdf: PdfWriter, { record, counterpart }: QualityPdfInpu
   );
 }
 
-function actionRow(item: ActionItem): TableCell[] {
-  const remarks = [
-    item.repeat && 'Low the time before too',
-    item.note && `Follow-up: ${item.note}`,
-  ];
-  return [
-    [actionTitle(item), ...remarks.flatMap(text => (text ? [{ text, ...textStyles.small }] : []))],
-    item.assigneeName ?? 'Class teachers',
-    longDay(item.dueOn),
-    item.status === 'done'
-      ? { text: 'Done', bold: true, color: ink.high }
-      : { text: item.late ? 'Late' : 'Open', bold: true, color: item.late ? ink.low : ink.middle },
-  ];
+function closingText({ doneByName, doneOn, note }: ActionItem): string | null {
+  if (!doneOn) return null;
+  return `Closed${doneByName ? ` by ${doneByName}` : ''} on ${longDay(doneOn)}${note ? `: ${note}` : ''}`;
+}
+
+function statusCell({ status, late, outcome }: ActionItem): TableCell {
+  if (outcome === 'returned') return { text: 'Came back', bold: true, color: ink.low };
+  if (status === 'done')
+    return { text: outcome ? 'Confirmed' : 'Done', bold: true, color: ink.high };
+  return { text: late ? 'Late' : 'Open', bold: true, color: late ? ink.low : ink.middle };
+}
+
+const actionRow = (item: ActionItem): TableCell[] => [
+  [
+    ...(item.critical
+      ? [{ text: 'Critical', ...textStyles.small, bold: true, color: ink.low }]
+      : []),
+    actionTitle(item),
+    ...small([
+      instructionOf(item) && item.itemText,
+      item.repeat && 'Low the time before too',
+      closingText(item),
+    ]),
+  ],
+  item.assigneeName ?? 'The teachers',
+  longDay(item.dueOn),
+  statusCell(item),
+];
+
+function drawWords(pdf: PdfWriter, { record }: QualityPdfInput): void {
+  const words = { 'What went well': record.strengths, 'The agreed next step': record.nextStep };
+  for (const [heading, text] of Object.entries(words)) {
+    if (!text?.trim()) continue;
+    pdf.heading(heading, 30);
+    pdf.paragraph(text);
+  }
+}
+
+function drawSettled(pdf: PdfWriter, { settled }: QualityPdfInput): void {
+  if (settled.length === 0) return;
+  pdf.heading('Earlier fixes that were checked');
+  drawTable(
+    pdf,
+    [
+      { header: 'Item' },
+      { header: 'Found', width: 104 },
+      { header: 'Outcome', width: 72, align: 'right' },
+    ],
+    settled.map(item => [
+      [item.itemText ?? item.text, ...small([closingText(item)])],
+      longDay(item.raisedOn),
+      statusCell(item),
+    ])
+  );
+}
+
+function drawReplies(pdf: PdfWriter, { record, timeZone }: QualityPdfInput): void {
+  if (record.kind !== 'inspection') return;
+  pdf.heading('Read by the teachers', 40);
+  if (record.acknowledgements.length === 0)
+    pdf.paragraph('No teacher has acknowledged this visit yet.', textStyles.muted);
+  for (const { name, at, reply } of record.acknowledgements) {
+    const outdated = at < record.submittedAt! ? ', before it was corrected' : '';
+    pdf.keep(40);
+    pdf.paragraph(
+      `${name}, ${longDay(dateIn(timeZone, Date.parse(at)))}${outdated}`,
+      textStyles.small
+    );
+    if (reply) pdf.paragraph(reply);
+  }
 }
 
 function drawActions(pdf: PdfWriter, { actionItems, printedOn }: QualityPdfInput): void {
@@ -121,9 +181,9 @@ function drawActions(pdf: PdfWriter, { actionItems, printedOn }: QualityPdfInput
     pdf,
     [
       { header: 'Action' },
-      { header: 'Assigned to', width: 104 },
+      { header: 'Owner', width: 90 },
       { header: 'Due', width: 104 },
-      { header: 'Status', width: 50, align: 'right' },
+      { header: 'Status', width: 72, align: 'right' },
     ],
     actionItems.map(actionRow)
   );
@@ -131,8 +191,8 @@ function drawActions(pdf: PdfWriter, { actionItems, printedOn }: QualityPdfInput
 
 /** A submitted inspection or self-check: the summary first, then every item with its evidence. */
 export async function qualityPdf(input: QualityPdfInput): Promise<FileData> {
-  const { record, template, actionItems, kindergartenName, printedOn, photos } = input;
-  const { className, kind, raterName, dueOn } = record;
+  const { record, template, actionItems, settled, kindergartenName, printedOn, photos } = input;
+  const { className, kind, scorerNames, dueOn } = record;
   const completedOn = record.completedOn ?? printedOn;
   const pdf = new PdfWriter(`${className} ${template.name} ${completedOn}`);
   pdf.startPart({
@@ -144,17 +204,20 @@ export async function qualityPdf(input: QualityPdfInput): Promise<FileData> {
   drawFacts(pdf, [
     { label: 'Completed', value: longDay(completedOn) },
     ...(dueOn ? [{ label: 'Due', value: longDay(dueOn) }] : []),
-    { label: 'Scored by', value: raterName ?? '–' },
+    { label: 'Scored by', value: scorerNames.join(', ') },
     { label: 'Checklist version', value: String(template.version) },
   ]);
+  drawWords(pdf, input);
   drawSummary(pdf, input);
-  drawCounterpart(pdf, input);
   drawActions(pdf, input);
+  drawSettled(pdf, input);
+  drawReplies(pdf, input);
+  drawCounterpart(pdf, input);
   await drawItems(pdf, input);
   await drawEvidence(
     pdf,
     'Follow-up photos',
-    actionItems.map(({ text, photoUrls }) => ({ caption: text, photoUrls })),
+    [...actionItems, ...settled].map(item => ({ ...item, caption: actionTitle(item) })),
     photos
   );
   pdf.heading('How the scores are worked out', 30);

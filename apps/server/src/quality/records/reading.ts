@@ -4,17 +4,20 @@ import { readResult, readShown } from './result';
 import { IN_TIME, presentRecords, selectRecords } from './store';
 import { can, open } from '../../access';
 import { fetchPage } from '../../db/paging';
-import { fromJson } from '../../db/tables/common';
+import { fromJson, toJson } from '../../db/tables/common';
 import { read } from '../../kernel/handler';
 import { actionsToCheck } from '../actions/follow-up';
 import { allowList, boundsOf } from '../list-scope';
 import { momentOf } from '../schedule/checks';
 import { readVersions } from '../templates';
 
+const LEFT_OUT = { scores: toJson([]), strengths: null, nextStep: null, acknowledgements: null };
+
 export const readingHandlers = {
   ...read('listQualityRecords', {
     allow: (ctx, input) => allowList(ctx, 'r', input),
-    async run(ctx, { kindergartenId, templateId, kind, status, from, to, ...page }, inScope) {
+    async run(ctx, input, inScope) {
+      const { kindergartenId, templateId, kind, status, from, to, brief } = input;
       const { today } = await momentOf(ctx, kindergartenId);
       let query = selectRecords(ctx.db).where(inScope);
       if (!can(ctx.caller, 'inspection.write', { kindergartenId }))
@@ -27,8 +30,9 @@ export const readingHandlers = {
           .where(eb => eb.between('r.day', ...boundsOf({ from, to })))
           .where('r.completedOn', 'is not', null);
       }
-      const rows = await fetchPage(query, page, { ...IN_TIME, descending: true });
-      return { ...rows, items: await presentRecords(ctx.db, rows.items, today) };
+      const rows = await fetchPage(query, input, { ...IN_TIME, descending: true });
+      const items = brief ? rows.items.map(row => ({ ...row, ...LEFT_OUT })) : rows.items;
+      return { ...rows, items: await presentRecords(ctx.db, items, today) };
     },
   }),
 

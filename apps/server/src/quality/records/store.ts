@@ -55,10 +55,10 @@ export const scorerIdsOf = ({
   raterId === null ? [] : [...new Set([raterId, ...scorersOf(fromJson(authorship))])];
 
 /** `names` has those of everybody but the rater. */
-export function presentRecord(
+function presentRecord(
   row: NamedRecordRow,
   today: string,
-  names: ReadonlyMap<string, string> = new Map()
+  names: ReadonlyMap<string, string>
 ): QualityRecord {
   const nameOf = (id: string): string => (id === row.raterId ? row.raterName : names.get(id)) ?? '';
   const outcome = row.outcome === null ? undefined : fromJson(row.outcome);
@@ -81,6 +81,7 @@ export function presentRecord(
     acknowledgements: acknowledgementsOf(row).map(each => ({ ...each, name: nameOf(each.userId) })),
     status: row.status,
     correcting: isCorrection(row),
+    submittedDay: row.completedOn,
     reopenings: row.reopenings,
     dueOn: row.dueOn,
     overdue: row.completedOn === null && isOverdue(row.dueOn, today),

@@ -1,11 +1,13 @@
+import type { ActionGroup } from '@/components/quality/action-groups';
+
 import { DoneSheet } from './DoneSheet';
 import { EditSheet } from './EditSheet';
-import type { ActionGroup } from './groups';
+import { PlanSheet } from './PlanSheet';
 
-export interface ActionTask {
-  kind: 'close' | 'edit';
-  group: ActionGroup;
-}
+export type ActionTask =
+  | { kind: 'close'; group: ActionGroup }
+  | { kind: 'edit'; group?: ActionGroup; classId?: string }
+  | { kind: 'plan'; groups: ActionGroup[]; onSaved: () => void };
 
 interface ActionSheetsProps {
   task: ActionTask | undefined;
@@ -14,7 +16,7 @@ interface ActionSheetsProps {
 
 /** Kept outside the cards, so that a list that refreshes takes no typed text with it. */
 export const ActionSheets = ({ task, onClose }: ActionSheetsProps) => {
-  if (!task) return null;
-  const TaskSheet = task.kind === 'close' ? DoneSheet : EditSheet;
-  return <TaskSheet group={task.group} onClose={onClose} />;
+  if (task?.kind === 'close') return <DoneSheet {...task} onClose={onClose} />;
+  if (task?.kind === 'edit') return <EditSheet {...task} onClose={onClose} />;
+  return task && <PlanSheet {...task} onClose={onClose} />;
 };

@@ -3,14 +3,13 @@ import { z } from 'zod';
 
 import { FormSheet } from '@/components/common';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import type { ActionGroup } from '@/components/quality/action-groups';
 import { FormField, Text } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { toast } from '@/store/overlays';
 import { dotted } from '@/utils/wording';
 import { noteField, strings } from '@sprout/core';
-
-import type { ActionGroup } from './groups';
 
 interface DoneSheetProps {
   group: ActionGroup;
@@ -19,7 +18,7 @@ interface DoneSheetProps {
 
 const schema = z.object({ note: noteField.trim(), photoUrls: strings });
 
-export const DoneSheet = ({ group: { items, latest }, onClose }: DoneSheetProps) => {
+export const DoneSheet = ({ group: { items, latest, title }, onClose }: DoneSheetProps) => {
   const closing = useApiWrite('closeActionItems');
   const state = useSubmitForm(schema, { note: latest.note ?? '', photoUrls: latest.photoUrls });
   const { control, submit } = state;
@@ -45,7 +44,7 @@ export const DoneSheet = ({ group: { items, latest }, onClose }: DoneSheetProps)
       onSave={() => void save()}
       {...{ state, onClose }}
     >
-      <Text color="muted">{dotted(latest.className, latest.text)}</Text>
+      <Text color="muted">{dotted(latest.className, title)}</Text>
       <FormField control={control} name="note" label="What was done (optional)" multiline />
       <Controller
         control={control}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { ActionGroup } from '@/components/quality/action-groups';
 import { firstFew, pointsText } from '@/components/quality/wording';
 import { Disclosure, ListRow } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
-
-import type { ActionGroup } from './groups';
 
 interface OccurrencesProps {
   group: ActionGroup;

@@ -16,7 +16,13 @@ interface CellScoreProps extends DateRange {
 /** One cell of the heat map, from the dashboard's own answer. */
 export const CellScore = ({ name, from, to, ...place }: CellScoreProps) => {
   const { kindergartenId } = useMembership();
-  const cell = useApiQuery('getQualityDashboard', { kindergartenId, from, to }).data?.cells.find(
+  const cell = useApiQuery('getQualityDashboard', {
+    kindergartenId,
+    from,
+    to,
+    templateId: place.templateId,
+    brief: true,
+  }).data?.cells.find(
     ({ templateId, classId, dimensionId }) =>
       templateId === place.templateId &&
       classId === place.classId &&

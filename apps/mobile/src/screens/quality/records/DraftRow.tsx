@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { dueMarker, LOCAL_MARKERS, type Marker } from '@/components/quality/wording';
 import { Badge, Button, ListRow } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useCan } from '@/hooks/useCan';
 import { useToday } from '@/hooks/useToday';
 import { confirm } from '@/store/overlays';
 import { useMembership } from '@/store/session';
@@ -25,17 +26,18 @@ interface DraftRowProps {
 export const DraftRow = ({ draft, excusable = false, oneClass = false }: DraftRowProps) => {
   const navigation = useNavigation();
   const today = useToday();
-  const { role, userId } = useMembership();
+  const { userId } = useMembership();
+  const manages = useCan('quality.manage');
   const removal = useApiWrite('deleteQualityRecord');
-  const { id, className, templateName, dueOn, completedOn, raterId, local } = draft;
-  const standing: Marker = dueOn
-    ? dueMarker(dueOn, today)
-    : { text: completedOn ? 'Reopened' : 'Draft', tone: 'mid' };
+  const { id, className, templateName, dueOn, correcting, raterId, local } = draft;
+  const standing: Marker =
+    dueOn && !correcting
+      ? dueMarker(dueOn, today)
+      : { text: correcting ? 'Being corrected' : 'Draft', tone: 'mid' };
   const marker = local ? LOCAL_MARKERS[local] : standing;
   const started =
     raterId === userId ? 'Started by you' : raterId && `Started by ${draft.raterName}`;
-  const missed =
-    excusable && role === 'principal' && isOverdue(dueOn, today) && !local && !completedOn && dueOn;
+  const missed = excusable && manages && isOverdue(dueOn, today) && !local && !correcting && dueOn;
 
   const excuse = async (due: string) => {
     const sure = await confirm({

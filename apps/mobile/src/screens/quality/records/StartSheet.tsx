@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
 import { QueryView } from '@/components/common';
+import { usePlaces } from '@/components/quality/usePlaces';
+import { dueMarker, type Marker } from '@/components/quality/wording';
 import { Badge, Chip, ChipRow, ListRow, RowGroup, Sheet, Text, Titled } from '@/components/ui';
-import { useClasses } from '@/hooks/useClasses';
-import type { TemplateKind } from '@sprout/core';
+import { useToday } from '@/hooks/useToday';
+import type { QualityTemplate, TemplateKind } from '@sprout/core';
 
 import { useTemplates } from '../useTemplates';
 import { useStartRecord } from './useStartRecord';
@@ -12,7 +14,7 @@ interface StartSheetProps {
   kind: TemplateKind;
   /** Chosen at first, if it is of this kind and in use. */
   templateId?: string;
-  /** Offers this class alone. */
+  /** Offers this class or area alone. */
   classId?: string;
   hintFor?: (templateId: string, classId: string) => string | undefined;
   onClose: () => void;
@@ -23,30 +25,44 @@ const TITLES: Record<TemplateKind, string> = {
   selfcheck: 'Start a self-check',
 };
 
-/** One tap on a class opens the form. Everything it shows is kept on the device. */
+/** One tap on a place opens the form. Everything it shows is kept on the device. */
 export const StartSheet = ({ kind, templateId, classId, hintFor, onClose }: StartSheetProps) => {
   const templates = useTemplates();
-  const classes = useClasses();
-  const { draftOf, start } = useStartRecord();
+  const places = usePlaces();
+  const today = useToday();
+  const { openOn, start } = useStartRecord();
   const [wanted, setWanted] = useState(templateId);
-  const choices = templates.inUse(kind);
+  const placesFor = (template: QualityTemplate) =>
+    places.openFor(template).filter(({ id }) => !classId || id === classId);
+  const inUse = templates.inUse(kind);
+  const usable = inUse.filter(template => placesFor(template).length > 0);
+  const choices = usable.length > 0 ? usable : inUse;
   const chosen = choices.find(({ id }) => id === wanted) ?? choices[0];
-  const rooms = classes.open.filter(({ id }) => !classId || id === classId);
 
-  const classRows = (id: string) => (
+  const markerOf = (id: string, placeId: string): Marker | undefined => {
+    const { own, colleagues, due } = openOn(id, placeId);
+    if (own) return { text: 'Continue draft', tone: 'mid' };
+    if (due?.dueOn) return dueMarker(due.dueOn, today);
+    return colleagues && { text: 'A colleague has begun', tone: 'action' };
+  };
+
+  const placeRows = (template: QualityTemplate) => (
     <RowGroup>
-      {rooms.map(room => (
-        <ListRow
-          key={room.id}
-          title={room.name}
-          subtitle={hintFor?.(id, room.id)}
-          trailing={draftOf(id, room.id) && <Badge text="Continue draft" tone="mid" />}
-          onPress={() => {
-            onClose();
-            start(id, room.id);
-          }}
-        />
-      ))}
+      {placesFor(template).map(({ id, name }) => {
+        const marker = markerOf(template.id, id);
+        return (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={hintFor?.(template.id, id)}
+            trailing={marker && <Badge {...marker} />}
+            onPress={() => {
+              onClose();
+              start(template.id, id);
+            }}
+          />
+        );
+      })}
     </RowGroup>
   );
 
@@ -66,14 +82,15 @@ export const StartSheet = ({ kind, templateId, classId, hintFor, onClose }: Star
                   />
                 ))}
               </ChipRow>
-              <Titled title="Choose the class">
-                <QueryView query={classes.query}>
+              <Titled title={chosen.areaIds.length > 0 ? 'Choose the area' : 'Choose the class'}>
+                <QueryView query={places.query}>
                   {() =>
-                    rooms.length > 0 ? (
-                      classRows(chosen.id)
+                    usable.length > 0 ? (
+                      placeRows(chosen)
                     ) : (
                       <Text color="muted">
-                        No class is open. A principal adds or restores one from Home, under Classes.
+                        No open class or area uses this checklist. A principal adds classes from
+                        Home, and chooses a checklist’s areas in its editor.
                       </Text>
                     )
                   }

@@ -27,7 +27,7 @@ export const CounterpartGaps = ({ result: { record, counterpart } }: Counterpart
 
   return (
     <Titled
-      title={inspected ? 'Against the class’s self-check' : 'Against the inspection'}
+      title={inspected ? 'Against the self-check' : 'Against the inspection'}
       action={
         <Button
           title={shortDay(counterpart.completedOn)}

@@ -12,17 +12,15 @@ interface ItemRowProps {
 }
 
 export const ItemRow = ({ line }: ItemRowProps) => {
-  const { text, maxScore, score, low, previous, counterpart } = line;
+  const { text, maxScore, score, low, critical, subgroup } = line;
   const value = score?.value ?? null;
-  const others = dotted(
-    previous !== null && `Last time: ${previous}`,
-    counterpart && `${counterpart.label}: ${counterpart.value}`
-  );
+  const others = dotted(critical && 'Critical', ...line.others);
 
   return (
     <View className="gap-2 py-3">
       <View className="flex-row items-start gap-2.5">
         <View className="min-w-0 flex-1">
+          {!!subgroup && <Text variant="caption">{subgroup}</Text>}
           <Text variant="strong">{text}</Text>
           {!!others && <Text variant="caption">{others}</Text>}
         </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { RECORD_WORDS } from '@/components/quality/wording';
+import { namesText, RECORD_WORDS } from '@/components/quality/wording';
 import { Badge, Card, Text } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
@@ -44,8 +44,7 @@ export const ScoreSummary = ({ result: { record, previous } }: ScoreSummaryProps
       ))}
       <Text variant="caption" className="pt-1">
         {dotted(
-          record.completedOn && shortDay(record.completedOn),
-          record.raterName && `by ${record.raterName}`,
+          record.scorerNames.length > 0 && `Scored by ${namesText(record.scorerNames)}`,
           record.dueOn && `due ${shortDay(record.dueOn)}`,
           previous?.completedOn &&
             `last ${word} ${formatPercent(previous.percent)} on ${shortDay(previous.completedOn)}`

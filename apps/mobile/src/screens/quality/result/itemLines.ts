@@ -1,3 +1,4 @@
+import { pointsText } from '@/components/quality/wording';
 import {
   type Dimension,
   isLow,
@@ -11,8 +12,8 @@ export interface ItemLine extends QualityItem {
   dimension: Dimension;
   score: QualityScore | undefined;
   low: boolean;
-  previous: number | null;
-  counterpart: { label: string; value: number } | null;
+  /** Such as "Last time: 4 of 5". */
+  others: string[];
 }
 
 const byItem = (scores: QualityScore[] = []): Map<string, QualityScore> =>
@@ -25,21 +26,23 @@ export function itemLinesOf({
   counterpart,
 }: QualityResult): ItemLine[] {
   const own = byItem(record.scores);
-  const before = byItem(previous?.scores);
-  const other = byItem(counterpart?.scores);
-  const label = record.kind === 'inspection' ? 'Self-check' : 'Inspection';
+  const compared = [
+    { label: 'Last time', other: previous },
+    { label: record.kind === 'inspection' ? 'Self-check' : 'Inspection', other: counterpart },
+  ].map(({ label, other }) => ({ label, scores: byItem(other?.scores), maxima: other?.maxima }));
 
   return template.dimensions.flatMap(dimension =>
     dimension.items.map(item => {
       const score = own.get(item.id);
-      const value = other.get(item.id)?.value ?? null;
       return {
         ...item,
         dimension,
         score,
         low: typeof score?.value === 'number' && isLow(score.value, item.maxScore),
-        previous: before.get(item.id)?.value ?? null,
-        counterpart: value === null ? null : { label, value },
+        others: compared.flatMap(({ label, scores, maxima }) => {
+          const [value, max] = [scores.get(item.id)?.value, maxima?.[item.id]];
+          return typeof value === 'number' && max ? [`${label}: ${pointsText(value, max)}`] : [];
+        }),
       };
     })
   );

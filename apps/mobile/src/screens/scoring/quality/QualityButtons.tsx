@@ -16,9 +16,11 @@ interface QualityButtonsProps {
   form: ScoredFormHandle<Dimension>;
   recordId: string;
   submit: SubmitState;
+  /** The day in its field cannot be stored. */
+  badDay: boolean;
 }
 
-export const QualityButtons = ({ form, recordId, submit }: QualityButtonsProps) => {
+export const QualityButtons = ({ form, recordId, submit, badDay }: QualityButtonsProps) => {
   const { target, groups } = form;
   const navigation = useNavigation<RouteProps<'QualityForm'>['navigation']>();
   const focused = useIsFocused();
@@ -37,7 +39,8 @@ export const QualityButtons = ({ form, recordId, submit }: QualityButtonsProps) 
 
   const send = () => {
     if (!form.checkComplete()) return;
-    if (overallTotal(groups, readEntries(target)).of > 0) submitDraft(target);
+    if (badDay) toast('Correct the day first, at the end of the form.', 'failed');
+    else if (overallTotal(groups, readEntries(target)).of > 0) submitDraft(target);
     else toast('Score at least one item. They cannot all be not applicable.', 'failed');
   };
 

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 
 import type { QueryState } from '@/components/common/QueryView';
+import { usePlaces } from '@/components/quality/usePlaces';
 import { useWholeList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useQueueValue } from '@/hooks/useQueueValue';
+import { useStillDeletable } from '@/hooks/useStillDeletable';
 import { ownDrafts } from '@/services/sync/draft-views';
 import type { QualityTarget } from '@/services/sync/queue/draft';
 import { useMembership } from '@/store/session';
@@ -21,10 +23,18 @@ export interface Checklist {
   className: string;
   /** Set on a scheduled self-check. */
   dueOn: string | null;
+  /** The day of the record that is being corrected, if one is. */
+  correctionOf: string | null;
+  /** Whoever began it is the user, within the time to delete it, and nobody else has scored. */
+  ownAndFresh: boolean;
 }
 
 /** Leaves out the scores, so that a saved tap does not draw the screen again. */
 const outlineOf = (record: QualityRecord) => ({
+  raterId: record.raterId,
+  createdAt: record.createdAt,
+  shared: record.scorerNames.length > 1,
+  correctionOf: record.correcting ? record.submittedDay : null,
   templateId: record.templateId,
   classId: record.classId,
   className: record.className,
@@ -43,7 +53,7 @@ const useDraftTarget = (recordId: string | null): QualityTarget | undefined =>
 /** What a record's form is drawn from, whether the server has heard of the record or not. */
 export function useChecklist(params: ScoringParams['QualityForm']): QueryState<Checklist> {
   const { recordId } = params;
-  const { kindergartenId } = useMembership();
+  const { kindergartenId, userId } = useMembership();
   const record = useApiQuery('getQualityRecord', { id: recordId }, { select: outlineOf });
   const templates = useWholeList('listQualityTemplates', { kindergartenId });
   // Read only until the server knows the version: a draft comes and goes with every save.
@@ -56,19 +66,27 @@ export function useChecklist(params: ScoringParams['QualityForm']): QueryState<C
   const wanted = templateId && !listed && !templates.isPending ? { id: templateId, version } : null;
   const other = useApiQuery('getQualityTemplate', wanted);
   const template = listed ?? other.data;
-  const room = useApiQuery('getClass', classId && !record.data ? { id: classId } : null);
-  const className = record.data?.className ?? room.data?.name;
-  const dueOn = record.data?.dueOn ?? null;
+  const places = usePlaces();
+  const className = record.data?.className ?? places.nameOf(classId ?? '');
+  const {
+    dueOn = null,
+    correctionOf = null,
+    raterId = userId,
+    shared,
+    createdAt,
+  } = record.data ?? {};
+  const fresh = useStillDeletable(createdAt ?? '');
+  const ownAndFresh = raterId === userId && !shared && (fresh || !createdAt);
 
   const data = useMemo((): Checklist | undefined => {
     if (!template || !classId || className === undefined) return undefined;
     const { id, version, name } = template;
     const label = dotted(name, className);
     const target = { kind: 'quality', recordId, templateId: id, classId, version, label } as const;
-    return { target, template, className, dueOn };
-  }, [recordId, template, classId, className, dueOn]);
+    return { target, template, className, dueOn, correctionOf, ownAndFresh };
+  }, [recordId, template, classId, className, dueOn, correctionOf, ownAndFresh]);
 
   // A new record is not on the server yet, so not finding it there is no failure.
   if (!templateId || !classId || statusOf(record.error) === 403) return firstMissing(record);
-  return { ...firstMissing(other, room), data };
+  return { ...firstMissing(other, places.query), data };
 }

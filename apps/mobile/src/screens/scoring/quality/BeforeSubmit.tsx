@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import { Card, DateField, Titled } from '@/components/ui';
+import { useField } from '@/hooks/useDraft';
+import { useToday } from '@/hooks/useToday';
+import { editField } from '@/services/sync/drafts';
+import type { QualityTarget } from '@/services/sync/queue/draft';
+import { earliestVisitDay, MOST_YEARS_BACK } from '@sprout/core';
+
+import { DraftText } from '../form/DraftText';
+
+interface BeforeSubmitProps {
+  target: QualityTarget;
+  /** A self-check has a day and no words. */
+  isVisit: boolean;
+  /** Told of a day that is typed and cannot be stored, so that Submit does not send another. */
+  onBadDay: (bad: boolean) => void;
+}
+
+export const BeforeSubmit = ({ target, isVisit, onBadDay }: BeforeSubmitProps) => {
+  const today = useToday();
+  const day = useField(target, 'completedOn') ?? today;
+  const [refused, setRefused] = useState<string>();
+  const earliest = earliestVisitDay(today);
+
+  const choose = (chosen: string) => {
+    const fits = chosen >= earliest && chosen <= today;
+    setRefused(fits ? undefined : chosen);
+    onBadDay(!fits);
+    if (fits) editField(target, 'completedOn', chosen);
+  };
+
+  return (
+    <Titled title="Before you submit (optional)">
+      <Card>
+        <DateField
+          label={isVisit ? 'Day of the visit' : 'Day of the check'}
+          value={refused ?? day}
+          min={earliest}
+          max={today}
+          error={
+            refused === undefined
+              ? undefined
+              : `Choose today, or a day in the last ${MOST_YEARS_BACK} years`
+          }
+          onChange={choose}
+        />
+        {isVisit && (
+          <>
+            <DraftText
+              target={target}
+              field="strengths"
+              label="What went well"
+              hint="The teachers read this first."
+            />
+            <DraftText
+              target={target}
+              field="nextStep"
+              label="Next step that you agreed"
+              hint="One thing to try before the next visit."
+            />
+          </>
+        )}
+      </Card>
+    </Titled>
+  );
+};
