@@ -12,6 +12,8 @@ export * from './contract/monitoring';
 export * from './contract/observations';
 export { hasBody, pathFields, type Operation } from './contract/operation';
 export * from './contract/quality';
+export * from './contract/quality-actions';
+export * from './contract/quality-areas';
 export * from './contract/reports';
 export * from './contract/resources';
 export * from './contract/roster';
