@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import { serverNow } from '@/store/clock';
 import { ageOn, dateIn, daysBetween } from '@sprout/core';
 
 // These take a calendar date, which reads the same everywhere, or an instant, which is shown in the device's time zone.
@@ -8,7 +9,10 @@ import { ageOn, dateIn, daysBetween } from '@sprout/core';
 /** "26 Nov", with the year when it is not this one. */
 export const shortDay = (date: string): string => {
   const day = parseISO(date);
-  return format(day, day.getFullYear() === new Date().getFullYear() ? 'd MMM' : 'd MMM yyyy');
+  return format(
+    day,
+    day.getFullYear() === new Date(serverNow()).getFullYear() ? 'd MMM' : 'd MMM yyyy'
+  );
 };
 
 export { longDay } from '@sprout/core';
@@ -27,8 +31,9 @@ export function dayIn(timeZone: string, instantMs: number): string {
 
 /** "Today", "Yesterday" or "26 Nov". */
 export const recentDay = (date: string): string =>
-  ['Today', 'Yesterday'][daysBetween(calendarDay(parseISO(date)), calendarDay(new Date()))] ??
-  shortDay(date);
+  ['Today', 'Yesterday'][
+    daysBetween(calendarDay(parseISO(date)), calendarDay(new Date(serverNow())))
+  ] ?? shortDay(date);
 
 /** "4 y 7 m" on a calendar date. */
 export const ageText = (birthDate: string, on: string): string => {

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import { serverNow } from '@/store/clock';
 import { calendarDay, longDay } from '@/utils/dates';
 
 import { Button } from './Button';
@@ -34,7 +35,7 @@ export const DateField = ({ value, onChange, min, max, optional, ...texts }: Dat
 
   const open = () => {
     const start = value || max || min;
-    const date = start ? parseISO(start) : new Date();
+    const date = start ? parseISO(start) : new Date(serverNow());
     if (Platform.OS === 'ios') setSpun(date);
     else
       DateTimePickerAndroid.open({
