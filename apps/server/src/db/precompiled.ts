@@ -60,3 +60,5 @@ export function precompiled<Args extends QueryArgs, Row>(
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
+
+export type Placeholders<Args> = Args;
