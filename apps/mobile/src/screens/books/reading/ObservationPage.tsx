@@ -32,6 +32,7 @@ export const ObservationPage = ({ observation }: ObservationPageProps) => {
         >
           <PrivateImage
             photo={lead}
+            size={800}
             contentFit="contain"
             className="aspect-[4/3] w-full rounded-xl bg-page"
             fallback={<Icon name="image-outline" size={32} />}
