@@ -6,7 +6,7 @@ import {
   LEVEL_COLUMNS,
 } from '@sprout/core';
 
-import type { Cell, Sheet as Worksheet } from '../files/table';
+import type { Cell, Worksheet } from '../files/table';
 
 const ALWAYS_THERE: FormColumn[] = ['group', 'text', 'maxScore', 'guidance'];
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { usualTermOn } from '@sprout/core';
+
 import { frameworkContent, templateContent } from './content';
 import { starterFrameworks, starterTemplates } from './starters';
 import { insertForm } from './store';
 import type { WriteContext } from '../kernel/context';
 import { insertTerm } from '../terms/store';
-import { usualTermOn } from '../terms/usual-term';
 
 /** Gives a new kindergarten its first term and its starter forms. */
 export async function furnishKindergarten(

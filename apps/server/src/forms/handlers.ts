@@ -19,7 +19,8 @@ import { frameworkContent, templateContent } from './content';
 import { formTable } from './form-table';
 import type { FormPreview } from './import/read-form';
 import { readFormJob } from './jobs';
-import { insertForm, pageOfForms, reviseForm } from './store';
+import { starterAdditions } from './starters';
+import { insertForm, isInUse, pageOfForms, reviseForm } from './store';
 import { formAt, type StoredForm } from './versions';
 import { can, demand, open, openLocked } from '../access';
 import { flag } from '../db/database';
@@ -166,5 +167,11 @@ export const formHandlers = {
       return { dimensions: groupsAsDimensions(groups), ...reading };
     },
   }),
+  ...read('getQualityTemplateUse', {
+    allow: async (ctx, { id }) => ofKind('template', await open(ctx, 'forms', id, 'form.manage')),
+    run: async ({ db }, { id }) => ({ inUse: await isInUse(db, id) }),
+  }),
   ...read('exportQualityTemplate', exporting('template')),
+
+  ...read('getStarterAdditions', { allow: mayCreate, run: () => ({ items: starterAdditions }) }),
 };

@@ -61,13 +61,12 @@ interface Edit extends Settings {
   versionWas?: number;
 }
 
-async function assertUnused(db: Db, templateId: string): Promise<void> {
+export async function isInUse(db: Db, templateId: string): Promise<boolean> {
   for (const table of ['qualityRecords', 'assignments'] as const) {
     const use = db.selectFrom(table).select('id').where('templateId', '=', templateId).limit(1);
-    if (await use.executeTakeFirst()) {
-      throw wrongState('A template that is in use keeps its kind. Copy it as the other kind.');
-    }
+    if (await use.executeTakeFirst()) return true;
   }
+  return false;
 }
 
 /** Applies an edit to a locked form. Only a change of content makes a version. */
@@ -87,7 +86,9 @@ export async function reviseForm<Form extends StoredForm>(
   if (changed && versionWas !== stored.version) {
     throw wrongState(`Version ${stored.version} was saved after this edit began`);
   }
-  if (kind !== stored.kind) await assertUnused(db, id);
+  if (kind !== stored.kind && (await isInUse(db, id))) {
+    throw wrongState('A checklist that is in use keeps its kind. Copy it as the other kind.');
+  }
 
   const head = {
     kind,

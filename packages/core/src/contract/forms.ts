@@ -44,6 +44,10 @@ const indicatorSchema = lineSchema.extend({
   atHome: str.optional(),
 });
 const qualityItemSchema = lineSchema.extend({ maxScore: num, critical: z.boolean().optional() });
+/** A line of either kind of form. */
+export const formItemSchema = indicatorSchema.extend(
+  qualityItemSchema.partial({ maxScore: true }).shape
+);
 const domainSchema = z.object({ id: str, name: str, indicators: z.array(indicatorSchema) });
 const dimensionSchema = z.object({ id: str, name: str, items: z.array(qualityItemSchema) });
 export type Indicator = z.infer<typeof indicatorSchema>;
@@ -241,10 +245,24 @@ export const formOperations = {
     readingSchema.extend({ dimensions: z.array(dimensionSchema) }),
     previewing
   ),
+  getQualityTemplateUse: get(
+    '/quality-templates/:id/use',
+    'Whether a template has records or assignments, and so keeps its kind',
+    byId,
+    z.object({ inUse: z.boolean() }),
+    { shows: ['quality'] }
+  ),
   exportQualityTemplate: get(
     '/quality-templates/:id/export',
     'A template as a file that can be imported',
     exported,
     download
+  ),
+
+  getStarterAdditions: get(
+    '/starter-additions',
+    'The starters’ level texts, ideas for home and critical marks, for forms that began without them',
+    z.object({ kindergartenId: idField }),
+    z.object({ items: z.array(formItemSchema) })
   ),
 };

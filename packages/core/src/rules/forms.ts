@@ -1,10 +1,12 @@
-import type { Dimension, Domain, Indicator, QualityItem } from '../contract/forms';
+import type { z } from 'zod';
+
+import type { Dimension, Domain, formItemSchema } from '../contract/forms';
 
 /** Frameworks and quality templates are the same kind of thing: groups of items to score. */
 export type FormKind = 'framework' | 'template';
 
 /** An indicator, or with `maxScore` a template's item. */
-export type FormItem = Indicator & Partial<QualityItem>;
+export type FormItem = z.infer<typeof formItemSchema>;
 
 /** A domain or a dimension. */
 export interface FormGroup {

@@ -1,42 +1,72 @@
-import { z } from 'zod';
+import { useState } from 'react';
 
-import { FormDate, optionalDate, requiredDate } from '@/components/common/FormDate';
-import { Button, ButtonRow, FormField, InlineMessage, Sheet } from '@/components/ui';
+import { TermFields } from '@/components/forms/TermFields';
+import {
+  mayPlaceTerm,
+  nextTermStart,
+  termFormSchema,
+  type TermValues,
+} from '@/components/forms/termForm';
+import { Button, ButtonRow, InlineMessage, Sheet } from '@/components/ui';
 import { useApiWrite } from '@/hooks/useApiWrite';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { useToday } from '@/hooks/useToday';
 import { confirm } from '@/store/overlays';
 import { useMembership } from '@/store/session';
-import { nameField, plusDays, type Term } from '@sprout/core';
+import { longDay } from '@/utils/dates';
+import type { Term } from '@sprout/core';
 
 interface TermSheetProps {
   /** Absent for a new one. */
   term?: Term;
-  /** The latest term, after whose end a new one starts. */
-  previous?: Term;
+  /** All of them, oldest first. */
+  terms: Term[];
   onClose: () => void;
 }
 
-const schema = z.object({ name: nameField, startsOn: requiredDate, endsOn: optionalDate });
+const fieldsOf = ({ name, startsOn, endsOn, assessmentsDueOn }: Term): TermValues => ({
+  name,
+  startsOn,
+  endsOn,
+  assessmentsDueOn,
+});
+const dayText = (day: string | null): string => (day ? longDay(day) : '(none)');
 
-export const TermSheet = ({ term, previous, onClose }: TermSheetProps) => {
+export const TermSheet = ({ term, terms, onClose }: TermSheetProps) => {
   const { kindergartenId } = useMembership();
   const today = useToday();
-  const create = useApiWrite('createTerm');
-  const update = useApiWrite('updateTerm');
+  const [opened] = useState(term);
+  // A save whose answer was lost may show among the terms, and does not overlap itself.
+  const [others] = useState(() => terms.filter(({ id }) => id !== term?.id));
+  const editor = useRecordEditor({
+    create: 'createTerm',
+    update: 'updateTerm',
+    opened,
+    fieldsOf,
+    names: {
+      name: 'Name',
+      startsOn: ['First day', dayText],
+      endsOn: ['Last day', dayText],
+      assessmentsDueOn: ['Assessments due by', dayText],
+    },
+  });
   const removal = useApiWrite('deleteTerm');
-  const { control, submit, saving, dirty, failure } = useSubmitForm(schema, {
+  const { control, submit, saving, dirty, failure } = useSubmitForm(termFormSchema, {
     name: term?.name ?? '',
-    startsOn: term?.startsOn ?? (previous?.endsOn ? plusDays(previous.endsOn, 1) : today),
+    startsOn: term?.startsOn ?? nextTermStart(terms, today),
     endsOn: term?.endsOn ?? '',
+    assessmentsDueOn: term?.assessmentsDueOn ?? '',
   });
 
   const save = () =>
-    submit(
-      values =>
-        term ? update.run({ ...values, id: term.id }) : create.run({ ...values, kindergartenId }),
-      onClose
-    );
+    submit(async values => {
+      const moved = values.startsOn !== term?.startsOn || values.endsOn !== term.endsOn;
+      if (moved && !(await mayPlaceTerm(values, others, today))) return undefined;
+      const outcome = await editor.save(values, { kindergartenId });
+      if (outcome.ok) onClose();
+      return outcome;
+    });
   const remove = async ({ id, name }: Term) => {
     const sure = await confirm({
       title: `Delete “${name}”?`,
@@ -69,21 +99,7 @@ export const TermSheet = ({ term, previous, onClose }: TermSheetProps) => {
         </>
       }
     >
-      <FormField
-        control={control}
-        name="name"
-        label="Name"
-        hint="Families see it on reports."
-        autoFocus={!term}
-      />
-      <FormDate control={control} name="startsOn" label="First day" />
-      <FormDate
-        control={control}
-        name="endsOn"
-        optional
-        label="Last day (optional)"
-        hint="Without one, it runs until the next term starts."
-      />
+      <TermFields control={control} autoFocus={!term} />
     </Sheet>
   );
 };

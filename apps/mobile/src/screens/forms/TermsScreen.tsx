@@ -6,7 +6,8 @@ import { useWholeList } from '@/hooks/useApiList';
 import { useToday } from '@/hooks/useToday';
 import { useMembership } from '@/store/session';
 import { longDay } from '@/utils/dates';
-import { currentTerm, hasEnded, lastDayOf, type Term } from '@sprout/core';
+import { dotted } from '@/utils/wording';
+import { currentTerm, hasEnded, lastDayOf, type Term, termOn } from '@sprout/core';
 
 import { TermSheet } from './TermSheet';
 
@@ -23,14 +24,12 @@ export const TermsScreen = () => {
   const query = useWholeList('listTerms', { kindergartenId });
   const [open, setOpen] = useState<{ term?: Term }>();
   const terms = query.data ?? [];
-  const current = currentTerm(terms, today);
-  const last = terms.at(-1);
+  const current = termOn(terms, today);
+  const last = terms.every(term => hasEnded(terms, term, today)) && currentTerm(terms, today);
 
   const badge = (term: Term) => {
     if (term.startsOn > today) return <Badge text="Upcoming" />;
-    return (
-      term === current && !hasEnded(terms, term, today) && <Badge text="Current" tone="action" />
-    );
+    return term === current && <Badge text="Current" tone="action" />;
   };
 
   return (
@@ -42,9 +41,7 @@ export const TermsScreen = () => {
       <Text color="muted">
         Children are assessed once a term, and charts follow the order of the start dates.
       </Text>
-      {last && hasEnded(terms, last, today) && (
-        <InlineMessage tone="mid" text={`${last.name} has ended. Add the next term.`} />
-      )}
+      {last && <InlineMessage tone="mid" text={`${last.name} has ended. Add the next term.`} />}
       <QueryView
         query={query}
         empty={{ icon: 'calendar-outline', title: 'No terms yet', message: 'Add the current one.' }}
@@ -55,7 +52,10 @@ export const TermsScreen = () => {
               <ListRow
                 key={term.id}
                 title={term.name}
-                subtitle={spanText(terms, term)}
+                subtitle={dotted(
+                  spanText(terms, term),
+                  term.assessmentsDueOn && `Assessments due by ${longDay(term.assessmentsDueOn)}`
+                )}
                 trailing={badge(term)}
                 onPress={() => setOpen({ term })}
               />
@@ -63,7 +63,7 @@ export const TermsScreen = () => {
           </RowGroup>
         )}
       </QueryView>
-      {open && <TermSheet term={open.term} previous={last} onClose={() => setOpen(undefined)} />}
+      {open && <TermSheet term={open.term} terms={terms} onClose={() => setOpen(undefined)} />}
     </Screen>
   );
 };

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
 
+import { willPick } from './willPick';
 import {
   fillIn,
   gone,
@@ -15,12 +14,6 @@ import { connectAppTo } from '../../support/in-memory-api';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-function willPick(name, text) {
-  const file = new File(Paths.cache, name);
-  file.write(text);
-  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ name, uri: file.uri }] });
-}
-
 async function editTemplate(texts = ['Exits', 'Gates']) {
   const { backend, principal, kindergartenId } = await startSchool();
   connectAppTo(backend);
@@ -33,7 +26,7 @@ async function editTemplate(texts = ['Exits', 'Gates']) {
   await renderApp(principal, { path: `editor/template?id=${template.id}` });
   await screen.findByText(/Saving makes version 2\. Existing records/);
   const stored = () => principal.api.getQualityTemplate({ id: template.id });
-  return { api: principal.api, template, items: template.dimensions[0].items, stored };
+  return { backend, api: principal.api, template, items: template.dimensions[0].items, stored };
 }
 
 async function save() {
@@ -114,18 +107,103 @@ it('keeps what was typed through a failed save, and asks before dropping it', as
   expect((await stored()).dimensions[0].items[0].text).toBe('Exits are clear');
 });
 
-it("asks before replacing a colleague's newer version", async () => {
-  const { api, template, stored } = await editTemplate();
+it('keeps what two principals changed in one checklist, and asks where both changed one thing', async () => {
+  const { api, template, items, stored } = await editTemplate();
   await fillIn('Name', 'Mine');
-  await api.updateQualityTemplate({ id: template.id, name: 'Theirs' });
+  await press('Exits');
+  await press(/^Critical/, 'checkbox');
+  await press('Done');
+  const theirs = [{ ...items[0], maxScore: 8 }, items[1], { text: 'Sand', maxScore: 2 }];
+  const dimensions = [{ ...template.dimensions[0], items: theirs }];
+  await api.updateQualityTemplate({
+    id: template.id,
+    name: 'Theirs',
+    visitEvery: 'term',
+    dimensions,
+  });
   await press('Save');
-  await press('Not now');
-  expect((await stored()).name).toBe('Theirs');
+  await press('Keep editing');
+  expect((await stored()).version).toBe(2);
 
   await press('Save');
-  await press('Save mine');
+  await press('Keep mine');
   await screen.findByText('Saved');
-  expect(await stored()).toMatchObject({ name: 'Mine', version: 3 });
+  expect(await stored()).toMatchObject({
+    name: 'Mine',
+    visitEvery: 'term',
+    dimensions: [
+      {
+        items: [
+          { text: 'Exits', maxScore: 8, critical: true },
+          { text: 'Gates' },
+          { text: 'Sand' },
+        ],
+      },
+    ],
+  });
+});
+
+it('leaves one checklist with the latest content when the answer to Save is lost', async () => {
+  const { backend, principal, kindergartenId } = await startSchool();
+  const list = async () => (await principal.api.listQualityTemplates({ kindergartenId })).items;
+  const path = `editor/template?copyOf=${(await list())[2].id}`;
+  await renderApp(principal, { path });
+  await fillIn('Name', 'Wlak');
+  backend.addFault({
+    on: 'createQualityTemplate',
+    fail: 'unreachable',
+    afterEffect: true,
+    times: 1,
+  });
+  await press('Save');
+  await screen.findByText(/reach the server/);
+
+  await restartApp(path);
+  await screen.findByDisplayValue('Wlak');
+  await fillIn('Name', 'Walk');
+  await save();
+  expect((await list()).slice(3).map(form => form.name)).toEqual(['Walk']);
+});
+
+it('takes back a change whose answer was lost', async () => {
+  const { backend, stored } = await editTemplate();
+  await fillIn('Name', 'Wrong');
+  backend.addFault({
+    on: 'updateQualityTemplate',
+    fail: 'unreachable',
+    afterEffect: true,
+    times: 1,
+  });
+  await press('Save');
+  await screen.findByText(/reach the server/);
+  await fillIn('Name', 'Walk');
+  await save();
+  expect((await stored()).name).toBe('Walk');
+});
+
+it('changes the kind of a checklist that is not in use', async () => {
+  const { stored } = await editTemplate();
+  await press('Self-check', 'radio');
+  await save();
+  expect(await stored()).toMatchObject({ kind: 'selfcheck', version: 1 });
+});
+
+it('offers a starter of the first release its level texts', async () => {
+  const { principal, kindergartenId } = await startSchool();
+  const { api } = principal;
+  const [starter] = (await api.listFrameworks({ kindergartenId })).items;
+  const { id } = await api.updateFramework({
+    id: starter.id,
+    levels: ['Not seen yet', ...starter.levels.slice(1)],
+    domains: starter.domains.map(domain => ({
+      ...domain,
+      indicators: domain.indicators.map(each => ({ ...each, levels: null, atHome: null })),
+    })),
+  });
+  await renderApp(principal, { path: `editor/framework?id=${id}` });
+  await press('Add these');
+  await save();
+  expect(await api.getFramework({ id })).toEqual({ ...starter, version: 3 });
 });
 
 it('names the bad lines of a file, then previews a good one and keeps known ids', async () => {
@@ -133,8 +211,8 @@ it('names the bad lines of a file, then previews a good one and keeps known ids'
   await press('Import');
   willPick('bad.csv', 'Dimension,Item,Max score\nSafety,Gates,\nSafety,Sand,5\nPlay,Paint,2.5');
   await press('Choose a file');
-  await screen.findByText('Line 2 The maximum score is missing.');
-  screen.getByText(/^Line 4 The maximum score “2.5”/);
+  await screen.findByText('The maximum score is missing.');
+  screen.getByText(/^The maximum score “2.5”/);
 
   willPick('good.csv', 'Dimension,Item,Max score\nPlay,Paint,3\nSafety,Gates,10');
   await press('Choose another');
@@ -144,6 +222,23 @@ it('names the bad lines of a file, then previews a good one and keeps known ids'
   expect((await stored()).version).toBe(1);
   await save();
   expect((await stored()).dimensions[1].items).toEqual([{ ...items[1], maxScore: 10 }]);
+});
+
+it('asks which column is which, and for a maximum, and puts a row back', async () => {
+  const { stored } = await editTemplate();
+  await press('Import');
+  willPick('ours.csv', 'Theme,Owner,Expectation\nYard,Tom,Gates\nYard,Tom,Total');
+  await press('Choose a file');
+  await press(/^What “Owner” holds/);
+  await press('Not used', 'radio');
+  await press('Use this maximum');
+  await press('Put back Line 3');
+  await screen.findByText(/^1 item kept, 1 new/);
+  await press('Replace items');
+  await save();
+  expect((await stored()).dimensions).toMatchObject([
+    { name: 'Yard', items: [{ text: 'Gates', maxScore: 5 }, { text: 'Total' }] },
+  ]);
 });
 
 it('draws only the first of 500 items, and offers no 501st', async () => {
@@ -164,7 +259,7 @@ it('brings back unsaved changes after the app was killed, on the version they we
   await reopen();
   await screen.findByText(/had not saved last time/);
   await press('Save');
-  await press('Save mine');
+  await press('Keep mine');
   await screen.findByText('Saved');
   expect(await stored()).toMatchObject({
     name: 'Mine',

@@ -68,3 +68,42 @@ it('adds a term after the last one, shows a refusal beside its field, and delete
   await press('Delete');
   await gone('Summer');
 });
+
+it('asks before a term overlaps another, and stores it once though an answer is lost', async () => {
+  const { backend, principal, kindergartenId } = await startSchool();
+  const list = async () => (await principal.api.listTerms({ kindergartenId })).items;
+  const [running] = await list();
+  await renderApp(principal, { path: 'terms' });
+  await screen.findByText(running.name);
+  await press('Add term');
+  await fillIn('Name', 'Setling in');
+  await pickDate('First day', running.startsOn);
+  await press('Save');
+  await press('Change the days');
+  expect(await list()).toHaveLength(1);
+
+  backend.addFault({ on: 'createTerm', fail: 'unreachable', afterEffect: true, times: 1 });
+  await press('Save');
+  await press('Keep these days');
+  await screen.findByText(/reach the server/);
+  await fillIn('Name', 'Settling in');
+  await press('Save');
+  await press('Keep these days');
+  await gone('New term');
+  expect((await list()).map(term => term.name)).toEqual([running.name, 'Settling in']);
+});
+
+it('keeps a colleague’s change to a term that was open', async () => {
+  const { principal, kindergartenId } = await startSchool();
+  const [{ id, name }] = (await principal.api.listTerms({ kindergartenId })).items;
+  await renderApp(principal, { path: 'terms' });
+  await press(new RegExp(`^${name}`));
+  await fillIn('Name', 'Autumn');
+  await principal.api.updateTerm({ id, endsOn: '2099-01-01' });
+  await press('Save');
+  await gone('Edit term');
+  expect(await principal.api.getTerm({ id })).toMatchObject({
+    name: 'Autumn',
+    endsOn: '2099-01-01',
+  });
+});

@@ -1,4 +1,4 @@
-import type { Framework, QualityTemplate } from '@sprout/core';
+import { type FormItem, type Framework, groupsOf, type QualityTemplate } from '@sprout/core';
 
 import { ages3To4 } from './ages-3-to-4';
 import { ages4To5 } from './ages-4-to-5';
@@ -41,3 +41,13 @@ export const starterTemplates: Pick<
     dimensions: weeklySafety,
   },
 ];
+
+/** What the starters of the first release lacked, by the id and wording of each line. */
+export const starterAdditions: FormItem[] = [
+  ...starterFrameworks.flatMap(groupsOf),
+  ...classroomVisit,
+  ...weeklySafety,
+]
+  .flatMap((group): FormItem[] => group.items)
+  .filter(item => item.levels ?? item.critical)
+  .map(({ id, text, levels, atHome, critical }) => ({ id, text, levels, atHome, critical }));

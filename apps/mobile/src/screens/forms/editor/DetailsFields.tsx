@@ -1,23 +1,23 @@
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
-import { TEMPLATE_KIND_LABELS } from '@/components/forms/kinds';
-import { FormField, ListRow, RowGroup, Segmented, SelectField } from '@/components/ui';
+import { FormField, ListRow, RowGroup, SelectField } from '@/components/ui';
 import { AGE_BAND_LABELS, choicesOf } from '@/config/labels';
 import type { FormKind } from '@sprout/core';
 
 import { type Details, WORDING_TITLES } from './details';
+import { TemplateFields } from './TemplateFields';
 
 interface DetailsFieldsProps {
   kind: FormKind;
   form: UseFormReturn<Details, unknown, Details>;
-  isNew: boolean;
+  /** Absent for a new one. */
+  storedId: string | undefined;
   onEditWording: () => void;
 }
 
-const KINDS = choicesOf(TEMPLATE_KIND_LABELS);
 const BANDS = choicesOf({ any: 'Any age', ...AGE_BAND_LABELS });
 
-export const DetailsFields = ({ kind, form, isNew, onEditWording }: DetailsFieldsProps) => {
+export const DetailsFields = ({ kind, form, storedId, onEditWording }: DetailsFieldsProps) => {
   const { control } = form;
   const [description, levels] = useWatch({ control, name: ['description', 'levels'] });
   const isFramework = kind === 'framework';
@@ -28,15 +28,7 @@ export const DetailsFields = ({ kind, form, isNew, onEditWording }: DetailsField
   return (
     <>
       <FormField control={control} name="name" label="Name" />
-      {!isFramework && isNew && (
-        <Controller
-          control={control}
-          name="kind"
-          render={({ field: { value, onChange } }) => (
-            <Segmented label="Kind" options={KINDS} {...{ value, onChange }} />
-          )}
-        />
-      )}
+      {!isFramework && <TemplateFields {...{ form, storedId }} />}
       {isFramework && (
         <Controller
           control={control}

@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { Screen } from '@/components/common';
 import { sizeText, TEMPLATE_KIND_LABELS } from '@/components/forms/kinds';
-import { Button, InlineMessage, Titled } from '@/components/ui';
+import { Button, InlineMessage, Text, Titled } from '@/components/ui';
 import { FIELD_SCROLLING } from '@/components/ui/fieldScrolling';
 import { confirmDiscard } from '@/store/overlays';
 import { dotted } from '@/utils/wording';
@@ -16,6 +16,7 @@ import { ItemSheet } from './ItemSheet';
 import { OutlineActions } from './OutlineActions';
 import { type OpenSheet, OutlineLine } from './OutlineLine';
 import { outlineLines } from './outlineLines';
+import { StarterOffer } from './StarterOffer';
 import { type EditorStart, useFormEditor } from './useFormEditor';
 import { WordingSheet } from './WordingSheet';
 
@@ -64,12 +65,17 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
           text={`Saving makes version ${stored.version + 1}. Existing ${kind === 'framework' ? 'assessments' : 'records'} and drafts keep the version that they were started on.`}
         />
       )}
+      <StarterOffer {...{ kind, groups, details }} onChange={setGroups} />
       <DetailsFields
         kind={kind}
         form={details}
-        isNew={!stored}
+        storedId={stored?.id}
         onEditWording={() => setSheet({ type: 'wording' })}
       />
+      <Text variant="caption" className="px-1">
+        Not a validated instrument: the starters are drafts to adapt to your curriculum and local
+        rules.
+      </Text>
       <Titled title={groups.length > 0 ? sizeText(kind, groups) : `${FORM_WORDS[kind].group}s`} />
     </View>
   );

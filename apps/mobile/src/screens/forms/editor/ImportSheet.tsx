@@ -1,48 +1,96 @@
-import { Button, ButtonRow, Sheet } from '@/components/ui';
-import { FORM_WORDS, type FormGroup, type FormKind } from '@sprout/core';
+import { FORM_OPERATIONS, sizeText } from '@/components/forms/kinds';
+import { ImportButtons } from '@/components/import/ImportButtons';
+import { ImportExample } from '@/components/import/ImportExample';
+import { ImportReview } from '@/components/import/ImportReview';
+import { useImport } from '@/components/import/useImport';
+import { Button, InlineMessage, Sheet } from '@/components/ui';
+import { countOf, dotted } from '@/utils/wording';
+import {
+  FORM_COLUMNS,
+  FORM_WORDS,
+  type FormGroup,
+  type FormKind,
+  groupsOf,
+  itemCountOf,
+} from '@sprout/core';
 
-import { ImportHelp } from './ImportHelp';
-import { ImportPreview } from './ImportPreview';
-import { ImportProblems } from './ImportProblems';
+import { ImportedItems } from './ImportedItems';
 import { keepingIds } from './outline';
-import { useFormImport } from './useFormImport';
 
 interface ImportSheetProps {
   kind: FormKind;
+  /** What the import would replace. */
   current: FormGroup[];
   onUse: (groups: FormGroup[], fileName: string) => void;
   onClose: () => void;
 }
 
+const EXAMPLES = {
+  framework: { Domain: 'Health', Indicator: 'Hops on one foot', Guidance: 'Watch outdoors' },
+  template: {
+    Dimension: 'Safety',
+    Item: 'Exits are clear',
+    'Max score': '5',
+    Guidance: 'Walk each route',
+  },
+};
+
+const Changes = ({
+  kind,
+  groups,
+  current,
+}: Pick<ImportSheetProps, 'kind' | 'current'> & { groups: FormGroup[] }) => {
+  const currentIds = new Set(current.flatMap(group => group.items.map(item => item.id)));
+  const kept = groups.flatMap(group => group.items).filter(item => currentIds.has(item.id)).length;
+  const removed = currentIds.size - kept;
+
+  return (
+    <InlineMessage
+      tone={removed > 0 ? 'mid' : 'action'}
+      text={`${countOf(kept, FORM_WORDS[kind].item)} kept, ${itemCountOf(groups) - kept} new, ${removed} removed. Only those with the same wording stay comparable with earlier records.`}
+    />
+  );
+};
+
 export const ImportSheet = ({ kind, current, onUse, onClose }: ImportSheetProps) => {
-  const { choose, busy, reading } = useFormImport(kind);
-  const groups = reading && 'groups' in reading && keepingIds(reading.groups, current);
+  const file = useImport(FORM_OPERATIONS[kind].import);
+  const { fileName, preview } = file;
+  const groups = preview ? keepingIds(groupsOf(preview), current) : [];
+  const { item } = FORM_WORDS[kind];
 
   return (
     <Sheet
       visible
-      title={reading?.fileName ?? 'Import a spreadsheet'}
+      title={fileName ?? 'Import a spreadsheet'}
       onClose={onClose}
       footer={
-        <ButtonRow>
+        <ImportButtons file={file}>
           <Button
-            title={reading ? 'Choose another' : 'Choose a file'}
-            variant={groups ? 'secondary' : 'primary'}
-            loading={busy}
-            onPress={() => void choose()}
+            title={`${current.length > 0 ? 'Replace' : 'Use these'} ${item}s`}
+            disabled={!file.settled}
+            onPress={() => onUse(groups, fileName ?? '')}
           />
-          {groups && (
-            <Button
-              title={`${current.length > 0 ? 'Replace' : 'Use these'} ${FORM_WORDS[kind].item}s`}
-              disabled={busy}
-              onPress={() => onUse(groups, reading.fileName)}
-            />
-          )}
-        </ButtonRow>
+        </ImportButtons>
       }
     >
-      {reading && 'error' in reading && <ImportProblems error={reading.error} />}
-      {groups ? <ImportPreview {...{ kind, groups, current }} /> : <ImportHelp kind={kind} />}
+      {fileName === undefined ? (
+        <ImportExample
+          text={`Choose an XLSX or CSV file with one ${item} on each row, like this.`}
+          row={EXAMPLES[kind]}
+        />
+      ) : (
+        <ImportReview file={file} roles={FORM_COLUMNS[kind]}>
+          <InlineMessage
+            tone="high"
+            text={dotted(
+              sizeText(kind, groups),
+              !!preview?.skipped.length && `${preview.skipped.length} left out`
+            )}
+          />
+          {current.length > 0 && <Changes {...{ kind, groups, current }} />}
+        </ImportReview>
+      )}
+      {preview?.versions.length === 0 && <ImportedItems groups={groups} />}
     </Sheet>
   );
 };

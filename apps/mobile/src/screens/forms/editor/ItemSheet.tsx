@@ -1,5 +1,4 @@
 import { Controller } from 'react-hook-form';
-import { z } from 'zod';
 
 import { capitalised } from '@/components/forms/kinds';
 import { Button, FormField, SelectField } from '@/components/ui';
@@ -7,17 +6,19 @@ import { useSubmitForm } from '@/hooks/useSubmitForm';
 import { confirm } from '@/store/overlays';
 import { newId } from '@/utils/ids';
 import {
+  FORM_COLUMNS,
   FORM_WORDS,
   type FormGroup,
   type FormItem,
   type FormKind,
-  formRules,
   itemCountOf,
   LIMITS,
 } from '@sprout/core';
 
+import { fieldsOfItem, itemFieldsSchema, itemOfFields } from './itemFields';
 import { dropItem, putItem } from './outline';
 import { PartSheet } from './PartSheet';
+import { ScoringFields } from './ScoringFields';
 
 interface ItemSheetProps {
   kind: FormKind;
@@ -29,41 +30,22 @@ interface ItemSheetProps {
   onClose: () => void;
 }
 
-const USUAL_MAX_SCORE = 5;
-
-const schema = z.object({
-  groupId: z.string(),
-  text: formRules.text,
-  guidance: formRules.guidance.trim(),
-  maxScore: z
-    .string()
-    .transform(typed => Number(typed.normalize('NFKC')))
-    .pipe(formRules.maxScore),
-});
-
 export const ItemSheet = ({ kind, groups, groupId, item, onChange, onClose }: ItemSheetProps) => {
   const words = FORM_WORDS[kind];
   const model = item ?? groups.find(group => group.id === groupId)?.items.at(-1);
-  const { form, control, dirty } = useSubmitForm(schema, {
-    groupId,
-    text: item?.text ?? '',
-    guidance: item?.guidance ?? '',
-    maxScore: String(model?.maxScore ?? USUAL_MAX_SCORE),
-  });
+  const { form, control, dirty } = useSubmitForm(
+    itemFieldsSchema,
+    fieldsOfItem(groupId, item, model)
+  );
 
-  const keep = (then: () => void) =>
-    form.handleSubmit(({ text, guidance, maxScore, groupId: target }) => {
-      const kept = {
-        id: item?.id ?? newId(),
-        text,
-        ...(guidance && { guidance }),
-        ...(kind === 'template' && { maxScore }),
-      };
-      if (dirty) onChange(putItem(groups, target, kept));
-      then();
+  const keep = (then: (kept: FormItem) => void) =>
+    form.handleSubmit(fields => {
+      const kept = itemOfFields(kind, item?.id ?? newId(), fields);
+      if (dirty) onChange(putItem(groups, fields.groupId, kept));
+      then(kept);
     });
-  const startNext = () => {
-    form.reset({ ...form.getValues(), text: '', guidance: '' }, { keepFieldsRef: true });
+  const startNext = (last: FormItem) => {
+    form.reset(fieldsOfItem(form.getValues('groupId'), undefined, last), { keepFieldsRef: true });
     form.setFocus('text');
   };
   const remove = async ({ id }: FormItem) => {
@@ -107,16 +89,13 @@ export const ItemSheet = ({ kind, groups, groupId, item, onChange, onClose }: It
         hint="What to look for. It is shown while scoring."
         multiline
       />
-      {kind === 'template' && (
-        <FormField
-          control={control}
-          name="maxScore"
-          label="Maximum score"
-          hint="Up to 10 is scored with one tap."
-          inputMode="numeric"
-          selectTextOnFocus
-        />
-      )}
+      <ScoringFields {...{ kind, control }} />
+      <FormField
+        control={control}
+        name="subgroup"
+        label={`${FORM_COLUMNS[kind].subgroup} (optional)`}
+        hint={`A heading between the ${words.group} and this ${words.item}.`}
+      />
       {groups.length > 1 && (
         <Controller
           control={control}

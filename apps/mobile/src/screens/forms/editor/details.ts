@@ -8,15 +8,18 @@ import {
   LIMITS,
   type TemplateKind,
   templateKindField,
+  visitEveryField,
 } from '@sprout/core';
 
 /** Everything about a form except its outline. Each kind uses its own share of these. */
 export const detailsSchema = z.object({
   name: formRules.name,
-  description: formRules.description,
+  description: formRules.description.trim(),
   kind: templateKindField,
   ageBand: ageBandField.nullable(),
   levels: z.array(formRules.name),
+  areaIds: z.array(z.string()),
+  visitEvery: visitEveryField.nullable(),
 });
 export type Details = z.infer<typeof detailsSchema>;
 
@@ -28,13 +31,17 @@ const BLANK: Details = {
   kind: 'inspection',
   ageBand: null,
   levels: DEFAULT_LEVELS,
+  areaIds: [],
+  visitEvery: null,
 };
 
 export const detailsOf = (form: AnyForm): Details => ({
   ...BLANK,
   name: form.name,
   description: form.description ?? '',
-  ...('kind' in form ? { kind: form.kind } : { ageBand: form.ageBand, levels: form.levels }),
+  ...('kind' in form
+    ? { kind: form.kind, areaIds: form.areaIds, visitEvery: form.visitEvery }
+    : { ageBand: form.ageBand, levels: form.levels }),
 });
 
 /** The details of a form that is not stored yet: a blank one, or a copy of `source`. */

@@ -4,21 +4,19 @@ import { z } from 'zod';
 import { queueStorage } from '@/services/sync/queue-storage';
 import { accountOf, useMembership, useSession } from '@/store/session';
 import { parseStored } from '@/utils/stored-text';
+import { formItemSchema } from '@sprout/core';
 
 import { detailsSchema } from './details';
 
-const itemSchema = z.object({
-  id: z.string(),
-  text: z.string(),
-  guidance: z.string().optional(),
-  maxScore: z.number().optional(),
-});
-
 const editSchema = z.object({
-  /** The version that it was begun on, so that a colleague's later one is not replaced unasked. */
+  /** A new form's, so that a save whose answer was lost is not made twice. */
+  id: z.string().optional(),
+  /** What it was begun on, so that a colleague's later changes are told from its own. */
   version: z.number().optional(),
-  details: detailsSchema.extend({ name: z.string() }),
-  groups: z.array(z.object({ id: z.string(), name: z.string(), items: z.array(itemSchema) })),
+  opened: detailsSchema.optional(),
+  // An edit that an earlier release kept lacks the later fields.
+  details: detailsSchema.extend({ name: z.string() }).partial({ areaIds: true, visitEvery: true }),
+  groups: z.array(z.object({ id: z.string(), name: z.string(), items: z.array(formItemSchema) })),
 });
 
 type Edit = z.infer<typeof editSchema>;
