@@ -1,0 +1,21 @@
+import type { FeatureRoutes } from '@/navigation/types';
+
+export interface SchoolYearParams {
+  RosterImport: undefined;
+  MoveUp: undefined;
+}
+
+export const schoolYearRoutes: FeatureRoutes<SchoolYearParams> = {
+  RosterImport: {
+    path: 'roster-import',
+    title: 'Import the roster',
+    roles: ['principal'],
+    load: async () => (await import('./RosterImportScreen')).RosterImportScreen,
+  },
+  MoveUp: {
+    path: 'move-up',
+    title: 'Move up',
+    roles: ['principal'],
+    load: async () => (await import('./MoveUpScreen')).MoveUpScreen,
+  },
+};
