@@ -36,7 +36,7 @@ const noWiring = {
   message: 'The wiring imports the features, never the other way.',
 };
 const noScreens = {
-  regex: '^@/screens/(?!\\w+/routes$)',
+  regex: '^@/screens/(?![\\w-]+/routes$)',
   message: 'What two features share belongs in components, hooks or utils.',
 };
 

@@ -52,6 +52,8 @@ async function stopsIn(demo: Demo, newcomer: Person): Promise<Partial<Record<Rou
     ChildEditor: [[teacher, { childId }]],
     Frameworks: [[principal]],
     Terms: [[principal]],
+    RosterImport: [[principal]],
+    MoveUp: [[principal]],
     FormEditor: [
       [principal, { kind: 'framework', id: frameworkId }],
       [principal, { kind: 'template', id: templateId }],

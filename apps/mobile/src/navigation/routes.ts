@@ -8,6 +8,7 @@ import { qualityRoutes } from '@/screens/quality/routes';
 import { reportRoutes } from '@/screens/reports/routes';
 import { resourceRoutes } from '@/screens/resources/routes';
 import { rosterRoutes } from '@/screens/roster/routes';
+import { schoolYearRoutes } from '@/screens/school-year/routes';
 import { scoringRoutes } from '@/screens/scoring/routes';
 import { syncRoutes } from '@/screens/sync/routes';
 
@@ -25,6 +26,7 @@ export const ROUTES = {
   ...reportRoutes,
   ...resourceRoutes,
   ...rosterRoutes,
+  ...schoolYearRoutes,
   ...scoringRoutes,
   ...syncRoutes,
 } as Record<RouteName, RouteEntry<never>> as Record<RouteName, RouteEntry<object>>;

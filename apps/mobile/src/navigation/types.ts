@@ -13,6 +13,7 @@ import type { QualityParams } from '@/screens/quality/routes';
 import type { ReportParams } from '@/screens/reports/routes';
 import type { ResourceParams } from '@/screens/resources/routes';
 import type { RosterParams } from '@/screens/roster/routes';
+import type { SchoolYearParams } from '@/screens/school-year/routes';
 import type { ScoringParams } from '@/screens/scoring/routes';
 import type { SyncParams } from '@/screens/sync/routes';
 import type { Role } from '@sprout/core';
@@ -27,6 +28,7 @@ type AllParams = AccountParams &
   ReportParams &
   ResourceParams &
   RosterParams &
+  SchoolYearParams &
   ScoringParams &
   SyncParams;
 
