@@ -7,7 +7,7 @@ import { ApiError, badField, DAY_MS, HOUR_MS, roleField } from '@sprout/core';
 import type { Caller } from '../access';
 import { GRANT_COLUMNS, grantsIn, type GrantRow } from '../access/grants';
 import type { Database, Db } from '../db/database';
-import { precompiled } from '../db/precompiled';
+import { precompiled, type Placeholders } from '../db/precompiled';
 import type { Context } from '../kernel/context';
 
 const LIFETIME_MS = 90 * DAY_MS;
@@ -38,7 +38,7 @@ interface SessionRow extends GrantRow {
   lastUsedMs: number;
 }
 
-const selectSession = precompiled((db, { tokenHash }: { tokenHash: string }) =>
+const selectSession = precompiled((db, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
   sql<SessionRow>`
     select s."userId", u."displayName", s."lastUsedMs", ${GRANT_COLUMNS}
     from sessions s

@@ -3,7 +3,7 @@ import { DAY_MS, wrongState, type ScoreConflict } from '@sprout/core';
 import type { Context } from './context';
 import type { Receipt } from './handler';
 import type { Db } from '../db/database';
-import { precompiled } from '../db/precompiled';
+import { precompiled, type Placeholders } from '../db/precompiled';
 import type { Tables } from '../db/tables';
 import { fromJson, toJson } from '../db/tables/common';
 
@@ -17,7 +17,7 @@ export interface KeyedRequest {
   recordId: string | null;
 }
 
-const selectReceipt = precompiled((db, { userId, key }: { userId: string; key: string }) =>
+const selectReceipt = (db: Db, { userId, key }: { userId: string; key: string }) =>
   db
     .selectFrom('receipts as r')
     .leftJoin('receiptConflicts as c', join =>
@@ -26,10 +26,9 @@ const selectReceipt = precompiled((db, { userId, key }: { userId: string; key: s
     .select(['r.request', 'r.recordId', 'c.conflicts'])
     .where('r.userId', '=', userId)
     .where('r.key', '=', key)
-    .compile()
-);
+    .execute();
 
-const insertReceipt = precompiled((db, row: Tables['receipts']) =>
+const insertReceipt = precompiled((db, row: Placeholders<Tables['receipts']>) =>
   db
     .insertInto('receipts')
     .values(row)
