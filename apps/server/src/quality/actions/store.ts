@@ -2,7 +2,6 @@ import { isOverdue, notFound, type ActionItem } from '@sprout/core';
 
 import type { Db } from '../../db/database';
 import { lookUp } from '../../db/look-up';
-import { precompiled } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
 import { fromJson } from '../../db/tables/common';
 import { todayAt, type Context, type WriteContext } from '../../kernel/context';
@@ -66,9 +65,8 @@ export async function readAction(ctx: Context, { id }: { id: string }): Promise<
   return presentAction(row, todayAt(ctx, row.kindergartenId));
 }
 
-export const selectActionsOfRecord = precompiled((db, { id }: { id: string }) =>
-  selectActions(db).where('a.recordId', '=', id).orderBy('a.seq').compile()
-);
+export const selectActionsOfRecord = (db: Db, { id }: { id: string }) =>
+  selectActions(db).where('a.recordId', '=', id).orderBy('a.seq').execute();
 
 /** In the order in which they were raised. */
 export const actionItemsOf = async (ctx: Context, { id }: { id: string }): Promise<ActionItem[]> =>

@@ -6,7 +6,7 @@ import { scorersOf } from '../../db/authorship';
 import type { Db } from '../../db/database';
 import { lookUp } from '../../db/look-up';
 import type { Ordering } from '../../db/paging';
-import { precompiled } from '../../db/precompiled';
+import { precompiled, type Placeholders } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
 import { fromJson, toJson } from '../../db/tables/common';
 import type { StoredAcknowledgement } from '../../db/tables/quality';
@@ -111,7 +111,7 @@ export async function presentRecords(
   return rows.map(row => presentRecord(row, today, names));
 }
 
-const selectOne = precompiled((db, { id }: { id: string }) =>
+const selectOne = precompiled((db, { id }: Placeholders<{ id: string }>) =>
   selectRecords(db).where('r.id', '=', id).compile()
 );
 
@@ -130,8 +130,9 @@ export const readRecord = async (ctx: Context, { id }: { id: string }): Promise<
 /** Where a record stands among those of its place and checklist. */
 export type RecordPosition = Pick<RecordRow, 'id' | 'classId' | 'templateId' | 'day' | 'seq'>;
 
-const selectNeighbour = (side: '<' | '>', order: 'asc' | 'desc') =>
-  precompiled((db, { id, classId, templateId, day, seq }: RecordPosition) =>
+const selectNeighbour =
+  (side: '<' | '>', order: 'asc' | 'desc') =>
+  (db: Db, { id, classId, templateId, day, seq }: RecordPosition) =>
     selectRecords(db)
       .where('r.classId', '=', classId)
       .where('r.templateId', '=', templateId)
@@ -143,8 +144,7 @@ const selectNeighbour = (side: '<' | '>', order: 'asc' | 'desc') =>
       .orderBy('r.seq', order)
       .orderBy('r.id', order)
       .limit(sql.lit(1))
-      .compile()
-  );
+      .execute();
 const NEIGHBOURS = { before: selectNeighbour('<', 'desc'), after: selectNeighbour('>', 'asc') };
 
 /** A place's submitted record of a template just before or after a position. */
