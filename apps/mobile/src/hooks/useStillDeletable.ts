@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { serverNow } from '@/store/clock';
 import { useMembership } from '@/store/session';
 import { isStillDeletable } from '@sprout/core';
 
@@ -9,12 +10,12 @@ const RECHECK_MS = 60_000;
 
 /** Whether its author may still delete what was stored at this instant. It lapses while on screen. */
 export function useStillDeletable(storedAt: string): boolean {
-  const [now, setNow] = useState(Date.now);
+  const [now, setNow] = useState(serverNow);
   const deletable = isStillDeletable(storedAt, now);
 
   useEffect(() => {
     if (!deletable) return;
-    const timer = setInterval(() => setNow(Date.now()), RECHECK_MS);
+    const timer = setInterval(() => setNow(serverNow()), RECHECK_MS);
     return () => clearInterval(timer);
   }, [deletable]);
 

@@ -33,7 +33,7 @@ export function selectRecipients(db: Db, kindergartenId: string, classId: string
       );
 }
 
-export const seesReceipts = (caller: Caller, notice: Tables['notices']): boolean =>
+export const seesReaders = (caller: Caller, notice: Tables['notices']): boolean =>
   can(caller, notice.createdBy === caller.userId ? 'notice.post' : 'notice.seeAllReceipts', notice);
 
 /** The recipients of each class that these notices went to, and under null those of the whole kindergarten. */
@@ -57,13 +57,13 @@ async function recipientsOf(
   return audiences;
 }
 
-/** Makes the function that presents any of these notices, all of one kindergarten, with the receipts that the caller may see. */
+/** Makes the function that presents any of these notices, all of one kindergarten, with the readers that the caller may see. */
 async function noticePresenter(
   { db, caller }: Context,
   notices: readonly NoticeRow[]
 ): Promise<(notice: NoticeRow) => Notice> {
   const readers = new Map<string, string[]>();
-  const overseen = notices.filter(notice => seesReceipts(caller, notice));
+  const overseen = notices.filter(notice => seesReaders(caller, notice));
   const others = notices.filter(notice => !overseen.includes(notice));
   for (const group of [overseen, others]) {
     if (group.length === 0) continue;

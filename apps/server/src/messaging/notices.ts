@@ -1,6 +1,6 @@
 import { noAccess } from '@sprout/core';
 
-import { briefly, noticePage, readNotice, seesReceipts, selectRecipients } from './notice-queries';
+import { briefly, noticePage, readNotice, seesReaders, selectRecipients } from './notice-queries';
 import { demand, open, openIn, openLocked, type Located, type Scope } from '../access';
 import { fetchPage, mapPage } from '../db/paging';
 import { audit } from '../kernel/audit';
@@ -91,7 +91,7 @@ export const noticeHandlers = {
   ...read('listNoticeNonReaders', {
     async allow(ctx, { id }) {
       const notice = await open(ctx, 'notices', id);
-      if (!seesReceipts(ctx.caller, notice)) throw noAccess();
+      if (!seesReaders(ctx.caller, notice)) throw noAccess();
       return notice;
     },
     async run({ db }, { id, ...page }, { kindergartenId, classId }) {

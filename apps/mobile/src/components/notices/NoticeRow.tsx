@@ -7,7 +7,7 @@ import { recentDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 import type { Notice } from '@sprout/core';
 
-import { EVERYONE, isNewTo, receiptsOf } from './wording';
+import { EVERYONE, isNewTo, readCountOf } from './wording';
 
 interface NoticeRowProps {
   notice: Notice;
@@ -22,7 +22,7 @@ export const NoticeRow = ({ notice }: NoticeRowProps) => {
   return (
     <ListRow
       title={title}
-      subtitle={dotted(recentDay(createdAt), className ?? EVERYONE, receiptsOf(notice))}
+      subtitle={dotted(recentDay(createdAt), className ?? EVERYONE, readCountOf(notice))}
       trailing={!readHere && isNewTo(userId, notice) && <Badge text="New" tone="action" />}
       onPress={() => navigation.navigate('Notice', { noticeId: id })}
     />

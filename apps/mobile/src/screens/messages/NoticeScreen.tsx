@@ -12,7 +12,7 @@ import { useMembership } from '@/store/session';
 import { recentDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
 
-import { Receipts } from './notices/Receipts';
+import { Readers } from './notices/Readers';
 import { LIST_POLL_MS } from './polling';
 
 export const NoticeScreen = ({ route, navigation }: RouteProps<'Notice'>) => {
@@ -29,7 +29,7 @@ export const NoticeScreen = ({ route, navigation }: RouteProps<'Notice'>) => {
   }, [unread, id]);
   if (!notice) return <PendingScreen title="Notice" query={query} />;
 
-  const hasReceipts = notice.readCount !== undefined;
+  const seesReaders = notice.readCount !== undefined;
   const text = (
     <Card>
       <Text role="heading" aria-level={2} variant="figure">
@@ -44,7 +44,7 @@ export const NoticeScreen = ({ route, navigation }: RouteProps<'Notice'>) => {
     <Screen
       title="Notice"
       subtitle={notice.className ?? EVERYONE}
-      scroll={!hasReceipts}
+      scroll={!seesReaders}
       action={
         (takesDown || notice.authorId === userId) && (
           <IconButton
@@ -57,7 +57,7 @@ export const NoticeScreen = ({ route, navigation }: RouteProps<'Notice'>) => {
         )
       }
     >
-      {hasReceipts ? <Receipts notice={notice}>{text}</Receipts> : text}
+      {seesReaders ? <Readers notice={notice}>{text}</Readers> : text}
     </Screen>
   );
 };

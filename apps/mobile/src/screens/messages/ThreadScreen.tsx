@@ -22,6 +22,11 @@ export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
   const { userId } = useMembership();
   const takesPart = !useCan('thread.oversee');
   const threadQuery = useApiQuery('getThread', { id: threadId });
+  const thread = threadQuery.data;
+  const contacts = useApiQuery(
+    'listChildContacts',
+    takesPart && thread ? { id: thread.childId } : null
+  ).data?.people;
   const query = usePagedList('listMessages', { threadId }, { pollMs: THREAD_POLL_MS });
   const messages = query.data ?? [];
   const outbox = useOutbox(threadId, messages);
@@ -32,8 +37,8 @@ export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
   const question = leavingQuestion(!isBlank(draft), outbox.outgoing);
   useLeaveGuard(question !== undefined, undefined, async () => !question || confirm(question));
 
-  const thread = threadQuery.data;
   if (!thread) return <PendingScreen title="Conversation" query={threadQuery} />;
+  const partnerLeft = contacts?.every(({ id }) => !thread.participantIds.includes(id));
 
   const send = () => {
     outbox.send({ ...draft, text: draft.text.trim() });
@@ -57,12 +62,19 @@ export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
         />
       }
       footer={
-        takesPart && (
-          <Composer
-            draft={draft}
-            onChange={part => setDraft(now => ({ ...now, ...part }))}
-            onSend={send}
+        partnerLeft && isBlank(draft) ? (
+          <InlineMessage
+            tone="neutral"
+            text={`${partnersOf(thread, userId)} no longer gets messages about this child.`}
           />
+        ) : (
+          takesPart && (
+            <Composer
+              draft={draft}
+              onChange={part => setDraft(now => ({ ...now, ...part }))}
+              onSend={send}
+            />
+          )
         )
       }
     >

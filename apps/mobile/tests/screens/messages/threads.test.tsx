@@ -129,3 +129,11 @@ test('leaving does not call a message lost that may have arrived, and the princi
   await gone('Wrong family');
   expect(await texts()).toEqual([]);
 });
+
+test('nothing can be written to a teacher whose class the child has left', async () => {
+  const { principal, parent, childId, path, addClass } = await withThread();
+  await principal.api.updateChild({ id: childId, classId: (await addClass('Maple')).id });
+  await renderApp(parent, { path });
+  await screen.findByText('Tess Teacher no longer gets messages about this child.');
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});

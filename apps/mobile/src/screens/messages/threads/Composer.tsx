@@ -19,7 +19,9 @@ interface ComposerProps {
 }
 
 export const Composer = ({ draft, onChange, onSend }: ComposerProps) => {
-  const { pick, busy, problem } = usePhotoPicker();
+  const { pick, busy, problem } = usePhotoPicker(lost => {
+    if (lost === draft.photoUrl) onChange({ photoUrl: null });
+  });
   const error = noteField.safeParse(draft.text).error?.issues[0]?.message;
 
   const addPhoto = async () => {

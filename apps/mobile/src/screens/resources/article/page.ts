@@ -32,6 +32,11 @@ a { color: ${action}; }
 blockquote { padding-inline-start: .9em; border-inline-start: 3px solid ${line}; color: ${muted}; }
 hr { border: 0; border-top: 1px solid ${line}; }
 table { display: block; overflow-x: auto; overflow-wrap: normal; border-collapse: collapse; }
+/* A shade at the edge shows that the table goes on. The cover scrolls in and hides it at the end. */
+table {
+  background: linear-gradient(${card}, ${card}) right / 20px 100% no-repeat local,
+    linear-gradient(to left, ${muted}80, transparent) right / 20px 100% no-repeat;
+}
 th, td { text-align: start; vertical-align: top; padding: .35em .6em; border: 1px solid ${line}; }
 </style>
 </head><body><h1 dir="auto">${escapeHtml(title)}</h1><article dir="auto">${withOutsideLinks(withoutBlockSpacing(body))}</article></body></html>`;

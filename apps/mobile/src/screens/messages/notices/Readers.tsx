@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/common';
-import { receiptsOf } from '@/components/notices/wording';
+import { readCountOf } from '@/components/notices/wording';
 import { Avatar, Card, ListRow, ProgressBar, Titled } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import type { Notice } from '@sprout/core';
 
 import { LIST_POLL_MS } from '../polling';
 
-interface ReceiptsProps {
+interface ReadersProps {
   notice: Notice;
   /** The notice itself, which scrolls with the list. */
   children: ReactNode;
 }
 
-export const Receipts = ({ notice, children }: ReceiptsProps) => {
+export const Readers = ({ notice, children }: ReadersProps) => {
   const { id, readCount = 0, recipientCount = 0 } = notice;
   const query = usePagedList('listNoticeNonReaders', { id }, { pollMs: LIST_POLL_MS });
 
@@ -24,7 +24,7 @@ export const Receipts = ({ notice, children }: ReceiptsProps) => {
       header={
         <>
           {children}
-          <Card title={receiptsOf(notice)}>
+          <Card title={readCountOf(notice)}>
             <ProgressBar value={readCount} max={recipientCount} label="Parents who have read it" />
           </Card>
           {!!query.data?.length && <Titled title="Not read yet" />}
