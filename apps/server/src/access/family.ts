@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { can, takesPart, type Caller, type Scope } from './caller';
 import type { Located } from './locate';
 import type { ReadRules } from './read-rule';
+import type { Placeholders } from '../db/precompiled';
 
 /**
  * Who reads a child's observations. Staff read them all. A guardian reads those from the
@@ -27,7 +28,10 @@ export const isReadableBy = ({ isStaff, readerId }: ObservationReader, row: Audi
   isStaff || row.type === 'school' || row.sharedWithFamily === 1 || row.createdBy === readerId;
 
 /** The same rule as a filter on the table `observations`. */
-export const readableBy = ({ isStaff, readerId }: ObservationReader): RawBuilder<boolean> =>
+export const readableBy = ({
+  isStaff,
+  readerId,
+}: ObservationReader | Placeholders<ObservationReader>): RawBuilder<boolean> =>
   isStaff
     ? sql`1 = 1`
     : sql`(observations.type = 'school' or observations."sharedWithFamily" = 1 or observations."createdBy" = ${readerId})`;

@@ -8,7 +8,7 @@ import { isPostgres, type Db } from '../db/database';
 import { jsonObject, storedJson } from '../db/json';
 import { lookUp } from '../db/look-up';
 import { serialisedPage, type PageRequest } from '../db/paging';
-import { precompiled } from '../db/precompiled';
+import { precompiled, type Placeholders } from '../db/precompiled';
 import type { Tables } from '../db/tables';
 import { fromJson, type Json } from '../db/tables/common';
 
@@ -39,7 +39,7 @@ type Filter = ObservationReader &
   Omit<ParsedInputOf<'listObservations'>, keyof PageRequest | 'indicatorId'>;
 
 /** For observations and their links alike. */
-function matching({ childId, from, to }: Filter): RawBuilder<boolean> {
+function matching({ childId, from, to }: Placeholders<Filter>): RawBuilder<boolean> {
   const conditions = [sql`"childId" = ${childId}`];
   if (from) conditions.push(sql`"observedOn" >= ${from}`);
   if (to) conditions.push(sql`"observedOn" <= ${to}`);
@@ -48,11 +48,14 @@ function matching({ childId, from, to }: Filter): RawBuilder<boolean> {
 
 export const timelinePage = serialisedPage(
   { by: ['observedOn', 'seq', 'id'], descending: true },
-  (db, filter: Filter) => selectAnswers(db).where(matching(filter)).where(readableBy(filter))
+  (db, filter: Placeholders<Filter>) =>
+    selectAnswers(db).where(matching(filter)).where(readableBy(filter))
 );
 
 /** The filter on `observationLinks` that keeps those whose observation the reader may read. */
-export const linkReadableBy = (reader: ObservationReader): RawBuilder<boolean> =>
+export const linkReadableBy = (
+  reader: ObservationReader | Placeholders<ObservationReader>
+): RawBuilder<boolean> =>
   reader.isStaff
     ? readableBy(reader)
     : sql`exists (select 1 from observations where id = "observationId" and ${readableBy(reader)})`;
@@ -60,7 +63,7 @@ export const linkReadableBy = (reader: ObservationReader): RawBuilder<boolean> =
 /** The part of a timeline that is linked to one indicator. */
 export const linkedPage = serialisedPage(
   { by: ['observedOn', 'seq', 'observationId'], descending: true },
-  (db, filter: Filter & { indicatorId: string }) =>
+  (db, filter: Placeholders<Filter & { indicatorId: string }>) =>
     db
       .selectFrom('observationLinks')
       .select(
@@ -74,7 +77,7 @@ export const linkedPage = serialisedPage(
       .where(linkReadableBy(filter))
 );
 
-const insertRow = precompiled((db, row: Pick<Row, keyof Row>) =>
+const insertRow = precompiled((db, row: Placeholders<Pick<Row, keyof Row>>) =>
   db.insertInto('observations').values(row).returning(answerOf(db).as('json')).compile()
 );
 
