@@ -2,6 +2,8 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { noAccess, type Role, extentOf, type Action } from '@sprout/core';
 
+import type { Placeholders } from '../db/precompiled';
+
 /** One active membership. */
 export interface Grant {
   kindergartenId: string;
@@ -87,12 +89,12 @@ export function demandReach(caller: Caller, action: Action, kindergartenId: stri
 
 /** A list's filter, given the columns that hold each row's class and child. It does not filter by kindergarten. */
 export function within(
-  reach: Reach | undefined,
+  reach: Reach | Placeholders<Reach> | undefined,
   classColumn: string,
   childColumn?: string
 ): RawBuilder<boolean> {
   if (reach?.everything) return sql`1 = 1`;
-  const oneOf = (column: string | undefined, ids: string[] = []): RawBuilder<boolean>[] =>
+  const oneOf = (column: string | undefined, ids: unknown[] = []): RawBuilder<boolean>[] =>
     column && ids.length > 0 ? [sql`${sql.ref(column)} in (${sql.join(ids)})`] : [];
   const ways = [...oneOf(classColumn, reach?.classIds), ...oneOf(childColumn, reach?.childIds)];
   return ways.length > 0 ? sql`(${sql.join(ways, sql` or `)})` : sql`1 = 0`;

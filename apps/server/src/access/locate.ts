@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Scope } from './caller';
 import type { Db, Flag } from '../db/database';
 import { classIdsOfMember } from '../db/member-classes';
-import { precompiled } from '../db/precompiled';
+import { precompiled, type Placeholders } from '../db/precompiled';
 import type { Tables } from '../db/tables';
 
 interface Placement {
@@ -70,7 +70,7 @@ type PlacedRow = Scope & { presentClassId?: string; scope: Scope };
 const finders = new Map(
   Object.entries<Placement>(PLACEMENTS).map(([kind, { columns, joins = sql`` }]) => [
     kind,
-    precompiled((db, { id }: { id: string }) =>
+    precompiled((db, { id }: Placeholders<{ id: string }>) =>
       sql<PlacedRow>`select ${columns} from ${sql.table(kind)} t ${joins} where t.id = ${id}`.compile(
         db
       )

@@ -12,6 +12,7 @@ import { placeChildren } from './placement';
 import { can, demand, demandReach, locate, open, openIn, within, type Reach } from '../access';
 import { flag } from '../db/database';
 import { mapPage, precompiledPage } from '../db/paging';
+import type { Placeholders } from '../db/precompiled';
 import { sortNameOf } from '../db/sort-name';
 import { read, write } from '../kernel/handler';
 import { replaceAttachments } from '../uploads/attachments';
@@ -23,22 +24,25 @@ type ChildFilter = Pick<Reach, keyof Reach> & {
   ownChildIds: string[];
 };
 
-const childrenPage = precompiledPage({ by: ['sortName', 'id'] }, (db, filter: ChildFilter) => {
-  const { kindergartenId, classId, archived, ownChildIds } = filter;
-  return db
-    .selectFrom('children')
-    .select(['id', 'kindergartenId', 'classId', 'name', 'sortName'])
-    .select(['birthDate', 'sex', 'photoUrl', 'archived'])
-    .where(classId ? 'classId' : 'kindergartenId', '=', classId ?? kindergartenId)
-    .where(within(filter, 'classId', 'id'))
-    .$if(filter.withoutGuardian, query => query.where(hasNoGuardian))
-    .where(eb => {
-      const asked = eb('archived', '=', flag(archived ?? false));
-      return archived === undefined && ownChildIds.length > 0
-        ? asked.or('id', 'in', ownChildIds)
-        : asked;
-    });
-});
+const childrenPage = precompiledPage(
+  { by: ['sortName', 'id'] },
+  (db, filter: Placeholders<ChildFilter>) => {
+    const { kindergartenId, classId, archived, ownChildIds } = filter;
+    return db
+      .selectFrom('children')
+      .select(['id', 'kindergartenId', 'classId', 'name', 'sortName'])
+      .select(['birthDate', 'sex', 'photoUrl', 'archived'])
+      .where(classId ? 'classId' : 'kindergartenId', '=', classId ?? kindergartenId)
+      .where(within(filter, 'classId', 'id'))
+      .$if(filter.withoutGuardian, query => query.where(hasNoGuardian))
+      .where(eb => {
+        const asked = eb('archived', '=', flag(archived ?? false));
+        return archived === undefined && ownChildIds.length > 0
+          ? asked.or('id', 'in', ownChildIds)
+          : asked;
+      });
+  }
+);
 
 export { presentChild };
 
