@@ -24,6 +24,7 @@ import { type Child, LIMITS } from '@sprout/core';
 import { ChildAvatar } from './ChildAvatar';
 import { useKindergartenLabels } from './useChildLabel';
 
+const THIS_COMPUTER = /\/\/(localhost|127\.0\.0\.1|\[::1\])(:|\/|$)/;
 const PER_CHILD = choicesOf({ 1: 'One', 2: 'Two, for two parents' } as Record<string, string>);
 
 interface SlipsSheetProps {
@@ -76,6 +77,14 @@ export const SlipsSheet = ({ classId, onClose }: SlipsSheetProps) => {
         mayInvite &&
         !!waiting?.length && (
           <>
+            <InlineMessage
+              tone="mid"
+              text={
+                THIS_COMPUTER.test(server)
+                  ? `The slips would lead to ${server}, which only this computer can open. Print them from the address that families will use.`
+                  : null
+              }
+            />
             <InlineMessage text={make.message} />
             <Button
               title="Print slips"

@@ -33,13 +33,14 @@ export const JoinOrCreateScreen = () => {
   const sendCode = () => tryCode(true);
   const sendName = () => creating.submit(create);
 
-  const takeUp = useEffectEvent((code: string) => {
-    useInvitation.setState({ code: null });
+  const takeUp = useEffectEvent(async (code: string) => {
     joining.form.setValue('code', code);
-    void tryCode(false);
+    await tryCode(false);
+    // If the sign-in turns out to have ended, the code waits for the next one.
+    if (useSession.getState().token) useInvitation.setState({ code: null });
   });
   useEffect(() => {
-    if (linkCode) takeUp(linkCode);
+    if (linkCode) void takeUp(linkCode);
   }, [linkCode]);
 
   return (

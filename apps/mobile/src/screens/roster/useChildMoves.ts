@@ -30,7 +30,7 @@ export const useChildMoves = (childIds: string[], who: string): ChildMoves => {
       target.childCount === 0 ||
       confirm({
         title: `Move ${who} to ${target.name}?`,
-        message: `It has ${childCount(target.childCount)} already, who stay there. Records and families move with the children.`,
+        message: `It has ${childCount(target.childCount)} already, and they will all be one class. Records and families move with the children.`,
         confirmLabel: 'Move',
       })
     );

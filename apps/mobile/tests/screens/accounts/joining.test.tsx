@@ -143,3 +143,19 @@ test('a kindergarten whose answer was lost takes its corrected name, and can be 
   await press('Save');
   await screen.findByText('Riverside · Europe/Oslo');
 });
+
+test('a join link outlasts a sign-in that has ended', async () => {
+  const { backend, principal, parent, kindergartenId, classId, addChild } = await startSchool();
+  const { id: childId } = await addChild(classId, 'Zed');
+  const { code } = await principal.api.createInvite({ kindergartenId, role: 'parent', childId });
+  backend.addFault({ on: 'previewInvite', fail: 'unauthenticated', times: 1 });
+  await renderApp(parent, { path: `join#${code}` });
+  await screen.findByText('Create account');
+  await press('Sign in');
+  await fillIn('Phone or e-mail', parent.phoneOrEmail);
+  await fillIn('Password', PASSWORD);
+  await press('Sign in');
+  await press('Father');
+  await press('Accept invitation');
+  await screen.findByText(/^Zed’s first report/);
+});

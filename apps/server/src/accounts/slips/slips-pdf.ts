@@ -68,11 +68,11 @@ function drawSlip(pdf: PdfWriter, slip: Slip, { kindergarten, timeZone, address 
   box.y += pdf.textAt(`${slip.className} · ${kindergarten}`, box, textStyles.small, 1);
   box.y += pdf.textAt(`For the family of ${slip.child}`, box, textStyles.heading, 3) + GAP / 2;
   for (const step of [
-    `1. Scan the square with your phone’s camera, or open ${address}`,
+    `1. Scan the square with your phone’s camera, or open:\n${address}`,
     '2. Register, or sign in. If you are asked for a code, it is under the square.',
     '3. Say what you are to the child. Their reports and photos then open.',
   ])
-    box.y += pdf.textAt(step, box, { size: 9.5 }, 2);
+    box.y += pdf.textAt(step, box, { size: 9.5 }, 3);
   pdf.textAt(
     `Works once, until ${lastMoment(slip.expiresAt, timeZone)}. Do not pass it on.`,
     { ...box, y: top + SLIP_HEIGHT - PADDING - 12 },

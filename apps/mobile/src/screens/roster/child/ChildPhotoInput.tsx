@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { PhotoProblem } from '@/components/photos/PhotoProblem';
@@ -12,11 +13,16 @@ interface ChildPhotoInputProps {
 }
 
 export const ChildPhotoInput = ({ name, photoUrl, onChange }: ChildPhotoInputProps) => {
-  const { pick, busy, problem } = usePhotoPicker();
+  const replaced = useRef(photoUrl);
+  const { pick, busy, problem } = usePhotoPicker(lost => {
+    if (lost === photoUrl) onChange(replaced.current);
+  });
 
   const choose = async (source: 'camera' | 'library') => {
     const [photo] = await pick(source, 1);
-    if (photo) onChange(photo);
+    if (!photo) return;
+    replaced.current = photoUrl;
+    onChange(photo);
   };
 
   return (
