@@ -83,7 +83,7 @@ test('two teachers, one offline, take a class through two terms to the family’
   // The second term: Omar starts Amara's form with no signal while Tess scores her too.
   const omar = await open('Omar', current!.name);
   await tap(omar, 'Start with Amara O.');
-  await omar.see('Last term: 2');
+  await omar.see('First term: 2');
   await omar.setOffline(true);
   await scoreButton(omar, 'Indicator 1', 5).click();
   await scoreButton(omar, 'Indicator 2', 4).click();

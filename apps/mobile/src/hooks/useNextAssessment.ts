@@ -9,12 +9,12 @@ interface NextAssessment {
   done: boolean;
 }
 
-/** Where the child stands in the current term on the class's usual framework. */
+/** Where the child stands in the current term with the assessment that they are owed. */
 export function useNextAssessment(
   child: Child,
   assessments: readonly Assessment[]
 ): NextAssessment {
-  const round = useRound(child.classId, {}).data;
+  const round = useRound(child.classId, { childId: child.id }).data;
   const onDevice = useLocalDrafts();
   if (typeof round !== 'object') return { title: 'Start an assessment', done: false };
 

@@ -32,9 +32,6 @@ export function visibleResults(caller: Caller, kindergartenId: string): RawBuild
 }
 
 export const assessmentRules: ReadRules<'assessments' | 'reports'> = {
-  assessments: [
-    'assessment',
-    (caller, { scope, submittedAt }) => maySeeResult(caller, { scope, releasedAt: submittedAt }),
-  ],
+  assessments: ['assessment', maySeeResult],
   reports: ['report', maySeeResult],
 };

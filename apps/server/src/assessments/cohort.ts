@@ -1,12 +1,13 @@
-import type { Framework, ParsedInputOf, Term } from '@sprout/core';
+import type { Framework, ParsedInputOf, Stage } from '@sprout/core';
 
-import { placeOfTerm } from './calendar';
+import type { Standing } from './owed';
+import { openTerm } from './progress';
+import { groupBy, placeOfTerm, rollOf, type ClassRoll, type Roll } from './roll';
 import { openFramework } from './store';
 import { frameworkVersions } from './versions';
-import { demandReach, openIn, within, type Located, type Reach } from '../access';
+import { within, type Located, type Reach } from '../access';
 import type { Tables } from '../db/tables';
 import type { Context } from '../kernel/context';
-import { findTerm } from '../terms/store';
 
 type SummaryInput = ParsedInputOf<'getAssessmentSummary'>;
 
@@ -22,41 +23,37 @@ export async function openSummary(
 ): Promise<SummarySubject> {
   const framework = await openFramework(ctx, frameworkId);
   const { kindergartenId } = framework;
-  const reach = demandReach(ctx.caller, 'assessment.summarise', kindergartenId);
-  if (classId === undefined) return { framework, reach };
-  await openIn(ctx, kindergartenId, 'classes', classId, 'assessment.summarise');
-  return { framework, reach: { ...reach, everything: false, classIds: [classId] } };
+  return { framework, reach: await openTerm(ctx, { kindergartenId, classId }) };
 }
 
 export type Submission = Pick<Tables['assessments'], 'childId' | 'classId' | 'frameworkVersion'> &
-  Pick<Tables['reports'], 'totals' | 'levels' | 'createdAt'>;
+  Pick<Tables['reports'], 'id' | 'totals' | 'levels' | 'createdAt'>;
 
 export interface CohortClass {
   classId: string;
   className: string;
+  ownFramework: boolean;
   usesFramework: boolean;
   submissions: Submission[];
-  /** Those assessed in the class and, until the term ends, its other present children. */
-  childIds: string[];
+  /** On the class's framework, all whom it counts. On another, those who were assessed on that. */
+  children: Standing[];
 }
 
 /** Who a summary is about. */
-export interface Cohort {
-  term: Term | undefined;
-  earlier: Term[];
+export interface Cohort extends Omit<Roll, 'classes'> {
   classes: CohortClass[];
   /** The versions that the submissions are on, newest first; the latest if there are none. */
   versions: Framework[];
 }
 
-export function byClass<Row extends { classId: string }>(rows: readonly Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.classId);
-    if (group) group.push(row);
-    else groups.set(row.classId, [row]);
-  }
-  return groups;
+/** By class, the children with an assessment on one framework, at the stage of that assessment. */
+function assessedOn({ standings }: Roll, frameworkId: string): Map<string | null, Standing[]> {
+  const assessed = standings.flatMap(standing => {
+    const owed = standing.assessments.find(each => each.frameworkId === frameworkId);
+    if (!owed) return [];
+    return { ...standing, owed, stage: owed.status satisfies Stage, classId: owed.classId };
+  });
+  return groupBy(assessed, each => each.classId);
 }
 
 export async function cohortOf(
@@ -65,59 +62,39 @@ export async function cohortOf(
   { framework, reach }: SummarySubject
 ): Promise<Cohort> {
   const { db } = ctx;
-  const { kindergartenId } = framework;
-  const term = await findTerm(db, kindergartenId, input.term);
-  const { earlier, ended } = await placeOfTerm(ctx, kindergartenId, term?.id);
-  const classes = await db
-    .selectFrom('classes')
-    .select(['id', 'name', 'ageBand', 'archived'])
-    .where('kindergartenId', '=', kindergartenId)
-    .where(within(reach, 'id'))
-    .orderBy('sortName')
-    .orderBy('id')
+  const roll = await rollOf(db, reach, await placeOfTerm(ctx, reach.kindergartenId, input.term));
+  const submissions = await db
+    .selectFrom('assessments')
+    .innerJoin('reports', 'reports.assessmentId', 'assessments.id')
+    .select(['assessments.childId', 'classId', 'frameworkVersion'])
+    .select(['reports.id', 'totals', 'levels', 'reports.createdAt'])
+    .where('termId', '=', roll.term?.id ?? '')
+    .where('frameworkId', '=', framework.id)
+    .where(within(reach, 'classId'))
     .execute();
-  const submissions = term
-    ? await db
-        .selectFrom('assessments')
-        .innerJoin('reports', 'reports.assessmentId', 'assessments.id')
-        .select(['assessments.childId', 'classId', 'frameworkVersion'])
-        .select(['totals', 'levels', 'reports.createdAt'])
-        .where('termId', '=', term.id)
-        .where('frameworkId', '=', framework.id)
-        .where(within(reach, 'classId'))
-        .execute()
-    : [];
-  const present = ended
-    ? []
-    : await db
-        .selectFrom('children')
-        .select(['id as childId', 'classId'])
-        .where('kindergartenId', '=', kindergartenId)
-        .where('archived', '=', 0)
-        .where(within(reach, 'classId'))
-        .execute();
-
   const used = new Set(submissions.map(each => each.frameworkVersion));
-  const known = await frameworkVersions(db, framework.id, [framework.version, ...used]);
-  const ageBand = known[0]?.ageBand ?? null;
-  const [submitted, attending] = [byClass(submissions), byClass(present)];
+  const submitted = groupBy(submissions, each => each.classId);
+  const assessed = assessedOn(roll, framework.id);
+
+  const classOf = ({ classId, className, frameworkId, members }: ClassRoll): CohortClass => {
+    const ownFramework = frameworkId === framework.id;
+    const usesFramework = ownFramework || assessed.has(classId) || classId === input.classId;
+    const children = usesFramework && !ownFramework ? (assessed.get(classId) ?? []) : members;
+    const own = submitted.get(classId) ?? [];
+    return { classId, className, ownFramework, usesFramework, submissions: own, children };
+  };
   return {
-    term,
-    earlier,
-    versions: used.size > 0 ? known.filter(({ version }) => used.has(version)) : known,
-    classes: classes
-      .filter(({ id, archived }) => !archived || submitted.has(id) || id === input.classId)
-      .map(each => {
-        const own = submitted.get(each.id) ?? [];
-        const children = [...own, ...(attending.get(each.id) ?? [])];
-        return {
-          classId: each.id,
-          className: each.name,
-          usesFramework:
-            own.length > 0 || each.id === input.classId || [null, each.ageBand].includes(ageBand),
-          submissions: own,
-          childIds: [...new Set(children.map(child => child.childId))],
-        };
-      }),
+    ...roll,
+    versions: await frameworkVersions(
+      db,
+      framework.id,
+      used.size > 0 ? [...used] : [framework.version]
+    ),
+    classes: roll.classes
+      .filter(
+        ({ classId, archived, members }) =>
+          !archived || members.length > 0 || assessed.has(classId) || classId === input.classId
+      )
+      .map(classOf),
   };
 }

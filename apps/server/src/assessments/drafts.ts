@@ -1,6 +1,8 @@
 import { badField, noAccess, wrongState, type OutputOf, type ParsedInputOf } from '@sprout/core';
 
-import { EMPTY_DRAFT, holdsWorkOfOthers, mergeDraft, type DraftEdits } from './merge';
+import { settleFit } from './fit';
+import { EMPTY_DRAFT, mergeDraft, type DraftEdits } from './merge';
+import { refuseBadPicks } from './picks';
 import {
   findAlias,
   lockAssessmentsOf,
@@ -12,6 +14,8 @@ import {
 } from './store';
 import { frameworkVersions, indicatorIdsOf } from './versions';
 import { can, open, type Located } from '../access';
+import { holdsWorkOfOthers } from '../db/authorship';
+import { fromJson } from '../db/tables/common';
 import { frameworkAt } from '../forms/versions';
 import { audit } from '../kernel/audit';
 import { authored, type Context, type WriteContext } from '../kernel/context';
@@ -51,6 +55,7 @@ async function editDraft(
   // An indicator of another version is a conflict for the sender to see. One of no version is a mistake.
   if (firstUnknown(edits, onForm) >= 0)
     refuseUnknown(edits, (await frameworkVersions(db, draft.frameworkId)).flatMap(indicatorIdsOf));
+  await refuseBadPicks(db, draft, edits, onForm);
 
   const { content, conflicts } = mergeDraft(draft, edits, onForm, caller.userId);
   await db.updateTable('assessments').set(content).where('id', '=', draft.id).execute();
@@ -72,8 +77,10 @@ async function startDraft(
   refuseArchived(await open(ctx, 'classes', child.classId), 'class');
   refuseArchived(framework, 'framework');
   const { frameworkVersion = framework.version } = input;
-  const onForm = indicatorIdsOf(await frameworkAt(ctx.db, framework.id, frameworkVersion));
+  const form = await frameworkAt(ctx.db, framework.id, frameworkVersion);
+  const onForm = indicatorIdsOf(form);
   refuseUnknown(input, onForm);
+  await refuseBadPicks(ctx.db, { ...EMPTY_DRAFT, childId: child.id }, input, onForm);
 
   const { content, conflicts } = mergeDraft(EMPTY_DRAFT, input, onForm, ctx.caller.userId);
   const row: AssessmentRow = {
@@ -87,8 +94,8 @@ async function startDraft(
     status: 'draft',
     submittedAt: null,
     everSubmitted: 0,
-    fit: 'usual',
-    picks: '{}',
+    reopenings: 0,
+    fit: await settleFit(ctx, form, { classId: child.classId, termId }),
     returnNote: null,
   };
   await ctx.db.insertInto('assessments').values(row).execute();
@@ -148,7 +155,7 @@ export const draftHandlers = {
       refuseSubmitted(draft);
       if (!can(ctx.caller, 'draft.discardAny', draft.scope)) {
         demandAuthor(ctx, draft);
-        if (holdsWorkOfOthers(draft, ctx.caller.userId)) throw noAccess();
+        if (holdsWorkOfOthers(fromJson(draft.authorship), ctx.caller.userId)) throw noAccess();
         refuseLateDeletion(ctx, draft);
       }
       await ctx.db.deleteFrom('assessments').where('id', '=', draft.id).execute();

@@ -1,17 +1,25 @@
-import { classSheetHandlers } from './class-sheet';
+import { classViewHandlers } from './class-view';
+import { deliveryHandlers } from './delivery';
 import { draftHandlers } from './drafts';
-import { monitoringHandlers } from './monitoring';
+import { excusalHandlers } from './excusals';
 import { printingHandlers } from './printing';
+import { progressHandlers } from './progress';
 import { readingHandlers } from './reading';
+import { releaseHandlers } from './release';
 import { reportHandlers } from './reports';
 import { submissionHandlers } from './submission';
+import { summaryHandlers } from './summaries';
 
 export const assessmentHandlers = {
   ...draftHandlers,
   ...submissionHandlers,
+  ...excusalHandlers,
   ...readingHandlers,
-  ...classSheetHandlers,
+  ...classViewHandlers,
   ...reportHandlers,
+  ...releaseHandlers,
+  ...deliveryHandlers,
   ...printingHandlers,
-  ...monitoringHandlers,
+  ...progressHandlers,
+  ...summaryHandlers,
 };

@@ -1,6 +1,7 @@
 import { job } from '../files/jobs';
 
-export const reportPdfJob = job(
-  'reportPdf',
-  async () => (await import('./pdf/report-pdf')).reportPdf
-);
+const load = async () => (await import('./pdf/report-pdf')).reportPdf;
+
+/** A family's PDF never waits behind a class's. */
+export const reportPdfJob = job('reportPdf', load, 'short');
+export const classReportsPdfJob = job('classReportsPdf', load);

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import { badField, noAccess } from '@sprout/core';
 
-import { openAssessment, presentAssessment, readAssessment, selectAssessments } from './store';
-import { demandReach, findReach, open, within } from '../access';
+import { openAssessment, presentAssessment, selectAssessments } from './store';
+import { open, visibleResults, visibleResultsOf } from '../access';
 import { fetchPage, mapPage, newestFirst, pageQuery } from '../db/paging';
 import { read } from '../kernel/handler';
 import { findTerm } from '../terms/store';
@@ -13,11 +13,14 @@ const NEWEST = newestFirst('assessments');
 export const readingHandlers = {
   ...read('getAssessment', {
     allow: (ctx, { id }) => openAssessment(ctx, id),
-    async run({ db }, _input, { id, status }) {
-      const assessment = await readAssessment(db, id);
-      // Reopened since the check: a family must not be handed the draft.
-      if (assessment.status === 'draft' && status !== 'draft') throw noAccess();
-      return assessment;
+    async run({ db, caller }, _input, { id, scope }) {
+      // Read under the rule again, as it may have been reopened since the check.
+      const row = await selectAssessments(db)
+        .where('assessments.id', '=', id)
+        .where(visibleResultsOf(caller, scope))
+        .executeTakeFirst();
+      if (!row) throw noAccess();
+      return presentAssessment(row);
     },
   }),
 
@@ -28,11 +31,7 @@ export const readingHandlers = {
       throw badField('childId', 'Name a child or a class');
     },
     async run({ db, caller }, { childId, classId, term: termName, ...page }, kindergartenId) {
-      const readable = demandReach(caller, 'child.read', kindergartenId);
-      const writable = findReach(caller, 'assessment.write', kindergartenId);
-      let query = selectAssessments(db)
-        .where(within(readable, 'children.classId', 'children.id'))
-        .where(eb => eb.or([eb('status', '=', 'submitted'), within(writable, 'children.classId')]));
+      let query = selectAssessments(db).where(visibleResults(caller, kindergartenId));
 
       if (childId !== undefined) query = query.where('assessments.childId', '=', childId);
       if (termName !== undefined) {

@@ -1,9 +1,9 @@
 import { notFound, type ReportContent } from '@sprout/core';
 
 import { reportContents } from './report-content';
-import { presentReport, readReport, selectReports, trendsOf } from './report-store';
-import { open, type Located } from '../access';
-import { fetchPage, mapPage, newestFirst } from '../db/paging';
+import { presentReport, readReport, selectReports, trendsOf, withReaders } from './report-store';
+import { open, seesUnreleased, visibleResultsOf, type Located } from '../access';
+import { fetchPage, newestFirst } from '../db/paging';
 import type { Context } from '../kernel/context';
 import { read } from '../kernel/handler';
 import { presentChild } from '../roster/children';
@@ -16,7 +16,7 @@ export async function contentOfReport(
   { id, childId }: Located<'reports'>
 ): Promise<ReportContent> {
   const child = presentChild(await open(ctx, 'children', childId));
-  const [content] = await reportContents(ctx, child.kindergartenId, [child], { id });
+  const [content] = await reportContents(ctx, child.kindergartenId, [{ id, child }]);
   if (!content) throw notFound('report');
   return content;
 }
@@ -24,26 +24,39 @@ export async function contentOfReport(
 export const reportHandlers = {
   ...read('listReports', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId),
-    async run({ db }, { childId, ...page }) {
-      const query = selectReports(db).where('reports.childId', '=', childId);
-      return mapPage(await fetchPage(query, page, newestFirst('reports')), presentReport);
+    async run({ db, caller }, { childId, ...page }, { scope }) {
+      const query = selectReports(db)
+        .where('reports.childId', '=', childId)
+        .where(visibleResultsOf(caller, scope));
+      const { items, nextCursor } = await fetchPage(query, page, newestFirst('reports'));
+      const reports = items.map(presentReport);
+      return {
+        items: seesUnreleased(caller, scope) ? await withReaders(db, reports) : reports,
+        nextCursor,
+      };
     },
   }),
 
   ...read('getReport', {
     allow: openReport,
-    run: ({ db }, { id }) => readReport(db, 'id', id),
+    run: ({ db, caller }, { id }, { scope }) =>
+      readReport(db, 'id', id, seesUnreleased(caller, scope)),
   }),
 
   ...read('getReportContent', {
     allow: openReport,
-    run: (ctx, _input, report) => contentOfReport(ctx, report),
+    async run(ctx, _input, located) {
+      const content = await contentOfReport(ctx, located);
+      if (!seesUnreleased(ctx.caller, located.scope)) return content;
+      const [report = content.report] = await withReaders(ctx.db, [content.report]);
+      return { ...content, report };
+    },
   }),
 
   ...read('getChildTrend', {
     allow: (ctx, { id }) => open(ctx, 'children', id),
-    async run({ db }, { id, frameworkId }) {
-      const terms = (await trendsOf(db, [id])).get(id) ?? [];
+    async run({ db, caller }, { id, frameworkId }, { scope }) {
+      const terms = (await trendsOf(db, [id], visibleResultsOf(caller, scope))).get(id) ?? [];
       return {
         terms: frameworkId ? terms.filter(term => term.frameworkId === frameworkId) : terms,
       };

@@ -6,6 +6,7 @@ import { locate, open, openIn, type Action, type Located } from '../access';
 import { lock, type Db } from '../db/database';
 import { precompiled } from '../db/precompiled';
 import type { Tables } from '../db/tables';
+import type { Picks } from '../db/tables/assessments';
 import { fromJson } from '../db/tables/common';
 import type { Context } from '../kernel/context';
 
@@ -15,6 +16,7 @@ interface Surroundings {
   term: string;
   presentClassId: string;
   reportId: string | null;
+  releasedAt: string | null;
 }
 
 export const selectAssessments = (
@@ -30,7 +32,17 @@ export const selectAssessments = (
     .innerJoin('terms', 'terms.id', 'assessments.termId')
     .leftJoin('reports', 'reports.assessmentId', 'assessments.id')
     .selectAll('assessments')
-    .select(['terms.name as term', 'children.classId as presentClassId', 'reports.id as reportId']);
+    .select([
+      'terms.name as term',
+      'children.classId as presentClassId',
+      'reports.id as reportId',
+      'releasedAt',
+    ]);
+
+export function picksOf({ picks }: Pick<AssessmentRow, 'picks'>): Picks {
+  const { strengthIds = null, nextStepIds = null, momentIds = [] } = fromJson(picks);
+  return { strengthIds, nextStepIds, momentIds };
+}
 
 /** A draft is in its child's present class. */
 export const presentAssessment = (row: AssessmentRow & Surroundings): Assessment => ({
@@ -44,6 +56,9 @@ export const presentAssessment = (row: AssessmentRow & Surroundings): Assessment
   assessorId: row.createdBy,
   scores: fromJson(row.scores),
   comment: row.comment,
+  ...picksOf(row),
+  returnNote: row.returnNote,
+  reopenings: row.reopenings,
   status: row.status,
   submittedAt: row.submittedAt,
   reportId: row.reportId,

@@ -1,109 +1,107 @@
-import {
-  currentTerm,
-  defaultFramework,
-  hasEnded,
-  type AssessmentTask,
-  type Term,
-} from '@sprout/core';
+import { currentTerm, plusDays, type HomeSummary, type Term } from '@sprout/core';
 
-import { byClass } from './cohort';
-import { frameworksInUse } from './versions';
-import { findReach, within } from '../access';
+import { isStaffOf } from './class-view';
+import { countStages, type Standing } from './owed';
+import { newReports } from './release';
+import { placeAmong, rollOf } from './roll';
+import { can, findReach, within, type Reach } from '../access';
 import type { Db } from '../db/database';
 import { todayAt, type Context } from '../kernel/context';
 
-type Progress = Pick<AssessmentTask, 'frameworkId' | 'submitted' | 'drafts'>;
+/** How many days before a term's due day Home starts to list its assessments. */
+const NOTICE_DAYS = 28;
+const MOST_RETURNED = 50;
 
-/** By class, how far its present children are on each framework that any of them has been started on. */
-async function progressOf(
-  db: Db,
-  classIds: string[],
-  termId: string
-): Promise<Map<string, Progress[]>> {
-  // The left join makes the database start from these classes, and not from everybody's assessments.
-  const rows = await db
+type Tasks = Pick<HomeSummary, 'assessments' | 'assessmentTotals'>;
+
+const draftsWithin = (db: Db, reach: Reach) =>
+  db
     .selectFrom('children')
-    .leftJoin('assessments', join =>
-      join.onRef('childId', '=', 'children.id').on('termId', '=', termId)
-    )
-    .select(eb => [
-      'children.classId',
-      'frameworkId',
-      eb.fn.count<number>('submittedAt').as('submitted'),
-      eb.fn.countAll<number>().as('started'),
-    ])
-    .where('children.classId', 'in', classIds)
-    .where('archived', '=', 0)
-    .groupBy(['children.classId', 'frameworkId'])
-    .orderBy('frameworkId')
+    .innerJoin('assessments', 'childId', 'children.id')
+    .where('children.kindergartenId', '=', reach.kindergartenId)
+    .where(within(reach, 'children.classId'))
+    .where('submittedAt', 'is', null);
+
+const returnedDrafts = (db: Db, reach: Reach): Promise<HomeSummary['returned']> =>
+  draftsWithin(db, reach)
+    .innerJoin('terms', 'terms.id', 'termId')
+    .select(['assessments.id as assessmentId', 'childId', 'children.name as childName'])
+    .select(['frameworkId', 'terms.name as term', 'termId', 'returnNote'])
+    .where('everSubmitted', '=', 1)
+    .orderBy('assessments.seq', 'desc')
+    .limit(MOST_RETURNED)
     .execute();
-  return byClass(
-    rows.flatMap(({ classId, frameworkId, submitted, started }) =>
-      frameworkId === null ? [] : { classId, frameworkId, submitted, drafts: started - submitted }
-    )
+
+const heldReports = (db: Db, kindergartenId: string): Promise<HomeSummary['heldReports']> =>
+  db
+    .selectFrom('reports')
+    .innerJoin('assessments', 'assessments.id', 'assessmentId')
+    .innerJoin('terms', 'terms.id', 'termId')
+    .select(['terms.name as term', 'terms.id as termId'])
+    .select(eb => eb.fn.countAll<number>().as('count'))
+    .where('releasedAt', 'is', null)
+    .where('kindergartenId', '=', kindergartenId)
+    .groupBy(['terms.id', 'terms.name', 'terms.startsOn'])
+    .orderBy('terms.startsOn', 'desc')
+    .execute();
+
+/** A class is listed while the caller can do something for it: start or finish one, or after the term only finish. */
+async function tasksIn(ctx: Context, reach: Reach, terms: Term[], term: Term): Promise<Tasks> {
+  const today = todayAt(ctx, reach.kindergartenId);
+  const { classes, ended } = await rollOf(ctx.db, reach, placeAmong(terms, term.id, today));
+  const isOpen = ({ stage, child }: Standing): boolean =>
+    (stage === 'draft' || (stage === 'notStarted' && !ended)) &&
+    !child.archived &&
+    isStaffOf(ctx.caller, child);
+  const inTerm = { term: term.name, termId: term.id };
+
+  const assessments = classes.flatMap(({ classId, className, archived, frameworkId, members }) =>
+    frameworkId && !archived && members.some(isOpen)
+      ? { classId, className, ...inTerm, frameworkId, ...countStages(members) }
+      : []
+  );
+  const totals = countStages(classes.flatMap(each => each.members));
+  return {
+    assessments,
+    assessmentTotals:
+      assessments.length > 0 ? [{ ...inTerm, dueOn: term.assessmentsDueOn, ...totals }] : [],
+  };
+}
+
+/** The current term once its due day nears, and the one before it while that has drafts. */
+async function termsDue(ctx: Context, reach: Reach, terms: Term[]): Promise<Term[]> {
+  const today = todayAt(ctx, reach.kindergartenId);
+  const current = currentTerm(terms, today);
+  if (!current) return [];
+  const previous = terms[terms.indexOf(current) - 1];
+  const unfinished =
+    previous &&
+    (await draftsWithin(ctx.db, reach)
+      .select('assessments.id')
+      .where('termId', '=', previous.id)
+      .limit(1)
+      .executeTakeFirst());
+  return (unfinished ? [current, previous] : [current]).filter(
+    ({ assessmentsDueOn }) => !assessmentsDueOn || assessmentsDueOn <= plusDays(today, NOTICE_DAYS)
   );
 }
 
-/**
- * The caller's classes whose assessments are unfinished in the current term, then those with drafts
- * left from the term before. Empty for a parent.
- */
-export async function assessmentTasks(
+/** What Home shows of assessments and reports, for whichever role the caller has. */
+export async function assessmentNews(
   ctx: Context,
   kindergartenId: string,
   terms: Term[]
-): Promise<AssessmentTask[]> {
+): Promise<Tasks & Pick<HomeSummary, 'returned' | 'heldReports' | 'newReports'>> {
   const { db, caller } = ctx;
   const reach = findReach(caller, 'assessment.write', kindergartenId);
-  const today = todayAt(ctx, kindergartenId);
-  const term = currentTerm(terms, today);
-  if (!reach || !term) return [];
-
-  const classes = await db
-    .selectFrom('classes')
-    .select(['id', 'name', 'ageBand'])
-    .select(eb =>
-      eb
-        .selectFrom('children')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('classId', '=', 'classes.id')
-        .where('archived', '=', 0)
-        .as('childCount')
-    )
-    .$narrowType<{ childCount: number }>()
-    .where('kindergartenId', '=', kindergartenId)
-    .where('archived', '=', 0)
-    .where(within(reach, 'id'))
-    .orderBy('sortName')
-    .execute();
-  if (classes.length === 0) return [];
-  const frameworks = await frameworksInUse(db, kindergartenId);
-  const classIds = classes.map(({ id }) => id);
-
-  const tasksIn = async (during: Term): Promise<AssessmentTask[]> => {
-    const progress = await progressOf(db, classIds, during.id);
-    const open = during === term && !hasEnded(terms, term, today);
-    const takesNewDrafts = (frameworkId: string): boolean =>
-      open && frameworks.some(framework => framework.id === frameworkId);
-
-    return classes.flatMap(({ id, name, ageBand, childCount }) => {
-      const usual = defaultFramework(frameworks, ageBand);
-      const unstarted = usual ? [{ frameworkId: usual.id, submitted: 0, drafts: 0 }] : [];
-      return (progress.get(id) ?? unstarted)
-        .filter(
-          ({ frameworkId, submitted, drafts }) =>
-            drafts > 0 || (submitted < childCount && takesNewDrafts(frameworkId))
-        )
-        .map(each => ({
-          classId: id,
-          className: name,
-          term: during.name,
-          termId: during.id,
-          childCount,
-          ...each,
-        }));
-    });
+  const due = reach ? await termsDue(ctx, reach, terms) : [];
+  const tasks = reach ? await Promise.all(due.map(term => tasksIn(ctx, reach, terms, term))) : [];
+  const releases = can(caller, 'report.release', { kindergartenId });
+  return {
+    assessments: tasks.flatMap(each => each.assessments),
+    assessmentTotals: tasks.flatMap(each => each.assessmentTotals),
+    returned: reach ? await returnedDrafts(db, reach) : [],
+    heldReports: releases ? await heldReports(db, kindergartenId) : [],
+    newReports: await newReports(ctx, kindergartenId),
   };
-  const previous = terms[terms.indexOf(term) - 1];
-  return [...(await tasksIn(term)), ...(previous ? await tasksIn(previous) : [])];
 }

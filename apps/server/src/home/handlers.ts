@@ -1,7 +1,8 @@
 import { hasEnded } from '@sprout/core';
 
 import { can, demandReach, within } from '../access';
-import { assessmentTasks } from '../assessments/tasks';
+import { assessmentNews } from '../assessments/tasks';
+import { familyNews } from '../books/family-news';
 import { todayAt } from '../kernel/context';
 import { read } from '../kernel/handler';
 import { noticePage } from '../messaging/notice-queries';
@@ -24,11 +25,12 @@ export const homeHandlers = read('getHome', {
         .where(within(reach, 'id'))
         .executeTakeFirstOrThrow(),
     ]);
-    const [assessments, quality, unreadMessages, notices] = await Promise.all([
-      assessmentTasks(ctx, kindergartenId, terms),
+    const [assessments, quality, unreadMessages, notices, news] = await Promise.all([
+      assessmentNews(ctx, kindergartenId, terms),
       qualityTasks(ctx, kindergartenId),
       countUnread(ctx, kindergartenId),
       noticePage(ctx, kindergartenId, { limit: LATEST_NOTICES }),
+      familyNews(ctx, kindergartenId),
     ]);
     const lastTerm = terms.at(-1);
     return {
@@ -37,10 +39,11 @@ export const homeHandlers = read('getHome', {
       termEnded:
         can(ctx.caller, 'term.manage', { kindergartenId }) &&
         (!lastTerm || hasEnded(terms, lastTerm, today)),
-      assessments,
+      ...assessments,
       quality,
       unreadMessages,
       notices: notices.items,
+      ...news,
     };
   },
 });

@@ -24,20 +24,23 @@ test('a family’s PDF has the figures, the change, the comment and the age, and
     '1 March 2027',
     '5 years',
     'Tess Teacher',
-    'Health 4.5 +1.5',
-    'Language 1.7 −0.3',
+    'Health Between “Mostly alone” and “Confidently” 4.5 +1.5',
+    '1.7 −0.3',
     'since Autumn',
     '很好。',
   ])
     expect(text).toContain(part);
-  expect(text).toMatch(/Strengths\s+Indicator washes\s+Next steps\s+Indicator listens/);
+  expect(text).toMatch(
+    /很好。\s+Doing well\s+Indicator washes\s+Working on next\s+Indicator listens\s+This term/
+  );
 });
 
-test('across a change of framework it has the mark and no change figure', async () => {
+test('across a change of framework it says so, and sets no earlier figure beside the new', async () => {
   const { principal, kindergartenId, assess } = await setUpAssessments();
   const next = await principal.api.createFramework({
     kindergartenId,
     name: 'Next',
+    ageBand: 'large',
     domains: DOMAINS,
   });
   await assess([5, 5, 5, 5, 5, 5], { term: 'Autumn' });
@@ -45,7 +48,7 @@ test('across a change of framework it has the mark and no change figure', async 
 
   const text = (await pagesOf(await principal.api.getReportPdf(report))).join('\n');
   expect(text).toContain('A new framework began in Spring');
-  expect(text).not.toMatch(/[+−]\d|Strengths/);
+  expect(text).not.toMatch(/[+−]\d|5\.0|Doing well/);
 });
 
 test('a class’s PDF gives each child pages of their own, with every name and word intact', async () => {

@@ -1,10 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
-import { DOMAINS, scoresOf, setUpAssessments } from './support';
+import { all, DOMAINS, scoresOf, setUpAssessments } from './support';
 import { createSchool } from '../support';
 import { statusOf } from '../support/vitest';
-
-const all = (level: number) => Array(6).fill(level);
 
 describe('a trend', () => {
   test('follows the order of the terms, not of their names or of submitting', async () => {
@@ -105,6 +103,8 @@ describe('the class sheet', () => {
       ]);
     const aaron = ['Aaron', undefined, undefined];
     expect(await rowsIn('Spring')).toEqual([aaron, ['Amara O.', 'submitted', 2]]);
+    const { rows } = await teacher.api.getClassSheet({ ...place, id: classId });
+    expect(rows.map(row => row.lastTerm)).toEqual([null, 'Autumn']);
     expect(await rowsIn('Before')).toEqual([aaron, ['Amara O.', 'submitted', undefined]]);
     expect(await rowsIn('Not added yet')).toEqual([aaron, ['Amara O.', undefined, 3]]);
   });
@@ -139,10 +139,8 @@ test('Home shows the framework that a class is using until every child is submit
     (await api.getHome({ kindergartenId })).assessments;
   await addClass('Empty');
   const ben = await addChild(classId, 'Ben K.');
-  const { items } = await teacher.api.listFrameworks({ kindergartenId });
-  const usual = items.find(each => each.ageBand === 'middle')!.id;
   expect(await tasksOf(principal)).toMatchObject([
-    { frameworkId: usual, childCount: 2, submitted: 0 },
+    { frameworkId: place.frameworkId, childCount: 2, submitted: 0 },
   ]);
   expect(await tasksOf(parent)).toEqual([]);
 
@@ -155,7 +153,9 @@ test('Home shows the framework that a class is using until every child is submit
     termId,
     frameworkId: place.frameworkId,
   };
-  expect(await tasksOf(teacher)).toEqual([{ ...task, childCount: 2, submitted: 1, drafts: 1 }]);
+  expect(await tasksOf(teacher)).toEqual([
+    { ...task, childCount: 2, submitted: 1, drafts: 1, excused: 0 },
+  ]);
 
   await assess(all(3), { childId: ben.id });
   expect(await tasksOf(teacher)).toEqual([]);

@@ -26,7 +26,9 @@ test('a report has the domain averages, and the family reads it with its notes',
     { domainId: 'language', name: 'Language', avg: 1.7 },
     { domainId: 'social', name: 'Social', avg: 3 },
   ]);
-  expect((await parent.api.listReports({ childId })).items).toEqual([report]);
+  expect((await parent.api.listReports({ childId })).items).toEqual([
+    { ...report, readBy: undefined },
+  ]);
   expect((await parent.api.listAssessments({ childId, term: 'spring' })).items).toMatchObject([
     { status: 'submitted', reportId: report.id, scores: scoresOf(COMPLETE) },
   ]);

@@ -1,3 +1,5 @@
+import type { AgeBand } from '@sprout/core';
+
 import { setUp } from '../support/vitest';
 
 export const INDICATORS = ['runs', 'washes', 'listens', 'tells', 'asks', 'shares'];
@@ -9,6 +11,8 @@ export const DOMAINS = [
   { id: 'language', name: 'Language', indicators: indicators('listens', 'tells', 'asks') },
   { id: 'social', name: 'Social', indicators: indicators('shares') },
 ];
+
+export const all = (level: number): number[] => Array(6).fill(level);
 
 export const scoresOf = (values: number[], ids = INDICATORS) =>
   values.map((value, index) => ({ indicatorId: ids[index]!, value }));
@@ -33,6 +37,7 @@ export async function setUpAssessments(options?: Parameters<typeof setUp>[0]) {
   const { id: frameworkId } = await principal.api.createFramework({
     kindergartenId,
     name: 'Six things',
+    ageBand: 'middle',
     domains: DOMAINS,
   });
   const place = { childId, frameworkId, term: 'Spring' };
@@ -41,6 +46,8 @@ export async function setUpAssessments(options?: Parameters<typeof setUp>[0]) {
     ...school,
     frameworkId,
     place,
+    addFramework: async (name: string, ageBand: AgeBand | null) =>
+      (await principal.api.createFramework({ kindergartenId, name, ageBand, domains: DOMAINS })).id,
     addColleague: () => school.addMember('teacher', 'Omar Colleague', { classId }),
     /** Scores and submits. */
     async assess(

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { conflictsField } from './conflicts';
+import { assessmentFieldEdits, conflictsField, reopeningsField, seenField } from './conflicts';
 import {
   byId,
-  childPage,
-  download,
   idField,
   listOf,
   maybeNum,
@@ -18,19 +16,23 @@ import {
   pageFields,
   pageOf,
   recordStatusField,
-  sheetFormatField,
+  requiredText,
   str,
+  strings,
   versionField,
   wholeNumber,
 } from './fields';
-import { frameworkSchema } from './forms';
 import { about } from './operation';
 import { childSchema } from './roster';
 
 export const levelField = wholeNumber(1, 5);
 
 /** `value` is null only in a draft, on an indicator that has a note and no score yet. */
-const assessmentScoreSchema = z.object({ indicatorId: str, value: maybeNum, note: str.optional() });
+export const assessmentScoreSchema = z.object({
+  indicatorId: str,
+  value: maybeNum,
+  note: str.optional(),
+});
 export type AssessmentScore = z.infer<typeof assessmentScoreSchema>;
 
 export const assessmentScoreEditSchema = z.object({
@@ -51,6 +53,13 @@ export const assessmentSchema = z.object({
   assessorId: str,
   scores: z.array(assessmentScoreSchema),
   comment: str,
+  /** Null until the teacher chooses, which leaves them to the suggestion. */
+  strengthIds: strings.nullable().default(null),
+  nextStepIds: strings.nullable().default(null),
+  momentIds: strings.default([]),
+  /** Why the principal reopened it. Only a draft has one, so only staff read it. */
+  returnNote: maybeStr.default(null),
+  ...reopeningsField,
   status: recordStatusField,
   submittedAt: maybeStr,
   reportId: maybeStr,
@@ -58,7 +67,7 @@ export const assessmentSchema = z.object({
 });
 export type Assessment = z.infer<typeof assessmentSchema>;
 
-const domainScoreSchema = z.object({ domainId: str, name: str, avg: num });
+export const domainScoreSchema = z.object({ domainId: str, name: str, avg: num });
 export type DomainScore = z.infer<typeof domainScoreSchema>;
 
 export const reportSchema = z.object({
@@ -68,90 +77,63 @@ export const reportSchema = z.object({
   domainScores: z.array(domainScoreSchema),
   comment: str,
   createdAt: str,
+  /** Null while it is held for the principal to read. */
+  releasedAt: maybeStr.optional(),
+  /** For staff: the guardians who have opened it. */
+  readBy: strings.optional(),
 });
 export type Report = z.infer<typeof reportSchema>;
 
-const trendTermSchema = z.object({
-  term: str,
-  termId: str,
-  frameworkId: str,
-  reportId: str,
-  domainScores: z.array(domainScoreSchema),
-});
-export type TrendTerm = z.infer<typeof trendTermSchema>;
+/** How far a child is with the one assessment that is owed in a term. */
+export const stageField = z.enum(['notStarted', 'draft', 'submitted', 'excused']);
+export type Stage = z.infer<typeof stageField>;
 
-export const reportViewSchema = z.object({
-  report: reportSchema,
-  child: childSchema,
-  kindergartenName: str,
-  assessorName: str,
-  /** The day of the report in the kindergarten's time zone. */
-  date: str,
-  framework: frameworkSchema,
-  scores: z.array(assessmentScoreSchema),
-  /** The child's terms up to and including this report's. */
-  trend: z.array(trendTermSchema),
-});
-export type ReportContent = z.infer<typeof reportViewSchema>;
-
-export const classSheetRowSchema = z.object({
-  child: childSchema,
-  assessment: assessmentSchema.nullable(),
-  /** From the child's latest earlier term on this framework. */
-  lastScores: z.array(z.object({ indicatorId: str, value: num })),
-});
-export type ClassSheetRow = z.infer<typeof classSheetRowSchema>;
-
-const summaryDomainSchema = domainScoreSchema.extend({ children: num, change: maybeNum });
-const summaryFields = {
-  childCount: num,
-  submitted: num,
-  domainScores: z.array(summaryDomainSchema),
-  /** How many children got each of 1 to 5. */
-  spread: z.array(z.object({ indicatorId: str, domainId: str, text: str, counts: z.array(num) })),
-};
-export const assessmentSummarySchema = z.object({
-  previousTerm: maybeStr,
-  classes: z.array(
-    z.object({
-      classId: str,
-      className: str,
-      /** False if the framework is for another age band and nobody here was assessed with it. */
-      usesFramework: z.boolean(),
-      ...summaryFields,
-    })
-  ),
-  /** The classes that use the framework, taken together. */
-  overall: z.object(summaryFields),
-});
-export type AssessmentSummary = z.infer<typeof assessmentSummarySchema>;
-
-export type SummaryFigures = AssessmentSummary['overall'];
-
-export const assessmentTaskSchema = z.object({
-  classId: str,
-  className: str,
-  term: str,
-  termId: str,
-  frameworkId: str,
+/** Of a class, or of several, in one term. `childCount` leaves out the excused. */
+export const countFields = {
   childCount: num,
   submitted: num,
   drafts: num,
+  excused: num.default(0),
+};
+const countsSchema = z.object(countFields);
+export type TermCounts = z.infer<typeof countsSchema>;
+
+const owedSchema = z.object({
+  stage: stageField,
+  /** Whether the child is among this class's counts for the term. */
+  counted: z.boolean(),
+  /** The class that counts the child, if it is another. */
+  countedIn: maybeStr,
+  /** What the child's one assessment is on, and its report. */
+  frameworkId: maybeStr,
+  reportId: maybeStr,
+  excusedFor: maybeStr,
 });
-export type AssessmentTask = z.infer<typeof assessmentTaskSchema>;
+export type Owed = z.infer<typeof owedSchema>;
+
+export const classSheetRowSchema = z.object({
+  child: childSchema,
+  /** On the framework that was asked for. */
+  assessment: assessmentSchema.nullable(),
+  /** Everybody whom its report would name. */
+  assessorName: maybeStr.default(null),
+  owed: owedSchema.optional(),
+  /** From `lastTerm`, the child's latest earlier term on this framework. */
+  lastScores: z.array(z.object({ indicatorId: str, value: num })),
+  lastTerm: maybeStr.default(null),
+});
+export type ClassSheetRow = z.infer<typeof classSheetRowSchema>;
 
 const edits = {
   scores: listOf(assessmentScoreEditSchema, LIMITS.formItems, 'scores').optional(),
-  comment: noteField.optional(),
-  commentWas: noteField.nullish(),
+  ...assessmentFieldEdits,
 };
 const savedAssessment = assessmentSchema.extend(conflictsField);
 /** A term is given by its id, or by its present or a former name. */
-const frameworkAndTerm = { frameworkId: idField, term: nameField };
-const summaryInput = z.object({ ...frameworkAndTerm, classId: idField.optional() });
+export const frameworkAndTerm = { frameworkId: idField, term: nameField };
 
 const { get, patch, post, remove } = about({
-  shows: ['assessments', 'observations', 'forms', 'terms', 'members', 'roster'],
+  shows: ['assessments', 'forms', 'terms', 'members', 'roster'],
   outdates: ['assessments'],
 });
 
@@ -188,11 +170,16 @@ export const assessmentOperations = {
     byId.extend(edits),
     savedAssessment
   ),
-  submitAssessment: post('/assessments/:id/submit', 'Submit a complete draft', byId, reportSchema),
+  submitAssessment: post(
+    '/assessments/:id/submit',
+    'Submit a complete draft',
+    byId.extend(seenField),
+    reportSchema
+  ),
   reopenAssessment: post(
     '/assessments/:id/reopen',
     'Make it a draft again and delete its report',
-    byId,
+    byId.extend({ note: noteField.optional() }),
     assessmentSchema
   ),
   deleteAssessment: remove('/assessments/:id', 'Discard a draft', byId, nothing),
@@ -200,36 +187,25 @@ export const assessmentOperations = {
     '/classes/:id/assessments',
     'Each child of a class with their assessment for a term',
     byId.extend(frameworkAndTerm),
-    z.object({ rows: z.array(classSheetRowSchema) })
+    z.object({
+      rows: z.array(classSheetRowSchema),
+      /** The framework that the class is assessed on in this term. */
+      classFrameworkId: maybeStr.optional(),
+      /** The class's children of this term who have no row, as the caller may no longer see them. */
+      unseen: countsSchema.optional(),
+    })
   ),
 
-  listReports: get('/reports', 'A child’s reports, newest first', childPage, pageOf(reportSchema)),
-  getReport: get('/reports/:id', 'A report', byId, reportSchema),
-  getReportContent: get('/reports/:id/content', 'All that a report shows', byId, reportViewSchema),
-  getReportPdf: get('/reports/:id/pdf', 'A report as a PDF', byId, download),
-  getClassReportsPdf: get(
-    '/classes/:id/reports/pdf',
-    'A class’s reports for a term as one PDF',
-    byId.extend(frameworkAndTerm),
-    download
+  excuseChild: post(
+    '/children/:id/excusals',
+    'Excuse a child from a term’s assessment, or change the reason',
+    byId.extend({ term: nameField, reason: requiredText(LIMITS.name) }),
+    nothing
   ),
-  getChildTrend: get(
-    '/children/:id/trend',
-    'Domain averages, oldest term first',
-    byId.extend({ frameworkId: idField.optional() }),
-    z.object({ terms: z.array(trendTermSchema) })
-  ),
-
-  getAssessmentSummary: get(
-    '/assessment-summary',
-    'Completion and means per class',
-    summaryInput,
-    assessmentSummarySchema
-  ),
-  exportAssessmentSummary: get(
-    '/assessment-summary/export',
-    'The summary as a row per child',
-    summaryInput.extend({ format: sheetFormatField }),
-    download
+  endExcusal: remove(
+    '/children/:id/excusals',
+    'Make a term’s assessment owed again',
+    byId.extend({ term: nameField }),
+    nothing
   ),
 };

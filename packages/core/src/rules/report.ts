@@ -1,11 +1,15 @@
-import { trendTable, type TrendTable } from './trend';
-import type { ReportContent } from '../contract/assessments';
+import { earlierTables, trendTable, type TrendTable } from './trend';
+import type { AssessmentScore } from '../contract/assessments';
+import { MOST_CHOSEN } from '../contract/conflicts';
+import type { Domain } from '../contract/forms';
+import type { ClassReport, ReportContent } from '../contract/reports';
 
 // What a report says, for the screen and the PDF alike.
 
 export const TOP_LEVEL = 5;
 const CHART_TERMS = 6;
-const HIGHLIGHTS = 3;
+/** The lowest level that is suggested as a strength. */
+const STRONG = 4;
 
 export const REPORT_CAVEAT =
   'Children grow at their own pace. This report shows what the teachers have seen so far. It is not a test or a diagnosis.';
@@ -17,6 +21,9 @@ export interface ReportLine {
   value: number | null;
   /** What the value means on this framework. */
   level: string | undefined;
+  /** What the value means for this indicator, if the framework says. */
+  description: string | undefined;
+  atHome: string | undefined;
   note: string | undefined;
 }
 
@@ -24,55 +31,108 @@ export interface ReportDomain {
   domainId: string;
   name: string;
   avg: number | null;
+  /** The average in the words of the framework's levels. */
+  meaning: string | undefined;
   change: number | null;
   lines: ReportLine[];
 }
 
 export interface ReportOutline {
   chart: TrendTable;
+  /** The child's terms on the frameworks before this one. An extra has none. */
+  earlier: TrendTable[];
   domains: ReportDomain[];
   strengths: ReportLine[];
   nextSteps: ReportLine[];
 }
 
-/** The first few indicators with this value, taking one from each domain before a second from any. */
-const someWith = (value: number, domains: readonly ReportDomain[]): ReportLine[] =>
-  domains
-    .flatMap(({ lines }) =>
-      lines.filter(line => line.value === value).map((line, turn) => ({ line, turn }))
-    )
-    .sort((a, b) => a.turn - b.turn)
-    .slice(0, HIGHLIGHTS)
-    .map(({ line }) => line);
+export interface Highlights {
+  strengthIds: string[];
+  nextStepIds: string[];
+}
 
-export function outlineReport({
-  report,
-  framework,
-  scores,
-  trend,
-}: Pick<ReportContent, 'report' | 'framework' | 'scores' | 'trend'>): ReportOutline {
-  const chart = trendTable(trend, CHART_TERMS);
+/**
+ * The indicators at the child's highest level and at the lowest, one from each domain before a
+ * second from any. There are none while all are equal.
+ */
+export function extremesOf(
+  domains: readonly Domain[],
+  scores: readonly AssessmentScore[]
+): Highlights & { highest: number } {
+  const values = new Map(scores.map(score => [score.indicatorId, score.value]));
+  const levels = scores.flatMap(score => score.value ?? []);
+  const [lowest, highest] = [Math.min(...levels), Math.max(...levels)];
+  const someAt = (level: number): string[] =>
+    domains
+      .flatMap(({ indicators }) =>
+        indicators
+          .filter(({ id }) => values.get(id) === level)
+          .map(({ id }, turn) => ({ id, turn }))
+      )
+      .sort((a, b) => a.turn - b.turn)
+      .slice(0, lowest < highest ? MOST_CHOSEN : 0)
+      .map(({ id }) => id);
+  return { strengthIds: someAt(highest), nextStepIds: someAt(lowest), highest };
+}
+
+/** What the teacher chose, and where she has not, the suggestion without her other choices. */
+export function highlightsOf(
+  domains: readonly Domain[],
+  scores: readonly AssessmentScore[],
+  { strengthIds, nextStepIds }: Record<keyof Highlights, string[] | null>
+): Highlights {
+  const suggested = extremesOf(domains, scores);
+  const strong = suggested.highest >= STRONG ? suggested.strengthIds : [];
+  return {
+    strengthIds: strengthIds ?? strong.filter(id => !nextStepIds?.includes(id)),
+    nextStepIds: nextStepIds ?? suggested.nextStepIds.filter(id => !strengthIds?.includes(id)),
+  };
+}
+
+/** The nearest level, or the two that an average ending in .4, .5 or .6 lies between. */
+export function averageInWords(avg: number, levels: readonly string[]): string | undefined {
+  const [below, tenths] = [Math.floor(avg), Math.round(avg * 10) % 10];
+  return tenths >= 4 && tenths <= 6
+    ? `Between “${levels[below - 1]}” and “${levels[below]}”`
+    : levels[Math.round(avg) - 1];
+}
+
+export function outlineReport(
+  content: Pick<ReportContent, 'report' | 'framework' | 'scores' | 'trend' | keyof Highlights>
+): ReportOutline {
+  const { report, framework, scores, trend } = content;
+  const chart = trendTable(trend, framework.id, CHART_TERMS);
   const scored = new Map(scores.map(score => [score.indicatorId, score]));
-  const domains = framework.domains.map(({ id: domainId, name, indicators }) => ({
-    domainId,
-    name,
-    avg: report.domainScores.find(each => each.domainId === domainId)?.avg ?? null,
-    change: chart.domains.find(each => each.domainId === domainId)?.change ?? null,
-    lines: indicators.map(({ id, text }) => {
-      const { value = null, note } = scored.get(id) ?? {};
-      const level = value === null ? undefined : framework.levels[value - 1];
-      return { id, text, value, level, note };
-    }),
-  }));
+  const domains = framework.domains.map(({ id: domainId, name, indicators }) => {
+    const avg = report.domainScores.find(each => each.domainId === domainId)?.avg ?? null;
+    return {
+      domainId,
+      name,
+      avg,
+      meaning: avg === null ? undefined : averageInWords(avg, framework.levels),
+      change: chart.domains.find(each => each.domainId === domainId)?.change ?? null,
+      lines: indicators.map(({ id, text, levels, atHome }) => {
+        const { value = null, note } = scored.get(id) ?? {};
+        const [level, description] = [framework.levels, levels].map(
+          texts => (value && texts?.[value - 1]) || undefined
+        );
+        return { id, text, value, level, description, atHome, note };
+      }),
+    };
+  });
 
-  const values = domains.flatMap(({ lines }) => lines.flatMap(line => line.value ?? []));
-  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const differ = lowest < highest;
+  const lines = new Map(domains.flatMap(each => each.lines).map(line => [line.id, line]));
+  // A device may hold a copy of the report from before it named its highlights.
+  const linesOf = (kind: keyof Highlights): ReportLine[] =>
+    (content[kind] ?? extremesOf(framework.domains, scores)[kind]).flatMap(
+      id => lines.get(id) ?? []
+    );
   return {
     chart,
+    earlier: trend.at(-1)?.extra ? [] : earlierTables(trend, framework.id, CHART_TERMS),
     domains,
-    strengths: differ ? someWith(highest, domains) : [],
-    nextSteps: differ ? someWith(lowest, domains) : [],
+    strengths: linesOf('strengthIds'),
+    nextSteps: linesOf('nextStepIds'),
   };
 }
 
@@ -82,3 +142,9 @@ export const termStrength = (at: number, count: number): number =>
 
 export const averagesNote = (comparedWith: string | null): string =>
   `Averages out of ${TOP_LEVEL}${comparedWith === null ? '' : `, with the change since ${comparedWith}`}.`;
+
+export const isHeld = ({ state }: ClassReport): boolean => state === 'held' || state === 'reviewed';
+
+/** Released, and to be handed over on paper if the family is to have it. */
+export const isUnopened = (report: ClassReport): boolean =>
+  !isHeld(report) && report.state !== 'opened';

@@ -1,4 +1,4 @@
-import type { SummaryFigures } from '../contract/assessments';
+import type { SummaryFigures } from '../contract/summaries';
 
 export type IndicatorSpread = SummaryFigures['spread'][number];
 

@@ -4,6 +4,7 @@ import { PagedList } from '@/components/common';
 import { Badge, ListRow } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
 import { useForms } from '@/hooks/useForms';
 import { useMembership } from '@/store/session';
 import { dayIn, shortDay } from '@/utils/dates';
@@ -18,11 +19,11 @@ interface ChildAssessmentsProps {
 
 export const ChildAssessments = ({ childId }: ChildAssessmentsProps) => {
   const navigation = useNavigation();
-  const { role, timeZone } = useMembership();
+  const { timeZone } = useMembership();
   const query = usePagedList('listAssessments', { childId });
   const child = useApiQuery('getChild', { id: childId }).data;
   const frameworks = useForms('framework').data;
-  const mayAssess = role !== 'parent' && child !== undefined && !child.archived;
+  const mayAssess = useCan('assessment.write') && child !== undefined && !child.archived;
 
   const row = ({ term, termId, frameworkId, reportId, submittedAt, scores }: Assessment) => (
     <ListRow

@@ -1,30 +1,40 @@
 import { View } from 'react-native';
 
-import { Badge, RowGroup, Text, Titled } from '@/components/ui';
-import { textBasis } from '@/config/text-room';
+import { RowGroup, Text } from '@/components/ui';
 import type { ReportOutline } from '@sprout/core';
 
 type HighlightsProps = Pick<ReportOutline, 'strengths' | 'nextSteps'>;
 
-export const Highlights = ({ strengths, nextSteps }: HighlightsProps) => {
-  const rows = [
-    ...strengths.map(line => ({ line, kind: 'Strength', tone: 'high' as const })),
-    ...nextSteps.map(line => ({ line, kind: 'Next step', tone: 'action' as const })),
-  ];
-  if (rows.length === 0) return null;
-
-  return (
-    <Titled title="Strengths and next steps">
-      <RowGroup>
-        {rows.map(({ line, kind, tone }) => (
-          <View key={line.id} className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-3">
-            <Badge text={kind} tone={tone} className="min-w-20" />
-            <Text className="shrink grow" style={textBasis(9)}>
-              {line.text}
-            </Text>
+export const Highlights = ({ strengths, nextSteps }: HighlightsProps) => (
+  <RowGroup>
+    {strengths.length > 0 && (
+      <View className="gap-2 py-3.5">
+        <Text role="heading" aria-level={2} variant="overline" color="high">
+          Doing well
+        </Text>
+        {strengths.map(({ id, text }) => (
+          <Text key={id}>{text}</Text>
+        ))}
+      </View>
+    )}
+    {nextSteps.length > 0 && (
+      <View className="gap-2 py-3.5">
+        <Text role="heading" aria-level={2} variant="overline" color="action">
+          Working on next
+        </Text>
+        {nextSteps.map(({ id, text, atHome }) => (
+          <View key={id} className="gap-1.5">
+            <Text>{text}</Text>
+            {!!atHome && (
+              <View className="mb-1 rounded-lg bg-action-tint px-2.5 py-2">
+                <Text variant="caption" color="ink">
+                  <Text variant="label">Try at home:</Text> {atHome}
+                </Text>
+              </View>
+            )}
           </View>
         ))}
-      </RowGroup>
-    </Titled>
-  );
-};
+      </View>
+    )}
+  </RowGroup>
+);

@@ -7,7 +7,9 @@ interface IndicatorResultProps {
   line: ReportLine;
 }
 
-export const IndicatorResult = ({ line: { text, value, level, note } }: IndicatorResultProps) => (
+export const IndicatorResult = ({
+  line: { text, value, level, description, note },
+}: IndicatorResultProps) => (
   <View className="gap-1">
     <Text>{text}</Text>
     <View className="flex-row items-center gap-2">
@@ -23,6 +25,7 @@ export const IndicatorResult = ({ line: { text, value, level, note } }: Indicato
         {value === null ? 'Not scored yet' : `${value} · ${level}`}
       </Text>
     </View>
+    {!!description && <Text variant="caption">{description}</Text>}
     {!!note && (
       <View className="mt-0.5 rounded-lg bg-action-tint px-2.5 py-2">
         <Text variant="caption" color="ink">

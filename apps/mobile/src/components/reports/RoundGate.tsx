@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 
 import { EmptyState, QueryView, Screen } from '@/components/common';
+import { useCan } from '@/hooks/useCan';
 import type { Round, RoundQuery } from '@/hooks/useRound';
 import type { RouteProps } from '@/navigation/types';
-import { useMembership } from '@/store/session';
 
 interface RoundGateProps {
   title: string;
@@ -20,7 +20,7 @@ const LACKS = {
 /** Draws its children's screen once there is a round, and until then the reason why not. */
 export const RoundGate = ({ title, query, children }: RoundGateProps): ReactNode => {
   const navigation = useNavigation<RouteProps<'ClassAssessments'>['navigation']>();
-  const mayAdd = useMembership().role === 'principal';
+  const mayAdd = useCan('form.manage');
   const round = query.data;
   const shown = query.settled && typeof round === 'object' ? round : undefined;
   const [term, frameworkId] = [shown?.term.id, shown?.framework.id];

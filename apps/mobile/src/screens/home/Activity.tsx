@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { FamilyNewsRows, hasFamilyNews } from '@/components/books/FamilyNewsRows';
 import { EmptyState } from '@/components/common';
 import { NoticeRow } from '@/components/notices/NoticeRow';
 import { Badge, ListRow, RowGroup, Titled } from '@/components/ui';
+import { useCan } from '@/hooks/useCan';
+import { useReadMarks } from '@/services/sync/read-marks';
 import { useMembership } from '@/store/session';
 import type { HomeSummary, Role } from '@sprout/core';
 
 import { FirstClass } from './FirstClass';
+import { NewReport } from './NewReport';
 import { useAssessmentTasks } from './useAssessmentTasks';
 import { useQualityTasks } from './useQualityTasks';
 
 const QUIET: Record<Role, string> = {
   principal: 'Overdue checks, assessments and notices will show here.',
   teacher: 'Self-checks, assessments and messages that need you will show here.',
-  parent: 'Notices and messages from the kindergarten will show here.',
+  parent: 'New reports, observations, notices and messages will show here.',
 };
 
 interface ActivityProps {
@@ -25,14 +29,25 @@ export const Activity = ({ summary }: ActivityProps) => {
   const { role } = useMembership();
   const tasks = [...useQualityTasks(summary), ...useAssessmentTasks(summary)];
   const { classCount, unreadMessages, notices } = summary;
-  const needsClass = role === 'principal' && classCount === 0;
-  const quiet = tasks.length + unreadMessages + notices.length === 0;
+  const read = useReadMarks();
+  const newReports = summary.newReports.filter(({ id }) => !read.includes(id));
+  const needsClass = useCan('class.manage') && classCount === 0;
+  const news = hasFamilyNews(summary);
+  const quiet = !news && tasks.length + newReports.length + unreadMessages + notices.length === 0;
 
   return (
     <>
       {needsClass && <FirstClass />}
       {quiet && !needsClass && (
         <EmptyState icon="sunny-outline" title="No activity yet" message={QUIET[role]} />
+      )}
+      {newReports.map(report => (
+        <NewReport key={report.id} report={report} />
+      ))}
+      {news && (
+        <Titled title="New for you">
+          <FamilyNewsRows news={summary} />
+        </Titled>
       )}
       {tasks.length > 0 && (
         <Titled title="Due">

@@ -1,16 +1,16 @@
 import { QueryView, Screen } from '@/components/common';
 import { Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
 import { useMembership } from '@/store/session';
 
 import { Activity } from './Activity';
 import { ManageLinks } from './ManageLinks';
 
-const POLL_MS = 60_000;
-
 export const HomeScreen = () => {
-  const { kindergartenId, kindergartenName, role } = useMembership();
-  const home = useApiQuery('getHome', { kindergartenId }, { pollMs: POLL_MS });
+  const { kindergartenId, kindergartenName } = useMembership();
+  const manages = useCan('kindergarten.manage');
+  const home = useApiQuery('getHome', { kindergartenId });
 
   return (
     <Screen
@@ -23,7 +23,7 @@ export const HomeScreen = () => {
       onRefresh={home.refetch}
     >
       <QueryView query={home}>{summary => <Activity summary={summary} />}</QueryView>
-      {role === 'principal' && <ManageLinks />}
+      {manages && <ManageLinks />}
     </Screen>
   );
 };

@@ -11,6 +11,12 @@ const LINKS = [
     subtitle: 'Teachers, parents and principals',
   },
   {
+    route: 'Reports',
+    icon: 'document-text-outline',
+    title: 'Reports',
+    subtitle: 'Read, release, and see who has opened them',
+  },
+  {
     route: 'AssessmentSummary',
     icon: 'stats-chart-outline',
     title: 'Assessment summary',

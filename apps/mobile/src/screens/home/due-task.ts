@@ -7,6 +7,7 @@ export interface DueTask {
   icon: IconName;
   title: string;
   subtitle?: string;
+  subtitleLines?: number;
   badge?: { text: string; tone: Tone };
   onPress: () => void;
 }

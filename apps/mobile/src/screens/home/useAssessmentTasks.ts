@@ -1,50 +1,74 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useCan } from '@/hooks/useCan';
+import { shortDay } from '@/utils/dates';
 import { countOf, dotted } from '@/utils/wording';
-import type { AssessmentTask, HomeSummary } from '@sprout/core';
+import type { HomeSummary, TermCounts } from '@sprout/core';
 
 import type { DueTask } from './due-task';
 
-const progressOf = (classes: AssessmentTask[]): string => {
-  const total = (field: 'submitted' | 'childCount' | 'drafts') =>
-    classes.reduce((sum, task) => sum + task[field], 0);
-  return dotted(
-    `${total('submitted')} of ${total('childCount')} submitted`,
-    total('drafts') > 0 && countOf(total('drafts'), 'draft')
-  );
-};
+const progressOf = ({ submitted, childCount, drafts }: TermCounts): string =>
+  dotted(`${submitted} of ${childCount} submitted`, drafts > 0 && countOf(drafts, 'draft'));
+
+function dueBadge(dueOn: string | null | undefined, today: string): DueTask['badge'] {
+  if (!dueOn) return undefined;
+  if (dueOn < today) return { text: 'Overdue', tone: 'low' };
+  return dueOn === today
+    ? { text: 'Due today', tone: 'mid' }
+    : { text: `Due ${shortDay(dueOn)}`, tone: 'neutral' };
+}
 
 /** A teacher gets a row for each class, and a principal their totals. */
-export const useAssessmentTasks = ({ termEnded, assessments }: HomeSummary): DueTask[] => {
+export const useAssessmentTasks = (home: HomeSummary): DueTask[] => {
+  const { today, termEnded, assessments, assessmentTotals, returned, heldReports } = home;
   const navigation = useNavigation();
-  const oversees = useCan('term.manage');
+  const oversees = useCan('report.release');
 
-  const classTask = (task: AssessmentTask): DueTask => {
-    const { classId, termId: term, frameworkId } = task;
-    return {
-      key: `${term} ${classId} ${frameworkId}`,
-      icon: 'trending-up',
-      title: `${task.term} assessments`,
-      subtitle: dotted(task.className, progressOf([task])),
-      onPress: () => navigation.navigate('ClassAssessments', { classId, term, frameworkId }),
-    };
-  };
   const rounds = [...new Set(assessments.map(task => task.termId))].flatMap((term): DueTask[] => {
-    const inTerm = assessments.filter(task => task.termId === term);
-    const [first] = inTerm;
-    const classCount = new Set(inTerm.map(task => task.classId)).size;
-    if (!oversees || !first || classCount === 1) return inTerm.map(classTask);
-    return [
-      {
-        ...classTask(first),
-        subtitle: dotted(`${classCount} classes to finish`, progressOf(inTerm)),
-        onPress: () =>
-          navigation.navigate('AssessmentSummary', { term, frameworkId: first.frameworkId }),
-      },
-    ];
+    const classes = assessments.filter(task => task.termId === term);
+    const totals = assessmentTotals.find(each => each.termId === term);
+    const row = {
+      icon: 'trending-up',
+      title: `${classes[0]?.term} assessments`,
+      badge: dueBadge(totals?.dueOn, today),
+    } as const;
+    if (oversees && totals && totals.childCount > (classes[0]?.childCount ?? 0)) {
+      const toFinish = `${countOf(classes.length, 'class', 'classes')} to finish`;
+      return [
+        {
+          ...row,
+          key: term,
+          subtitle: dotted(toFinish, progressOf(totals)),
+          onPress: () => navigation.navigate('AssessmentSummary', { term }),
+        },
+      ];
+    }
+    return classes.map(({ classId, frameworkId, ...task }) => ({
+      ...row,
+      key: `${term} ${classId}`,
+      subtitle: dotted(task.className, progressOf(task)),
+      onPress: () => navigation.navigate('ClassAssessments', { classId, term, frameworkId }),
+    }));
   });
 
+  const held = heldReports.map(({ term, termId, count }): DueTask => ({
+    key: `held ${termId}`,
+    icon: 'document-text-outline',
+    title: `${countOf(count, 'report')} to read and release`,
+    subtitle: term,
+    onPress: () => navigation.navigate('Reports', { term: termId }),
+  }));
+  const sentBack = returned.map(
+    ({ assessmentId, childId, childName, frameworkId, term, termId, returnNote }): DueTask => ({
+      key: assessmentId,
+      icon: 'return-up-back-outline',
+      title: `${childName}’s ${term} report`,
+      subtitle: returnNote ?? undefined,
+      subtitleLines: 2,
+      badge: { text: 'Sent back', tone: 'mid' },
+      onPress: () => navigation.navigate('AssessmentForm', { childId, frameworkId, term: termId }),
+    })
+  );
   const nextTerm: DueTask = {
     key: 'term',
     icon: 'calendar-outline',
@@ -52,5 +76,5 @@ export const useAssessmentTasks = ({ termEnded, assessments }: HomeSummary): Due
     subtitle: 'The last one has ended',
     onPress: () => navigation.navigate('Terms'),
   };
-  return termEnded ? [nextTerm, ...rounds] : rounds;
+  return [...(termEnded ? [nextTerm] : []), ...held, ...sentBack, ...rounds];
 };

@@ -1,23 +1,35 @@
+import { useEffect } from 'react';
+
 import { EmptyState, QueryView, Screen } from '@/components/common';
+import { WriteToTeacher } from '@/components/messages/WriteToTeacher';
 import { ReportBody } from '@/components/reports/ReportBody';
+import { useChildLabel } from '@/components/roster/useChildLabel';
 import { Button } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useCan } from '@/hooks/useCan';
 import { useDownload } from '@/hooks/useDownload';
 import type { RouteProps } from '@/navigation/types';
-import { useMembership } from '@/store/session';
-import { ageText, shortDay } from '@/utils/dates';
+import { markRead } from '@/services/sync/read-marks';
+import { ageText } from '@/utils/dates';
 import { statusOf } from '@/utils/failure';
 import { dotted } from '@/utils/wording';
 
-import { ReopenButton } from './ReopenButton';
+import { HeldNotice } from './review/HeldNotice';
+import { ReopenButton } from './review/ReopenButton';
 
-export const ReportScreen = ({ route }: RouteProps<'Report'>) => {
+export const ReportScreen = ({ route, navigation }: RouteProps<'Report'>) => {
   const id = route.params.reportId;
-  const { role } = useMembership();
+  const mayReopen = useCan('assessment.reopen');
+  const isGuardian = useCan('report.markRead');
   const query = useApiQuery('getReportContent', { id });
   const pdf = useDownload('getReportPdf');
 
   const content = query.data;
+  const isRead = isGuardian && content !== undefined;
+  useEffect(() => {
+    if (isRead) void markRead('markReportRead', { id });
+  }, [isRead, id]);
+  const name = useChildLabel(content?.child);
   if (!content) {
     return (
       <Screen title="Report">
@@ -37,9 +49,10 @@ export const ReportScreen = ({ route }: RouteProps<'Report'>) => {
   const { child, report, date } = content;
   return (
     <Screen
-      title={child.name}
-      subtitle={dotted(report.term, shortDay(date), ageText(child.birthDate, date))}
+      title={name ?? child.name}
+      subtitle={dotted(report.term, ageText(child.birthDate, date))}
       onRefresh={query.refetch}
+      footer={isGuardian && <WriteToTeacher childId={child.id} />}
       action={
         <Button
           title="PDF"
@@ -50,8 +63,21 @@ export const ReportScreen = ({ route }: RouteProps<'Report'>) => {
         />
       }
     >
+      {report.releasedAt === null && <HeldNotice report={report} />}
       <ReportBody content={content} />
-      {role === 'principal' && <ReopenButton report={report} />}
+      {mayReopen && (
+        <ReopenButton
+          report={report}
+          title="Reopen assessment"
+          onReopened={() =>
+            navigation.replace('AssessmentForm', {
+              childId: child.id,
+              frameworkId: report.frameworkId,
+              term: report.termId,
+            })
+          }
+        />
+      )}
     </Screen>
   );
 };

@@ -3,6 +3,8 @@ import type { FeatureRoutes } from '@/navigation/types';
 export interface ReportParams {
   Growth: { childId?: string; part?: string } | undefined;
   Report: { reportId: string };
+  Reports: { term?: string } | undefined;
+  ReportReview: { classId: string; term: string };
   AssessmentSummary: { classId?: string; frameworkId?: string; term?: string } | undefined;
 }
 
@@ -16,6 +18,18 @@ export const reportRoutes: FeatureRoutes<ReportParams> = {
     path: 'reports/:reportId',
     title: 'Report',
     load: async () => (await import('./ReportScreen')).ReportScreen,
+  },
+  Reports: {
+    path: 'reports',
+    title: 'Reports',
+    roles: ['principal'],
+    load: async () => (await import('./ReportsScreen')).ReportsScreen,
+  },
+  ReportReview: {
+    path: 'classes/:classId/review',
+    title: 'Read reports',
+    roles: ['principal'],
+    load: async () => (await import('./ReportReviewScreen')).ReportReviewScreen,
   },
   AssessmentSummary: {
     path: 'assessment-summary',

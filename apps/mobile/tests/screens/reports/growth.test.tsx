@@ -4,17 +4,19 @@ import { startAssessing } from './support';
 import { press, renderApp, setOnline } from '../../support/app';
 
 test('a parent sees each of their children, and no other child of the class', async () => {
-  const { parent, classId, addChild, addMember, assess } = await startAssessing();
+  const { parent, classId, addChild, addMember, addFramework, assess } = await startAssessing();
   const sister = await addChild(classId, 'Zuri O.');
   await addMember('parent', '', { childId: sister.id }, parent);
   await assess([1, 1, 1], { childId: (await addChild(classId, 'Ben K.')).id });
   await assess([4, 5, 2]);
   await assess([3, 4, 3], { term: 'Before' });
+  await assess([1, 1, 1], { frameworkId: (await addFramework('Swimming')).id });
   await renderApp(parent, { path: 'growth' });
 
   await screen.findByRole('heading', { name: 'Now' });
   expect(screen.getByText('+1.0')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Before' })).toBeOnTheScreen();
+  expect(screen.getByText('Swimming')).toBeOnTheScreen();
   expect(screen.queryByText(/Ben K/)).toBeNull();
   await press('Language');
   await press('Show figures');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { startAssessing } from './support';
 import { press, renderApp } from '../../support/app';
@@ -11,7 +11,13 @@ test('a parent reads the averages, changes, notes and next steps, and is told if
 
   expect(await screen.findByRole('button', { name: 'Health' })).toHaveTextContent(/\+1\.04\.5/);
   expect(screen.getByRole('button', { name: 'Language' })).toHaveTextContent(/−1\.02\.0/);
-  for (const text of ['A happy term.', 'Washes hands', 'Tells a story', /Assessed by Tess Teacher/])
+  for (const text of [
+    'A happy term.',
+    'Washes hands',
+    /Take turns at bedtime/,
+    /^Between “/,
+    /Assessed by Tess Teacher/,
+  ])
     expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByText('Reopen assessment')).toBeNull();
 
@@ -25,19 +31,19 @@ test('a parent reads the averages, changes, notes and next steps, and is told if
   expect(await screen.findByText(/server_error|Something went wrong/)).toBeOnTheScreen();
 });
 
-test('a new framework is marked, with no change across it, and equal scores name no strength', async () => {
+test('the terms on an earlier framework have a chart of their own, and no change is given across', async () => {
   const { parent, assess, addFramework } = await startAssessing();
   await assess([5, 5, 5], { term: 'Before' });
-  const { id } = await assess([3, 3, 3], { frameworkId: (await addFramework('Next')).id });
+  const { id } = await assess([3, 3, 3], {
+    frameworkId: (await addFramework('Next', 'middle')).id,
+  });
   await renderApp(parent, { path: `reports/${id}` });
 
   await screen.findByText(/A new framework began in Now/);
-  expect(screen.queryByText(/[+−]\d|Strength/)).toBeNull();
-  const chart = screen.getByRole('img', { name: /Bar chart/ });
-  await act(async () => fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 330 } } }));
-  expect(
-    chart.findAll(node => node.type === 'RNSVGLine' && node.props.strokeDasharray)
-  ).toHaveLength(2);
+  await press('Show figures');
+  expect(screen.queryByText(/[+−]\d|5\.0|Doing well/)).toBeNull();
+  await press('Earlier terms, on Basics');
+  expect(screen.getAllByRole('img', { name: /Bar chart/ })).toHaveLength(2);
 });
 
 test('reopening names the growth books that hold the report, and leads to its draft', async () => {
@@ -55,7 +61,7 @@ test('reopening names the growth books that hold the report, and leads to its dr
 
   await press('Reopen assessment');
   await screen.findByText(/will show “Item removed” in its place: “Our year”\./);
-  await press('Cancel');
+  await press('Close');
   expect((await principal.api.getAssessment({ id: assessmentId })).status).toBe('submitted');
 
   await press('Reopen assessment');

@@ -1,4 +1,4 @@
-import { dateIn, plusDays } from '@sprout/core';
+import { type AgeBand, dateIn, plusDays } from '@sprout/core';
 
 import { startSchool } from '../../support/app';
 
@@ -11,7 +11,11 @@ const DOMAINS = [
       { id: 'washes', text: 'Washes hands' },
     ],
   },
-  { id: 'language', name: 'Language', indicators: [{ id: 'tells', text: 'Tells a story' }] },
+  {
+    id: 'language',
+    name: 'Language',
+    indicators: [{ id: 'tells', text: 'Tells a story', atHome: 'Take turns at bedtime.' }],
+  },
 ];
 
 /** A school in the term "Now", after "Before", whose one framework "Basics" has three indicators. */
@@ -25,8 +29,8 @@ export async function startAssessing() {
   await api.updateTerm({ id: term!.id, name: 'Now' });
   const startsOn = plusDays(dateIn('UTC', Date.now()), -400);
   await api.createTerm({ kindergartenId, name: 'Before', startsOn });
-  const addFramework = (name: string) =>
-    api.createFramework({ kindergartenId, name, domains: DOMAINS });
+  const addFramework = (name: string, ageBand: AgeBand | null = null) =>
+    api.createFramework({ kindergartenId, name, ageBand, domains: DOMAINS });
   const place = {
     childId: school.childId,
     frameworkId: (await addFramework('Basics')).id,

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { dateIn } from '@sprout/core';
+
 import { chosenIn, INDICATORS, inLine, score, scoresOf, withFramework } from './forms';
 import { fillIn, gone, press, renderApp, setOnline } from '../../support/app';
 
@@ -39,13 +41,13 @@ test('last term’s score and linked observations are shown, and nothing is pre-
   await teacher.api.submitAssessment(
     await teacher.api.createAssessment({ childId, ...round, term: 'Earlier', scores })
   );
-  const seen = { childId, observedOn: '2020-11-04', indicatorIds: ['Retells'] };
+  const seen = { childId, observedOn: dateIn('UTC', Date.now()), indicatorIds: ['Retells'] };
   await teacher.api.createObservation({ ...seen, text: 'Told the bear story' });
   await renderApp(teacher, { path: formPath });
 
   const line = await inLine('Retells');
-  expect(await line.findByText('Last term: 3')).toBeOnTheScreen();
-  expect(await line.findByText('4 Nov 2020 · Told the bear story')).toBeOnTheScreen();
+  expect(await line.findByText('Earlier: 3')).toBeOnTheScreen();
+  expect(await line.findByText(/\d \w+ · Told the bear story$/)).toBeOnTheScreen();
   expect(screen.queryAllByRole('radio', { checked: true })).toHaveLength(0);
   await press(/1 observation/);
   expect(await screen.findByText('Told the bear story')).toBeOnTheScreen();
@@ -104,7 +106,7 @@ test('a class is scored by indicator, and its complete drafts submitted at once'
 test('an indicator opens the observations linked to it, for the children who have any', async () => {
   const { teacher, childId, framework, openClass } = await withFramework();
   const [first, second] = framework.domains[0]!.indicators;
-  const seen = { childId, observedOn: '2026-11-04' };
+  const seen = { childId, observedOn: dateIn('UTC', Date.now()) };
   await teacher.api.createObservation({
     ...seen,
     text: 'Ran to the gate',

@@ -29,6 +29,7 @@ test('a waiting draft stays in its term when the name passes to a new one', asyn
 
 test('a new framework for the age band is the default, but swaps no open form', async () => {
   const { principal, teacher, kindergartenId, childId, framework } = await withFramework();
+  await principal.api.updateFramework({ id: framework.id, ageBand: null });
   const path = `children/${childId}/assess`;
   await renderApp(teacher, { path });
   await screen.findByText('0 of 20');
@@ -68,7 +69,8 @@ test('the report of a child who has left can be reopened, corrected and submitte
 
   await api.reopenAssessment(draft);
   await openClass();
-  expect(await screen.findByText('0 of 1 submitted')).toBeOnTheScreen();
+  expect(await screen.findByText('0 of 2 submitted')).toBeOnTheScreen();
+  expect(screen.getByText('Has left the class · Sent back · No comment yet')).toBeOnTheScreen();
 });
 
 test('an archived framework lets a draft go on, and takes no scores that would be refused', async () => {

@@ -11,11 +11,13 @@ import {
   type FileData,
   type ReportContent,
   type ReportDomain,
+  type ReportOutline,
 } from '@sprout/core';
 
 import { drawHighlights } from './highlights';
+import { drawMoments, type Photos } from './moments';
 import { CHART_HEIGHT, drawTermChart } from './term-chart';
-import { drawBars, drawFacts, drawTable, ink, PdfWriter, textStyles } from '../../files/pdf';
+import { drawFacts, drawTable, ink, PdfWriter, textStyles } from '../../files/pdf';
 
 /** Of a one-line indicator. A domain's first few stay with its heading. */
 const ROW_HEIGHT = 25;
@@ -33,8 +35,12 @@ function drawDomain(pdf: PdfWriter, { name, avg, lines }: ReportDomain): void {
   drawTable(
     pdf,
     [{}, { width: 150, align: 'right' }, { width: 24, align: 'right' }],
-    lines.map(({ text, value, level = '', note }) => [
-      note ? [text, { text: note, size: 9, color: ink.action }] : text,
+    lines.map(({ text, value, level = '', description, note }) => [
+      [
+        text,
+        ...(description ? [{ text: description, ...textStyles.small }] : []),
+        ...(note ? [{ text: note, size: 9, color: ink.action }] : []),
+      ],
       { text: level, ...textStyles.muted },
       { text: String(value), bold: true },
     ])
@@ -42,10 +48,32 @@ function drawDomain(pdf: PdfWriter, { name, avg, lines }: ReportDomain): void {
   pdf.space(-10);
 }
 
-function drawReport(pdf: PdfWriter, content: ReportContent): void {
+function drawFigures(pdf: PdfWriter, outline: ReportOutline, levels: readonly string[]): void {
+  const { chart, earlier, domains } = outline;
+  pdf.heading(`This term, out of ${TOP_LEVEL}`, Math.min(domains.length, 6) * ROW_HEIGHT);
+  drawTable(
+    pdf,
+    [{}, { width: 250 }, { width: 30, align: 'right' }, { width: 36, align: 'right' }],
+    domains.map(({ name, meaning = '', avg, change }) => [
+      { text: name, bold: true },
+      meaning,
+      { text: formatFigure(avg), bold: true },
+      { text: change === null ? '' : formatChange(change), ...textStyles.muted },
+    ])
+  );
+  const key = levels.map((level, at) => `${at + 1}\u00a0${level}`).join(' · ');
+  pdf.paragraph(`${averagesNote(chart.comparedWith)}\n${key}`, textStyles.small);
+
+  if (chart.terms.length > 1) {
+    pdf.heading('Across terms', CHART_HEIGHT);
+    drawTermChart(pdf, chart);
+  }
+  if (earlier.length > 0) pdf.paragraph(frameworkNote(chart));
+}
+
+async function drawReport(pdf: PdfWriter, content: ReportContent, photos: Photos): Promise<void> {
   const { report, child, framework, date } = content;
   const outline = outlineReport(content);
-  const { chart, domains } = outline;
 
   pdf.startPart({
     owner: content.kindergartenName,
@@ -59,47 +87,30 @@ function drawReport(pdf: PdfWriter, content: ReportContent): void {
     { label: 'Assessed by', value: content.assessorName },
   ]);
 
-  pdf.heading('This term');
-  drawBars(
-    pdf,
-    domains.map(({ name, avg, change }) => ({
-      label: name,
-      share: (avg ?? 0) / TOP_LEVEL,
-      value: formatFigure(avg),
-      note: change === null ? undefined : formatChange(change),
-    }))
-  );
-  const levels = framework.levels.map((level, at) => `${at + 1}\u00a0${level}`).join(' · ');
-  pdf.paragraph(`${averagesNote(chart.comparedWith)}\n${levels}`, textStyles.small);
-
-  if (chart.terms.length > 1) {
-    pdf.heading('Across terms', CHART_HEIGHT);
-    drawTermChart(pdf, chart);
-    const note = frameworkNote(chart.terms);
-    if (note) pdf.paragraph(note, textStyles.small);
-  }
-
-  drawHighlights(pdf, outline);
   if (report.comment.trim()) {
     pdf.heading('From the teacher', 30);
     pdf.paragraph(report.comment.trim(), { size: 11 });
   }
-
+  await drawMoments(pdf, content.moments ?? [], photos);
+  drawHighlights(pdf, outline);
+  drawFigures(pdf, outline, framework.levels);
   pdf.space(4);
   pdf.paragraph(REPORT_CAVEAT, textStyles.small);
 
-  for (const domain of domains) drawDomain(pdf, domain);
+  for (const domain of outline.domains) drawDomain(pdf, domain);
 }
 
 /** Each report starts on a new page and numbers its own pages, so a class's can be handed out. */
-export function reportPdf({
+export async function reportPdf({
   title,
   reports,
+  photos,
 }: {
   title: string;
   reports: ReportContent[];
+  photos: Photos;
 }): Promise<FileData> {
   const pdf = new PdfWriter(title);
-  for (const content of reports) drawReport(pdf, content);
+  for (const content of reports) await drawReport(pdf, content, photos);
   return pdf.finish();
 }

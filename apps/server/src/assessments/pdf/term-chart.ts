@@ -2,7 +2,6 @@ import {
   formatFigure,
   termStrength,
   TOP_LEVEL,
-  type TrendColumn,
   type TrendRow,
   type TrendTable,
 } from '@sprout/core';
@@ -24,19 +23,11 @@ export const CHART_HEIGHT = HEADROOM + PLOT_HEIGHT + NAMES_HEIGHT;
 
 const centred = (style: TextStyle): TextStyle => ({ ...style, align: 'center' });
 
-function drawMark({ doc }: PdfWriter, x: number, from: number, to: number): void {
-  doc.moveTo(x, from).lineTo(x, to).lineWidth(0.7).dash(2, { space: 2 }).stroke(ink.text).undash();
-}
-
 function paint({ doc }: PdfWriter, at: number, count: number): void {
   doc.fillOpacity(termStrength(at, count)).fill(ink.action).fillOpacity(1);
 }
 
-function drawPanel(
-  pdf: PdfWriter,
-  terms: readonly TrendColumn[],
-  domains: readonly TrendRow[]
-): void {
+function drawPanel(pdf: PdfWriter, terms: TrendTable['terms'], domains: readonly TrendRow[]): void {
   pdf.keep(CHART_HEIGHT);
   const left = page.left + SCALE_WIDTH;
   const base = pdf.y + HEADROOM + PLOT_HEIGHT;
@@ -68,7 +59,6 @@ function drawPanel(
       }
       const style = centred({ size, bold: latest, color: latest ? ink.text : ink.muted });
       pdf.textAt(formatFigure(figure), { x: x - 4, y: y - size * 1.5, width: step + 8 }, style, 1);
-      if (terms[at]?.newFramework) drawMark(pdf, x, yOf(TOP_LEVEL), base);
     });
     const box = { x: groupLeft + 2, y: base + 4, width: groupWidth - 4 };
     pdf.textAt(name, box, centred({ size: 8.5 }), 2);
@@ -76,20 +66,19 @@ function drawPanel(
   pdf.space(CHART_HEIGHT);
 }
 
-function drawLegend(pdf: PdfWriter, terms: readonly TrendColumn[]): void {
+function drawLegend(pdf: PdfWriter, terms: TrendTable['terms']): void {
   const lineHeight = 14;
   const start = page.left + SCALE_WIDTH;
   const end = page.left + page.width;
   let x = start;
   pdf.keep(lineHeight);
-  terms.forEach(({ term, newFramework }, at) => {
+  terms.forEach(({ term }, at) => {
     const width = Math.min(pdf.typesetter.widthOf(term, textStyles.small) + 1, page.width / 2);
     if (x + KEY + 4 + width > end) {
       x = start;
       pdf.space(lineHeight);
       pdf.keep(lineHeight);
     }
-    if (newFramework) drawMark(pdf, x - 6, pdf.y, pdf.y + 12);
     pdf.doc.roundedRect(x, pdf.y + 2, KEY, KEY, 2);
     paint(pdf, at, terms.length);
     pdf.textAt(term, { x: x + KEY + 4, y: pdf.y, width }, textStyles.small, 1);

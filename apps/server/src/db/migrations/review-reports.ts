@@ -49,6 +49,9 @@ export async function reviewReports(db: Db): Promise<void> {
   await assessments.addColumn('fit', 'text', each => each.notNull().defaultTo('usual')).execute();
   await assessments.addColumn('picks', 'text', each => each.notNull().defaultTo('{}')).execute();
   await assessments.addColumn('returnNote', 'text').execute();
+  await assessments
+    .addColumn('reopenings', 'integer', each => each.notNull().defaultTo(0))
+    .execute();
   await markExtras(db);
 
   const reports = db.schema.alterTable('reports');
@@ -59,6 +62,7 @@ export async function reviewReports(db: Db): Promise<void> {
     .updateTable('reports')
     .set(eb => ({ releasedAt: eb.ref('createdAt') }))
     .execute();
+  await db.schema.createIndex('reports_releasedAt').on('reports').column('releasedAt').execute();
 
   await createTable(
     db,

@@ -1,23 +1,15 @@
-import type { Assessment, AssessmentScore, DomainScore, Ratio } from '@sprout/core';
+import type { Assessment, AssessmentScore, DomainScore, Highlights, Ratio } from '@sprout/core';
 
+import type { Authorship } from '../authorship';
 import type { Flag } from '../database';
 import type { Authored, Json } from './common';
-
-/** By user id, the parts of a draft that hold what that person entered. */
-export type Authorship = Record<string, string[]>;
 
 export type DomainTotal = Ratio & { domainId: string };
 
 /** How a framework stood to the child's class when the assessment was made. */
 export type Fit = 'usual' | 'standIn' | 'extra';
 
-export interface Highlights {
-  strengthIds: string[];
-  nextStepIds: string[];
-}
-
-/** What the teacher chose. Highlights that are absent are left to the suggestion. */
-export type Picks = Partial<Highlights & { momentIds: string[] }>;
+export type Picks = Pick<Assessment, 'strengthIds' | 'nextStepIds' | 'momentIds'>;
 
 export interface AssessmentTables {
   assessments: Authored & {
@@ -33,8 +25,9 @@ export interface AssessmentTables {
     status: Assessment['status'];
     submittedAt: string | null;
     everSubmitted: Flag;
+    reopenings: number;
     fit: Fit;
-    picks: Json<Picks>;
+    picks: Json<Partial<Picks>>;
     /** Why it was reopened, for staff alone. */
     returnNote: string | null;
   };

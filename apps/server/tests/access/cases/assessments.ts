@@ -17,6 +17,12 @@ import {
   levels,
   type Cases,
 } from './common';
+import { TERM } from '../../support/busy-school';
+
+const termCases: Cases['getTermProgress'] = [
+  [ALL_STAFF, s => ({ ...here(s), term: TERM })],
+  [CLASS_STAFF, s => ({ ...here(s), term: TERM, classId: s.classId })],
+];
 
 // prettier-ignore
 export const assessmentsCases: Cases = {
@@ -32,6 +38,15 @@ export const assessmentsCases: Cases = {
   reopenAssessment: [[PRINCIPAL, async s => ({ id: (await s.make.report()).assessmentId })]],
   deleteAssessment: [[CLASS_STAFF, fresh('draft')]],
   getClassSheet: [[CLASS_STAFF, sheet]],
+  excuseChild: [[CLASS_STAFF, async s => ({ id: (await s.make.child()).id, term: TERM, reason: 'Away' })]],
+  endExcusal: [[CLASS_STAFF, s => ({ id: s.childId, term: TERM })]],
+  getClassReports: [[CLASS_STAFF, s => ({ id: s.classId, term: TERM })]],
+  markHeldReportRead: [[PRINCIPAL, the('report')]],
+  releaseReports: [[PRINCIPAL, s => ({ reportIds: [s.report.id] })]],
+  markReportRead: [[['parent'], the('report')]],
+  getTermProgress: termCases,
+  getTermDelivery: termCases,
+  getChildrenAtLevel: [[ALL_STAFF, s => ({ ...inTerm(s), indicatorId: 'a', level: 3 })]],
   listReports: [[FAMILY, ofChild]],
   getReport: [[FAMILY, the('report')]],
   getReportContent: [[FAMILY, the('report')]],

@@ -7,7 +7,7 @@ import { useClasses } from '@/hooks/useClasses';
 import { useToday } from '@/hooks/useToday';
 import { ageText } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
-import type { Child } from '@sprout/core';
+import { type Child, childLabels } from '@sprout/core';
 
 interface ChildChooserProps {
   family: readonly Child[];
@@ -19,11 +19,17 @@ interface ChildChooserProps {
 export const ChildChooser = ({ family, chosen, onChoose }: ChildChooserProps) => {
   const today = useToday();
   const { nameOf } = useClasses();
+  const labelOf = childLabels(family);
 
   return family.length > 1 ? (
     <ChipRow>
-      {family.map(({ id, name }) => (
-        <Chip key={id} title={name} selected={id === chosen.id} onPress={() => onChoose(id)} />
+      {family.map(child => (
+        <Chip
+          key={child.id}
+          title={labelOf(child)}
+          selected={child.id === chosen.id}
+          onPress={() => onChoose(child.id)}
+        />
       ))}
     </ChipRow>
   ) : (

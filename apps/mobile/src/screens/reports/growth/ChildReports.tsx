@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 
 import { QueryView } from '@/components/common';
+import { EarlierFrameworks } from '@/components/reports/EarlierFrameworks';
 import { ListRow, RowGroup, Titled } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { type Child, trendTable } from '@sprout/core';
+import { type Child, earlierTables, latestReport, trendTable } from '@sprout/core';
 
 import { DomainTrend } from './DomainTrend';
 import { LatestReport } from './LatestReport';
@@ -34,20 +35,28 @@ export const ChildReports = ({ child }: ChildReportsProps) => {
         }}
       >
         {trend => {
-          const table = trendTable(trend);
-          const [latest, ...earlier] = [...trend].reverse();
+          const latest = latestReport(trend);
+          if (!latest) return null;
+          const upTo = trend.slice(0, trend.indexOf(latest) + 1);
+          const table = trendTable(upTo, latest.frameworkId);
+          const others = trend.filter(each => each !== latest).reverse();
           return (
             <>
-              {latest && <LatestReport latest={latest} table={table} />}
+              <LatestReport latest={latest} table={table} />
               {table.terms.length > 1 && <DomainTrend table={table} />}
-              {earlier.length > 0 && (
-                <Titled title="Earlier reports">
+              <EarlierFrameworks
+                present={table}
+                earlier={earlierTables(upTo, latest.frameworkId)}
+              />
+              {others.length > 0 && (
+                <Titled title="Other reports">
                   <RowGroup>
-                    {earlier.map(({ reportId, term }) => (
+                    {others.map(({ reportId, term, frameworkName }) => (
                       <ListRow
                         key={reportId}
                         icon="document-text-outline"
                         title={term}
+                        subtitle={frameworkName}
                         onPress={() => navigation.navigate('Report', { reportId })}
                       />
                     ))}

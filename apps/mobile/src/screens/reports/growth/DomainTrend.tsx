@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { TrendLines } from '@/components/common/charts/TrendLines';
-import { FrameworkNote } from '@/components/reports/FrameworkNote';
 import { Card, Chip, ChipRow } from '@/components/ui';
 import { usePalette } from '@/config/theme';
 import { formatFigure, TOP_LEVEL, type TrendTable } from '@sprout/core';
@@ -10,7 +9,7 @@ interface DomainTrendProps {
   table: TrendTable;
 }
 
-/** One domain at a time, through all of the child's terms. */
+/** One domain at a time, through the child's terms on one framework. */
 export const DomainTrend = ({ table: { terms, domains } }: DomainTrendProps) => {
   const { action } = usePalette();
   const [chosenId, choose] = useState<string>();
@@ -33,11 +32,9 @@ export const DomainTrend = ({ table: { terms, domains } }: DomainTrendProps) => 
         label={`Line chart of ${chosen.name} by term`}
         categories={terms.map(({ term }) => term)}
         series={[{ label: chosen.name, color: action, values: chosen.figures }]}
-        breaks={terms.flatMap(({ newFramework }, at) => (newFramework ? at : []))}
         max={TOP_LEVEL}
         format={formatFigure}
       />
-      <FrameworkNote terms={terms} />
     </Card>
   );
 };

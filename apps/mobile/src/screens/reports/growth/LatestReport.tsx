@@ -25,11 +25,11 @@ export const LatestReport = ({ latest, table }: LatestReportProps) => {
           {term}
         </Text>
       </View>
+      {!!comment && <Text numberOfLines={3}>{comment}</Text>}
       {domainScores.map((score, at) => (
         <DomainBar key={score.domainId} score={score} change={table.domains[at]?.change} />
       ))}
       <Text variant="caption">{averagesNote(table.comparedWith)}</Text>
-      {!!comment && <Text numberOfLines={2}>{comment}</Text>}
       <Button title="Read the report" onPress={() => navigation.navigate('Report', { reportId })} />
     </Card>
   );

@@ -1,48 +1,43 @@
-import { useNavigation } from '@react-navigation/native';
-
-import { Badge, ListRow, RowGroup, Text, Titled } from '@/components/ui';
-import type { RouteProps } from '@/navigation/types';
-import { countOf, dotted } from '@/utils/wording';
+import { Badge, ListRow, RowGroup } from '@/components/ui';
+import { dotted } from '@/utils/wording';
 import { type AssessmentSummary, formatFigure } from '@sprout/core';
 
-interface ClassRowsProps {
+export interface ClassRowsProps {
   classes: AssessmentSummary['classes'];
-  frameworkId: string;
-  term: string;
+  onOpen: (classId: string) => void;
 }
 
-/** In the order of their names: classes are not ranked by their children's scores. */
-export const ClassRows = ({ classes, frameworkId, term }: ClassRowsProps) => {
-  const navigation = useNavigation<RouteProps<'AssessmentSummary'>['navigation']>();
-  const shown = classes.filter(each => each.usesFramework);
-  const others = classes.length - shown.length;
+/** A class that is here for a stand-in or an extra has its count under its own framework. */
+export const countText = (figures: {
+  submitted: number;
+  childCount: number;
+  ownFramework?: boolean;
+}): string =>
+  figures.ownFramework === false
+    ? `${figures.submitted} on this one`
+    : `${figures.submitted} of ${figures.childCount}`;
 
-  return (
-    <Titled title="Classes">
-      <RowGroup>
-        {shown.map(({ classId, className, submitted, childCount, domainScores }) => (
-          <ListRow
-            key={classId}
-            title={className}
-            subtitle={dotted(
-              ...domainScores.map(({ name, avg }) => `${name}\u00a0${formatFigure(avg)}`)
-            )}
-            trailing={
-              <Badge
-                text={`${submitted} of ${childCount}`}
-                tone={submitted > 0 && submitted === childCount ? 'high' : 'neutral'}
-              />
+export const ClassRows = ({ classes, onOpen }: ClassRowsProps) => (
+  <RowGroup>
+    {classes.map(each => (
+      <ListRow
+        key={each.classId}
+        title={each.className}
+        subtitle={dotted(
+          ...each.domainScores.map(({ name, avg }) => `${name}\u00a0${formatFigure(avg)}`)
+        )}
+        trailing={
+          <Badge
+            text={countText(each)}
+            tone={
+              each.ownFramework && each.submitted > 0 && each.submitted === each.childCount
+                ? 'high'
+                : 'neutral'
             }
-            onPress={() => navigation.push('AssessmentSummary', { classId, frameworkId, term })}
           />
-        ))}
-      </RowGroup>
-      {others > 0 && (
-        <Text variant="caption" className="px-1">
-          Not shown: {countOf(others, 'class', 'classes')} of another age. Choose another framework
-          above.
-        </Text>
-      )}
-    </Titled>
-  );
-};
+        }
+        onPress={() => onOpen(each.classId)}
+      />
+    ))}
+  </RowGroup>
+);

@@ -1,17 +1,17 @@
 import { DomainRow } from '@/components/reports/DomainRow';
 import { RowGroup, Text, Titled } from '@/components/ui';
 import { countOf } from '@/utils/wording';
-import { averagesNote, type SummaryFigures } from '@sprout/core';
+import { averagesNote, type InputOf, type SummaryFigures } from '@sprout/core';
 
 import { LevelSpread } from './LevelSpread';
 
 interface DomainMeansProps {
   figures: SummaryFigures;
-  previousTerm: string | null;
+  input: InputOf<'getAssessmentSummary'>;
   levels: readonly string[];
 }
 
-export const DomainMeans = ({ figures, previousTerm, levels }: DomainMeansProps) => (
+export const DomainMeans = ({ figures, input, levels }: DomainMeansProps) => (
   <Titled title="Domains">
     <RowGroup>
       {figures.domainScores.map(({ domainId, children, ...mean }) => (
@@ -19,13 +19,14 @@ export const DomainMeans = ({ figures, previousTerm, levels }: DomainMeansProps)
           {figures.spread
             .filter(each => each.domainId === domainId)
             .map(each => (
-              <LevelSpread key={each.indicatorId} spread={each} levels={levels} />
+              <LevelSpread key={each.indicatorId} spread={each} input={input} levels={levels} />
             ))}
         </DomainRow>
       ))}
     </RowGroup>
     <Text variant="caption" className="px-1">
-      {averagesNote(previousTerm)} Open a domain to see how many children are at each level.
+      {averagesNote(figures.previousTerm)} Open a domain to see how many children are at each level,
+      and a level to see who.
     </Text>
   </Titled>
 );

@@ -6,6 +6,8 @@ import type { InputOf } from '@sprout/core';
 
 interface ExportButtonProps {
   input: InputOf<'getAssessmentSummary'>;
+  /** Tells several of these buttons apart. */
+  subject?: string;
 }
 
 const FORMATS = [
@@ -17,7 +19,7 @@ const FORMATS = [
   { value: 'csv', label: 'CSV file', hint: 'A row per child' },
 ] as const;
 
-export const ExportButton = ({ input }: ExportButtonProps) => {
+export const ExportButton = ({ input, subject }: ExportButtonProps) => {
   const [choosing, setChoosing] = useState(false);
   const download = useDownload('exportAssessmentSummary');
 
@@ -25,6 +27,7 @@ export const ExportButton = ({ input }: ExportButtonProps) => {
     <>
       <Button
         title="Export"
+        label={subject && `Export: ${subject}`}
         variant="plain"
         compact
         loading={download.busy}

@@ -1,35 +1,43 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { countOf } from '@/utils/wording';
-import { childrenIn, type IndicatorSpread } from '@sprout/core';
+import { childrenIn, type IndicatorSpread, type InputOf } from '@sprout/core';
+
+import { LevelChildren } from './LevelChildren';
 
 interface LevelSpreadProps {
   spread: IndicatorSpread;
+  input: InputOf<'getAssessmentSummary'>;
   levels: readonly string[];
 }
 
 /** The height of a column that holds every child. */
 const FULL_HEIGHT = 56;
 
-/** A column per level, as tall as its share of the children. */
-export const LevelSpread = ({ spread: { text, counts }, levels }: LevelSpreadProps) => {
+/** A column per level, as tall as its share of the children. It opens their names. */
+export const LevelSpread = ({
+  spread: { indicatorId, text, counts },
+  input,
+  levels,
+}: LevelSpreadProps) => {
+  const [level, open] = useState<number>();
   const total = childrenIn(counts);
-  const spoken = counts.map(
-    (count, at) => `${countOf(count, 'child', 'children')} at ${at + 1}, ${levels[at]}`
-  );
 
   return (
-    <View className="gap-1">
+    <View role="group" aria-label={text} className="gap-1">
       <Text>{text}</Text>
-      <View
-        accessible
-        role="img"
-        aria-label={spoken.join('; ')}
-        className="flex-row items-end gap-1.5"
-      >
+      <View className="flex-row gap-1.5">
         {counts.map((count, at) => (
-          <View key={at} className="flex-1 gap-0.5">
+          <Pressable
+            key={at}
+            role="button"
+            aria-label={`${countOf(count, 'child', 'children')} at ${at + 1}, ${levels[at]}`}
+            disabled={count === 0}
+            onPress={() => open(at + 1)}
+            className="min-h-11 flex-1 justify-end gap-0.5 active:opacity-60"
+          >
             <Text variant="tiny" color={count > 0 ? 'ink' : 'muted'} className="text-center">
               {count}
             </Text>
@@ -40,9 +48,17 @@ export const LevelSpread = ({ spread: { text, counts }, levels }: LevelSpreadPro
             <Text variant="axis" color="muted" className="text-center">
               Level {at + 1}
             </Text>
-          </View>
+          </Pressable>
         ))}
       </View>
+      {level !== undefined && (
+        <LevelChildren
+          title={`${level} · ${levels[level - 1]}`}
+          indicator={text}
+          input={{ ...input, indicatorId, level }}
+          onClose={() => open(undefined)}
+        />
+      )}
     </View>
   );
 };

@@ -10,8 +10,10 @@ import type { Domain, Framework } from '@sprout/core';
 import { AssessmentButtons } from './AssessmentButtons';
 import { AssessmentLine } from './AssessmentLine';
 import { CommentCard } from './CommentCard';
+import { ExcuseButton } from './ExcuseButton';
 import { LevelKey } from './LevelKey';
 import { NextChildButton } from './NextChildButton';
+import { PupilNotices } from './PupilNotices';
 import { ReviewSheet } from './ReviewSheet';
 import type { Pupil } from './usePupils';
 import { DiscardButton } from '../form/DiscardButton';
@@ -55,30 +57,34 @@ export const AssessmentForm = memo(
         <Card className="mt-1.5">
           <RoundPickers round={round} />
           <LevelKey levels={levels} />
+          <PupilNotices round={round} pupil={pupil} />
         </Card>
       ),
-      [round, levels]
+      [round, pupil, levels]
     );
     const nextChild = useMemo(
-      () => <NextChildButton pupil={pupil} classmates={classmates} prominent={locked} />,
-      [pupil, classmates, locked]
+      () => (
+        <NextChildButton round={round} pupil={pupil} classmates={classmates} prominent={locked} />
+      ),
+      [round, pupil, classmates, locked]
     );
     const outro = useMemo(
       () => (
         <>
           <CommentCard target={target} locked={locked} onEdit={() => setReviewing(true)} />
           {!locked && nextChild}
+          {!locked && <ExcuseButton pupil={pupil} />}
           {!locked && <DiscardButton target={target} />}
         </>
       ),
-      [target, locked, nextChild]
+      [target, pupil, locked, nextChild]
     );
 
     return (
       <>
         <ScoredForm
           form={form}
-          title={child.name}
+          title={pupil.name}
           subtitle={dotted(round.schoolClass.name, round.term.name)}
           renderLine={renderLine}
           intro={intro}
@@ -95,7 +101,7 @@ export const AssessmentForm = memo(
         {reviewing && !locked && (
           <ReviewSheet
             form={form}
-            child={child}
+            pupil={pupil}
             round={round}
             framework={framework}
             onClose={() => setReviewing(false)}

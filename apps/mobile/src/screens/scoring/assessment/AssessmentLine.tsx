@@ -4,6 +4,7 @@ import { Text } from '@/components/ui';
 import type { Indicator, IndicatorEvidence } from '@sprout/core';
 
 import { Evidence } from './Evidence';
+import { LevelGuide } from './LevelGuide';
 import { FAMILY_NOTE_HINT, lastTermOf, LEVEL_RANGE } from './levels';
 import type { Pupil } from './usePupils';
 import { ClearButton } from '../form/ClearButton';
@@ -24,7 +25,7 @@ interface AssessmentLineProps {
 
 export const AssessmentLine = memo(
   ({ form, pupil, indicator, levels, evidence, locked }: AssessmentLineProps) => {
-    const { value, note, setMark, setNote } = useLine(form.target, indicator.id);
+    const { value, note, setMark } = useLine(form.target, indicator.id);
     const subject = indicator.text;
 
     return (
@@ -41,8 +42,8 @@ export const AssessmentLine = memo(
               <NoteButton
                 subject={subject}
                 hint={FAMILY_NOTE_HINT}
-                note={note}
-                onChange={setNote}
+                target={form.target}
+                lineId={indicator.id}
               />
             </>
           )
@@ -56,6 +57,9 @@ export const AssessmentLine = memo(
           meanings={levels}
           disabled={locked}
         />
+        {indicator.levels && (
+          <LevelGuide levels={levels} descriptions={indicator.levels} value={value} />
+        )}
         {!!note && <Text numberOfLines={locked ? undefined : 4}>{note}</Text>}
         {evidence && <Evidence childId={pupil.child.id} subject={subject} evidence={evidence} />}
       </ScoreCard>

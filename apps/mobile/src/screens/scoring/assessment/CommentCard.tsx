@@ -1,5 +1,5 @@
 import { Button, Card, Text } from '@/components/ui';
-import { useComment } from '@/hooks/useDraft';
+import { useField } from '@/hooks/useDraft';
 import type { DraftTarget } from '@/services/sync/queue/draft';
 
 interface CommentCardProps {
@@ -9,7 +9,7 @@ interface CommentCardProps {
 }
 
 export const CommentCard = ({ target, locked, onEdit }: CommentCardProps) => {
-  const comment = useComment(target);
+  const comment = useField(target, 'comment');
   if (locked && !comment) return null;
 
   return (

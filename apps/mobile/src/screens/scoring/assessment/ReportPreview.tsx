@@ -1,70 +1,36 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 
 import { ReportBody } from '@/components/reports/ReportBody';
 import { Text } from '@/components/ui';
-import { useApiQuery } from '@/hooks/useApiQuery';
-import { useComment, useEntries } from '@/hooks/useDraft';
-import type { Round } from '@/hooks/useRound';
-import { useToday } from '@/hooks/useToday';
-import type { DraftTarget } from '@/services/sync/queue/draft';
-import { useMembership } from '@/store/session';
-import { assessmentScoresOf, type Child, domainScoresOf, type Framework } from '@sprout/core';
+import { useField } from '@/hooks/useDraft';
+import { refreshQueries } from '@/services/sync/query-client';
 
-interface ReportPreviewProps {
-  target: DraftTarget;
-  child: Child;
-  round: Round;
-  framework: Framework;
-}
+import { type DraftReportProps, useDraftReport } from './useDraftReport';
+import { useMoments } from './useMoments';
 
-/** The report that this draft would make if it were submitted now. */
-export const ReportPreview = ({ target, child, round, framework }: ReportPreviewProps) => {
-  const { kindergartenName, displayName: assessorName } = useMembership();
-  const date = useToday();
-  const entries = useEntries(target);
-  // The comment is being typed just above, and must not wait for the chart.
-  const comment = useDeferredValue(useComment(target));
-  const history = useApiQuery('getChildTrend', { id: child.id });
-  const reported = history.data?.terms;
-
-  const body = useMemo(() => {
-    const { term, terms } = round;
-    const before = new Set(terms.slice(0, terms.indexOf(term)).map(({ id }) => id));
-    const own = {
-      term: term.name,
-      termId: term.id,
-      frameworkId: framework.id,
-      domainScores: domainScoresOf(framework.domains, entries),
-    };
-    const report = {
-      ...own,
-      id: 'preview',
-      assessmentId: 'preview',
-      childId: child.id,
-      frameworkVersion: framework.version,
-      comment,
-      createdAt: date,
-    };
-    const trend = [
-      ...(reported ?? []).filter(({ termId }) => before.has(termId)),
-      { ...own, reportId: report.id },
-    ];
-    const scores = assessmentScoresOf(entries);
-    return (
-      <ReportBody
-        content={{ report, child, kindergartenName, assessorName, date, framework, scores, trend }}
-      />
-    );
-  }, [round, framework, entries, child, comment, date, reported, kindergartenName, assessorName]);
+/** The draft through the same component, and the same rules, as the family's report. */
+export const ReportPreview = (props: DraftReportProps) => {
+  const { target } = props.pupil;
+  const { content, lacksHistory } = useDraftReport(props);
+  const { moments, momentIds } = useMoments(target);
+  // The comment may be being typed just above, and must not wait for the chart.
+  const comment = useDeferredValue(useField(target, 'comment'));
+  // The class's list says who has scored, whom the report names.
+  useEffect(() => void refreshQueries(['getClassSheet']), []);
+  const report = useMemo(() => ({ ...content.report, comment }), [content, comment]);
+  const unscored =
+    content.scores.filter(({ value }) => value !== null).length <
+    content.framework.domains.flatMap(domain => domain.indicators).length;
 
   return (
     <>
-      {!reported && !history.isPending && (
+      {unscored && <Text variant="caption">The figures count only what is scored so far.</Text>}
+      {(lacksHistory || moments.length < momentIds.length) && (
         <Text variant="caption">
-          Earlier terms could not be loaded here. The family’s report will include them.
+          Earlier terms or moments could not be loaded here. The family’s report will include them.
         </Text>
       )}
-      {body}
+      <ReportBody content={{ ...content, report, moments }} />
     </>
   );
 };

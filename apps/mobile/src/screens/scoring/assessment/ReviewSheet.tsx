@@ -1,58 +1,59 @@
-import { useCallback } from 'react';
+import { Button, Disclosure, Sheet, Titled } from '@/components/ui';
+import { submitDraft } from '@/services/sync/drafts';
+import { confirm } from '@/store/overlays';
 
-import { Button, Sheet, Text, Titled } from '@/components/ui';
-import { useComment } from '@/hooks/useDraft';
-import type { Round } from '@/hooks/useRound';
-import { editComment, submitDraft } from '@/services/sync/drafts';
-import type { Child, Framework } from '@sprout/core';
-
+import { HighlightPicker } from './HighlightPicker';
+import { MomentPicker } from './MomentPicker';
 import { ReportPreview } from './ReportPreview';
+import type { DraftReportProps } from './useDraftReport';
+import { useSubmitWording } from './useSubmitWording';
 import { DraftText } from '../form/DraftText';
 import { useIsComplete } from '../form/useDraftState';
 import type { ScoredFormHandle } from '../form/useScoredForm';
 
-interface ReviewSheetProps {
+interface ReviewSheetProps extends DraftReportProps {
   form: ScoredFormHandle;
-  child: Child;
-  round: Round;
-  framework: Framework;
   onClose: () => void;
 }
 
 /** The last step before Submit: the comment, above the report as the family will see it. */
-export const ReviewSheet = ({ form, child, round, framework, onClose }: ReviewSheetProps) => {
-  const { target } = form;
+export const ReviewSheet = ({ form, onClose, ...draft }: ReviewSheetProps) => {
+  const { round, pupil, framework } = draft;
+  const { target } = pupil;
   const complete = useIsComplete(form);
-  const comment = useComment(target);
-  const setComment = useCallback((text: string) => editComment(target, text), [target]);
+  const { outcome, early } = useSubmitWording(round.term);
 
-  const submit = () => {
-    onClose();
-    submitDraft(target);
+  const submit = async () => {
+    const question = { title: 'Submit before the term begins?', confirmLabel: 'Submit anyway' };
+    if (early && !(await confirm({ ...question, message: early }))) return;
+    if (submitDraft(target)) onClose();
   };
 
   return (
     <Sheet
       visible
-      title={child.name}
+      title={pupil.name}
       onClose={onClose}
       footer={
         complete ? (
-          <Button title="Submit report" onPress={submit} />
+          <Button title="Submit report" onPress={() => void submit()} />
         ) : (
           <Button title="Back to scoring" variant="secondary" onPress={onClose} />
         )
       }
     >
       <DraftText
+        target={target}
+        field="comment"
         label="Comment for the family"
-        hint="Saved as you type. Once submitted, only a principal can reopen the report."
-        text={comment}
-        onChange={setComment}
+        hint={`Saved as you type. ${outcome}`}
       />
+      <Disclosure summary="Choose moments, strengths and next steps">
+        <MomentPicker target={target} />
+        <HighlightPicker target={target} framework={framework} />
+      </Disclosure>
       <Titled title="As the family will see it">
-        {!complete && <Text variant="caption">The figures count only what is scored so far.</Text>}
-        <ReportPreview {...{ target, child, round, framework }} />
+        <ReportPreview {...draft} />
       </Titled>
     </Sheet>
   );

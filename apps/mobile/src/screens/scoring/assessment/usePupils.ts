@@ -12,20 +12,29 @@ import { useOffline } from '@/store/connection';
 import { isUnreachable } from '@/utils/failure';
 import { firstMissing } from '@/utils/firstMissing';
 import { dotted } from '@/utils/wording';
-import type { Child, ClassSheetRow } from '@sprout/core';
+import {
+  type Child,
+  childLabels,
+  type ClassSheetRow,
+  type OutputOf,
+  type TermCounts,
+} from '@sprout/core';
 
 import type { ScoringParams } from '../routes';
 
 /** A child of the round. It holds no scores, so a saved tap leaves it as it is. */
-export interface Pupil {
-  child: Child;
+export interface Pupil extends Omit<ClassSheetRow, 'assessment'> {
+  /** With the birth date, if a classmate has the same name. */
+  name: string;
   target: AssessmentTarget;
-  lastScores: ClassSheetRow['lastScores'];
+  /** Whether the round's framework is the one that the class is assessed on. */
+  ownFramework: boolean;
 }
 
 interface Pupils extends QueryState<Pupil[]> {
   /** The round was never fetched and there is no signal: only this device's scores are known. */
   partial: boolean;
+  unseen: TermCounts | undefined;
 }
 
 export const isPresent = ({ child, target }: Pupil): boolean =>
@@ -35,11 +44,31 @@ export const isPresent = ({ child, target }: Pupil): boolean =>
 export const mayScore = ({ framework, schoolClass }: Round, { target }: Pupil): boolean =>
   !(framework.archived || schoolClass.archived) || readStatus(target).started;
 
+/** The other framework that the child's one assessment of the term is on, if it is on another. */
+export const owedElsewhere = ({ owed, target }: Pupil): string | undefined =>
+  owed?.frameworkId && owed.frameworkId !== target.frameworkId ? owed.frameworkId : undefined;
+
+/** Whether going through the class stops at this child: not if they need no assessment on its framework. */
+export function isToScore(round: Round, pupil: Pupil): boolean {
+  const settled =
+    pupil.owed?.stage === 'excused' ||
+    (!!owedElsewhere(pupil) && !readStatus(pupil.target).started);
+  return isPresent(pupil) && mayScore(round, pupil) && !(pupil.ownFramework && settled);
+}
+
 export const formParamsOf = ({
   target: { childId, frameworkId, termId: term },
 }: Pupil): ScoringParams['AssessmentForm'] => ({ childId, frameworkId, term });
 
-const NO_SCORES: Pupil['lastScores'] = [];
+type ClassList = OutputOf<'getClassSheet'>;
+
+const bareRow = (child: Child): ClassSheetRow => ({
+  child,
+  assessment: null,
+  assessorName: null,
+  lastScores: [],
+  lastTerm: null,
+});
 
 export function usePupils({
   schoolClass,
@@ -57,44 +86,39 @@ export function usePupils({
     return versions;
   });
 
-  const pupilOf = useCallback(
-    (child: Child, row?: ClassSheetRow): Pupil => ({
-      child,
-      lastScores: row?.lastScores ?? NO_SCORES,
-      target: {
-        kind: 'assessment',
-        childId: child.id,
-        classId,
-        frameworkId,
-        version: row?.assessment?.frameworkVersion ?? olderVersions[child.id] ?? latest,
-        termId,
-        term,
-        label: dotted(child.name, term),
-      },
-    }),
+  const pupilsOf = useCallback(
+    ({ rows, classFrameworkId, unseen }: ClassList) => {
+      const labelOf = childLabels(rows.map(row => row.child));
+      const pupils = rows.map(({ assessment, ...row }): Pupil => {
+        const [childId, name] = [row.child.id, labelOf(row.child)];
+        const version = assessment?.frameworkVersion ?? olderVersions[childId] ?? latest;
+        const place = { childId, classId, frameworkId, version, termId, term };
+        return {
+          ...row,
+          name,
+          ownFramework: (classFrameworkId ?? frameworkId) === frameworkId,
+          target: { kind: 'assessment', ...place, label: dotted(name, term) },
+        };
+      });
+      return { pupils, unseen };
+    },
     [classId, frameworkId, termId, term, latest, olderVersions]
   );
 
-  const sheet = useApiQuery(
+  const list = useApiQuery(
     'getClassSheet',
     { id: classId, frameworkId, term: termId },
-    {
-      select: useCallback(
-        ({ rows }: { rows: ClassSheetRow[] }) => rows.map(row => pupilOf(row.child, row)),
-        [pupilOf]
-      ),
-    }
+    { select: pupilsOf }
   );
   const offline = useOffline();
-  const partial = !sheet.data && (offline || isUnreachable(sheet.error));
+  const partial = !list.data && (offline || isUnreachable(list.error));
   const roster = useWholeList('listChildren', partial ? { classId } : null, {
-    select: useCallback((children: Child[]) => children.map(child => pupilOf(child)), [pupilOf]),
+    select: useCallback(
+      (children: Child[]) => pupilsOf({ rows: children.map(bareRow) }),
+      [pupilsOf]
+    ),
   });
 
-  return {
-    ...firstMissing(sheet),
-    refetch: sheet.refetch,
-    data: sheet.data ?? roster.data,
-    partial,
-  };
+  const { pupils, unseen } = list.data ?? roster.data ?? {};
+  return { ...firstMissing(list), refetch: list.refetch, data: pupils, unseen, partial };
 }

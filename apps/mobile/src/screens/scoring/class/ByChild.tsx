@@ -5,90 +5,88 @@ import { PagedList, Screen } from '@/components/common';
 import { RoundPickers } from '@/components/reports/RoundPickers';
 import { Button, InlineMessage } from '@/components/ui';
 import type { Round } from '@/hooks/useRound';
-import { submitDraft } from '@/services/sync/drafts';
-import { confirm } from '@/store/overlays';
-import { countOf, dotted } from '@/utils/wording';
+import type { TermCounts } from '@sprout/core';
 
 import { ClassProgress } from './ClassProgress';
 import { PupilRow } from './PupilRow';
-import { type Standing, standingOf } from './standing';
+import { roundLine, type Standing, standingOf } from './standing';
+import { countRows, rowOf, type StandingRow } from './standing-rows';
+import { SubmitAllButton } from './SubmitAllButton';
 import type { Versions } from './useVersions';
-import { formParamsOf, isPresent, mayScore, type Pupil } from '../assessment/usePupils';
+import { formParamsOf, isToScore, type Pupil } from '../assessment/usePupils';
+import { AttentionNotice } from '../form/AttentionNotice';
 import { useDraftsSummary } from '../form/useDraftState';
 
 interface ByChildProps {
   round: Round;
   pupils: Pupil[];
+  unseen: TermCounts | undefined;
   versions: Versions;
   tabs: ReactNode;
   partial: boolean;
   onRefresh: () => Promise<unknown>;
+  onView: (view: 'comments') => void;
 }
 
 export const ByChild = memo(
-  ({ round, pupils, versions, tabs, partial, onRefresh }: ByChildProps) => {
+  ({ round, pupils, unseen, versions, tabs, partial, onRefresh, onView }: ByChildProps) => {
     const navigation = useNavigation();
     const targets = useMemo(() => pupils.map(pupil => pupil.target), [pupils]);
     const standings = useDraftsSummary(targets, views =>
       views.map((view, index) => standingOf(view, versions.get(targets[index]?.version ?? 0)))
     );
-    const rows = pupils.flatMap((pupil, index) => {
-      const standing = standings[index];
-      // A child who has left is no longer due, so only their report is listed.
-      const listed = standing && (!pupil.child.archived || standing.stage === 'submitted');
-      return listed ? [{ id: pupil.child.id, pupil, standing }] : [];
-    });
-    const at = (stage: Standing['stage']): Pupil[] =>
-      rows.filter(row => row.standing.stage === stage).map(row => row.pupil);
+    const rows = pupils
+      .flatMap((pupil, index) => (standings[index] ? rowOf(pupil, standings[index]) : []))
+      .filter(
+        ({ pupil, counted, standing }) => !pupil.child.archived || counted || standing.reportId
+      );
+    const at = (stage: Standing['stage']): StandingRow[] =>
+      rows.filter(row => row.standing.stage === stage && !row.frameworkId);
 
-    const { archived } = round.schoolClass;
-    const isOpen = (pupil: Pupil): boolean =>
-      !archived && isPresent(pupil) && mayScore(round, pupil);
-    const complete = at('complete').filter(isOpen);
-    const next = at('draft').find(isOpen) ?? at('notStarted').find(isOpen);
-
-    const submitAll = async () => {
-      const sure = await confirm({
-        title: `Submit ${countOf(complete.length, 'complete draft')}?`,
-        message:
-          'Each family will see its child’s report, with your notes and comment. Only a principal can reopen one.',
-        confirmLabel: `Submit ${countOf(complete.length, 'report')}`,
-      });
-      if (sure) complete.forEach(pupil => submitDraft(pupil.target));
-    };
-
-    const submitAllButton = complete.length > 0 && (
-      <Button
-        title={`Submit all complete drafts (${complete.length})`}
-        variant={next ? 'secondary' : 'primary'}
-        onPress={submitAll}
+    const ownFramework = pupils[0]?.ownFramework ?? true;
+    const isNext = ({ pupil, counted }: StandingRow): boolean =>
+      (counted || !ownFramework) && isToScore(round, pupil);
+    const next = (at('draft').find(isNext) ?? at('notStarted').find(isNext))?.pupil;
+    const complete = at('complete').filter(row => !row.pupil.child.archived || row.counted);
+    const submitAll = complete.length > 0 && (
+      <SubmitAllButton
+        term={round.term}
+        complete={complete}
+        prominent={!next}
+        onWriteComments={() => onView('comments')}
       />
     );
+    const others = ownFramework ? unseen : undefined;
 
     return (
       <Screen
         title={round.schoolClass.name}
-        subtitle={dotted('Assessments', round.term.name)}
+        subtitle={roundLine(round)}
         scroll={false}
         toolbar={tabs}
         footer={
           next ? (
             <Button
-              title={`${at('notStarted').length === rows.length ? 'Start' : 'Continue'} with ${next.child.name}`}
+              title={`${at('notStarted').length === rows.length ? 'Start' : 'Continue'} with ${next.name}`}
               onPress={() => navigation.navigate('AssessmentForm', formParamsOf(next))}
             />
           ) : (
-            submitAllButton
+            submitAll
           )
         }
       >
         <PagedList
           query={{ data: rows, error: null, isFetching: false, refetch: onRefresh }}
-          empty={{ icon: 'people-outline', title: 'No children to assess' }}
+          empty={{
+            icon: 'people-outline',
+            title: 'No children to assess',
+            message: 'Add children to the class, or choose another term.',
+          }}
           header={
             <>
               <RoundPickers round={round} />
-              {archived && (
+              <AttentionNotice targets={targets} />
+              {round.schoolClass.archived && (
                 <InlineMessage
                   tone="mid"
                   text="This class is archived, so it takes no new assessments."
@@ -100,11 +98,17 @@ export const ByChild = memo(
                   text="Only scores given on this device are shown. The rest will appear when you reconnect."
                 />
               )}
-              <ClassProgress round={round} submitted={at('submitted').length} total={rows.length} />
-              {next && submitAllButton}
+              <ClassProgress
+                round={round}
+                counts={countRows(rows, others)}
+                unseen={others?.childCount ?? 0}
+                ownFramework={ownFramework}
+                printable={rows.some(row => row.standing.stage === 'submitted')}
+              />
+              {next && submitAll}
             </>
           }
-          renderItem={({ pupil, standing }) => <PupilRow pupil={pupil} standing={standing} />}
+          renderItem={({ id: _id, ...row }) => <PupilRow {...row} frameworks={round.frameworks} />}
         />
       </Screen>
     );

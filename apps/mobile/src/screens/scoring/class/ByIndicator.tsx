@@ -13,7 +13,7 @@ import { PupilScore } from './PupilScore';
 import { firstOpenIndicator } from './standing';
 import type { Versions } from './useVersions';
 import { LevelKey } from '../assessment/LevelKey';
-import { isPresent, mayScore, type Pupil } from '../assessment/usePupils';
+import { isToScore, type Pupil } from '../assessment/usePupils';
 import { AttentionNotice } from '../form/AttentionNotice';
 import { LineList } from '../form/LineList';
 import { SaveState } from '../form/SaveState';
@@ -31,10 +31,7 @@ export const ByIndicator = memo(
   ({ round, pupils: all, versions, tabs, onDone }: ByIndicatorProps) => {
     const { domains, levels } = round.framework;
     const indicators = useMemo(() => domains.flatMap(linesOf), [domains]);
-    const pupils = useMemo(
-      () => all.filter(pupil => isPresent(pupil) && mayScore(round, pupil)),
-      [all, round]
-    );
+    const pupils = useMemo(() => all.filter(pupil => isToScore(round, pupil)), [all, round]);
     const targets = useMemo(() => pupils.map(pupil => pupil.target), [pupils]);
     const ids = useMemo(() => pupils.map(pupil => pupil.child.id), [pupils]);
 
@@ -119,7 +116,7 @@ export const ByIndicator = memo(
                   {indicator.guidance}
                 </Text>
               )}
-              <LevelKey levels={levels} />
+              <LevelKey levels={levels} descriptions={indicator.levels} />
             </View>
           }
         />

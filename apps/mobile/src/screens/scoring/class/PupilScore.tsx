@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { Badge, Divider, Text } from '@/components/ui';
 import { dotted } from '@/utils/wording';
 import type { Framework } from '@sprout/core';
@@ -29,10 +30,10 @@ interface PupilScoreProps {
 /** One child's row under an indicator. The rows together make one card. */
 export const PupilScore = memo(
   ({ pupil, indicatorId, framework, observations, first, last }: PupilScoreProps) => {
-    const { value, note, setMark, setNote } = useLine(pupil.target, indicatorId);
+    const { value, setMark } = useLine(pupil.target, indicatorId);
     const submit = useSubmitState(pupil.target);
     const locked = submit !== 'none';
-    const { name } = pupil.child;
+    const { name, child } = pupil;
     const levels = hasIndicator(framework, indicatorId) ? framework?.levels : undefined;
     const caption = levels
       ? dotted(value !== null && levels[value - 1], lastTermOf(pupil, indicatorId))
@@ -46,6 +47,11 @@ export const PupilScore = memo(
       >
         {!first && <Divider />}
         <View className="min-h-14 flex-row items-center py-1">
+          {name !== child.name && (
+            <View className="mr-2.5">
+              <ChildAvatar child={child} />
+            </View>
+          )}
           <View className="flex-1">
             <Text variant="strong">{name}</Text>
             {!!caption && <Text variant="caption">{caption}</Text>}
@@ -63,7 +69,12 @@ export const PupilScore = memo(
                   count={observations}
                 />
               )}
-              <NoteButton subject={name} hint={FAMILY_NOTE_HINT} note={note} onChange={setNote} />
+              <NoteButton
+                subject={name}
+                hint={FAMILY_NOTE_HINT}
+                target={pupil.target}
+                lineId={indicatorId}
+              />
             </View>
           )}
         </View>

@@ -1,18 +1,26 @@
+import type { Round } from '@/hooks/useRound';
 import { type DraftView, viewOf } from '@/services/sync/draft-views';
 import type { DraftTarget } from '@/services/sync/queue/draft';
-import { type Framework, type Indicator, linesOf, unscoredIds } from '@sprout/core';
+import { shortDay } from '@/utils/dates';
+import { dotted } from '@/utils/wording';
+import { type Framework, type Indicator, linesOf, type Stage, unscoredIds } from '@sprout/core';
 
 import type { Versions } from './useVersions';
 
 /** How far one child's assessment has come. */
 export interface Standing {
-  stage: 'notStarted' | 'draft' | 'complete' | 'attention' | 'queued' | 'submitted';
+  stage: Stage | 'complete' | 'attention' | 'queued';
   /** Such as "12/20", once the draft's version of the framework is at hand. */
   progress: string;
   reportId: string | null;
+  hasComment: boolean;
+  sentBack?: boolean;
 }
 
-export function standingOf({ status, entries }: DraftView, framework?: Framework): Standing {
+export function standingOf(
+  { status, entries, fields, record }: DraftView,
+  framework?: Framework
+): Standing {
   const domains = framework?.domains ?? [];
   const total = domains.flatMap(linesOf).length;
   const scored = total - unscoredIds(domains, entries).length;
@@ -27,8 +35,13 @@ export function standingOf({ status, entries }: DraftView, framework?: Framework
     stage: stage(),
     progress: framework ? `${scored}/${total}` : '',
     reportId: status.reportId,
+    hasComment: fields.comment.trim() !== '',
+    sentBack: status.submit === 'none' && !!record?.reopenings,
   };
 }
+
+export const roundLine = ({ term: { name, assessmentsDueOn } }: Round): string =>
+  dotted('Assessments', name, assessmentsDueOn && `due ${shortDay(assessmentsDueOn)}`);
 
 export const hasIndicator = (framework: Framework | undefined, indicatorId: string): boolean =>
   !!framework?.domains.some(({ indicators }) => indicators.some(({ id }) => id === indicatorId));

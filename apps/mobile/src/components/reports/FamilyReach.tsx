@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { QueryView } from '@/components/common';
+import { Badge, Button, Disclosure, ListRow, Text } from '@/components/ui';
+import { RowText } from '@/components/ui/RowText';
+import type { Tone } from '@/config/theme';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useDownload } from '@/hooks/useDownload';
+import { childLabels, type ClassDelivery, type ClassReport, isUnopened } from '@sprout/core';
+
+interface FamilyReachProps {
+  title: string;
+  delivery: ClassDelivery;
+  term: string;
+}
+
+const BADGES: Partial<Record<ClassReport['state'], { text: string; tone: Tone }>> = {
+  unopened: { text: 'Not opened', tone: 'neutral' },
+  noFamily: { text: 'No family joined', tone: 'mid' },
+  unknown: { text: 'Not known', tone: 'neutral' },
+};
+
+const Unopened = ({ classId, term }: { classId: string; term: string }) => {
+  const navigation = useNavigation();
+  const query = useApiQuery('getClassReports', { id: classId, term });
+  const pdf = useDownload('getClassReportsPdf');
+
+  return (
+    <QueryView query={query}>
+      {({ reports }) => {
+        const labelOf = childLabels(reports.map(each => each.child));
+        const unopened = reports.filter(isUnopened);
+        return unopened.length === 0 ? (
+          <Text color="muted" className="pb-3">
+            There is nobody left to remind.
+          </Text>
+        ) : (
+          <View className="pb-1.5">
+            {unopened.map(({ id, child, state, extra }) => (
+              <ListRow
+                key={id}
+                title={labelOf(child)}
+                subtitle={extra ?? undefined}
+                trailing={BADGES[state] && <Badge {...BADGES[state]} />}
+                onPress={() => navigation.navigate('Report', { reportId: id })}
+              />
+            ))}
+            <Button
+              title={unopened.length === 1 ? 'Print this one' : `Print these ${unopened.length}`}
+              variant="plain"
+              compact
+              loading={pdf.busy}
+              onPress={() => void pdf.run({ id: classId, term, only: 'unopened' })}
+            />
+          </View>
+        );
+      }}
+    </QueryView>
+  );
+};
+
+/** How many of a class's families have opened their report. It unfolds to those who have not. */
+export const FamilyReach = ({ title, delivery, term }: FamilyReachProps) => {
+  const { classId, opened, families, partlyKnown } = delivery;
+  const count = `${opened} of ${families} ${families === 1 ? 'family has' : 'families have'} opened it`;
+  const subtitle = partlyKnown ? `${count} since Sprout began to record that` : count;
+
+  return (
+    <Disclosure summary={<RowText title={title} subtitle={subtitle} />} className="py-3">
+      <Unopened classId={classId} term={term} />
+    </Disclosure>
+  );
+};

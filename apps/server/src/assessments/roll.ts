@@ -1,0 +1,173 @@
+import { sql } from 'kysely';
+
+import { defaultFramework, hasEnded, type Term } from '@sprout/core';
+
+import { frameworkOfClass, standingOf, type Standing } from './owed';
+import { frameworksInUse } from './versions';
+import { within, type Reach } from '../access';
+import type { Db } from '../db/database';
+import { todayAt, type Context } from '../kernel/context';
+import { findTerm, termsOf } from '../terms/store';
+
+export interface TermPlace {
+  /** Undefined for a name that no term has yet. Such a term would start today. */
+  term: Term | undefined;
+  /** The terms before it, the nearest first. */
+  earlier: Term[];
+  ended: boolean;
+}
+
+export function placeAmong(terms: Term[], termId: string | undefined, today: string): TermPlace {
+  const term = terms.find(each => each.id === termId);
+  const earlier = term
+    ? terms.slice(0, terms.indexOf(term))
+    : terms.filter(each => each.startsOn <= today);
+  return { term, earlier: earlier.reverse(), ended: !!term && hasEnded(terms, term, today) };
+}
+
+/** Where a term, given by its id or a name, stands among its kindergarten's. */
+export async function placeOfTerm(
+  ctx: Context,
+  kindergartenId: string,
+  name: string
+): Promise<TermPlace> {
+  const terms = await termsOf(ctx.db, kindergartenId);
+  const term =
+    terms.find(({ id }) => id === name) ?? (await findTerm(ctx.db, kindergartenId, name));
+  return placeAmong(terms, term?.id, todayAt(ctx, kindergartenId));
+}
+
+export interface ClassRoll {
+  classId: string;
+  className: string;
+  archived: boolean;
+  frameworkId: string | undefined;
+  /** The framework for its present age band. */
+  forItsAge: string | undefined;
+  /** The children whom this class counts in the term, the excused included. */
+  members: Standing[];
+}
+
+/** Some classes in one term, and everybody with a tie to them, each in the order of a register. */
+export interface Roll extends TermPlace {
+  classes: ClassRoll[];
+  standings: Standing[];
+  classNames: Map<string, string>;
+}
+
+export const oneClass = (kindergartenId: string, classId: string): Reach => ({
+  kindergartenId,
+  everything: false,
+  classIds: [classId],
+  childIds: [],
+});
+
+export function groupBy<Row, Key>(rows: readonly Row[], keyOf: (row: Row) => Key): Map<Key, Row[]> {
+  const groups = new Map<Key, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(keyOf(row));
+    if (group) group.push(row);
+    else groups.set(keyOf(row), [row]);
+  }
+  return groups;
+}
+
+/** The children who are in these classes now, and those who have gone but have something in the term. */
+async function rowsOf(db: Db, reach: Reach, termId: string) {
+  const inClasses = reach.everything
+    ? sql`"classId" in (select id from classes where "kindergartenId" = ${reach.kindergartenId})`
+    : within(reach, 'classId');
+  const childIds = sql<string>`(
+    select id from children where ${inClasses} and (archived = 0 or exists (
+      select 1 from assessments where "childId" = children.id and "termId" = ${termId}
+    ))
+    union select "childId" from assessments where "termId" = ${termId} and ${inClasses}
+    union select "childId" from excusals where "termId" = ${termId} and ${inClasses}
+  )`;
+  return Promise.all([
+    db
+      .selectFrom('children')
+      .selectAll()
+      .where('id', 'in', childIds)
+      .orderBy('sortName')
+      .orderBy('id')
+      .execute(),
+    db
+      .selectFrom('assessments')
+      .select(['id', 'childId', 'classId', 'frameworkId', 'status', 'everSubmitted', 'fit'])
+      .where('termId', '=', termId)
+      .where('childId', 'in', childIds)
+      .orderBy('seq')
+      .execute(),
+    db
+      .selectFrom('excusals')
+      .select(['childId', 'classId', 'reason'])
+      .where('termId', '=', termId)
+      .execute(),
+  ]);
+}
+
+/** It checks no access. */
+export async function rollOf(db: Db, reach: Reach, place: TermPlace): Promise<Roll> {
+  const { kindergartenId } = reach;
+  const termEnded = place.ended;
+  const [[children, assessments, excusals], frameworks, allClasses] = await Promise.all([
+    rowsOf(db, reach, place.term?.id ?? ''),
+    frameworksInUse(db, kindergartenId),
+    db
+      .selectFrom('classes')
+      .select(['id', 'name', 'ageBand', 'archived'])
+      .where('kindergartenId', '=', kindergartenId)
+      .orderBy('sortName')
+      .orderBy('id')
+      .execute(),
+  ]);
+  const forAge = new Map(
+    allClasses.map(({ id, ageBand }) => [id, defaultFramework(frameworks, ageBand)?.id])
+  );
+  const open = new Set(allClasses.filter(each => !each.archived).map(each => each.id));
+  const begun = groupBy(
+    // What began as an extra counts as soon as the principal makes it the class's framework.
+    assessments.map(each =>
+      !termEnded && each.fit === 'extra' && each.frameworkId === forAge.get(each.classId)
+        ? { ...each, fit: 'standIn' as const }
+        : each
+    ),
+    each => each.childId
+  );
+  const excused = new Map(excusals.map(each => [each.childId, each]));
+  const standings = children.map(child =>
+    standingOf(child, begun.get(child.id) ?? [], {
+      termEnded,
+      attends: !child.archived && open.has(child.classId),
+      excusal: excused.get(child.id),
+    })
+  );
+
+  const counted = groupBy(standings, each => each.classId);
+  const inUse = frameworks.map(({ id }) => id);
+  const classes = allClasses
+    .filter(({ id }) => reach.everything || reach.classIds.includes(id))
+    .map(({ id, name, archived }) => {
+      const members = counted.get(id) ?? [];
+      const forItsAge = forAge.get(id);
+      const frameworkId = frameworkOfClass(members, { termEnded, forItsAge, inUse });
+      return {
+        classId: id,
+        className: name,
+        archived: archived === 1,
+        frameworkId,
+        forItsAge,
+        members,
+      };
+    });
+  const classNames = new Map(allClasses.map(({ id, name }) => [id, name]));
+  return { ...place, classes, standings, classNames };
+}
+
+export const classRollOf = async (
+  ctx: Context,
+  { id, kindergartenId }: { id: string; kindergartenId: string },
+  term: string
+): Promise<Roll> =>
+  rollOf(ctx.db, oneClass(kindergartenId, id), await placeOfTerm(ctx, kindergartenId, term));
