@@ -42,6 +42,7 @@ export const addFramework = (
   principal.api.createFramework({
     kindergartenId,
     name: `Growth in ${indicators} indicators`,
+    ageBand: 'middle',
     domains: grouped(indicators, groups).map(([group, lines]) => ({
       name: `Domain ${group}`,
       indicators: lines.map(line => ({ text: `Indicator ${line}` })),

@@ -55,6 +55,7 @@ export async function withFramework() {
   const framework = await principal.api.createFramework({
     kindergartenId,
     name: 'Growth',
+    ageBand: 'middle',
     levels: ['Not yet', 'Rarely', 'Sometimes', 'Usually', 'Always'],
     domains: ['Health', 'Language', 'Social'].map((name, index) => ({
       id: name,
