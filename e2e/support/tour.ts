@@ -70,6 +70,8 @@ async function stopsIn(demo: Demo, newcomer: Person): Promise<Partial<Record<Rou
     ActionItems: [[teacher]],
     Growth: [[parent]],
     Report: [[parent, { reportId }]],
+    Reports: [[principal]],
+    ReportReview: [[principal, { classId: demo.classes.at(-1).id, term: demo.terms.at(-1).id }]],
     AssessmentSummary: [[principal], [teacher, { classId }]],
     ObservationEditor: [[teacher, { childId }]],
     ClassObservations: [[teacher, { classId }]],
