@@ -14,11 +14,11 @@ interface RowTextProps {
 
 export const RowText = ({ title, subtitle, color, subtitleLines }: RowTextProps) => (
   <View className="min-w-0 shrink grow" style={textBasis(5.5)}>
-    <Text variant="strong" color={color}>
+    <Text variant="strong" color={color} className="text-left">
       {title}
     </Text>
     {!!subtitle && (
-      <Text variant="caption" numberOfLines={subtitleLines}>
+      <Text variant="caption" numberOfLines={subtitleLines} className="text-left">
         {subtitle}
       </Text>
     )}
