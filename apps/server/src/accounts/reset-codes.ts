@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { ApiError, LIMITS, nameKey, wrongState } from '@sprout/core';
+import { ApiError, extentOf, LIMITS, nameKey, wrongState } from '@sprout/core';
 
 import { countGuess, refuseIfOver, resetLimits } from './attempts';
 import { findAccount, readLogin } from './logins';
@@ -38,7 +38,11 @@ async function reasonAgainst(
     .execute();
   const member = held.find(({ id }) => id === membershipId);
   if (member?.status !== 'active') return 'Somebody who was removed cannot be given a code.';
-  if (held.some(each => each.role === 'principal' || each.kindergartenId !== member.kindergartenId))
+  if (
+    held.some(
+      each => extentOf('member.manage', each.role) || each.kindergartenId !== member.kindergartenId
+    )
+  )
     return 'This account is a principal’s, or is used in another kindergarten too. Only whoever runs the server can reset it.';
   return undefined;
 }
