@@ -4,7 +4,7 @@ import { notFound, type Assessment } from '@sprout/core';
 
 import { locate, open, openIn, type Action, type Located } from '../access';
 import { lock, type Db } from '../db/database';
-import { precompiled } from '../db/precompiled';
+import { precompiled, type Placeholders } from '../db/precompiled';
 import type { Tables } from '../db/tables';
 import type { Picks } from '../db/tables/assessments';
 import { fromJson } from '../db/tables/common';
@@ -65,7 +65,7 @@ export const presentAssessment = (row: AssessmentRow & Surroundings): Assessment
   createdAt: row.createdAt,
 });
 
-const selectOne = precompiled((db, { id }: { id: string }) =>
+const selectOne = precompiled((db, { id }: Placeholders<{ id: string }>) =>
   selectAssessments(db).where('assessments.id', '=', id).compile()
 );
 
@@ -75,14 +75,8 @@ export async function readAssessment(db: Db, id: string): Promise<Assessment> {
   return presentAssessment(row);
 }
 
-const selectAlias = precompiled((db, { id }: { id: string }) =>
-  db.selectFrom('assessmentAliases').selectAll().where('id', '=', id).compile()
-);
-
-export const findAlias = async (
-  db: Db,
-  id: string
-): Promise<Tables['assessmentAliases'] | undefined> => (await selectAlias(db, { id }))[0];
+export const findAlias = (db: Db, id: string): Promise<Tables['assessmentAliases'] | undefined> =>
+  db.selectFrom('assessmentAliases').selectAll().where('id', '=', id).executeTakeFirst();
 
 const ownIdOf = async (db: Db, id: string): Promise<string> =>
   (await findAlias(db, id))?.assessmentId ?? id;
