@@ -16,6 +16,8 @@ export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
   const [sheet, setSheet] = useState<'class' | 'invite' | 'slips'>();
   const close = () => setSheet(undefined);
   const archived = all.filter(schoolClass => schoolClass.archived);
+  const hasChildren = open.some(({ childCount }) => childCount > 0);
+  const openImport = () => navigation.navigate('RosterImport');
 
   const rows = (classes: SchoolClass[]) => (
     <RowGroup>
@@ -49,7 +51,7 @@ export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
         </ButtonRow>
       }
     >
-      {open.some(({ childCount }) => childCount > 0) && (
+      {hasChildren && (
         <RowGroup>
           <ListRow
             icon="qr-code-outline"
@@ -65,11 +67,30 @@ export const ClassesScreen = ({ navigation }: RouteProps<'Classes'>) => {
           icon: 'grid-outline',
           title: 'No classes yet',
           message: 'Add a class, then invite its teachers and parents.',
+          action: { title: 'Import a roster', onPress: openImport },
         }}
       >
         {() => (
           <>
             {rows(open)}
+            <Titled title="The whole roster">
+              <RowGroup>
+                <ListRow
+                  icon="swap-vertical-outline"
+                  title="Import or export"
+                  subtitle="Children and classes in a spreadsheet"
+                  onPress={openImport}
+                />
+                {hasChildren && (
+                  <ListRow
+                    icon="school-outline"
+                    title="Move up"
+                    subtitle="At the end of the year"
+                    onPress={() => navigation.navigate('MoveUp')}
+                  />
+                )}
+              </RowGroup>
+            </Titled>
             {archived.length > 0 && <Titled title="Archived">{rows(archived)}</Titled>}
           </>
         )}
