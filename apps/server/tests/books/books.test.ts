@@ -71,7 +71,9 @@ it('marks the page of a reopened assessment as removed', async () => {
   const misspelt = { childId, reportId: report.id.toUpperCase() };
   expect((await teacher.api.listGrowthBooks(misspelt)).items).toEqual([]);
   await teacher.api.publishGrowthBook(book);
-  expect((await parent.api.getGrowthBookContent(book)).reports).toEqual([report]);
+  expect((await parent.api.getGrowthBookContent(book)).reports).toEqual([
+    { ...report, readBy: undefined },
+  ]);
   expect(
     (await principal.api.listGrowthBooks({ childId, reportId: report.id })).items
   ).toMatchObject([{ id: book.id }]);
