@@ -24,7 +24,7 @@ export const Checklists = ({ onInspect }: ChecklistsProps) => {
   const [assigning, setAssigning] = useState<string>();
   const drafts = useUnfinished().data?.filter(
     draft =>
-      draft.kind === 'inspection' || draft.raterId === userId || draft.completedOn || draft.local
+      draft.kind === 'inspection' || draft.raterId === userId || draft.correcting || draft.local
   );
   const recent = useApiQuery(
     'listQualityRecords',
@@ -64,6 +64,12 @@ export const Checklists = ({ onInspect }: ChecklistsProps) => {
             title="Who is on time"
             subtitle="On time, late, missing and excused"
             onPress={() => navigation.navigate('SelfChecks', { part: 'punctuality' })}
+          />
+          <ListRow
+            icon="restaurant-outline"
+            title="Areas"
+            subtitle="The kitchen, the playground and who looks after them"
+            onPress={() => navigation.navigate('Areas')}
           />
         </RowGroup>
       </Titled>

@@ -10,6 +10,7 @@ export interface QualityParams {
     | { classId?: string; templateId?: string; dimensionId?: string; from?: string; to?: string }
     | undefined;
   SelfChecks: { classId?: string; part?: 'checks' | 'assignments' | 'punctuality' } | undefined;
+  Areas: undefined;
   ActionItem: { actionId: string };
   ActionItems: { classId?: string } | undefined;
 }
@@ -43,6 +44,12 @@ export const qualityRoutes: FeatureRoutes<QualityParams> = {
     title: 'Self-checks',
     roles: ['principal', 'teacher'],
     load: async () => (await import('./SelfChecksScreen')).SelfChecksScreen,
+  },
+  Areas: {
+    path: 'areas',
+    title: 'Areas',
+    roles: ['principal'],
+    load: async () => (await import('./AreasScreen')).AreasScreen,
   },
   ActionItem: {
     path: 'action-items/:actionId',
