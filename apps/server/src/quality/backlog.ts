@@ -2,16 +2,16 @@ import { sql } from 'kysely';
 
 import { plusMonths, type QualityTasks } from '@sprout/core';
 
+import type { Db } from '../db/database';
 import { DONE } from './actions/counts';
 import { untilChanged, type Moment } from './memory';
-import { precompiled } from '../db/precompiled';
 import type { Context } from '../kernel/context';
 
 type ActionCounts = QualityTasks['actionItems'];
 
 type Day = Pick<Moment, 'kindergartenId' | 'today'>;
 
-const selectByClass = precompiled((db, { kindergartenId, today }: Day) =>
+const selectByClass = (db: Db, { kindergartenId, today }: Day) =>
   sql<ActionCounts & { id: string; overdue: number }>`
     select c.id, coalesce(a.open, 0) as open, coalesce(a.late, 0) as late, a."nextDueOn",
       coalesce(r.overdue, 0) as overdue
@@ -28,8 +28,9 @@ const selectByClass = precompiled((db, { kindergartenId, today }: Day) =>
         and "completedOn" is null
       group by "classId"
     ) r on r."classId" = c.id and c.archived = 0
-    where c."kindergartenId" = ${kindergartenId}`.compile(db)
-);
+    where c."kindergartenId" = ${kindergartenId}`
+    .execute(db)
+    .then(({ rows }) => rows);
 
 const countByClass = untilChanged((db, { kindergartenId, today }) =>
   selectByClass(db, { kindergartenId, today })
@@ -54,21 +55,22 @@ export async function backlogOf(
   return { overdueCount, actionItems };
 }
 
-const selectByMonth = precompiled(
-  (db, { kindergartenId, first }: { kindergartenId: string; first: string }) =>
-    db
-      .selectFrom('actionCounts')
-      .select([
-        'raisedIn as month',
-        sql<number>`sum(count)`.as('raised'),
-        sql<number>`sum(case when "dueOn" = ${sql.lit(DONE)} then count else 0 end)`.as('done'),
-      ])
-      .where('kindergartenId', '=', kindergartenId)
-      .where('raisedIn', '>=', first)
-      .groupBy('raisedIn')
-      .orderBy('raisedIn')
-      .compile()
-);
+const selectByMonth = (
+  db: Db,
+  { kindergartenId, first }: { kindergartenId: string; first: string }
+) =>
+  db
+    .selectFrom('actionCounts')
+    .select([
+      'raisedIn as month',
+      sql<number>`sum(count)`.as('raised'),
+      sql<number>`sum(case when "dueOn" = ${sql.lit(DONE)} then count else 0 end)`.as('done'),
+    ])
+    .where('kindergartenId', '=', kindergartenId)
+    .where('raisedIn', '>=', first)
+    .groupBy('raisedIn')
+    .orderBy('raisedIn')
+    .execute();
 
 /** The action items of this month and the two before, and how many of them are done. */
 export const actionsByMonth = untilChanged((db, { kindergartenId, today }) =>

@@ -5,7 +5,7 @@ import type { TemplateKind } from '@sprout/core';
 import { NO_HISTORY, type History, type Parts } from './history';
 import { historiesAt, type Histories } from './rows';
 import type { Db } from '../../db/database';
-import { precompiled } from '../../db/precompiled';
+import { precompiled, type Placeholders } from '../../db/precompiled';
 import { fromJson } from '../../db/tables/common';
 import type { TemplateContent } from '../../db/tables/forms';
 import type { Context } from '../../kernel/context';
@@ -13,27 +13,28 @@ import { listPlaces, type PlaceRow } from '../places';
 import { momentOf } from '../schedule/checks';
 import { closestMatch, itemsOf } from '../templates';
 
-const selectChecklists = precompiled((db, { kindergartenId }: { kindergartenId: string }) =>
-  db
-    .selectFrom('forms as f')
-    .innerJoin('formVersions as v', join =>
-      join.onRef('v.formId', '=', 'f.id').onRef('v.version', '=', 'f.version')
-    )
-    .select([
-      'f.id',
-      'f.kind',
-      'f.archived',
-      'f.seq',
-      'f.version',
-      'f.areaIds',
-      'f.visitEvery',
-      'v.content',
-    ])
-    .where('f.kindergartenId', '=', kindergartenId)
-    .where('f.kind', '!=', 'framework')
-    .orderBy('f.seq')
-    .$narrowType<{ kind: TemplateKind }>()
-    .compile()
+const selectChecklists = precompiled(
+  (db, { kindergartenId }: Placeholders<{ kindergartenId: string }>) =>
+    db
+      .selectFrom('forms as f')
+      .innerJoin('formVersions as v', join =>
+        join.onRef('v.formId', '=', 'f.id').onRef('v.version', '=', 'f.version')
+      )
+      .select([
+        'f.id',
+        'f.kind',
+        'f.archived',
+        'f.seq',
+        'f.version',
+        'f.areaIds',
+        'f.visitEvery',
+        'v.content',
+      ])
+      .where('f.kindergartenId', '=', kindergartenId)
+      .where('f.kind', '!=', 'framework')
+      .orderBy('f.seq')
+      .$narrowType<{ kind: TemplateKind }>()
+      .compile()
 );
 
 export type ChecklistRow = Awaited<ReturnType<typeof selectChecklists>>[number];

@@ -2,7 +2,7 @@ import type { QualityRecord } from '@sprout/core';
 
 import type { Db } from '../../db/database';
 import { lookUp } from '../../db/look-up';
-import { precompiled } from '../../db/precompiled';
+import { precompiled, type Placeholders } from '../../db/precompiled';
 import { presentRecords, selectRecords } from '../records/store';
 
 /** The scheduled checks that classes in use have still to submit, the earliest due first. */
@@ -21,12 +21,13 @@ interface OverdueQuery extends Record<string, string | number> {
   limit: number;
 }
 
-const selectOverdue = precompiled((db, { kindergartenId, today, limit }: OverdueQuery) =>
-  selectWaitingChecks(db)
-    .where('r.kindergartenId', '=', kindergartenId)
-    .where('r.dueOn', '<', today)
-    .limit(limit)
-    .compile()
+const selectOverdue = precompiled(
+  (db, { kindergartenId, today, limit }: Placeholders<OverdueQuery>) =>
+    selectWaitingChecks(db)
+      .where('r.kindergartenId', '=', kindergartenId)
+      .where('r.dueOn', '<', today)
+      .limit(limit)
+      .compile()
 );
 
 export const overdueChecks = async (db: Db, query: OverdueQuery): Promise<QualityRecord[]> =>
