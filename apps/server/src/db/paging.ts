@@ -1,4 +1,4 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import { badField, isStorable, type Page } from '@sprout/core';
 
@@ -81,6 +81,22 @@ export const fetchPage = async <DB, TB extends keyof DB, Row>(
   page: PageRequest,
   ordering: Ordering
 ): Promise<Page<Row>> => pageFrom(await pageQuery(query, page, ordering).execute(), page, ordering);
+
+const PAGE_BYTES = 2 * 1024 * 1024;
+
+/** `fetchPage` for rows that can be large. The page ends early once their `bytes` come to 2 MB. */
+export async function fetchBoundedPage<DB, TB extends keyof DB, Row>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  bytes: RawBuilder<number>,
+  page: PageRequest,
+  ordering: Ordering
+): Promise<Page<Row>> {
+  const sizes = query.clearSelect().select(bytes.as('bytes')).$castTo<{ bytes: number }>();
+  let room = PAGE_BYTES;
+  const rows = await pageQuery(sizes, page, ordering).execute();
+  const fitting = rows.filter(row => (room -= row.bytes) >= 0).length;
+  return fetchPage(query, { ...page, limit: Math.min(page.limit, Math.max(1, fitting)) }, ordering);
+}
 
 /** The query for a page's rows, to be used inside another. */
 export const pageQuery = <DB, TB extends keyof DB, Row>(
