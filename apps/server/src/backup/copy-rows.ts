@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { inBatches } from '../db/batches';
 import { type Db, isPostgres } from '../db/database';
-import { precompiled } from '../db/precompiled';
+import { precompiled, type Placeholders } from '../db/precompiled';
 
 type Row = Record<string, string | number | null>;
 
@@ -32,7 +32,7 @@ async function* sqliteRows(db: Db, table: string): AsyncGenerator<Row[]> {
 
 /** Every full batch has the same statement, which takes longer to build than to run. */
 function inserterInto(table: string, columns: string[]): (db: Db, rows: Row[]) => Promise<unknown> {
-  const insert = precompiled((db, { values }: { values: Row[string][] }) => {
+  const insert = precompiled((db, { values }: Placeholders<{ values: Row[string][] }>) => {
     const rows = inBatches(values, columns.length).map(row => sql`(${sql.join(row)})`);
     const names = sql.join(columns.map(column => sql.id(column)));
     return sql`insert into ${sql.table(table)} (${names}) values ${sql.join(rows)}`.compile(db);

@@ -3,7 +3,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { badField, isStorable, type Page } from '@sprout/core';
 
 import type { Db } from './database';
-import { precompiled, type QueryArgs } from './precompiled';
+import { precompiled, type Placeholders, type QueryArgs } from './precompiled';
 import { Serialised } from './serialised';
 import { toJson, type Json } from './tables/common';
 
@@ -55,14 +55,14 @@ const windowOf = ({ limit, cursor }: PageRequest, ordering: Ordering): Window =>
 
 function narrow<DB, TB extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, TB, Row>,
-  { rowCount, past }: Window,
+  { rowCount, past }: Window | Placeholders<Window>,
   { by, descending }: Ordering
 ): SelectQueryBuilder<DB, TB, Row> {
   const columns = by.map(column => sql.ref(column));
   let page = query.limit(rowCount);
   if (past) {
     const side = sql.raw(descending ? '<' : '>');
-    page = page.where(sql<boolean>`(${sql.join(columns)}) ${side} (${sql.join(past)})`);
+    page = page.where(sql<boolean>`(${sql.join(columns)}) ${side} (${sql.join<unknown>(past)})`);
   }
   for (const column of columns) page = page.orderBy(column, descending ? 'desc' : 'asc');
   return page;
@@ -105,13 +105,13 @@ export const pageQuery = <DB, TB extends keyof DB, Row>(
   ordering: Ordering
 ): SelectQueryBuilder<DB, TB, Row> => narrow(query, windowOf(page, ordering), ordering);
 
-/** `fetchPage` for a list on a hot path. `build` has the limits that `precompiled` sets. */
+/** `fetchPage` for a list on a hot path. */
 export function precompiledPage<Args extends QueryArgs, DB, TB extends keyof DB, Row>(
   ordering: Ordering,
-  build: (db: Db, args: Args) => SelectQueryBuilder<DB, TB, Row>
+  build: (db: Db, args: Placeholders<Args>) => SelectQueryBuilder<DB, TB, Row>
 ): (db: Db, args: Args, page: PageRequest) => Promise<Page<Row>> {
-  const select = precompiled((db, args: Args & Window) =>
-    narrow(build(db, args), args, ordering).compile()
+  const select = precompiled((db, args: Placeholders<Args & Window>) =>
+    narrow(build(db, args as Placeholders<Args>), args as Placeholders<Window>, ordering).compile()
   );
   return async (db, args, page) =>
     pageFrom(await select(db, { ...args, ...windowOf(page, ordering) }), page, ordering);
@@ -126,13 +126,15 @@ const BETWEEN_ITEMS = ',\n';
  */
 export function serialisedPage<Args extends QueryArgs, DB, TB extends keyof DB, Item>(
   ordering: Ordering,
-  build: (db: Db, args: Args) => SelectQueryBuilder<DB, TB, { json: Json<Item> }>
+  build: (db: Db, args: Placeholders<Args>) => SelectQueryBuilder<DB, TB, { json: Json<Item> }>
 ): (db: Db, args: Args, page: PageRequest) => Promise<Serialised<Page<Item>>> {
   const key = sql`concat_ws(' ', ${sql.join(ordering.by.map(column => sql.ref(column)))})`;
-  const select = precompiled((db, args: Args & Window) =>
+  const select = precompiled((db, args: Placeholders<Args & Window>) =>
     sql<{ items: string | null; keys: string | null }>`
       select string_agg(json, ${sql.lit(BETWEEN_ITEMS)}) as items, string_agg(key, ' ') as keys
-      from ${narrow(build(db, args).select(key.as('key')), args, ordering)} page`.compile(db)
+      from ${narrow(build(db, args as Placeholders<Args>).select(key.as('key')), args as Placeholders<Window>, ordering)} page`.compile(
+      db
+    )
   );
   return async (db, args, page) => {
     const [row] = await select(db, { ...args, ...windowOf(page, ordering) });

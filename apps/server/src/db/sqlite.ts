@@ -25,19 +25,19 @@ function connect(file: string): Sqlite.Database {
   // better-sqlite3 reopens a WAL file with NORMAL, which can lose the last commits in a power cut.
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
-  // The system caches the file too, and any commit empties the reading connection's cache.
+  // 4 MB is enough, since the operating system caches the file too.
   handle.pragma('cache_size = -4000');
   // Deleted content is overwritten with zeros.
   handle.pragma('secure_delete = ON');
   // No record is ever written to the system's temporary folder.
   handle.pragma('temp_store = MEMORY');
-  // As in PostgreSQL.
+  // LIKE then matches as it does in PostgreSQL.
   handle.pragma('case_sensitive_like = ON');
   return handle;
 }
 
 class QueryCompiler extends SqliteQueryCompiler {
-  /** SQLite plans a statement again on every run if its limit is a bare parameter. */
+  /** SQLite plans a statement anew on every run if it ends in `limit ?`, but not in `limit ? + 0`. */
   protected override visitLimit(node: LimitNode): void {
     super.visitLimit(node);
     this.append(' + 0');
@@ -51,7 +51,7 @@ function prepare(handle: Sqlite.Database, sql: string): Prepared {
   if (!statement.reader)
     return parameters => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
 
-  // The driver's own row objects are hash tables, which are slow to make and slow to read.
+  // Rows are fetched as arrays and made into objects here, since the driver's own are slow to read.
   statement.raw();
   let names: string[] = [];
   let blank: Record<string, unknown> = {};

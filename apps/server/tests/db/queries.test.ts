@@ -41,6 +41,18 @@ test('a precompiled query follows its lists, flags and absent arguments, and kee
   expect(await found({ among: [1, 2, 4], down: true, above: 1 })).toEqual([4, 2]);
 });
 
+test('a precompiled query’s builder sees a null, and fails if it reads any other value', async () => {
+  const { database } = await numbers();
+  const select = precompiled((db, { n }) =>
+    sql`select n from numbers where n = ${n === null ? 1 : n}`.compile(db)
+  );
+  const peek = precompiled((db, { n }) => sql`select ${n > 2 ? 1 : 0}`.compile(db));
+
+  expect(await select(database.reader, { n: 3 })).toEqual([{ n: 3 }]);
+  expect(await select(database.reader, { n: null })).toEqual([{ n: 1 }]);
+  await expect(peek(database.reader, { n: 3 })).rejects.toThrow('A placeholder has no value');
+});
+
 test('reads sent together get their own answers, and one that fails spoils no other', async () => {
   const { database } = await numbers();
   const asked = Array.from({ length: 40 }, (_, at) => at);
