@@ -10,10 +10,11 @@ import { beginChange } from './revision';
 import { demand, demandReach, open, openLocked, within } from '../access';
 import { flag, type Db } from '../db/database';
 import { fetchPage, mapPage } from '../db/paging';
+import { sortNameOf } from '../db/sort-name';
 import type { Tables } from '../db/tables';
 import type { Context, WriteContext } from '../kernel/context';
 import { read, write } from '../kernel/handler';
-import { lockRoster, sortNameOf } from '../roster/guards';
+import { lockRoster } from '../roster/guards';
 
 type AreaRow = Tables['areas'];
 

@@ -6,6 +6,7 @@ import { can, findReach, within, type Reach } from '../access';
 import { rowsInReach } from './list-scope';
 import {
   acknowledgementsOf,
+  BLANK_RECORD,
   presentRecords,
   selectRecords,
   type NamedRecordRow,
@@ -33,9 +34,16 @@ const NO_TASKS: QualityTasks = {
 };
 
 /** A teacher is shown the checks that are coming too; a principal only those that are overdue. */
-function scheduledFor({ db }: Context, reach: Reach, today: string): Promise<NamedRecordRow[]> {
+async function scheduledFor(
+  { db }: Context,
+  reach: Reach,
+  today: string
+): Promise<NamedRecordRow[]> {
   const waiting = selectWaitingChecks(db).where(rowsInReach(reach, 'r')).limit(MOST_SHOWN);
-  return (reach.everything ? waiting.where('r.dueOn', '<', today) : waiting).execute();
+  const overdue = await waiting.where('r.dueOn', '<', today).execute();
+  // Read apart, so that weeks of missed daily checks do not hide today's.
+  const coming = reach.everything ? [] : await waiting.where('r.dueOn', '>=', today).execute();
+  return [...overdue, ...coming];
 }
 
 /** The caller's unfinished records, and the corrections that are theirs to finish. */
@@ -101,7 +109,11 @@ export async function qualityTasks(ctx: Context, kindergartenId: string): Promis
   ]);
   return {
     records: await presentRecords(ctx.db, [...scheduled, ...own], today),
-    visitsToRead: await presentRecords(ctx.db, unread, today),
+    visitsToRead: await presentRecords(
+      ctx.db,
+      unread.map(row => ({ ...row, scores: BLANK_RECORD.scores })),
+      today
+    ),
     critical,
     visitsDue: due.slice(0, MOST_SHOWN),
     visitsDueCount: due.length,

@@ -280,3 +280,32 @@ describe('repeats and races', () => {
     });
   });
 });
+
+test('a page of long records ends early, and a brief one leaves what was written out', async () => {
+  const { api, kindergartenId, classId, addTemplate } = await setUpQuality();
+  const ids = Array.from({ length: 90 }, (_, at) => `item${at}`);
+  const template = await addTemplate('inspection', {
+    all: Object.fromEntries(ids.map(id => [id, 5])),
+  });
+  const scores = ids.map(itemId => ({ itemId, value: 5, note: 'x'.repeat(10_000) }));
+  const long = { templateId: template.id, classId, scores, strengths: 'Calm' };
+  for (let made = 0; made < 3; made++) await api.createQualityRecord(long);
+
+  const first = await api.listQualityRecords({ kindergartenId });
+  const rest = await api.listQualityRecords({ kindergartenId, cursor: first.nextCursor! });
+
+  expect([first.items.length, rest.items.length, rest.nextCursor]).toEqual([2, 1, null]);
+  expect((await api.listQualityRecords({ kindergartenId, brief: true })).items).toEqual(
+    [...first.items, ...rest.items].map(each => ({ ...each, scores: [], strengths: null }))
+  );
+});
+
+test('weeks of missed daily checks do not push today’s off a teacher’s Home', async () => {
+  const { api, teacher, kindergartenId, classId, selfCheck } = await setUpQuality();
+  const plan = { classIds: [classId], firstDueOn: '2027-01-04', repeat: 'daily' } as const;
+  await api.createAssignment({ templateId: selfCheck.id, ...plan });
+
+  const { records, overdueCount } = (await teacher.api.getHome({ kindergartenId })).quality;
+
+  expect([overdueCount, records.at(-1)?.dueOn]).toEqual([40, '2027-03-01']);
+});

@@ -30,9 +30,6 @@ import { about } from './operation';
 import { actionItemSchema, actionOperations } from './quality-actions';
 import { areaOperations } from './quality-areas';
 
-export { actionItemSchema, type ActionItem } from './quality-actions';
-export { areaSchema, type Area } from './quality-areas';
-
 /** `value` is null on an item that is not applicable, or that has only a note or photos so far. */
 const qualityScoreSchema = z.object({
   itemId: str,
@@ -152,7 +149,7 @@ export const qualityTasksSchema = z.object({
   records: z.array(qualityRecordSchema),
   /** The first of the open critical action items. */
   critical: z.array(actionItemSchema).default([]),
-  /** Recent visits to a teacher's places that she has not acknowledged. */
+  /** Recent visits to a teacher's places that she has not acknowledged, without their scores. */
   visitsToRead: z.array(qualityRecordSchema).default([]),
   /** For a principal, the first places that are owed a visit, and how many are in all. */
   visitsDue: z.array(visitDueSchema).default([]),

@@ -21,6 +21,8 @@ const recordBadge = (record: QualityRecord, today: string): DueTask['badge'] => 
     : { text: 'Draft', tone: 'mid' };
 };
 
+/** Of visits, and of missed checks. More visits move up as these are read. */
+const MOST_ROWS = 3;
 const QUOTED = 80;
 
 /** The start of what somebody wrote. */
@@ -54,14 +56,14 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
     title,
     subtitle: dotted(
       shown.className,
-      ownerText(shown, userId),
+      shown.assigneeId && ownerText(shown, userId),
       shown.late && `due ${shortDay(shown.dueOn)}`
     ),
     badge: CRITICAL,
     onPress: () => navigation.navigate('ActionItem', { actionId: id }),
   }));
 
-  const visits = quality.visitsToRead.map((visit): DueTask => ({
+  const visits = quality.visitsToRead.slice(0, MOST_ROWS).map((visit): DueTask => ({
     key: visit.id,
     icon: 'chatbubble-ellipses-outline',
     title: `Visit from ${namesText(visit.scorerNames)}`,
@@ -77,8 +79,11 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
     onPress: () => navigation.navigate('QualityResult', { recordId: visit.id }),
   }));
 
+  const totalled = manages || quality.overdueCount > MOST_ROWS;
   const records = quality.records
-    .filter(record => !manages || record.raterId === userId || record.correcting)
+    .filter(
+      record => record.raterId === userId || record.correcting || !(record.overdue && totalled)
+    )
     .map((record): DueTask => ({
       key: record.id,
       icon: 'clipboard-outline',
@@ -118,13 +123,13 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
       onPress: () =>
         navigation.navigate('Tabs', { screen: 'Quality', params: { part: 'dashboard' } }),
     },
-    manages &&
+    totalled &&
       quality.overdueCount > 0 && {
         key: 'overdue',
         icon: 'alarm-outline',
         title: countOf(quality.overdueCount, 'self-check'),
         badge: { text: 'Overdue', tone: 'low' },
-        onPress: () => openQuality('dashboard'),
+        onPress: () => (manages ? openQuality('dashboard') : navigation.navigate('SelfChecks')),
       },
     ...records,
     ...unsent,

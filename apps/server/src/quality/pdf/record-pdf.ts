@@ -51,6 +51,7 @@ const colorOf = (percent: number | null): string | undefined =>
 
 function drawSummary(pdf: PdfWriter, { record, template, previous }: QualityPdfInput): void {
   const low = lowItems(template.dimensions, entriesOf(record.scores));
+  pdf.heading('Result', 70);
   drawFacts(
     pdf,
     [

@@ -1,17 +1,15 @@
 import { openRecord } from './guards';
 import { maximaOf } from './merge';
 import { readResult, readShown } from './result';
-import { IN_TIME, presentRecords, selectRecords } from './store';
+import { IN_TIME, presentRecords, selectBriefRecords, selectRecords, WRITTEN_BYTES } from './store';
 import { can, open } from '../../access';
-import { fetchPage } from '../../db/paging';
-import { fromJson, toJson } from '../../db/tables/common';
+import { fetchBoundedPage, fetchPage } from '../../db/paging';
+import { fromJson } from '../../db/tables/common';
 import { read } from '../../kernel/handler';
 import { actionsToCheck } from '../actions/follow-up';
 import { allowList, boundsOf } from '../list-scope';
 import { momentOf } from '../schedule/checks';
 import { readVersions } from '../templates';
-
-const LEFT_OUT = { scores: toJson([]), strengths: null, nextStep: null, acknowledgements: null };
 
 export const readingHandlers = {
   ...read('listQualityRecords', {
@@ -19,7 +17,7 @@ export const readingHandlers = {
     async run(ctx, input, inScope) {
       const { kindergartenId, templateId, kind, status, from, to, brief } = input;
       const { today } = await momentOf(ctx, kindergartenId);
-      let query = selectRecords(ctx.db).where(inScope);
+      let query = (brief ? selectBriefRecords : selectRecords)(ctx.db).where(inScope);
       if (!can(ctx.caller, 'inspection.write', { kindergartenId }))
         query = query.where(eb => eb('r.kind', '=', 'selfcheck').or('r.status', '=', 'submitted'));
       if (templateId) query = query.where('r.templateId', '=', templateId);
@@ -30,9 +28,11 @@ export const readingHandlers = {
           .where(eb => eb.between('r.day', ...boundsOf({ from, to })))
           .where('r.completedOn', 'is not', null);
       }
-      const rows = await fetchPage(query, input, { ...IN_TIME, descending: true });
-      const items = brief ? rows.items.map(row => ({ ...row, ...LEFT_OUT })) : rows.items;
-      return { ...rows, items: await presentRecords(ctx.db, items, today) };
+      const order = { ...IN_TIME, descending: true };
+      const page = await (brief
+        ? fetchPage(query, input, order)
+        : fetchBoundedPage(query, WRITTEN_BYTES, input, order));
+      return { ...page, items: await presentRecords(ctx.db, page.items, today) };
     },
   }),
 

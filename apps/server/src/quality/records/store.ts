@@ -19,19 +19,42 @@ export const BLANK_RECORD = { scores: toJson([]), authorship: toJson({}), reopen
 
 export const IN_TIME: Ordering = { by: ['r.day', 'r.seq', 'r.id'] };
 
+const NAMES = [
+  lookUp('places', 'name', 'r.classId').as('className'),
+  lookUp('forms', 'name', 'r.templateId').as('templateName'),
+  lookUp('users', 'displayName', 'r.raterId').$castTo<string | null>().as('raterName'),
+  sql<number>`coalesce(r."templateVersion", ${lookUp('forms', 'version', 'r.templateId')})`.as(
+    'shownVersion'
+  ),
+];
+
 /** Records as `r`, with the names that go with them. */
 export const selectRecords = (db: Db) =>
+  db.selectFrom('qualityRecords as r').selectAll('r').select(NAMES);
+
+/** The same without what people wrote, which can be long. */
+export const selectBriefRecords = (db: Db): ReturnType<typeof selectRecords> =>
   db
     .selectFrom('qualityRecords as r')
-    .selectAll('r')
+    .select(['r.id', 'r.kindergartenId', 'r.classId', 'r.templateId', 'r.templateVersion'])
+    .select(['r.kind', 'r.status', 'r.assignmentId', 'r.dueOn', 'r.completedOn', 'r.chosenDay'])
+    .select(['r.submittedAt', 'r.day', 'r.seq', 'r.createdBy', 'r.createdAt', 'r.raterId'])
+    .select(['r.outcome', 'r.authorship', 'r.revision', 'r.reopenings'])
     .select([
-      lookUp('places', 'name', 'r.classId').as('className'),
-      lookUp('forms', 'name', 'r.templateId').as('templateName'),
-      lookUp('users', 'displayName', 'r.raterId').$castTo<string | null>().as('raterName'),
-      sql<number>`coalesce(r."templateVersion", ${lookUp('forms', 'version', 'r.templateId')})`.as(
-        'shownVersion'
-      ),
-    ]);
+      sql.lit(BLANK_RECORD.scores).as('scores'),
+      sql.lit(null).as('strengths'),
+      sql.lit(null).as('nextStep'),
+      sql.lit(null).as('acknowledgements'),
+      sql.lit(null).as('beforeCorrection'),
+    ])
+    .select(NAMES);
+
+export const WRITTEN_BYTES = sql<number>`octet_length(r.scores) + ${sql.join(
+  ['strengths', 'nextStep', 'acknowledgements', 'beforeCorrection'].map(
+    column => sql`coalesce(octet_length(${sql.ref(`r.${column}`)}), 0)`
+  ),
+  sql` + `
+)}`;
 
 export type NamedRecordRow = RecordRow & {
   className: string;

@@ -18,7 +18,7 @@ import { Tick, type TickProps } from './Tick';
 export const COLUMNS = {
   row: 'flex-row items-center gap-3',
   action: 'min-w-0 flex-1',
-  place: 'w-24',
+  place: 'w-32',
   person: 'w-28',
   standing: 'w-28 items-start',
   buttons: 'w-48 flex-row items-center gap-1',

@@ -16,7 +16,7 @@ interface ActionToolsProps {
 }
 
 const PLAIN = { variant: 'plain', compact: true } as const;
-const ROW = 'min-h-11 flex-row flex-wrap items-center justify-end';
+const ROW = 'min-h-11 flex-row flex-wrap items-center justify-end gap-x-3';
 
 /** What a principal does with the list as a whole. */
 export const ActionTools = ({ selected, onAdd, onSelect, onPlan, onCancel }: ActionToolsProps) => {
@@ -41,7 +41,7 @@ export const ActionTools = ({ selected, onAdd, onSelect, onPlan, onCancel }: Act
       <Button title="Export" {...PLAIN} loading={download.busy} onPress={() => void exportAll()} />
     </View>
   ) : (
-    <View className={`${ROW} gap-x-1`}>
+    <View className={`${ROW} py-1`}>
       <Text variant="label" role="status" className="mr-auto">{`${selected} selected`}</Text>
       <Button title="Cancel" {...PLAIN} onPress={onCancel} />
       <Button title="Assign or redate" compact disabled={selected === 0} onPress={onPlan} />

@@ -48,12 +48,12 @@ const schemaFor = (itemText: string | null | undefined) =>
     critical: z.boolean(),
   });
 
-export const EditSheet = ({ group, classId = '', onClose }: EditSheetProps) => {
+export const EditSheet = ({ group, classId, onClose }: EditSheetProps) => {
   const today = useToday();
   const places = usePlaces();
   const { shown, latest, items = [] } = group ?? {};
   const state = useSubmitForm(schemaFor(shown?.itemText), {
-    classId: shown?.classId ?? classId,
+    classId: shown?.classId ?? places.open.find(({ id }) => id === classId)?.id ?? '',
     text: (shown && instructionOf(shown)) ?? '',
     assigneeId: shown?.assigneeId ?? '',
     dueOn: shown?.dueOn ?? actionDueOn(false, today, today),

@@ -8,7 +8,7 @@ export const findingText = (item: ActionItem): string =>
   item.recordId
     ? dotted(
         instructionOf(item) && item.itemText,
-        `${pointsText(item.value, item.maxScore)} on ${shortDay(item.raisedOn)}`,
+        `${item.maxScore === 1 ? 'Answered ' : ''}${pointsText(item.value, item.maxScore)} on ${shortDay(item.raisedOn)}`,
         item.templateName
       )
     : `Added on ${shortDay(item.raisedOn)}`;

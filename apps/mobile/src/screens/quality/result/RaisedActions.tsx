@@ -49,7 +49,7 @@ export const RaisedActions = ({ result }: RaisedActionsProps) => {
           ownerText(item, userId),
           item.status === 'open' && `due ${item.dueOn === today ? 'today' : shortDay(item.dueOn)}`,
           times > 1
-            ? `low ${times} times`
+            ? `low ${times === 2 ? 'twice' : `${times} times`}`
             : item.maxScore !== 1 && pointsText(item.value, item.maxScore)
         )}
         trailing={marker && <Badge {...marker} />}

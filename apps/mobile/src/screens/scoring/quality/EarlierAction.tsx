@@ -5,6 +5,7 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import type { ActionGroup } from '@/components/quality/action-groups';
 import { closedText, dueMarker } from '@/components/quality/wording';
 import { Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 import { useToday } from '@/hooks/useToday';
 import { dotted } from '@/utils/wording';
 import { type ActionItem, instructionOf } from '@sprout/core';
@@ -28,16 +29,24 @@ export const EarlierAction = memo(({ group: { shown } }: EarlierActionProps) => 
   const words = open ? (instructionOf(shown) ?? shown.raterNote) : shown.note && `“${shown.note}”`;
 
   return (
-    <View className={`gap-1 rounded-lg p-2.5 ${open ? 'bg-mid-tint' : 'bg-page'}`}>
-      <Text variant="label" color={color}>
-        {actionState(shown, today)}
-      </Text>
-      {!!words && (
-        <Text variant="caption" color={open ? 'mid' : 'ink'} numberOfLines={6}>
-          {words}
+    <View
+      className={`flex-row flex-wrap gap-2 rounded-lg p-2.5 ${open ? 'bg-mid-tint' : 'bg-page'}`}
+    >
+      <View className="min-w-0 grow gap-1" style={textBasis(10)}>
+        <Text variant="label" color={color}>
+          {actionState(shown, today)}
         </Text>
+        {!!words && (
+          <Text variant="caption" color={open ? 'mid' : 'ink'} numberOfLines={6}>
+            {words}
+          </Text>
+        )}
+      </View>
+      {!open && shown.photoUrls.length > 0 && (
+        <View className="max-w-full">
+          <PhotoStrip photos={shown.photoUrls} label="Proof" />
+        </View>
       )}
-      {!open && <PhotoStrip photos={shown.photoUrls} label="Proof" />}
     </View>
   );
 });

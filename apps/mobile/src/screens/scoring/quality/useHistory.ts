@@ -56,8 +56,8 @@ export function useHistory(checklist: Checklist, submitted: boolean): Map<string
     const actions = (place?.toCheck ?? []).filter(
       item => item.templateId === templateId && item.recordId !== recordId && item.raisedOn <= day
     );
-    for (const action of groupRepeats(actions.filter(closedBefore)))
-      note(action.latest.itemId!, { action, settles: true });
+    for (const action of groupRepeats(actions.filter(item => item.status === 'done')))
+      note(action.latest.itemId!, { action, settles: action.items.some(closedBefore) });
     for (const action of groupRepeats(actions.filter(item => item.status === 'open')))
       note(action.latest.itemId!, { action });
     return history;
