@@ -44,7 +44,7 @@ interface ObservationForm extends Pick<SubmitForm<Values, Values>, 'control' | '
 export function useObservationForm({ others, ...about }: Subject, today: string): ObservationForm {
   const draft = useObservationDraft(about);
   const { otherChildIds: stored, ...content } = draft.content;
-  const [otherChildIds, setOtherChildIds] = useState(stored ?? others);
+  const [otherChildIds, setOtherChildIds] = useState(stored?.length ? stored : others);
   const { form, control, submit, saving } = useSubmitForm(
     useMemo(() => observationInput(today), [today]),
     content

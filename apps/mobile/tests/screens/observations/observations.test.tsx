@@ -175,11 +175,7 @@ test('one note goes to a whole class from offline, and deleting one copy offers 
 test('a draft about a child who has changed class still opens, and can go to the others', async () => {
   const { teacher, principal, classId, childId, addChild, addClass } = await startSchool();
   const ben = await addChild(classId, 'Ben');
-  await renderApp(teacher, { path: `children/${childId}` });
-  await press('New observation');
-  await press(/^About:/);
-  await press('Select all');
-  await press('Done');
+  await renderApp(teacher, { path: `children/${childId}/observe?others=${ben.id}` });
   await fillIn('Note', 'Fed the ducks');
   await principal.api.updateChild({ id: childId, classId: (await addClass('Maple')).id });
   await press('Save');
