@@ -20,6 +20,11 @@ export const readerOf = (caller: Caller, scope: Scope): ObservationReader => ({
 /** Reads what every guardian may: for a report, or whatever else goes to the family as a whole. */
 export const WHOLE_FAMILY: ObservationReader = { isStaff: false, readerId: '' };
 
+export const asGuardian = ({ userId }: Caller): ObservationReader => ({
+  isStaff: false,
+  readerId: userId,
+});
+
 export const STAFF: ObservationReader = { isStaff: true, readerId: '' };
 
 type Audience = Pick<Located<'observations'>, 'type' | 'sharedWithFamily' | 'createdBy'>;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { DAY_MS, plusDays, type FamilyNews } from '@sprout/core';
 
-import { findReach, readableBy } from '../access';
+import { asGuardian, findReach, readableBy } from '../access';
 import { lookUp } from '../db/look-up';
 import { fromJson } from '../db/tables/common';
 import { instantOf, todayAt, type Context } from '../kernel/context';
@@ -41,7 +41,7 @@ export async function familyNews(ctx: Context, kindergartenId: string): Promise<
       .where('observedOn', '>=', plusDays(todayAt(ctx, kindergartenId), -OBSERVED_WITHIN_DAYS))
       .where('createdAt', '>=', since)
       .where('createdBy', '!=', caller.userId)
-      .where(readableBy({ isStaff: false, readerId: caller.userId }))
+      .where(readableBy(asGuardian(caller)))
       .orderBy('seq', 'desc')
       .orderBy('id')
       .limit(MOST)

@@ -1,8 +1,9 @@
 import { ApiError, wrongState, type GrowthBook } from '@sprout/core';
 
-import { bookPresenter, checkPages, idsOfKind } from './pages';
+import { archiveHandlers } from './archive/handler';
+import { bookContent } from './content';
+import { bookPresenter, checkPages } from './pages';
 import { can, open, openLocked, readerOf, STAFF, type Located } from '../access';
-import { reportsById } from '../assessments/report-store';
 import type { Db } from '../db/database';
 import { fetchPage, mapPage, newestFirst } from '../db/paging';
 import type { Tables } from '../db/tables';
@@ -12,7 +13,6 @@ import { audit } from '../kernel/audit';
 import { authored, instantOf, type Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { demandAuthor, refuseLateDeletion } from '../kernel/own-deletion';
-import { observationsById } from '../observations/queries';
 import { refuseArchivedClassOf } from '../roster/guards';
 
 type BookRow = Tables['growthBooks'];
@@ -38,6 +38,8 @@ const needsAPage = (): ApiError =>
   new ApiError('incomplete', 'A published book needs at least one page');
 
 export const bookHandlers = {
+  ...archiveHandlers,
+
   ...write('createGrowthBook', {
     allow: (ctx, { childId }) => open(ctx, 'children', childId, 'book.write'),
     async run(ctx, { id, childId, title, message, items }, child) {
@@ -81,18 +83,9 @@ export const bookHandlers = {
 
   ...read('getGrowthBookContent', {
     allow: (ctx, { id }) => open(ctx, 'growthBooks', id),
-    async run(ctx, _input, row) {
-      const reader = readerOf(ctx.caller, row.scope);
-      const book = await present(ctx.db, row, reader);
-      const pages = book.items.filter(page => !page.removed);
-      return {
-        book,
-        childName: (await open(ctx, 'children', book.childId)).name,
-        reports: [...(await reportsById(ctx.db, idsOfKind(pages, 'report'))).values()],
-        observations: [
-          ...(await observationsById(ctx.db, idsOfKind(pages, 'observation'), reader)).values(),
-        ],
-      };
+    async run(ctx, _input, book) {
+      const { name } = await open(ctx, 'children', book.childId);
+      return bookContent(ctx.db, book, name, readerOf(ctx.caller, book.scope));
     },
   }),
 
@@ -140,6 +133,7 @@ export const bookHandlers = {
       if (!can(ctx.caller, 'draft.discardAny', book.scope)) refuseLateDeletion(ctx, book);
       await ctx.db.deleteFrom('growthBooks').where('id', '=', id).execute();
       await audit(ctx, book.scope.kindergartenId, 'growthBook.discard', id);
+      ctx.afterCommit.push(ctx.services.database.scrub);
     },
   }),
 };

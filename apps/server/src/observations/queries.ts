@@ -101,6 +101,21 @@ export async function observationsById(
   return new Map(observations.map(observation => [observation.id, observation]));
 }
 
+/** All of a child's observations that the reader may read, oldest first. */
+export async function wholeTimeline(
+  db: Db,
+  childId: string,
+  reader: ObservationReader
+): Promise<Observation[]> {
+  const rows = await selectAnswers(db)
+    .where('childId', '=', childId)
+    .where(readableBy(reader))
+    .orderBy('observedOn')
+    .orderBy('seq')
+    .execute();
+  return rows.map(row => fromJson(row.json));
+}
+
 /** It checks no access. */
 export async function readObservation(db: Db, id: string): Promise<Observation> {
   const row = await selectAnswers(db).where('id', '=', id).executeTakeFirst();

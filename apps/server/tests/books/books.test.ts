@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { withReport } from './support';
 import { setUp, statusOf } from '../support/vitest';
 
 const note = { text: 'Built a tower', observedOn: '2027-02-01' };
@@ -42,24 +43,6 @@ it('never holds another child’s record, even under the id of a deleted one', a
   expect((await teacher.api.getGrowthBookContent({ id })).observations).toEqual([]);
 });
 
-async function withReport({ reviewReports = false } = {}) {
-  const school = await setUp();
-  const { teacher, principal, childId, kindergartenId } = school;
-  await principal.api.updateKindergarten({ id: kindergartenId, reviewReports });
-  const framework = await principal.api.createFramework({
-    kindergartenId,
-    name: 'Short',
-    domains: [{ name: 'Play', indicators: [{ id: 'a', text: 'Plays' }] }],
-  });
-  const draft = await teacher.api.createAssessment({
-    childId,
-    frameworkId: framework.id,
-    term: 'Spring',
-    scores: [{ indicatorId: 'a', value: 4 }],
-  });
-  return { ...school, draft, report: await teacher.api.submitAssessment(draft) };
-}
-
 it('marks the page of a reopened assessment as removed', async () => {
   const { teacher, principal, parent, childId, draft, report } = await withReport();
   const book = await teacher.api.createGrowthBook({
@@ -82,4 +65,54 @@ it('marks the page of a reopened assessment as removed', async () => {
     book: { items: [{ removed: true }] },
     reports: [],
   });
+});
+
+async function withReportInBook(options?: Parameters<typeof withReport>[0]) {
+  const school = await withReport(options);
+  const { teacher, childId, report } = school;
+  const items = [{ kind: 'report' as const, refId: report.id }];
+  const book = await teacher.api.createGrowthBook({ childId, title: 'Spring', items });
+  await teacher.api.publishGrowthBook(book);
+  return { ...school, items, book };
+}
+
+it('offers staff the corrected report in place of the reopened one, also after an edit', async () => {
+  const { teacher, principal, parent, draft, book, items } = await withReportInBook();
+  await principal.api.reopenAssessment(draft);
+  await teacher.api.updateGrowthBook({ id: book.id, items });
+  expect((await teacher.api.getGrowthBook(book)).items).toEqual([{ ...items[0], removed: true }]);
+
+  const corrected = await teacher.api.submitAssessment(draft);
+  expect((await teacher.api.getGrowthBook(book)).items).toMatchObject([
+    { correctionId: corrected.id },
+  ]);
+  expect((await parent.api.getGrowthBook(book)).items).toEqual([{ ...items[0], removed: true }]);
+});
+
+it('shows the family no trace of a report that is held, or sent back, until one is released', async () => {
+  const { teacher, principal, parent, childId, draft, book, report } = await withReportInBook({
+    reviewReports: true,
+  });
+  const familyPages = async () => {
+    const {
+      book: { items },
+      reports,
+    } = await parent.api.getGrowthBookContent(book);
+    return [
+      items.length,
+      reports.length,
+      (await parent.api.listGrowthBooks({ childId })).items[0].items.length,
+    ];
+  };
+  expect(await familyPages()).toEqual([0, 0, 0]);
+  expect((await parent.api.listGrowthBooks({ childId, reportId: report.id })).items).toEqual([]);
+  expect((await teacher.api.getGrowthBook(book)).items).toMatchObject([{ withheld: true }]);
+
+  await principal.api.reopenAssessment(draft);
+  expect(await familyPages()).toEqual([0, 0, 0]);
+
+  const { id: refId } = await teacher.api.submitAssessment(draft);
+  await teacher.api.updateGrowthBook({ id: book.id, items: [{ kind: 'report', refId }] });
+  await principal.api.releaseReports({ reportIds: [refId] });
+  expect(await familyPages()).toEqual([1, 1, 1]);
 });

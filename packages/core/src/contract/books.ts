@@ -5,6 +5,7 @@ import { reportSchema } from './assessments';
 import {
   byId,
   childPage,
+  download,
   idField,
   listOf,
   maybeStr,
@@ -116,6 +117,12 @@ export const bookOperations = {
     'Hide a book from the family',
     byId,
     growthBookSchema
+  ),
+  getChildArchive: get(
+    '/children/:id/archive',
+    'A ZIP of a child’s reports, observations, books and photos, as the family sees them',
+    byId,
+    download
   ),
   deleteGrowthBook: remove('/growth-books/:id', 'Discard a draft book', byId, nothing),
 };

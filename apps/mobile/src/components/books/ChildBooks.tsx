@@ -6,6 +6,7 @@ import { Badge, Button, ListRow } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import { useCan } from '@/hooks/useCan';
 
+import { ArchiveButton } from './ArchiveButton';
 import { BOOKS_PER_PAGE, hasCorrection, summaryOf } from './pages';
 
 interface ChildBooksProps {
@@ -22,7 +23,12 @@ export const ChildBooks = ({ childId }: ChildBooksProps) => {
   return (
     <PagedList
       query={query}
-      header={<>{mayBuild && <Button icon="add" title="New growth book" onPress={build} />}</>}
+      header={
+        <>
+          {mayBuild && <Button icon="add" title="New growth book" onPress={build} />}
+          <ArchiveButton childId={childId} />
+        </>
+      }
       empty={{
         icon: 'book-outline',
         title: 'No growth books yet',

@@ -34,7 +34,9 @@ export function pagesOf({ book, reports, observations }: BookContent): BookPage[
 export function withheldNote(page: BookPage): string | undefined {
   if (!page.record) return page.withheld ? 'The family never had this page' : undefined;
   if (page.kind === 'report')
-    return page.withheld ? 'Hidden from the family until it is released' : undefined;
+    return page.record.releasedAt === null
+      ? 'Hidden from the family until it is released'
+      : undefined;
   const { type, sharedWithFamily, authorName } = page.record;
   return type === 'home' && !sharedWithFamily
     ? `Of the family, only ${authorName} sees this page`

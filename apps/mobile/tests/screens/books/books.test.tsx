@@ -154,3 +154,18 @@ test('an edit keeps a colleague’s pages, and a clash over the title goes to th
   await screen.findByText('Saved');
   expect(await books()).toMatchObject([{ title: 'Theirs', message: 'Well done', items }]);
 });
+
+test('a corrected report is offered on the page of the former one', async () => {
+  const { teacher, principal, childId, books, reports } = await withTwoReports();
+  const items = reports.map(({ id }) => ({ kind: 'report' as const, refId: id }));
+  await teacher.api.createGrowthBook({ childId, title: 'Year', items });
+  const assessment = { id: reports[0].assessmentId };
+  await principal.api.reopenAssessment(assessment);
+  const corrected = await teacher.api.submitAssessment(assessment);
+  await renderApp(teacher, { path: `children/${childId}?tab=books` });
+  await press(/Report corrected/);
+  await press('Put the corrected report in Year');
+
+  await gone('Item removed');
+  expect(await books()).toMatchObject([{ items: [{ refId: corrected.id }, items[1]] }]);
+});

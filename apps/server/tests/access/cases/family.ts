@@ -48,6 +48,7 @@ export const familyCases: Cases = {
   publishGrowthBook: [[CLASS_STAFF, async s => ({ id: (await s.make.draftBook('Our year')).id })]],
   unpublishGrowthBook: [[CLASS_STAFF, fresh('book')]],
   deleteGrowthBook: [[CLASS_STAFF, fresh('draftBook')]],
+  getChildArchive: [[FAMILY, theChild]],
   listChildContacts: [[FAMILY, theChild]],
   createThread: [
     [['teacher'], s => ({ ...ofChild(s), participantId: s.parent.id })],
