@@ -24,11 +24,11 @@ export const ClassLinks = ({ classId }: ClassLinksProps) => {
           key={route}
           role="button"
           onPress={() => navigation.navigate(route, { classId })}
-          className="grow rounded-xl active:opacity-60"
+          className="grow basis-2/5 rounded-xl active:opacity-60"
         >
-          <Card bare className="grow items-center gap-1.5 rounded-xl px-1.5 py-3">
+          <Card bare className="grow flex-row items-center gap-2 rounded-xl p-2">
             <Avatar icon={icon} />
-            <Text variant="label" className="text-center">
+            <Text variant="label" className="shrink">
               {title}
             </Text>
           </Card>
