@@ -97,7 +97,7 @@ test("a child's birth date and address survive a reload, and strangers get no ac
   await principal.see('Cannot be in the future');
   await birthDate.fill('2022-03-01');
   await principal.find('button', 'Save').click();
-  await principal.find('button', /林小禾/).click();
+  await principal.find('button', /^林小禾/).click();
   await principal.find('button', 'Edit child').click();
   await birthDate.waitFor();
   await principal.page.reload();
@@ -114,7 +114,7 @@ test("the browser's Back asks before dropping a form, and a child's photo is kep
 }) => {
   const { teacher, childId } = await createSchool(sprout);
   const { page, find, see } = await sprout.open(teacher, { path: 'children' });
-  await find('button', /Amara/).click();
+  await find('button', /^Amara/).click();
   await find('button', 'Edit child').click();
   await find('radio', 'Girl').press('Space');
   const [chooser] = await Promise.all([
