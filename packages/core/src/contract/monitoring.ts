@@ -25,6 +25,7 @@ import { templateKindField } from './forms';
 import { visitDueSchema } from './monitoring-visits';
 import { about } from './operation';
 import { qualityRecordSchema } from './quality';
+import { actionItemSchema } from './quality-actions';
 
 export type { VisitDue } from './monitoring-visits';
 
@@ -237,9 +238,16 @@ export const monitoringOperations = {
   ),
   getQualityAttention: get(
     '/quality-attention',
-    'The places that are slipping or due a visit, as of today',
+    'What needs the principal today, over every checklist',
     z.object({ kindergartenId: idField }),
-    z.object({ slipping: z.array(slippingSchema), visitsDue: z.array(visitDueSchema) })
+    z.object({
+      /** Open, the earliest due first. */
+      critical: z.array(actionItemSchema),
+      slipping: z.array(slippingSchema),
+      visitsDue: z.array(visitDueSchema),
+      /** The few self-checks that are longest overdue. */
+      overdue: z.array(qualityRecordSchema),
+    })
   ),
   getPlaceQuality: get(
     '/quality-places/:id',

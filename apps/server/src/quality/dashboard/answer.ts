@@ -9,11 +9,11 @@ import {
 } from './checklists';
 import { meanIn } from './column';
 import { figuresOf } from './figures';
-import { countOf, spanOf, spansOf, type Days } from './history';
+import { countOf, spansOf, type Days } from './history';
 import type { Histories } from './rows';
 import type { PlaceRow } from '../places';
 
-/** Everything but the records that the scores on the dashboard depend on. */
+/** Everything but the submitted records that the dashboard depends on. */
 export interface Question {
   checklists: ChecklistRow[];
   places: PlaceRow[];
@@ -21,16 +21,15 @@ export interface Question {
   templateId?: string | undefined;
   trendClassId?: string | undefined;
   brief?: boolean | undefined;
+  waiting: Pick<QualityDashboard, 'overdue' | 'overdueCount' | 'actionItems'>;
 }
-
-export type Scores = Pick<QualityDashboard, 'cells' | 'classes' | 'checklists' | 'templates'>;
 
 /** The checklists to choose from: those in use, those with records, and the one that is asked for. */
 export const listed = (
   all: readonly Checklist[],
   recordsOf: (checklist: Checklist) => number,
   askedId: string | undefined
-): Scores['checklists'] =>
+): QualityDashboard['checklists'] =>
   all.flatMap(checklist => {
     const { id, name, kind, archived } = checklist;
     const records = recordsOf(checklist);
@@ -38,7 +37,7 @@ export const listed = (
   });
 
 /** The inspection with the most records, or else any checklist that has some. */
-export const openingOf = (checklists: Scores['checklists']): string | undefined =>
+export const openingOf = (checklists: QualityDashboard['checklists']): string | undefined =>
   checklists.toSorted(
     (a, b) =>
       Math.sign(b.records) - Math.sign(a.records) ||
@@ -53,15 +52,19 @@ function compare(
 ): TemplateFigures['comparison'] {
   if (!counterpart) return [];
   const { history } = counterpart;
+  const theirs = new Map(
+    spansOf(history, days).map(span => [history.rows[span.first]!.classId, span])
+  );
   return classScores.flatMap(({ classId, percent }) => {
-    const other = meanIn(history.overall, [spanOf(history, classId, days)]).percent();
-    if (other === null) return [];
+    const span = theirs.get(classId);
+    if (!span) return [];
+    const other = meanIn(history.overall, [span]).percent()!;
     const [inspection, selfcheck] = kind === 'inspection' ? [percent, other] : [other, percent];
     return [{ classId, selfcheck, inspection }];
   });
 }
 
-export function scoresOf(histories: Histories, question: Question): Scores {
+export function answerOf(histories: Histories, question: Question): QualityDashboard {
   const { places, days, templateId, trendClassId, brief } = question;
   const all = withHistories(question.checklists, histories);
   const checklists = listed(
@@ -77,7 +80,7 @@ export function scoresOf(histories: Histories, question: Question): Scores {
     detailed: onlyId !== undefined,
   };
 
-  const cells: Scores['cells'][] = [];
+  const cells: QualityDashboard['cells'][] = [];
   const seen = new Set<string>();
   const templates = checklists
     .filter(({ id }) => id === (onlyId ?? id))
@@ -100,7 +103,8 @@ export function scoresOf(histories: Histories, question: Question): Scores {
       };
     });
   return {
-    cells: ([] as Scores['cells']).concat(...cells),
+    ...question.waiting,
+    cells: ([] as QualityDashboard['cells']).concat(...cells),
     classes: places
       .filter(({ id, archived, isArea }) => seen.has(id) || !(archived || isArea))
       .map(({ id, name }) => ({ id, name })),

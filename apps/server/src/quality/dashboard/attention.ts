@@ -3,12 +3,16 @@ import { changeBetween, directionOf, LIMITS, SLIPPING, type SlippingPlace } from
 import { placesFor, readStanding, type Checklist, type Standing } from './checklists';
 import { percentAt } from './column';
 import { scoresBefore } from './history';
-import { demand } from '../../access';
+import { demandReach } from '../../access';
+import { todayAt } from '../../kernel/context';
 import { read } from '../../kernel/handler';
 import type { PlaceRow } from '../places';
+import { overdueChecks } from '../schedule/overdue';
 import { visitsDue } from '../schedule/visits-due';
+import { criticalItems } from '../tasks';
 
 const DIMENSIONS_NAMED = 2;
+const OVERDUE_NAMED = 3;
 
 function slipOf(checklist: Checklist, place: PlaceRow): SlippingPlace[] {
   const { history } = checklist;
@@ -52,9 +56,15 @@ export const slippingPlaces = ({ checklists, places }: Standing): SlippingPlace[
     .slice(0, LIMITS.page);
 
 export const attentionHandlers = read('getQualityAttention', {
-  allow: (ctx, { kindergartenId }) => demand(ctx.caller, 'quality.manage', { kindergartenId }),
-  run: async (ctx, { kindergartenId }) => ({
+  allow: (ctx, { kindergartenId }) => demandReach(ctx.caller, 'quality.manage', kindergartenId),
+  run: async (ctx, { kindergartenId }, reach) => ({
+    critical: await criticalItems(ctx, reach),
     slipping: slippingPlaces(await readStanding(ctx, kindergartenId)),
     visitsDue: await visitsDue(ctx, kindergartenId),
+    overdue: await overdueChecks(ctx.db, {
+      kindergartenId,
+      today: todayAt(ctx, kindergartenId),
+      limit: OVERDUE_NAMED,
+    }),
   }),
 });

@@ -49,7 +49,7 @@ export function classScoreOf(history: History, span: Span, detailed: boolean): C
   const scores = scoresBefore(history, span.end, HISTORY_SHOWN);
   const { latest, change, slipping } = directionOf(scores);
   const percent = meanIn(history.overall, [span]).percent()!;
-  const score = {
+  const score: ClassScore = {
     classId,
     percent,
     records: countOf([span]),
@@ -58,7 +58,8 @@ export function classScoreOf(history: History, span: Span, detailed: boolean): C
     change,
     slipping,
   };
-  return detailed ? { ...score, history: scores } : score;
+  if (detailed) score.history = scores;
+  return score;
 }
 
 function trendOf(history: History, spans: readonly Span[]): TemplateFigures['trend'] {
@@ -129,14 +130,15 @@ export function figuresOf(checklist: Checklist, view: View): Figures {
       const column = history.dimensions.get(dimensionId);
       const mean = meanIn(column, [span]);
       if (mean.count === 0) continue;
-      const cell = {
+      const cell: Figures['cells'][number] = {
         templateId,
         classId,
         dimensionId,
         percent: mean.percent()!,
         records: mean.count,
       };
-      cells.push(detailed ? { ...cell, latest: percentAt(column, span.end - 1) } : cell);
+      if (detailed) cell.latest = percentAt(column, span.end - 1);
+      cells.push(cell);
     }
   }
   return {

@@ -30,6 +30,8 @@ export type Days = readonly [string, string];
 export interface History extends Record<PartKind, Map<string, Column>> {
   /** By place, and then in the order of time, so that a place's period is one span. */
   rows: Row[];
+  /** Each row's day as a number, which is quicker to compare. */
+  times: Float64Array;
   places: Map<string, Span>;
   /** Each place's rows again, by `YYYY-MM`. */
   months: Map<string, Map<string, Span>>;
@@ -66,6 +68,7 @@ export function historyOf(rows: Row[]): History {
   const places = spansBy(rows, { first: 0, end: rows.length }, row => row.classId);
   return {
     rows,
+    times: Float64Array.from(rows, row => Date.parse(row.day)),
     places,
     months: new Map(
       [...places].map(([id, span]) => [id, spansBy(rows, span, row => row.day.slice(0, 7))])
@@ -79,31 +82,28 @@ export function historyOf(rows: Row[]): History {
 
 export const NO_HISTORY = historyOf([]);
 
-/** Halves its way to the first row of a span that passes, after which all do. */
-function firstWhere({ first, end }: Span, passes: (at: number) => boolean): number {
+/** Halves its way to the first row of a span that is not before a time. */
+function firstFrom(times: Float64Array, { first, end }: Span, time: number): number {
   while (first < end) {
     const middle = (first + end) >> 1;
-    if (passes(middle)) end = middle;
-    else first = middle + 1;
+    if (times[middle]! < time) first = middle + 1;
+    else end = middle;
   }
   return first;
 }
 
-/** A place's records in a period. */
-export function spanOf({ rows, places }: History, placeId: string, [from, to]: Days): Span {
-  const all = places.get(placeId) ?? { first: 0, end: 0 };
-  return {
-    first: firstWhere(all, at => rows[at]!.day >= from),
-    end: firstWhere(all, at => rows[at]!.day > to),
-  };
-}
-
-/** The same for each of these places that has any. */
-export const spansOf = (
-  history: History,
+/** The records in a period of each of these places that has any. */
+export function spansOf(
+  { times, places }: History,
   days: Days,
-  placeIds: readonly string[] = [...history.places.keys()]
-): Span[] => placeIds.map(id => spanOf(history, id, days)).filter(({ first, end }) => first < end);
+  placeIds: readonly string[] = [...places.keys()]
+): Span[] {
+  const [from, to] = [Date.parse(days[0]), Date.parse(days[1]) + 1];
+  return placeIds
+    .map(id => places.get(id) ?? { first: 0, end: 0 })
+    .map(all => ({ first: firstFrom(times, all, from), end: firstFrom(times, all, to) }))
+    .filter(({ first, end }) => first < end);
+}
 
 export const countOf = (spans: readonly Span[]): number =>
   spans.reduce((count, { first, end }) => count + end - first, 0);

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { LIMITS, type ParsedInputOf, type QualityDashboard } from '@sprout/core';
 
-import { scoresOf, type Question, type Scores } from './answer';
+import { answerOf, type Question } from './answer';
 import { readChecklists } from './checklists';
 import { historiesAt, type Histories } from './rows';
 import { demand, openIn } from '../../access';
@@ -25,15 +25,15 @@ export async function allowDashboard(
   if (trendClassId !== undefined) await openIn(ctx, kindergartenId, 'places', trendClassId);
 }
 
-const lastAnswers = new WeakMap<Histories, { question: Question; scores: Scores }>();
+const lastAnswers = new WeakMap<Histories, { question: Question; answer: QualityDashboard }>();
 
-/** The same question about the same records is not worked out again. */
-function rememberedScores(histories: Histories, question: Question): Scores {
+/** The same question about the same records is not worked out again, nor, being frozen, written again. */
+function remembered(histories: Histories, question: Question): QualityDashboard {
   const last = lastAnswers.get(histories);
-  if (last && isDeepStrictEqual(last.question, question)) return last.scores;
-  const scores = scoresOf(histories, question);
-  lastAnswers.set(histories, { question, scores });
-  return scores;
+  if (last && isDeepStrictEqual(last.question, question)) return last.answer;
+  const answer = Object.freeze(answerOf(histories, question));
+  lastAnswers.set(histories, { question, answer });
+  return answer;
 }
 
 export async function readDashboard(
@@ -52,10 +52,18 @@ export async function readDashboard(
     backlogOf(ctx, moment),
     actionsByMonth(ctx, moment),
   ]);
-  return {
-    ...rememberedScores(histories, { days, templateId, trendClassId, brief, checklists, places }),
-    overdue,
-    overdueCount: backlog.overdueCount,
-    actionItems: { open: backlog.actionItems.open, late: backlog.actionItems.late, byMonth },
-  };
+  const {
+    overdueCount,
+    actionItems: { open, late },
+  } = backlog;
+  const waiting = { overdue, overdueCount, actionItems: { open, late, byMonth } };
+  return remembered(histories, {
+    days,
+    templateId,
+    trendClassId,
+    brief,
+    checklists,
+    places,
+    waiting,
+  });
 }

@@ -1,6 +1,6 @@
 import type { QualityDashboard, QualityItem } from '@sprout/core';
 
-import type { Cell, LongSheet } from '../../files/export-table';
+import type { Cell, LongWorksheet } from '../../files/export-table';
 import { KIND_NAMES } from '../kind-names';
 import { itemsOf, versionKey, type TemplateVersion } from '../templates';
 
@@ -107,7 +107,7 @@ export function recordsSheet(
   records: ExportedRecord[],
   versions: TemplateVersion[],
   templates: Template[]
-): LongSheet {
+): LongWorksheet {
   const header = [...FIXED_COLUMNS];
   const used = templates.filter(({ id }) => versions.some(each => each.templateId === id));
   const plans = new Map<string, Plan>();

@@ -1,12 +1,12 @@
 import { changeBetween, type QualityDashboard } from '@sprout/core';
 
 import { decimal } from './records-sheet';
-import type { Cell, Sheet } from '../../files/export-table';
+import type { Cell, Worksheet } from '../../files/export-table';
 
 type Template = QualityDashboard['templates'][number];
 
 /** The heat map. Templates that name a dimension alike share its column, each on rows of its own. */
-function scoresSheet({ classes, cells, ...dashboard }: QualityDashboard): Sheet {
+function scoresSheet({ classes, cells, ...dashboard }: QualityDashboard): Worksheet {
   const templates = dashboard.templates.filter(template => template.records > 0);
   const percents = new Map(
     cells.map(cell => [cell.templateId + cell.classId + cell.dimensionId, cell.percent])
@@ -46,20 +46,20 @@ function scoresSheet({ classes, cells, ...dashboard }: QualityDashboard): Sheet 
 }
 
 /** A sheet for each part of the dashboard that has something to show. */
-export function screenSheets(dashboard: QualityDashboard): Sheet[] {
+export function screenSheets(dashboard: QualityDashboard): Worksheet[] {
   const classNames = new Map(dashboard.classes.map(({ id, name }) => [id, name]));
   const perTemplate = (
     name: string,
     header: string[],
     rowsOf: (template: Template) => Cell[][]
-  ): Sheet => ({
+  ): Worksheet => ({
     name,
     header: ['Checklist', ...header],
     rows: dashboard.templates.flatMap(template =>
       rowsOf(template).map(row => [template.name, ...row])
     ),
   });
-  const sheets: Sheet[] = [
+  const sheets: Worksheet[] = [
     scoresSheet(dashboard),
     perTemplate('Trend', ['Month', 'Overall %', 'Records'], ({ trend }) =>
       trend.map(({ month, percent, records }) => [month, decimal(percent), records])

@@ -86,7 +86,7 @@ export function drawTrend(pdf: PdfWriter, trend: TemplateFigures['trend']): void
 }
 
 const ROW = 17;
-const NAME_WIDTH = 116;
+const NAME_WIDTH = 150;
 const FIGURE_WIDTH = 42;
 const FIGURES = ['Records', 'First', 'Latest', 'Change'];
 

@@ -15,9 +15,9 @@ import {
   type TextStyle,
 } from '../../files/pdf';
 
-const OUTCOME_WIDTH = 104;
+const OUTCOME_WIDTH = 84;
 const PHOTO = { width: 64, height: 48 };
-const PADDING = 4;
+const PADDING = 3;
 /** A longer note is cut short here. The action items' export has it whole. */
 const MOST_LINES = 4;
 
@@ -28,6 +28,10 @@ const FAINT: TextStyle = { size: 8, color: ink.muted };
 
 const day = (date: string): string => format(parseISO(date), 'd MMM yyyy');
 const dotted = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
+
+/** Put right, and neither critical nor back again. */
+const isRoutine = (item: Finding): boolean =>
+  !item.critical && item.status === 'done' && item.outcome !== 'returned';
 
 function outcomeOf(item: Finding): Part[] {
   const heading = (text: string, color: string): Part => [text, { size: 8.5, bold: true, color }];
@@ -51,28 +55,30 @@ function accountOf(item: Finding): Part[] {
   const unprinted = photoUrls.length - Number(item.proof !== null);
   const closing = `Closed${doneOn ? ` ${day(doneOn)}` : ''}${doneByName ? ` by ${doneByName}` : ''}`;
   const owner = item.status === 'open' && item.assigneeName && `with ${item.assigneeName}`;
+  const found = dotted(
+    day(item.raisedOn),
+    item.templateName ?? 'Added by hand',
+    score,
+    item.repeat && 'repeat',
+    owner
+  );
+  const action = instruction && `Action: ${instruction}`;
+  const done = item.status === 'done' && (note ? `${closing}: ${note}` : closing);
+  const leftOut = done && unprinted > 0 && `${counted(unprinted, 'photo')} not printed`;
+  if (isRoutine(item))
+    return [
+      [dotted(title, found), SMALL],
+      [dotted(action, done, leftOut), FAINT],
+    ];
   return [
     [
       critical ? `Critical. ${title}` : title,
       { size: 9, bold: true, color: critical ? ink.low : ink.text },
     ],
-    [
-      dotted(
-        day(item.raisedOn),
-        item.templateName ?? 'Added by hand',
-        score,
-        item.repeat && 'repeat',
-        owner
-      ),
-      FAINT,
-    ],
+    [found, FAINT],
     [item.raterNote && `Seen: ${item.raterNote}`, SMALL],
-    [instruction && `Action: ${instruction}`, SMALL],
-    [item.status === 'done' && (note ? `${closing}: ${note}` : closing), SMALL],
-    [
-      item.status === 'done' && unprinted > 0 && `${counted(unprinted, 'photo')} not printed`,
-      FAINT,
-    ],
+    [action, SMALL],
+    [dotted(done, leftOut), SMALL],
   ];
 }
 

@@ -31,6 +31,9 @@ const METHOD = [
   'These are the kindergarten’s own judgements on its own checklists, which are not validated instruments. Nothing here is taken from children’s records.',
 ];
 
+const TABLE_ROW = 23;
+const ROWS_KEPT_TOGETHER = 16;
+
 const periodText = ({ from, to }: ReportContent): string =>
   from ? `${longDay(from)} to ${longDay(to)}` : `Up to ${longDay(to)}`;
 
@@ -67,7 +70,7 @@ function drawFirstPage(pdf: PdfWriter, content: ReportContent): void {
     pdf.heading(`Where the findings stand on ${longDay(content.today)}`, 40);
     drawShares(pdf, [
       { label: 'confirmed fixed', count: counts.confirmed, color: ink.high },
-      { label: 'closed, not checked again', count: counts.closed, color: ink.action },
+      { label: 'closed, to be checked', count: counts.closed, color: ink.action },
       { label: 'returned', count: counts.returned, color: ink.low },
       { label: 'open', count: counts.open, color: ink.muted },
     ]);
@@ -104,7 +107,7 @@ function drawVisits(pdf: PdfWriter, { checklists }: ReportContent): void {
 
 function drawPunctuality(pdf: PdfWriter, { punctuality }: ReportContent): void {
   const places = punctuality.classes.filter(p => p.onTime + p.late + p.missing + p.excused > 0);
-  pdf.heading('Self-checks on time');
+  pdf.heading('Self-checks on time', TABLE_ROW * Math.min(places.length + 2, ROWS_KEPT_TOGETHER));
   if (places.length === 0) return pdf.paragraph('No self-check fell due.', textStyles.muted);
   const all = places.length > 1 ? [{ className: 'All', ...totalChecks(places) }] : [];
   drawTable(
@@ -121,8 +124,7 @@ function drawPunctuality(pdf: PdfWriter, { punctuality }: ReportContent): void {
 
 function drawScores(pdf: PdfWriter, { checklists }: ReportContent): void {
   const used = checklists.filter(({ records }) => records > 0);
-  // A chart of up to a dozen places stays on one page.
-  const roomFor = (places = 0): number => 40 + journeysHeight(Math.min(places, 12));
+  const roomFor = (places = 0): number => 40 + journeysHeight(Math.min(places, ROWS_KEPT_TOGETHER));
   pdf.heading('First against latest scores', 30 + roomFor(used[0]?.places.length));
   pdf.paragraph(
     used.length > 0
@@ -165,7 +167,9 @@ export async function selfEvaluationPdf(content: ReportContent): Promise<FileDat
   const [all, listed] = [findingsOf(content), sumOf(findings, ({ items }) => items.length)];
   pdf.heading('Findings and what was done', all > 0 ? 170 : 20);
   const preface = [
-    all === 0 ? 'There were none.' : `Outcomes are as of ${longDay(today)}.`,
+    all === 0
+      ? 'There were none.'
+      : `Outcomes are as of ${longDay(today)}. Those that are critical, open or have returned come first and in full; the rest are in brief.`,
     listed < all &&
       `Of ${counted(all, 'finding')}, the ${listed.toLocaleString('en')} that matter most are listed. The export of action items has them all.`,
     all > 0 && content.withoutPhotosAndNotes && 'Photos and notes are left out of this copy.',

@@ -3,7 +3,7 @@ import { visitRounds, type DaySpan, type VisitCalendar } from '@sprout/core';
 import type { ChecklistProgress, DatedScore, VisitCount } from './content';
 import { placesFor, type Checklist } from '../dashboard/checklists';
 import { figuresOf } from '../dashboard/figures';
-import { countOf, spanOf, spansOf, type Row } from '../dashboard/history';
+import { countOf, spansOf, type Row } from '../dashboard/history';
 import type { PlaceRow } from '../places';
 
 export interface ReportView {
@@ -30,7 +30,7 @@ function planOf(checklist: Checklist, view: ReportView): ChecklistProgress['plan
     const count: VisitCount = { made: 0, missed: 0, stillDue: 0 };
     const own = rounds.filter(({ from }) => from <= until);
     for (const { from, to } of own) {
-      const visits = countOf([spanOf(history, place.id, [from, to])]);
+      const visits = countOf(spansOf(history, [from, to], [place.id]));
       count[visits > 0 ? 'made' : to < today ? 'missed' : 'stillDue']++;
     }
     return own.length > 0 ? { name: place.name, ...count } : [];

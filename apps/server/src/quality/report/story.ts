@@ -46,7 +46,7 @@ function visitsSentence(content: ReportContent): string {
   const opening = visits === 0 ? 'We made no visits.' : `We made ${counted(visits, 'visit')}.`;
   if (plans.length === 0) return opening;
   const rest = stillDue > 0 ? `, and ${stillDue} can still be made` : '';
-  return `${opening} Of the ${made + missed + stillDue} that were planned, we made ${made} and missed ${missed}${rest}.`;
+  return `${opening} Our plan asked for ${made + missed + stillDue}, of which we made ${made} and missed ${missed}${rest}.`;
 }
 
 function progressSentence({ name, places }: ChecklistProgress): string[] {
