@@ -62,14 +62,14 @@ test('the quality loop, from a spreadsheet to an export', async ({ sprout }) => 
 
   await find('tab', 'Checklists').click();
   await find('button', 'Assign Weekly safety check').click();
-  await find('button', 'Select all').click();
+  await find('button', 'Select all classes').click();
   await find('radio', 'Once').click();
   await find('button', 'Assign').click();
-  await see('Assigned to 2 classes');
+  await see('Assigned to Sunflower, Willow');
 
   await sprout.travelTo(Date.parse('2027-03-01T08:00:00Z') + 3 * DAY_MS);
   await head.goto('quality');
-  await find('button', /^2\s*Overdue checks/).waitFor();
+  await find('button', /^2 self-checks overdue/).click();
   await see('3 days late');
 
   const room = await sprout.open(teacher);
@@ -113,13 +113,12 @@ test('the quality loop, from a spreadsheet to an export', async ({ sprout }) => 
   await see('1 of 1 fixed');
   expect(await head.accessibilityFaults()).toEqual([]);
 
-  const exported = async (format: RegExp) => {
-    await find('button', 'Export').click();
-    return head.download(() => find('button', format).click());
-  };
+  await find('button', 'Report and exports').click();
+  const exported = (format: RegExp) => head.download(() => find('button', format).click());
+  expect((await exported(/Make the PDF/)).name).toMatch(/^Self-evaluation report .*\.pdf$/);
   const csv = (await exported(/CSV/)).bytes.toString();
   expect(csv).toContain('Sunflower');
   expect(csv).toContain('79.0');
   expect(csv).not.toContain('Weekly safety check');
-  expect((await exported(/XLSX/)).name).toMatch(/\.xlsx$/);
+  expect((await exported(/XLSX/)).name).toMatch(/^Room walk .*\.xlsx$/);
 }, 180_000);

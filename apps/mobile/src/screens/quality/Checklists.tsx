@@ -28,7 +28,7 @@ export const Checklists = ({ onInspect }: ChecklistsProps) => {
   );
   const recent = useApiQuery(
     'listQualityRecords',
-    { kindergartenId, status: 'submitted', limit: 5 },
+    { kindergartenId, status: 'submitted', limit: 5, brief: true },
     { select: page => page.items }
   );
 
@@ -56,7 +56,7 @@ export const Checklists = ({ onInspect }: ChecklistsProps) => {
           <ListRow
             icon="calendar-outline"
             title="Assignments"
-            subtitle="Pause or end a self-check"
+            subtitle="Change, pause or end one, and enter closed days"
             onPress={() => navigation.navigate('SelfChecks', { part: 'assignments' })}
           />
           <ListRow

@@ -11,6 +11,7 @@ import { ActionList } from './actions/ActionList';
 import { Checklists } from './Checklists';
 import { Dashboard } from './dashboard/Dashboard';
 import { useDashboard } from './dashboard/useDashboard';
+import { VisitsDueSheet } from './dashboard/VisitsDueSheet';
 import { StartSheet } from './records/StartSheet';
 import type { QualityPart } from './routes';
 
@@ -22,9 +23,9 @@ const PARTS = choicesOf<QualityPart>({
 
 export const QualityScreen = ({ route, navigation }: RouteProps<'Quality'>) => {
   const part = PARTS.find(({ value }) => value === route.params?.part)?.value ?? 'dashboard';
-  const view = useDashboard();
   const scrollRef = useRef<ScrollView>(null);
   const [starting, setStarting] = useState<{ templateId?: string }>();
+  const view = useDashboard(part === 'dashboard' || !!starting);
   const inspect = (templateId = view.template?.id) => setStarting({ templateId });
 
   const show = (next: QualityPart) => {
@@ -42,7 +43,16 @@ export const QualityScreen = ({ route, navigation }: RouteProps<'Quality'>) => {
       action={<Button title="Inspect" compact onPress={inspect} />}
       toolbar={<Segmented options={PARTS} value={part} onChange={show} />}
     >
-      {part === 'dashboard' && <Dashboard view={view} onShow={show} />}
+      {part === 'dashboard' && (
+        <Dashboard
+          view={view}
+          onShow={show}
+          onVisitsDue={() => navigation.setParams({ show: 'visitsDue' })}
+        />
+      )}
+      {route.params?.show === 'visitsDue' && (
+        <VisitsDueSheet onClose={() => navigation.setParams({ show: undefined })} />
+      )}
       {part === 'checklists' && <Checklists onInspect={inspect} />}
       {part === 'actions' && <ActionList />}
       {starting && (

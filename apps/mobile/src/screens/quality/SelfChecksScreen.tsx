@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import { Screen } from '@/components/common';
-import { Button, ButtonRow, ChipRow, Segmented, SelectChip } from '@/components/ui';
+import { usePlaces } from '@/components/quality/usePlaces';
+import { Button, ButtonRow, ChipRow, Segmented } from '@/components/ui';
 import { choicesOf } from '@/config/labels';
-import { useClasses } from '@/hooks/useClasses';
+import { useCan } from '@/hooks/useCan';
 import type { RouteProps } from '@/navigation/types';
-import { useMembership } from '@/store/session';
 
 import { ClassChip } from './parts/ClassChip';
+import { PeriodChip } from './parts/PeriodChip';
 import { StartSheet } from './records/StartSheet';
 import { Assignments } from './selfchecks/Assignments';
 import { AssignSheet } from './selfchecks/AssignSheet';
@@ -18,13 +19,13 @@ import { usePeriod } from './usePeriod';
 const PARTS = choicesOf({ checks: 'Checks', assignments: 'Assignments', punctuality: 'On time' });
 
 export const SelfChecksScreen = ({ route, navigation }: RouteProps<'SelfChecks'>) => {
-  const principal = useMembership().role === 'principal';
-  const { all } = useClasses();
+  const manages = useCan('quality.manage');
+  const { all } = usePlaces();
   const period = usePeriod();
   const [sheet, setSheet] = useState<'start' | 'assign'>();
   const classId = route.params?.classId;
   const part =
-    PARTS.find(({ value }) => principal && value === route.params?.part)?.value ?? 'checks';
+    PARTS.find(({ value }) => manages && value === route.params?.part)?.value ?? 'checks';
   const onClose = () => setSheet(undefined);
 
   return (
@@ -34,7 +35,7 @@ export const SelfChecksScreen = ({ route, navigation }: RouteProps<'SelfChecks'>
       scroll={false}
       toolbar={
         <>
-          {principal && (
+          {manages && (
             <Segmented
               options={PARTS}
               value={part}
@@ -44,13 +45,13 @@ export const SelfChecksScreen = ({ route, navigation }: RouteProps<'SelfChecks'>
           {(all.length > 1 || part === 'punctuality') && (
             <ChipRow scroll>
               <ClassChip classId={classId} onChange={id => navigation.setParams({ classId: id })} />
-              {part === 'punctuality' && <SelectChip {...period.picker} />}
+              {part === 'punctuality' && <PeriodChip period={period} />}
             </ChipRow>
           )}
         </>
       }
       footer={
-        principal ? (
+        manages ? (
           <ButtonRow>
             <Button title="Fill one in" variant="secondary" onPress={() => setSheet('start')} />
             <Button title="Assign" label="Assign a self-check" onPress={() => setSheet('assign')} />

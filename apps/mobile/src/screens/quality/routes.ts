@@ -3,7 +3,8 @@ import type { FeatureRoutes } from '@/navigation/types';
 export type QualityPart = 'dashboard' | 'checklists' | 'actions';
 
 export interface QualityParams {
-  Quality: { part?: QualityPart } | undefined;
+  Quality: { part?: QualityPart; show?: 'visitsDue' } | undefined;
+  PlaceQuality: { classId: string; templateId?: string; from?: string; to?: string };
   QualityResult: { recordId: string };
   QualityItems: { recordId: string };
   QualityRecords:
@@ -20,6 +21,12 @@ export const qualityRoutes: FeatureRoutes<QualityParams> = {
     path: 'quality',
     title: 'Quality',
     load: async () => (await import('./QualityScreen')).QualityScreen,
+  },
+  PlaceQuality: {
+    path: 'quality-places/:classId',
+    title: 'Quality',
+    roles: ['principal'],
+    load: async () => (await import('./place/PlaceQualityScreen')).PlaceQualityScreen,
   },
   QualityResult: {
     path: 'quality-records/:recordId',

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import type { Choice } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useToday } from '@/hooks/useToday';
-import { useMembership, useSession } from '@/store/session';
+import { useMembership } from '@/store/session';
 import { shortDay } from '@/utils/dates';
-import { hasEnded, lastDayOf, plusDays, plusMonths, type Term } from '@sprout/core';
+import { currentTerm, lastDayOf, plusDays, plusMonths, type Term, termOn } from '@sprout/core';
 
 export interface DateRange {
   from?: string;
@@ -20,9 +20,14 @@ export interface Period {
   /** Undefined until the terms are known. */
   range: DateRange | undefined;
   picker: { label: string; options: Choice[]; value: string; onChange: (value: string) => void };
+  setDates: (range: DateRange) => void;
 }
 
 export const ALL_TIME = 'all';
+export const LAST_YEAR = 'year';
+/** The choice that asks for two dates, and the one that then holds them. */
+export const ANY_DATES = 'choose';
+const CHOSEN_DATES = 'dates';
 const THIS_TERM = 'term';
 
 /** This term first, then recent stretches, then the earlier terms, newest first. */
@@ -32,8 +37,8 @@ export function periodChoices(terms: Term[], today: string): PeriodChoice[] {
     to: lastDayOf(terms, term) ?? undefined,
   });
   const begun = terms.filter(term => term.startsOn <= today);
-  const latest = begun.at(-1);
-  const running = latest && !hasEnded(terms, latest, today) ? latest : undefined;
+  const latest = currentTerm(begun, today);
+  const running = termOn(terms, today);
   // Between terms it runs on, so that today's visit is never outside the opening period.
   const opening = (term: Term): PeriodChoice =>
     running
@@ -52,7 +57,7 @@ export function periodChoices(terms: Term[], today: string): PeriodChoice[] {
       label: 'Last month',
       range: { from: plusMonths(thisMonth, -1), to: plusDays(thisMonth, -1) },
     },
-    { value: 'year', label: 'Last 12 months', range: { from: plusMonths(thisMonth, -11) } },
+    { value: LAST_YEAR, label: 'Last 12 months', range: { from: plusMonths(thisMonth, -11) } },
     { value: ALL_TIME, label: 'All time', range: {} },
     ...begun
       .filter(term => term !== running)
@@ -61,16 +66,31 @@ export function periodChoices(terms: Term[], today: string): PeriodChoice[] {
   ];
 }
 
-export function usePeriod(): Period {
+const rangeText = ({ from, to }: DateRange): string =>
+  [from && shortDay(from), to && `to ${shortDay(to)}`].filter(Boolean).join(' ');
+
+/** `opening` is a choice's value, or two dates. */
+export function usePeriod(opening: string | DateRange = THIS_TERM): Period {
   const { kindergartenId } = useMembership();
   const listed = useWholeList('listTerms', { kindergartenId });
-  const remembered = useSession(session => session.terms);
-  const terms = listed.data ?? remembered.filter(term => term.kindergartenId === kindergartenId);
-  const options = periodChoices(terms, useToday());
-  const [wanted, onChange] = useState(THIS_TERM);
-  const chosen = options.find(option => option.value === wanted);
+  const terms = listed.data ?? [];
+  const [wanted, setWanted] = useState(opening);
+  const usual = periodChoices(terms, useToday());
+  const own = typeof wanted === 'object' && {
+    value: CHOSEN_DATES,
+    label: rangeText(wanted),
+    range: wanted,
+  };
+  const chosen = own || usual.find(option => option.value === wanted);
+  const options = [
+    ...(own ? [own] : []),
+    ...usual,
+    { value: ANY_DATES, label: 'Choose the dates…' },
+  ];
+  const onChange = (value: string) => value !== CHOSEN_DATES && setWanted(value);
   return {
-    range: listed.isPending && terms.length === 0 ? undefined : (chosen?.range ?? {}),
+    range: listed.isPending && !listed.isPaused ? undefined : (chosen?.range ?? {}),
     picker: { label: 'Period', options, value: chosen?.value ?? ALL_TIME, onChange },
+    setDates: setWanted,
   };
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { groupRepeats } from '@/screens/quality/actions/groups';
-import { monthsOf, type TemplateFigures } from '@/screens/quality/dashboard/figures';
-import { heatLayoutOf } from '@/screens/quality/dashboard/heatLayout';
+import { monthsOf } from '@/screens/quality/dashboard/figures';
+import { depthOf, heatLayoutOf, turnedLength } from '@/screens/quality/dashboard/heatLayout';
 import { rhythmText } from '@/screens/quality/selfchecks/schedule';
 import { periodChoices } from '@/screens/quality/usePeriod';
 import type { ActionItem, Term } from '@sprout/core';
@@ -33,12 +33,28 @@ test.each([
   expect([columnsPerPage, nameWidth > 0]).toEqual([columns, namesBeside]);
 });
 
+test('headings turn on their side only where a word would not fit across', () => {
+  const turned = (width, names) => turnedLength(names, heatLayoutOf(width, 36, 5)) !== null;
+  expect(turned(330, ['Safety', 'Environment'])).toBe(true);
+  expect(turned(1020, ['Safety', 'Environment'])).toBe(false);
+  expect(turned(330, ['Play', '环境创设与材料'])).toBe(false);
+});
+
+test('scores five points apart within a band have different shades', () => {
+  for (const band of [
+    [47, 52, 57],
+    [62, 67, 72, 77],
+    [82, 87, 92, 97],
+  ])
+    expect(new Set(band.map(depthOf)).size).toBe(band.length);
+});
+
 test('a month without records is a gap in the trend, across a new year too', () => {
   const trend = [
     { month: '2026-11', percent: 70, records: 1 },
     { month: '2027-01', percent: 0, records: 1 },
   ];
-  expect(monthsOf({ trend } as TemplateFigures)).toEqual([
+  expect(monthsOf({ trend })).toEqual([
     { month: '2026-11', percent: 70 },
     { month: '2026-12', percent: null },
     { month: '2027-01', percent: 0 },
@@ -83,7 +99,7 @@ test.each([
   ['monthly', '2027-01-22', 'Monthly on the 22nd'],
   ['monthly', '2027-01-31', 'Monthly on the last day'],
 ] as const)('%s from %s reads “%s”', (repeat, firstDueOn, text) => {
-  expect(rhythmText(repeat, firstDueOn)).toBe(text);
+  expect(rhythmText({ repeat, firstDueOn, weekdays: null })).toBe(text);
 });
 
 test('between terms the opening period still holds today', () => {

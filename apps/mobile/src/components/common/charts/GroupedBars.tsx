@@ -1,13 +1,12 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { usePalette } from '@/config/theme';
 import { dotted } from '@/utils/wording';
 
 import { ChartFigures } from './ChartFigures';
 import { ChartFrame } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
-import { type ChartProps, DASHES, figureText, rowsOf, seriesKey } from './series';
+import { type ChartProps, figureText, rowsOf, seriesKey } from './series';
 import { useChartTheme } from './useChartKit';
 
 const HEIGHT = 190;
@@ -21,7 +20,6 @@ const NARROWEST_GROUP = 52;
 /** One group of bars per category, with one bar per series. */
 export const GroupedBars = ({ label, categories, series, max, format }: ChartProps) => {
   const theme = useChartTheme();
-  const { ink } = usePalette();
   const { fontScale } = useWindowDimensions();
   const scaleWidth = String(max).length * DIGIT + SCALE_GAP;
   const leastWidth = scaleWidth + categories.length * NARROWEST_GROUP * fontScale;
@@ -29,7 +27,7 @@ export const GroupedBars = ({ label, categories, series, max, format }: ChartPro
   return (
     <View className="gap-2">
       <ChartFrame label={label} height={HEIGHT - MARGIN.top}>
-        {({ BarChart, G, Line, Rect }, room) => (
+        {({ BarChart, Rect }, room) => (
           <ScrollView horizontal tabIndex={leastWidth > room ? 0 : -1}>
             <View className="overflow-hidden" style={{ width: Math.max(room, leastWidth) }}>
               <View
@@ -52,25 +50,13 @@ export const GroupedBars = ({ label, categories, series, max, format }: ChartPro
                   barGapRatio={0.16 / series.length}
                   legend={false}
                   showXAxisLabels={false}
-                  renderBar={({ bar: { x, y, width, height, seriesIndex, baselineY, color } }) => (
-                    <G>
-                      <Rect
-                        {...{ x, y, width, height }}
-                        rx={Math.min(3, width / 3)}
-                        fill={color}
-                        fillOpacity={series[seriesIndex]?.opacity}
-                      />
-                      {series[seriesIndex]?.marked && (
-                        <Line
-                          x1={x - 0.5}
-                          x2={x - 0.5}
-                          y1={MARGIN.top}
-                          y2={baselineY}
-                          stroke={ink}
-                          strokeDasharray={DASHES}
-                        />
-                      )}
-                    </G>
+                  renderBar={({ bar: { x, y, width, height, seriesIndex, color } }) => (
+                    <Rect
+                      {...{ x, y, width, height }}
+                      rx={Math.min(3, width / 3)}
+                      fill={color}
+                      fillOpacity={series[seriesIndex]?.opacity}
+                    />
                   )}
                 />
               </View>

@@ -6,17 +6,15 @@ import { dotted } from '@/utils/wording';
 import { ChartFigures } from './ChartFigures';
 import { ChartFrame } from './ChartFrame';
 import { ChartLegend } from './ChartLegend';
-import { type ChartProps, DASHES, figureText, rowsOf, seriesKey } from './series';
+import { type ChartProps, figureText, rowsOf, seriesKey } from './series';
 import { useChartTheme } from './useChartKit';
 
 interface TrendLinesProps extends ChartProps {
-  /** The categories, by position, at which the lines start afresh under a dashed mark. */
-  breaks?: readonly number[];
+  /** The bottom of the scale, where starting at zero would hide the differences. */
+  min?: number;
 }
 
 const HEIGHT = 190;
-/** Where the library's plot begins and ends. */
-const PLOT = { top: 16, bottom: HEIGHT - 34 };
 const LONGEST_LABEL = 14;
 
 function shortened(name: string): string {
@@ -29,29 +27,21 @@ export const TrendLines = ({
   label,
   categories,
   series,
+  min = 0,
   max,
   format,
-  breaks = [],
 }: TrendLinesProps) => {
   const theme = useChartTheme();
-  const { ink, card } = usePalette();
-  const stretches = series.flatMap(({ values, color }) =>
-    [0, ...breaks].map((from, at) => ({
-      color,
-      values: values.map((value, row) =>
-        row >= from && row < (breaks[at] ?? Infinity) ? value : null
-      ),
-    }))
-  );
+  const { card } = usePalette();
 
   return (
     <View>
       <ChartFrame label={label} height={HEIGHT}>
-        {({ LineChart, G, Line, Circle }, width) => (
+        {({ LineChart, Circle }, width) => (
           <LineChart
-            data={rowsOf(categories, stretches)}
+            data={rowsOf(categories, series)}
             xKey="x"
-            series={stretches.map(({ color }, at) => ({
+            series={series.map(({ color }, at) => ({
               yKey: seriesKey(at),
               color,
               strokeWidth: 2.5,
@@ -59,26 +49,14 @@ export const TrendLines = ({
             width={width}
             height={HEIGHT}
             theme={theme}
-            yDomain={[0, max]}
+            yDomain={[min, max]}
             curve="linear"
             legend={false}
             showHorizontalGridLines
             labelStrategy="skip"
             formatXLabel={(_, at) => shortened(categories[at] ?? '')}
-            renderDot={({ x, y, color, dataIndex }) => (
-              <G>
-                {breaks.includes(dataIndex) && (
-                  <Line
-                    x1={x}
-                    x2={x}
-                    y1={PLOT.top}
-                    y2={PLOT.bottom}
-                    stroke={ink}
-                    strokeDasharray={DASHES}
-                  />
-                )}
-                <Circle cx={x} cy={y} r={4.5} fill={color} stroke={card} strokeWidth={1.5} />
-              </G>
+            renderDot={({ x, y, color }) => (
+              <Circle cx={x} cy={y} r={4.5} fill={color} stroke={card} strokeWidth={1.5} />
             )}
           />
         )}

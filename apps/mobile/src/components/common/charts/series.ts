@@ -10,13 +10,11 @@ export interface ChartProps {
   label: string;
   categories: readonly string[];
   series: readonly ChartSeries[];
-  /** The top of the scale, which starts at zero and has five steps. */
+  /** The top of the scale. */
   max: number;
   /** How a value reads in the figures. */
   format: (value: number) => string;
 }
-
-export const DASHES = '3 3';
 
 export const seriesKey = (at: number): string => `series${at}`;
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Titled } from '@/components/ui';
-import type { QualityDashboard } from '@sprout/core';
+import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
 import { FewRows } from '../parts/FewRows';
 import { gapOf, GapRow } from '../parts/GapRow';
 import type { DateRange } from '../usePeriod';
-import type { TemplateFigures } from './figures';
+import { placeNames } from './figures';
 
 interface ClassGapsProps {
   dashboard: QualityDashboard;
@@ -14,10 +14,14 @@ interface ClassGapsProps {
   range: DateRange | undefined;
 }
 
-export const ClassGaps = ({ dashboard, template: { comparison }, range }: ClassGapsProps) => {
+export const ClassGaps = ({
+  dashboard,
+  template: { id: templateId, comparison },
+  range,
+}: ClassGapsProps) => {
   const navigation = useNavigation();
   if (comparison.length === 0) return null;
-  const names = new Map(dashboard.classes.map(({ id, name }) => [id, name]));
+  const names = placeNames(dashboard);
 
   return (
     <Titled title="Self-check against inspection">
@@ -29,7 +33,7 @@ export const ClassGaps = ({ dashboard, template: { comparison }, range }: ClassG
             key={classId}
             name={names.get(classId) ?? ''}
             {...pair}
-            onPress={() => navigation.navigate('QualityRecords', { classId, ...range })}
+            onPress={() => navigation.navigate('PlaceQuality', { classId, templateId, ...range })}
           />
         )}
       />

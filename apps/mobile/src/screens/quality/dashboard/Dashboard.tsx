@@ -1,22 +1,21 @@
 import { View } from 'react-native';
 
 import { EmptyState, QueryView } from '@/components/common';
-import { TEMPLATE_KIND_LABELS } from '@/components/forms/kinds';
-import { Card, ChipRow, SelectChip } from '@/components/ui';
-import { countOf, dotted } from '@/utils/wording';
-import type { QualityDashboard } from '@sprout/core';
+import { Card, ChipRow } from '@/components/ui';
+import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
+import { ChecklistChip } from '../parts/ChecklistChip';
 import { Columns } from '../parts/Columns';
+import { PeriodChip } from '../parts/PeriodChip';
 import type { QualityPart } from '../routes';
 import { ALL_TIME } from '../usePeriod';
 import { ClassGaps } from './ClassGaps';
-import { ExportButton } from './ExportButton';
-import type { TemplateFigures } from './figures';
+import { Directions } from './Directions';
 import { Headlines } from './Headlines';
 import { HeatMap } from './HeatMap';
-import { LoadingFigures } from './LoadingFigures';
 import { MonthlyTrend } from './MonthlyTrend';
-import { OverdueChecks } from './OverdueChecks';
+import { NeedsYouNow } from './NeedsYouNow';
+import { ReportButton } from './ReportButton';
 import { UnvisitedClasses } from './UnvisitedClasses';
 import type { QualityOverview } from './useDashboard';
 import { WeakestItems } from './WeakestItems';
@@ -24,12 +23,13 @@ import { WeakestItems } from './WeakestItems';
 interface DashboardProps {
   view: QualityOverview;
   onShow: (part: QualityPart) => void;
+  onVisitsDue: () => void;
 }
 
-export const Dashboard = ({ view, onShow }: DashboardProps) => {
+export const Dashboard = ({ view, onShow, onVisitsDue }: DashboardProps) => {
   const { query, period, template } = view;
   const { range, picker } = period;
-  const allTime = picker.value === ALL_TIME;
+  const onActions = () => onShow('actions');
 
   const scores = (dashboard: QualityDashboard, figures: TemplateFigures) => (
     <>
@@ -37,14 +37,14 @@ export const Dashboard = ({ view, onShow }: DashboardProps) => {
       <Columns
         first={
           <>
-            <OverdueChecks dashboard={dashboard} />
-            <UnvisitedClasses dashboard={dashboard} template={figures} />
+            <Headlines {...{ dashboard, onActions }} template={figures} />
             <WeakestItems template={figures} />
+            <UnvisitedClasses dashboard={dashboard} template={figures} />
           </>
         }
         second={
           <>
-            <MonthlyTrend template={figures} range={range} />
+            <MonthlyTrend {...{ dashboard, range }} template={figures} />
             <ClassGaps {...{ dashboard, range }} template={figures} />
           </>
         }
@@ -57,47 +57,46 @@ export const Dashboard = ({ view, onShow }: DashboardProps) => {
       <Card>
         <EmptyState
           icon="grid-outline"
-          title={allTime ? 'No scores yet' : 'No scores in this period'}
+          title={picker.value === ALL_TIME ? 'No scores yet' : 'No scores in this period'}
           message="Inspect a class or assign a self-check, and each class’s scores appear here."
           action={{ title: 'Open the checklists', onPress: () => onShow('checklists') }}
         />
       </Card>
-      <OverdueChecks dashboard={dashboard} />
       {template && <UnvisitedClasses {...{ dashboard, template }} />}
     </>
   );
 
+  const figures = (dashboard: QualityDashboard) => {
+    const needs = <NeedsYouNow {...{ dashboard, onActions, onVisitsDue }} />;
+    return (
+      <View aria-busy={view.outdated} className={`gap-3 ${view.outdated ? 'opacity-50' : ''}`}>
+        {template?.records ? (
+          <>
+            <Columns first={needs} second={<Directions {...{ dashboard, template, range }} />} />
+            {scores(dashboard, template)}
+          </>
+        ) : (
+          <>
+            {needs}
+            {noScores(dashboard)}
+          </>
+        )}
+      </View>
+    );
+  };
+
   return (
     <>
       <ChipRow>
-        {template && (
-          <SelectChip
-            label="Checklist"
-            selected
-            options={(query.data?.templates ?? []).map(({ id, name, kind, records }) => ({
-              value: id,
-              label: name,
-              hint: dotted(TEMPLATE_KIND_LABELS[kind], countOf(records, 'record')),
-            }))}
-            value={template.id}
-            onChange={view.setTemplateId}
-          />
-        )}
-        {range && <SelectChip {...picker} />}
-        <ExportButton view={view} />
+        <ChecklistChip
+          checklists={query.data?.checklists}
+          value={template?.id}
+          onChange={view.setTemplateId}
+        />
+        <PeriodChip period={period} />
+        <ReportButton view={view} />
       </ChipRow>
-      <QueryView query={query} placeholder={<LoadingFigures />}>
-        {dashboard => (
-          <View aria-busy={view.outdated} className={`gap-3 ${view.outdated ? 'opacity-50' : ''}`}>
-            <Headlines
-              dashboard={dashboard}
-              template={template}
-              onActions={() => onShow('actions')}
-            />
-            {template?.records ? scores(dashboard, template) : noScores(dashboard)}
-          </View>
-        )}
-      </QueryView>
+      <QueryView query={query}>{figures}</QueryView>
     </>
   );
 };

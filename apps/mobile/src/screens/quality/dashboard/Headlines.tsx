@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { monthText, RECORD_WORDS } from '@/components/quality/wording';
-import { Card, ProgressBar, StatTile, Text } from '@/components/ui';
+import { Card, ProgressBar, StatTile, Text, Titled } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import { countOf } from '@/utils/wording';
-import { formatPercent, type QualityDashboard } from '@sprout/core';
+import { formatPercent, type QualityDashboard, type TemplateFigures } from '@sprout/core';
 
-import { monthAfter, type TemplateFigures } from './figures';
+import { monthAfter } from './figures';
 
 interface HeadlinesProps {
   dashboard: QualityDashboard;
-  template: TemplateFigures | undefined;
+  template: TemplateFigures;
   onActions: () => void;
 }
 
@@ -23,15 +23,15 @@ export const Headlines = ({ dashboard, template, onActions }: HeadlinesProps) =>
   const { overdueCount, actionItems } = dashboard;
   const { open, late, byMonth } = actionItems;
   const followUp = byMonth.find(({ month }) => month === lastMonth) ?? byMonth.at(-1);
-  const records = template?.records && countOf(template.records, RECORD_WORDS[template.kind]);
+  const records = countOf(template.records, RECORD_WORDS[template.kind]);
   const problems = followUp && `${monthText(followUp.month)}’s problems`;
 
   return (
-    <View className="gap-2 lg:flex-row">
-      <View className="flex-row flex-wrap gap-2 lg:flex-[2]">
+    <Titled title="In figures">
+      <View className="flex-row flex-wrap gap-2">
         <StatTile
-          value={formatPercent(template?.average ?? null)}
-          label={records ? `Average of ${unbroken(records)}` : 'Average'}
+          value={formatPercent(template.average)}
+          label={`Average of ${unbroken(records)}`}
         />
         <StatTile
           value={overdueCount}
@@ -46,7 +46,7 @@ export const Headlines = ({ dashboard, template, onActions }: HeadlinesProps) =>
         />
       </View>
       {followUp && (
-        <Card bare className="justify-center gap-1.5 rounded-xl p-2.5 lg:flex-1">
+        <Card bare className="justify-center gap-1.5 rounded-xl p-2.5">
           <View className="flex-row flex-wrap justify-between gap-x-2">
             <Text variant="caption">{problems}</Text>
             <Text variant="label">{`${followUp.done} of ${followUp.raised} fixed`}</Text>
@@ -59,6 +59,6 @@ export const Headlines = ({ dashboard, template, onActions }: HeadlinesProps) =>
           />
         </Card>
       )}
-    </View>
+    </Titled>
   );
 };

@@ -2,8 +2,9 @@ import { Fragment, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Segmented, Text } from '@/components/ui';
+import type { TemplateFigures } from '@sprout/core';
 
-import type { HeatRow, TemplateFigures } from './figures';
+import type { HeatRow } from './figures';
 import { HeatHeadings } from './HeatHeadings';
 import { heatLayoutOf } from './heatLayout';
 import { HeatLine } from './HeatLine';

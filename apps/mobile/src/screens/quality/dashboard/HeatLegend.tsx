@@ -1,18 +1,26 @@
 import { View } from 'react-native';
 
-import { BANDS } from '@/components/quality/wording';
 import { Text } from '@/components/ui';
-import { TONES } from '@/config/theme';
+
+import { Shade } from './Shade';
+
+const STEPS = [45, 50, 55, 60, 65, 70, 75, 80, 85, 90, 95];
 
 export const HeatLegend = () => (
-  <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">
-    {Object.values(BANDS).map(({ tone, label }) => (
-      <View key={tone} className="flex-row items-center gap-1.5">
-        <View
-          className={`h-3.5 w-3.5 rounded ${TONES[tone].tint} ${tone === 'low' ? 'border-field border-low' : ''}`}
-        />
-        <Text variant="caption">{label}</Text>
-      </View>
-    ))}
+  <View aria-hidden className="w-full max-w-96 gap-0.5 self-center">
+    <View className="h-2.5 flex-row overflow-hidden rounded">
+      {STEPS.map(percent => (
+        <View key={percent} className="flex-1">
+          <Shade percent={percent} />
+        </View>
+      ))}
+    </View>
+    <View className="flex-row">
+      {STEPS.map(percent => (
+        <Text key={percent} variant="axis" color="muted" className="flex-1">
+          {percent % 10 === 0 ? percent : ''}
+        </Text>
+      ))}
+    </View>
   </View>
 );

@@ -2,11 +2,11 @@ import { Pressable, View } from 'react-native';
 
 import { toneOf } from '@/components/quality/wording';
 import { Text } from '@/components/ui';
-import { TONES } from '@/config/theme';
-import { formatFigure, formatPercent } from '@sprout/core';
+import { formatFigure, formatPercent, type TemplateFigures } from '@sprout/core';
 
-import type { HeatRow, TemplateFigures } from './figures';
+import type { HeatRow } from './figures';
 import { fitsBeside, type HeatLayout } from './heatLayout';
+import { Shade } from './Shade';
 
 interface HeatLineProps {
   row: HeatRow;
@@ -38,7 +38,6 @@ export const HeatLine = ({ row, dimensions, layout, onOpen }: HeatLineProps) => 
       <View className="flex-row" style={beside ? { flex: 1 } : { marginLeft: nameWidth }}>
         {dimensions.map(dimension => {
           const percent = cells.get(dimension.id) ?? null;
-          const tone = toneOf(percent);
           const spoken = percent === null ? 'no score' : formatPercent(percent);
           return (
             <Pressable
@@ -49,9 +48,10 @@ export const HeatLine = ({ row, dimensions, layout, onOpen }: HeatLineProps) => 
               className="min-h-11 flex-1 rounded-lg p-[1.5px] active:opacity-60"
             >
               <View
-                className={`grow items-center justify-center rounded-lg border-field ${TONES[tone].tint} ${tone === 'low' ? 'border-low' : 'border-transparent'}`}
+                className={`grow items-center justify-center overflow-hidden rounded-lg border-field ${toneOf(percent) === 'low' ? 'border-low' : 'border-card'}`}
               >
-                <Text variant="label" color={TONES[tone].ink} className="tracking-tight">
+                <Shade percent={percent} />
+                <Text variant="label" className="tracking-tight">
                   {formatFigure(percent)}
                 </Text>
               </View>

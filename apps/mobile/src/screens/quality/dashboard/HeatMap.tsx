@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 
-import { Button, Card, Text } from '@/components/ui';
-import type { QualityDashboard } from '@sprout/core';
+import { Button, Card, Segmented, Titled } from '@/components/ui';
+import { choicesOf } from '@/config/labels';
+import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
 import type { DateRange } from '../usePeriod';
-import { type HeatOrder, heatRowsOf, type TemplateFigures, weakSpotsOf } from './figures';
+import { type HeatFigure, type HeatOrder, heatRowsOf } from './figures';
 import { HeatGrid } from './HeatGrid';
 import { HeatLegend } from './HeatLegend';
-import { WeakSpots } from './WeakSpots';
 
 interface HeatMapProps {
   dashboard: QualityDashboard;
@@ -17,6 +16,7 @@ interface HeatMapProps {
   range: DateRange | undefined;
 }
 
+const FIGURES = choicesOf<HeatFigure>({ percent: 'Average', latest: 'Latest' });
 const ORDERS = {
   lowest: { title: 'Lowest first', other: 'name' },
   name: { title: 'By name', other: 'lowest' },
@@ -25,15 +25,13 @@ const ORDERS = {
 export const HeatMap = ({ dashboard, template, range }: HeatMapProps) => {
   const navigation = useNavigation();
   const [order, setOrder] = useState<HeatOrder>('lowest');
-  const rows = heatRowsOf(dashboard, template, order);
-  const weakSpots = weakSpotsOf(heatRowsOf(dashboard, template, 'lowest'), template);
+  const [figure, setFigure] = useState<HeatFigure>('percent');
+  const templateId = template.id;
 
   return (
-    <Card>
-      <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2">
-        <Text role="heading" aria-level={2} variant="strong">
-          Score by class, %
-        </Text>
+    <Titled
+      title="Score by dimension, %"
+      action={
         <Button
           title={ORDERS[order].title}
           label={`Order: ${ORDERS[order].title}`}
@@ -42,22 +40,20 @@ export const HeatMap = ({ dashboard, template, range }: HeatMapProps) => {
           compact
           onPress={() => setOrder(ORDERS[order].other)}
         />
-      </View>
-      <WeakSpots spots={weakSpots} />
-      <HeatGrid
-        key={template.id}
-        rows={rows}
-        dimensions={template.dimensions}
-        onOpen={(classId, dimensionId) =>
-          navigation.navigate('QualityRecords', {
-            classId,
-            dimensionId,
-            templateId: template.id,
-            ...range,
-          })
-        }
-      />
-      <HeatLegend />
-    </Card>
+      }
+    >
+      <Card>
+        <Segmented options={FIGURES} value={figure} onChange={setFigure} />
+        <HeatGrid
+          key={templateId}
+          rows={heatRowsOf(dashboard, template, figure, order)}
+          dimensions={template.dimensions}
+          onOpen={(classId, dimensionId) =>
+            navigation.navigate('QualityRecords', { classId, dimensionId, templateId, ...range })
+          }
+        />
+        <HeatLegend />
+      </Card>
+    </Titled>
   );
 };

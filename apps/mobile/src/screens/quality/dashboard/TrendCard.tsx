@@ -2,9 +2,15 @@ import { TrendLines } from '@/components/common/charts/TrendLines';
 import { monthText } from '@/components/quality/wording';
 import { Card, Text } from '@/components/ui';
 import { usePalette } from '@/config/theme';
-import { changeBetween, formatChange, formatPercent } from '@sprout/core';
+import {
+  changeBetween,
+  formatChange,
+  formatPercent,
+  percentScale,
+  type TemplateFigures,
+} from '@sprout/core';
 
-import { monthsOf, type TemplateFigures } from './figures';
+import { monthsOf } from './figures';
 
 interface TrendCardProps {
   template: TemplateFigures;
@@ -14,6 +20,7 @@ export const TrendCard = ({ template }: TrendCardProps) => {
   const { action } = usePalette();
   const months = monthsOf(template);
   const [latest, before] = template.trend.slice(-2).reverse();
+  const [min, max] = percentScale(template.trend.map(({ percent }) => percent));
   const pattern = months.length > 12 ? 'MMM yyyy' : 'MMM';
   if (!latest) {
     return (
@@ -36,7 +43,7 @@ export const TrendCard = ({ template }: TrendCardProps) => {
           label={`${template.name}: average score by month`}
           categories={months.map(({ month }) => monthText(month, pattern))}
           series={[{ label: 'Average', color: action, values: months.map(m => m.percent) }]}
-          max={100}
+          {...{ min, max }}
           format={formatPercent}
         />
       ) : (

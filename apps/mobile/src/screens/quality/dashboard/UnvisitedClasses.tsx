@@ -1,10 +1,9 @@
 import { Button, ListRow, Titled } from '@/components/ui';
-import type { QualityDashboard } from '@sprout/core';
+import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
 import { FewRows } from '../parts/FewRows';
 import { useStartRecord } from '../records/useStartRecord';
 import { useTemplates } from '../useTemplates';
-import type { TemplateFigures } from './figures';
 
 interface UnvisitedClassesProps {
   dashboard: QualityDashboard;

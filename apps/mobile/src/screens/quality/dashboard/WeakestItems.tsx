@@ -1,9 +1,8 @@
 import { toneOf } from '@/components/quality/wording';
 import { Badge, ListRow, Titled } from '@/components/ui';
 import { countOf } from '@/utils/wording';
-import { formatPercent } from '@sprout/core';
+import { formatPercent, type TemplateFigures } from '@sprout/core';
 
-import type { TemplateFigures } from './figures';
 import { FewRows } from '../parts/FewRows';
 
 interface WeakestItemsProps {

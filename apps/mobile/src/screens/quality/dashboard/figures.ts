@@ -1,58 +1,47 @@
-import { bandOf, plusMonths, type QualityDashboard } from '@sprout/core';
-
-export type TemplateFigures = QualityDashboard['templates'][number];
+import {
+  compareNames,
+  plusMonths,
+  type QualityDashboard,
+  type TemplateFigures,
+} from '@sprout/core';
 
 export interface HeatRow {
   classId: string;
   name: string;
   overall: number | null;
   /** By dimension id. A dimension with no score is absent. */
-  cells: Map<string, number>;
+  cells: Map<string, number | null>;
 }
 
 export type HeatOrder = 'lowest' | 'name';
 
-/** The inspection with the most records, or else any template that has some. */
-export function openingTemplate(templates: TemplateFigures[]): TemplateFigures | undefined {
-  const inspects = (template: TemplateFigures): number => Number(template.kind === 'inspection');
-  return [...templates].sort(
-    (a, b) =>
-      Math.sign(b.records) - Math.sign(a.records) ||
-      inspects(b) - inspects(a) ||
-      b.records - a.records
-  )[0];
-}
+/** The period's mean, or its last record. */
+export type HeatFigure = 'percent' | 'latest';
+
+export const placeNames = ({ classes }: QualityDashboard): Map<string, string> =>
+  new Map(classes.map(({ id, name }) => [id, name]));
 
 /** Lowest first, a class with no record comes last: it has no score, and not a low one. */
 export function heatRowsOf(
   { classes, cells }: QualityDashboard,
-  template: TemplateFigures,
+  { classScores, unvisitedClassIds }: TemplateFigures,
+  figure: HeatFigure,
   order: HeatOrder
 ): HeatRow[] {
-  const overall = new Map(template.classScores.map(score => [score.classId, score.percent]));
+  const overall = new Map(classScores.map(score => [score.classId, score[figure]]));
   const rows = new Map<string, HeatRow>(
-    classes.map(({ id, name }) => [
-      id,
-      { classId: id, name, overall: overall.get(id) ?? null, cells: new Map() },
-    ])
+    classes
+      .filter(({ id }) => overall.has(id) || unvisitedClassIds.includes(id))
+      .map(({ id, name }) => [
+        id,
+        { classId: id, name, overall: overall.get(id) ?? null, cells: new Map() },
+      ])
   );
-  for (const { templateId, classId, dimensionId, percent } of cells) {
-    if (templateId === template.id) rows.get(classId)?.cells.set(dimensionId, percent);
-  }
+  for (const cell of cells)
+    rows.get(cell.classId)?.cells.set(cell.dimensionId, cell[figure] ?? null);
   const rank = (row: HeatRow): number => (order === 'name' ? 0 : (row.overall ?? 101));
-  return [...rows.values()].sort(
-    (a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name, undefined, { numeric: true })
-  );
+  return [...rows.values()].sort((a, b) => rank(a) - rank(b) || compareNames(a.name, b.name));
 }
-
-/** "Robin: Interaction, Safety" for each class with a cell under 60%. */
-export const weakSpotsOf = (rows: HeatRow[], { dimensions }: TemplateFigures): string[] =>
-  rows.flatMap(({ name, cells }) => {
-    const low = dimensions.filter(({ id }) => bandOf(cells.get(id) ?? 100) === 'low');
-    if (low.length === 0) return [];
-    const what = low.length > 2 ? `${low.length} dimensions` : low.map(d => d.name).join(', ');
-    return [`${name}: ${what}`];
-  });
 
 /** Every month from the first with a record to the last; one without any is a gap. */
 export function monthsOf({ trend }: TemplateFigures): { month: string; percent: number | null }[] {

@@ -4,8 +4,9 @@ export interface HeatLayout {
   /** How many Latin letters fit on two lines of that width. */
   nameLetters: number;
   columnsPerPage: number;
-  /** Headings alternate between two lines, so that each has the width of two columns. */
-  staggered: boolean;
+  columnWidth: number;
+  /** Of a heading, at the reader's text size. */
+  letterWidth: number;
 }
 
 const TARGET = 44;
@@ -23,11 +24,33 @@ export function heatLayoutOf(width: number, figureWidth: number, dimensions: num
   const beside = Math.min(Math.max(width * 0.24, narrowest * 1.7), narrowest * 4.5);
   const nameWidth = pagesIn(width - beside) > pagesIn(width) ? 0 : beside;
   const columnsPerPage = Math.max(1, Math.ceil(dimensions / pagesIn(width - nameWidth)));
-  const staggered = columnsPerPage > 1 && (width - nameWidth) / columnsPerPage < narrowest * 2.2;
+  const columnWidth = (width - nameWidth) / columnsPerPage;
   const nameLetters = Math.floor((nameWidth / figureWidth) * LETTERS_PER_FIGURE);
-  return { nameWidth, nameLetters, columnsPerPage, staggered };
+  return { nameWidth, nameLetters, columnsPerPage, columnWidth, letterWidth: figureWidth / 5.2 };
 }
 
 /** A name that would be cut short goes above its cells. A Chinese character counts as two. */
 export const fitsBeside = (name: string, { nameLetters }: HeatLayout): boolean =>
   name.replace(/[\u2e80-\ud7af]/g, '..').length <= nameLetters;
+
+const LONGEST_HEADING = 16;
+
+/** How long headings must be when turned on their side; null if they all fit across their columns. */
+export function turnedLength(
+  names: string[],
+  { columnWidth, letterWidth }: HeatLayout
+): number | null {
+  // A line of Chinese breaks anywhere.
+  const words = names.flatMap(name => name.split(/[\s\u2e80-\ud7af]/));
+  const longestWord = Math.max(...words.map(word => word.length));
+  if (longestWord * letterWidth <= columnWidth - 4) return null;
+  const halves = names.map(name => Math.ceil(name.length * 0.6));
+  return Math.min(LONGEST_HEADING, Math.max(longestWord, ...halves)) * letterWidth + 4;
+}
+
+/** From 0 to 1, in steps of five points: deeper towards the worse end of a band, or the better of the best. */
+export function depthOf(percent: number): number {
+  const step = Math.floor(percent / 5);
+  if (percent < 60) return Math.min(1, (13 - step) / 4);
+  return Math.min(1, (percent < 80 ? 15 - step : step - 16) / 3);
+}

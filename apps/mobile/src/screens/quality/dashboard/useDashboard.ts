@@ -5,14 +5,13 @@ import { useApiQuery } from '@/hooks/useApiQuery';
 import { useToday } from '@/hooks/useToday';
 import { useMembership } from '@/store/session';
 import { shortDay } from '@/utils/dates';
-import type { QualityDashboard } from '@sprout/core';
+import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
 import { type Period, usePeriod } from '../usePeriod';
-import { openingTemplate, type TemplateFigures } from './figures';
 
 export interface QualityOverview {
   query: QueryState<QualityDashboard>;
-  /** The figures are still those of the last period. */
+  /** The figures are still those of the last choice. */
   outdated: boolean;
   period: Period;
   template: TemplateFigures | undefined;
@@ -20,24 +19,23 @@ export interface QualityOverview {
   lastVisitText: (templateId: string, classId: string) => string | undefined;
 }
 
-/** One request holds every template's figures, so changing the template needs no other. */
-export function useDashboard(): QualityOverview {
+/** One checklist's figures. Until she picks one, the server does. Nothing is read unless `shown`. */
+export function useDashboard(shown: boolean): QualityOverview {
   const { kindergartenId } = useMembership();
   const period = usePeriod();
   const today = useToday();
   const [templateId, setTemplateId] = useState<string>();
   const query = useApiQuery(
     'getQualityDashboard',
-    period.range ? { kindergartenId, ...period.range } : null,
+    shown && period.range ? { kindergartenId, templateId, brief: true, ...period.range } : null,
     { keepPrevious: true }
   );
-  const templates = query.data?.templates ?? [];
+  const template = query.data?.templates[0];
 
   const lastVisitText: QualityOverview['lastVisitText'] = (visitedWith, classId) => {
-    const scores = templates.find(({ id }) => id === visitedWith)?.classScores;
     // A period that has ended says nothing of the visits since.
-    if (!scores || (period.range?.to ?? today) < today) return undefined;
-    const lastOn = scores.find(score => score.classId === classId)?.lastOn;
+    if (visitedWith !== template?.id || (period.range?.to ?? today) < today) return undefined;
+    const lastOn = template.classScores.find(score => score.classId === classId)?.lastOn;
     if (lastOn) return `Last visit ${shortDay(lastOn)}`;
     return period.range?.from ? `No visit since ${shortDay(period.range.from)}` : 'No visit yet';
   };
@@ -46,7 +44,7 @@ export function useDashboard(): QualityOverview {
     query,
     outdated: query.isPlaceholderData,
     period,
-    template: templates.find(({ id }) => id === templateId) ?? openingTemplate(templates),
+    template,
     setTemplateId,
     lastVisitText,
   };

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button, RowGroup } from '@/components/ui';
 
@@ -7,12 +7,14 @@ interface FewRowsProps<Item> {
   /** Must give its row a key. */
   row: (item: Item) => ReactElement;
   first?: number;
+  /** Rows that are always shown, under the others. */
+  after?: ReactNode;
 }
 
 const STEP = 30;
 
 /** A card with the first few rows of a list that may be long. */
-export const FewRows = <Item,>({ items, row, first = 5 }: FewRowsProps<Item>) => {
+export const FewRows = <Item,>({ items, row, first = 5, after }: FewRowsProps<Item>) => {
   const [most, setMost] = useState(first);
   // A button in place of a single row would save no room.
   const shown = items.length > most + 1 ? items.slice(0, most) : items;
@@ -28,6 +30,7 @@ export const FewRows = <Item,>({ items, row, first = 5 }: FewRowsProps<Item>) =>
           onPress={() => setMost(most + STEP)}
         />
       )}
+      {after}
     </RowGroup>
   );
 };

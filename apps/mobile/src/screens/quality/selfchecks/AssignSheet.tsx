@@ -1,112 +1,126 @@
 import { Controller, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import { FormSheet } from '@/components/common';
-import { FormDate, optionalDate, requiredDate } from '@/components/common/FormDate';
-import { Segmented, SelectField } from '@/components/ui';
+import { FormDate } from '@/components/common/FormDate';
+import { usePlaces } from '@/components/quality/usePlaces';
+import { Segmented, SelectField, Text } from '@/components/ui';
 import { choicesOf, namedChoices } from '@/config/labels';
-import { useApiWrite } from '@/hooks/useApiWrite';
-import { useSubmitForm } from '@/hooks/useSubmitForm';
-import { useToday } from '@/hooks/useToday';
-import { toast } from '@/store/overlays';
-import { countOf } from '@/utils/wording';
-import { dateField, operations } from '@sprout/core';
+import { dateField } from '@sprout/core';
 
 import { useTemplates } from '../useTemplates';
-import { ClassTicks } from './ClassTicks';
-import { REPEAT_LABELS, rhythmText } from './schedule';
+import { REPEAT_LABELS, rhythmText, WEEKDAYS } from './schedule';
+import { Ticks } from './Ticks';
+import { type AssignmentStart, useAssignmentForm } from './useAssignmentForm';
 
-interface AssignSheetProps {
-  templateId?: string;
-  classId?: string;
+interface AssignSheetProps extends AssignmentStart {
   onClose: () => void;
 }
 
-const { classIds, repeat } = operations.createAssignment.input.shape;
-
-const schema = z
-  .object({
-    templateId: z.string().min(1, 'Choose a self-check'),
-    classIds,
-    repeat,
-    firstDueOn: requiredDate,
-    endsOn: optionalDate,
-  })
-  .transform(values => (values.repeat === 'none' ? { ...values, endsOn: null } : values))
-  .refine(({ firstDueOn, endsOn }) => endsOn === null || endsOn >= firstDueOn, {
-    path: ['endsOn'],
-    error: 'Must not be before the first due date',
-  });
-
-export const AssignSheet = ({ templateId, classId, onClose }: AssignSheetProps) => {
-  const today = useToday();
+/** Once one of its checks is begun, an assignment keeps its checklist and its days. */
+export const AssignSheet = ({ onClose, ...start }: AssignSheetProps) => {
+  const { assignment } = start;
   const templates = useTemplates().inUse('selfcheck');
-  const create = useApiWrite('createAssignment');
-  const state = useSubmitForm(schema, {
-    templateId: templateId ?? templates[0]?.id ?? '',
-    classIds: classId ? [classId] : [],
-    repeat: 'weekly',
-    firstDueOn: today,
-    endsOn: '',
+  const places = usePlaces();
+  const { state, save } = useAssignmentForm(start, onClose);
+  const { control, form } = state;
+  const [templateId, classIds, repeat, firstDueOn] = useWatch({
+    control,
+    name: ['templateId', 'classIds', 'repeat', 'firstDueOn'],
   });
-  const { control, submit } = state;
-  const [chosenRepeat, firstDueOn] = useWatch({ control, name: ['repeat', 'firstDueOn'] });
-  const repeats = chosenRepeat !== 'none';
+  const placesFor = (id: string) =>
+    places.openFor(templates.find(t => t.id === id) ?? { areaIds: [] });
+  const fitting = placesFor(templateId);
+  const offered = places.all.filter(
+    place =>
+      fitting.includes(place) || [...classIds, ...(assignment?.classIds ?? [])].includes(place.id)
+  );
+  const fixed = assignment?.begun === true;
+  const byDate = repeat === 'weekly' || repeat === 'monthly';
 
-  const save = () =>
-    submit(create.run, values => {
-      toast(`Assigned to ${countOf(values.classIds.length, 'class', 'classes')}`);
-      onClose();
-    });
+  const chooseTemplate = (id: string) => {
+    const kept = placesFor(id).filter(place => classIds.includes(place.id));
+    form.setValue('templateId', id, { shouldDirty: true, shouldValidate: true });
+    form.setValue(
+      'classIds',
+      kept.map(place => place.id)
+    );
+  };
 
   return (
     <FormSheet
-      title="Assign a self-check"
-      saveTitle="Assign"
+      title={assignment ? 'Change the assignment' : 'Assign a self-check'}
+      saveTitle={assignment ? 'Save' : 'Assign'}
       onSave={() => void save()}
       {...{ state, onClose }}
     >
+      {fixed ? (
+        <Text color="muted">
+          {`“${assignment.templateName}”. ${rhythmText(assignment)}. Whoever joins starts with the next check. Whoever leaves keeps the checks that are past or begun.`}
+        </Text>
+      ) : (
+        <SelectField
+          label="Self-check"
+          options={namedChoices(templates)}
+          error={form.formState.errors.templateId?.message}
+          value={templateId}
+          onChange={chooseTemplate}
+        />
+      )}
       <Controller
         control={control}
-        name="templateId"
+        name="classIds"
         render={({ field: { value, onChange }, fieldState }) => (
-          <SelectField
-            label="Self-check"
-            options={namedChoices(templates)}
+          <Ticks
+            label={fitting.some(place => place.isArea) ? 'Areas' : 'Classes'}
+            options={namedChoices(offered)}
+            none="Add a class from Home first."
             error={fieldState.error?.message}
             {...{ value, onChange }}
           />
         )}
       />
-      <Controller
-        control={control}
-        name="classIds"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <ClassTicks {...{ value, onChange }} error={fieldState.error?.message} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="repeat"
-        render={({ field: { value, onChange } }) => (
-          <Segmented
-            label="How often"
-            options={choicesOf(REPEAT_LABELS)}
-            {...{ value, onChange }}
+      {!fixed && (
+        <>
+          <Controller
+            control={control}
+            name="repeat"
+            render={({ field: { value, onChange } }) => (
+              <Segmented
+                label="How often"
+                options={choicesOf(REPEAT_LABELS)}
+                {...{ value, onChange }}
+              />
+            )}
           />
-        )}
-      />
-      <FormDate
-        control={control}
-        name="firstDueOn"
-        label={repeats ? 'First due' : 'Due'}
-        hint={
-          repeats && dateField.safeParse(firstDueOn).success
-            ? rhythmText(chosenRepeat, firstDueOn)
-            : undefined
-        }
-      />
-      {repeats && (
+          {repeat === 'daily' && (
+            <Controller
+              control={control}
+              name="weekdays"
+              render={({ field: { value, onChange }, fieldState }) => (
+                <Ticks
+                  label="Days"
+                  options={WEEKDAYS}
+                  error={fieldState.error?.message}
+                  {...{ value, onChange }}
+                />
+              )}
+            />
+          )}
+          <FormDate
+            control={control}
+            name="firstDueOn"
+            label={
+              { none: 'Due', daily: 'From', weekly: 'First due', monthly: 'First due' }[repeat]
+            }
+            hint={
+              byDate && dateField.safeParse(firstDueOn).success
+                ? rhythmText({ repeat, firstDueOn, weekdays: null })
+                : undefined
+            }
+          />
+        </>
+      )}
+      {repeat !== 'none' && (
         <FormDate
           control={control}
           name="endsOn"

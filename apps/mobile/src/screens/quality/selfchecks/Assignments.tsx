@@ -1,8 +1,10 @@
 import { PagedList } from '@/components/common';
+import { Titled } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
 
 import { AssignmentCard } from './AssignmentCard';
+import { ClosedDays } from './ClosedDays';
 
 interface AssignmentsProps {
   classId: string | undefined;
@@ -18,6 +20,12 @@ export const Assignments = ({ classId }: AssignmentsProps) => {
   return (
     <PagedList
       cards
+      header={
+        <>
+          <ClosedDays />
+          <Titled title="Assignments" />
+        </>
+      }
       query={{ ...query, data }}
       empty={{
         icon: 'calendar-outline',

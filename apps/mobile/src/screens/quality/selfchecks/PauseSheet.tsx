@@ -1,41 +1,34 @@
-import { z } from 'zod';
+import { useState } from 'react';
 
-import { FormSheet } from '@/components/common';
-import { FormDate, requiredDate } from '@/components/common/FormDate';
-import { Text } from '@/components/ui';
-import { useApiWrite } from '@/hooks/useApiWrite';
-import { useSubmitForm } from '@/hooks/useSubmitForm';
+import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useToday } from '@/hooks/useToday';
-import { operations, plusDays, type SelfCheckAssignment } from '@sprout/core';
+import { plusDays, type SelfCheckAssignment } from '@sprout/core';
+
+import { spansText } from './schedule';
+import { DaysSheet } from '../parts/DaysSheet';
 
 interface PauseSheetProps {
   assignment: SelfCheckAssignment;
   onClose: () => void;
 }
 
-const pauseRule = operations.updateAssignment.input.shape.pauses.unwrap().element;
-const schema = z.object({ from: requiredDate, to: requiredDate }).pipe(pauseRule);
-
 export const PauseSheet = ({ assignment, onClose }: PauseSheetProps) => {
-  const today = useToday();
-  const update = useApiWrite('updateAssignment');
-  const state = useSubmitForm(schema, { from: today, to: plusDays(today, 13) });
-  const { id, templateName, pauses } = assignment;
+  const [opened] = useState(assignment);
+  const editor = useRecordEditor({
+    update: 'updateAssignment',
+    opened,
+    fieldsOf: ({ pauses }: SelfCheckAssignment) => ({ pauses }),
+    names: { pauses: ['Pauses', spansText] },
+  });
 
   return (
-    <FormSheet
-      title="Pause for a holiday"
+    <DaysSheet
+      title="Pause this assignment"
       saveTitle="Pause"
-      onSave={() =>
-        void state.submit(pause => update.run({ id, pauses: [...pauses, pause] }), onClose)
-      }
-      {...{ state, onClose }}
-    >
-      <Text color="muted">
-        “{templateName}” will not fall due on these days, and then carries on by itself.
-      </Text>
-      <FormDate control={state.control} name="from" label="First day" />
-      <FormDate control={state.control} name="to" label="Last day" />
-    </FormSheet>
+      message={`“${opened.templateName}” will not fall due on these days, and then carries on by itself.`}
+      days={{ to: plusDays(useToday(), 13) }}
+      onSave={pause => editor.save({ pauses: [...opened.pauses, pause] })}
+      onClose={onClose}
+    />
   );
 };

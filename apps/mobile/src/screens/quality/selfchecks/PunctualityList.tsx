@@ -1,4 +1,5 @@
 import { PagedList } from '@/components/common';
+import { Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useMembership } from '@/store/session';
 
@@ -18,10 +19,16 @@ export const PunctualityList = ({ classId, range }: PunctualityListProps) => {
     .filter(counts => !classId || counts.classId === classId)
     .sort((a, b) => b.missing - a.missing || b.late - a.late)
     .map(counts => ({ ...counts, id: counts.classId }));
+  const excuses = query.data?.excuses
+    .map(({ reason, checks }) => `${reason} (${checks})`)
+    .join('; ');
 
   return (
     <PagedList
       query={{ ...query, data }}
+      header={
+        excuses && !classId ? <Text variant="caption">{`Excused for: ${excuses}`}</Text> : undefined
+      }
       empty={{
         icon: 'time-outline',
         title: 'No checks fell due',

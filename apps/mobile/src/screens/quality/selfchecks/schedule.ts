@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { Marker } from '@/components/quality/wording';
 import { shortDay } from '@/utils/dates';
-import type { Repeat, SelfCheckAssignment } from '@sprout/core';
+import { type DaySpan, type Repeat, type SelfCheckAssignment, WORKING_DAYS } from '@sprout/core';
 
 export const REPEAT_LABELS: Record<Repeat, string> = {
   none: 'Once',
@@ -12,9 +12,31 @@ export const REPEAT_LABELS: Record<Repeat, string> = {
   monthly: 'Monthly',
 };
 
-/** "Every Friday", "Monthly on the 15th" or "Once, on 8 Jan". */
-export function rhythmText(repeat: Repeat, firstDueOn: string): string {
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((label, at) => ({
+  value: at + 1,
+  label,
+}));
+
+export function weekdaysText(weekdays: readonly number[]): string {
+  if (weekdays.length === WEEKDAYS.length) return 'Every day';
+  if (weekdays.join() === WORKING_DAYS.join()) return 'Every weekday';
+  return `Every ${weekdays.map(day => WEEKDAYS[day - 1]?.label).join(', ')}`;
+}
+
+/** "9 Mar, 22 Mar to 5 Apr". */
+export const spansText = (spans: readonly DaySpan[]): string =>
+  spans
+    .map(({ from, to }) => (from === to ? shortDay(from) : `${shortDay(from)} to ${shortDay(to)}`))
+    .join(', ') || 'None';
+
+/** "Every Friday", "Every weekday", "Monthly on the 15th" or "Once, on 8 Jan". */
+export function rhythmText({
+  repeat,
+  firstDueOn,
+  weekdays,
+}: Pick<SelfCheckAssignment, 'repeat' | 'firstDueOn' | 'weekdays'>): string {
   if (repeat === 'none') return `Once, on ${shortDay(firstDueOn)}`;
+  if (weekdays) return weekdaysText(weekdays);
   const day = parseISO(firstDueOn);
   if (repeat === 'weekly') return `Every ${format(day, 'EEEE')}`;
   return day.getDate() === 31 ? 'Monthly on the last day' : `Monthly on the ${format(day, 'do')}`;
