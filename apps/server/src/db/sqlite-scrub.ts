@@ -27,7 +27,7 @@ export function rewrite(handle: Sqlite.Database): void {
   handle.pragma(`user_version = ${REWRITE.done}`);
 }
 
-/** `rewrite` on a connection of its own, for another thread. */
+/** `rewrite` on a connection of its own, for another process. */
 export function rewriteFile(file: string): void {
   const handle = new Sqlite(file, { fileMustExist: true });
   try {

@@ -21,10 +21,14 @@ export interface CleanPhoto {
   format: Exclude<PhotoFormat, 'heic' | 'avif'>;
 }
 
+/** Above what the app sends. */
+const SMALL_PIXELS = 3e6;
 /** The most memory that decoding one photo may take. */
 const DECODED_BYTES = 310e6;
 /** An attached image with more is scaled down to this many, since encoding it takes memory too. */
-const ATTACHMENT_PIXELS = 25e6;
+const ATTACHMENT_PIXELS = 13e6;
+/** Every decoder holds some hundred rows. */
+const LONGEST_SIDE = 30_000;
 
 function refuseOver(mostPixels: number, pixels: number, what: string): void {
   if (pixels <= mostPixels) return;
@@ -38,6 +42,7 @@ function bytesPerPixel(image: Metadata): number {
   if (format === 'jpeg')
     return isProgressive ? 2 * (chromaSubsampling === '4:2:0' ? 1.5 : channels) : 0;
   if (format === 'png') return isProgressive ? channels * (depth === 'ushort' ? 2 : 1) : 0;
+  if (image.compression === 'av1') return 20;
   return format === 'heif' ? 12 : 6;
 }
 
@@ -49,14 +54,21 @@ const open = ({ source, format, isAttachment }: SentPhoto): Sharp =>
     animated: isAttachment && ['gif', 'webp'].includes(format),
   });
 
-/** How many pixels a photo has, read from its header. One with too many is refused. */
-export async function measurePhoto(photo: SentPhoto): Promise<number> {
+/** `camera` is a plain JPEG, which is shrunk as it is read. A `large` one takes much memory. */
+export type PhotoSize = 'small' | 'camera' | 'large';
+
+/** Reads only the header. A photo with too many pixels is refused. */
+export async function measurePhoto(photo: SentPhoto): Promise<PhotoSize> {
   const image = await open(photo).metadata().catch(refuseUnreadable);
   const pixels = image.width * image.height;
   if (photo.format === 'heic') refuseOver(LIMITS.heicPixels, pixels, 'A HEIC photo');
   refuseOver(LIMITS.photoPixels, pixels, 'A photo');
+  if (Math.max(image.width, image.pageHeight ?? image.height) > LONGEST_SIDE)
+    throw new ApiError('too_large', 'A photo may be at most 30,000 pixels wide or high');
   refuseOver(DECODED_BYTES / bytesPerPixel(image), pixels, 'A photo that is saved in this way');
-  return pixels;
+  if (pixels <= SMALL_PIXELS && photo.format !== 'heic') return 'small';
+  const isPlainJpeg = photo.format === 'jpeg' && !image.isProgressive;
+  return isPlainJpeg && !photo.isAttachment ? 'camera' : 'large';
 }
 
 /** What `heic-decode` answers, of which its published types leave out the sizes and `dispose`. */
@@ -86,9 +98,11 @@ async function encodeAttachment(image: Sharp, sent: PhotoFormat): Promise<CleanP
   const scale = Math.sqrt(ATTACHMENT_PIXELS / (width * height));
   if (scale < 1) image.resize(Math.floor(upright.width * scale));
   const format = sent === 'heic' || sent === 'avif' ? 'jpeg' : sent;
-  // Full colour resolution keeps small coloured print sharp.
+  // Full colour resolution keeps small coloured print sharp. Optimising would hold the whole image.
   if (format === 'jpeg')
-    image.flatten({ background: 'white' }).jpeg({ quality: 92, chromaSubsampling: '4:4:4' });
+    image
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false });
   else image.toFormat(format, format === 'webp' ? { quality: 92 } : {});
   return { bytes: await image.toBuffer(), format };
 }

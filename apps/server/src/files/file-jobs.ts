@@ -10,7 +10,10 @@ export const measurePhotoJob = job(
 
 export const cleanPhotoJob = job('cleanPhoto', async () => (await photos()).cleanPhoto, 'short');
 
-export const cleanLargePhotoJob = job('cleanLargePhoto', cleanPhotoJob.load, 'largePhoto');
+/** A kind of its own, so that the app's small photos do not queue behind these. */
+export const cleanCameraPhotoJob = job('cleanCameraPhoto', cleanPhotoJob.load, 'short');
+
+export const cleanLargePhotoJob = job('cleanLargePhoto', cleanPhotoJob.load, 'apart');
 
 export const copyPhotoJob = job('copyPhoto', async () => (await photos()).copyPhoto, 'short');
 
@@ -19,9 +22,8 @@ export const exportTableJob = job(
   async () => (await import('./export-table')).exportTable
 );
 
-/** Writes wait for this one, so it must not wait behind long jobs. */
 export const rewriteDatabaseJob = job(
   'rewriteDatabase',
   async () => (await import('../db/sqlite-scrub')).rewriteFile,
-  'upkeep'
+  'apart'
 );

@@ -1,5 +1,8 @@
-/** Each lane has threads of its own, so no job waits for one of another lane. */
-export type Lane = 'short' | 'long' | 'largePhoto' | 'upkeep';
+/**
+ * A `short` job usually takes well under a second, and has threads that no `long` one may use.
+ * One that runs `apart` gets a process of its own: only then does a library's memory all come back.
+ */
+export type Lane = 'short' | 'long' | 'apart';
 
 /**
  * Work that is too heavy for the main thread: a pure function of one argument, whose input and
@@ -12,10 +15,7 @@ export interface Job<Input, Output> {
   lane: Lane;
 }
 
-/**
- * A feature declares these in its `jobs.ts`, where the worker threads find them by name.
- * A `short` job usually takes well under a second.
- */
+/** A feature declares these in its `jobs.ts`, where the workers find them by name. */
 export const job = <Input, Output>(
   name: string,
   load: Job<Input, Output>['load'],

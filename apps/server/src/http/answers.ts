@@ -56,9 +56,9 @@ export function sendFile(reply: FastifyReply, file: FileData | StreamedFile): Fa
   return described(file.parts).send(Readable.from(content, { objectMode: false }));
 }
 
-/** An answer as text, with what has been worked out from that so far. */
+/** An answer as it is sent, with what has been worked out from that so far. */
 interface Written {
-  json: string;
+  json: Buffer;
   tag?: string;
   compressed?: Buffer;
 }
@@ -67,8 +67,8 @@ interface Written {
 const frozenAnswers = new WeakMap<object, Written>();
 
 function written(answer: object): Written {
-  if (answer instanceof Serialised) return { json: answer.json };
-  const text = frozenAnswers.get(answer) ?? { json: JSON.stringify(answer) };
+  if (answer instanceof Serialised) return { json: Buffer.from(answer.json) };
+  const text = frozenAnswers.get(answer) ?? { json: Buffer.from(JSON.stringify(answer)) };
   if (Object.isFrozen(answer)) frozenAnswers.set(answer, text);
   return text;
 }

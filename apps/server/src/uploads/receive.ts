@@ -8,17 +8,20 @@ import { storeArriving } from './removal';
 import { refuseUnderReserve } from './reserve';
 import { flag } from '../db/database';
 import type { Tables } from '../db/tables';
-import type { CleanPhoto, SentPhoto } from '../files/clean-photo';
-import { cleanLargePhotoJob, cleanPhotoJob, measurePhotoJob } from '../files/file-jobs';
-import type { Jobs } from '../files/jobs';
+import type { CleanPhoto } from '../files/clean-photo';
+import {
+  cleanCameraPhotoJob,
+  cleanLargePhotoJob,
+  cleanPhotoJob,
+  measurePhotoJob,
+} from '../files/file-jobs';
 import { photoFormatOf, refuseUnreadable, SIGNATURE_BYTES } from '../files/photo-format';
 import type { StreamedFile } from '../files/streamed-file';
 import type { Context } from '../kernel/context';
 
 type Received = Omit<Tables['uploads'], 'createdBy' | 'createdAt'>;
 
-/** Above what the app sends. */
-const LARGE_PHOTO_PIXELS = 4e6;
+const CLEANERS = { small: cleanPhotoJob, camera: cleanCameraPhotoJob, large: cleanLargePhotoJob };
 const PHOTO_TYPE = /^image\/(jpe?g|png|gif|webp|hei[cf]|avif)$/;
 const PHOTO_EXTENSION = /\.(jpe?g|jfif|png|gif|webp|hei[cf]|avif)$/i;
 
@@ -31,12 +34,6 @@ export function nameAs(format: CleanPhoto['format'], name: string): string {
   if (name.toLowerCase().endsWith(`.${format}`)) return name;
   if (format === 'jpeg' && /\.jpg$/i.test(name)) return name;
   return `${name.replace(PHOTO_EXTENSION, '')}.${format === 'jpeg' ? 'jpg' : format}`;
-}
-
-async function clean(jobs: Jobs, photo: SentPhoto): Promise<CleanPhoto> {
-  const pixels = await jobs.run(measurePhotoJob, photo);
-  const isLarge = pixels > LARGE_PHOTO_PIXELS || photo.format === 'heic';
-  return jobs.run(isLarge ? cleanLargePhotoJob : cleanPhotoJob, photo);
 }
 
 /** Writes what arrives straight to the disk, and answers how much it was and how it began. */
@@ -82,7 +79,8 @@ async function storeChecked(
     const contentType = isPdf ? sent.contentType : 'application/octet-stream';
     return { id, name: cleanName(sent.name), contentType, isPhoto: 0, size };
   }
-  const cleaned = await clean(jobs, { source: files.source(id), format, isAttachment });
+  const photo = { source: files.source(id), format, isAttachment };
+  const cleaned = await jobs.run(CLEANERS[await jobs.run(measurePhotoJob, photo)], photo);
   await files.put(id, cleaned.bytes);
   return {
     id,

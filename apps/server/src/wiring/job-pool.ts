@@ -1,3 +1,6 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+
 import { Piscina } from 'piscina';
 
 import { ApiError } from '@sprout/core';
@@ -5,26 +8,40 @@ import { ApiError } from '@sprout/core';
 import type { JobReply, JobTask } from './job-worker';
 import type { Job, Jobs, Lane } from '../files/jobs';
 
-const WORKER_FILE = import.meta.url.endsWith('.ts') ? 'job-worker-source.js' : 'job-worker.js';
+const WORKER = new URL(
+  import.meta.url.endsWith('.ts') ? 'job-worker-source.js' : 'job-worker.js',
+  import.meta.url
+);
 
-/** Past its lane's time limit a job fails, and its thread is ended. */
-const LANES: Record<Lane, { threads: number; limitMs: number }> = {
-  short: { threads: 2, limitMs: 30_000 },
-  long: { threads: 2, limitMs: 5 * 60_000 },
-  largePhoto: { threads: 1, limitMs: 5 * 60_000 },
-  upkeep: { threads: 1, limitMs: 60 * 60_000 },
-};
+/** Past its lane's limit a job fails, and its thread or process is ended. */
+const LIMIT_MS: Record<Lane, number> = { short: 30_000, long: 5 * 60_000, apart: 5 * 60_000 };
 
 const startPool = (lane: Lane, idleMs: number): Piscina<JobTask, JobReply> =>
   new Piscina({
-    filename: new URL(WORKER_FILE, import.meta.url).href,
+    filename: WORKER.href,
     minThreads: 0,
-    maxThreads: LANES[lane].threads,
+    maxThreads: 2,
     idleTimeout: idleMs,
     niceIncrement: lane === 'long' ? 10 : 0,
     // A job that runs away ends its own thread, not the server.
     resourceLimits: { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 12 },
   });
+
+/** Resolves once the process has ended, and so given back its memory. */
+async function runApart(task: JobTask, signal: AbortSignal): Promise<JobReply> {
+  const child = fork(WORKER, {
+    execArgv: [],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    signal,
+    killSignal: 'SIGKILL',
+  });
+  let reply: JobReply | undefined;
+  child.once('message', (message: JobReply) => (reply = message)).send(task);
+  const [code, killedBy] = await once(child, 'close');
+  if (!reply) throw new Error(`The process for ${task.name} ended with ${killedBy ?? code}`);
+  return reply;
+}
 
 /**
  * Runs jobs on threads, which start on first use and end after `idleMs` of rest. Jobs of one kind
@@ -34,11 +51,15 @@ export function pooledJobs(idleMs = 60_000): Jobs {
   const pools = new Map<Lane, Piscina<JobTask, JobReply>>();
   const lastOfKind = new Map<string, Promise<unknown>>();
 
+  function poolFor(lane: Lane): Piscina<JobTask, JobReply> {
+    if (!pools.has(lane)) pools.set(lane, startPool(lane, idleMs));
+    return pools.get(lane)!;
+  }
+
   async function runNow(lane: Lane, task: JobTask): Promise<unknown> {
-    const pool = pools.get(lane) ?? startPool(lane, idleMs);
-    pools.set(lane, pool);
-    const signal = AbortSignal.timeout(LANES[lane].limitMs);
-    const reply = await pool.run(task, { signal }).catch((error: NodeJS.ErrnoException) => {
+    const signal = AbortSignal.timeout(LIMIT_MS[lane]);
+    const running = lane === 'apart' ? runApart(task, signal) : poolFor(lane).run(task, { signal });
+    const reply = await running.catch((error: NodeJS.ErrnoException) => {
       if (!signal.aborted && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
       throw new ApiError('too_large', 'That took too long, and was stopped. Try a smaller one.');
     });

@@ -1,3 +1,5 @@
+import { isMainThread } from 'node:worker_threads';
+
 import { ApiError } from '@sprout/core';
 
 import { JOBS } from './jobs';
@@ -21,4 +23,13 @@ export default async function runTask({ name, input }: JobTask): Promise<JobRepl
     const { code, message, details } = error;
     return { refusal: { code, message, details } };
   }
+}
+
+// Started as a process of its own, for one task.
+if (isMainThread && process.send) {
+  // A Ctrl-C reaches this process too, and the server still wants the answer.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
+  process.once('message', async (task: JobTask) => {
+    process.send!(await runTask(task), () => process.exit());
+  });
 }

@@ -2,7 +2,7 @@ import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { ApiError } from '@sprout/core';
 
-import { cleanPhotoJob, exportTableJob } from '../../src/files/file-jobs';
+import { cleanLargePhotoJob, cleanPhotoJob, exportTableJob } from '../../src/files/file-jobs';
 import { pooledJobs } from '../../src/wiring/job-pool';
 
 const PIXEL = Buffer.from('R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7', 'base64');
@@ -13,17 +13,22 @@ describe('pooledJobs', () => {
   const jobs = pooledJobs(1);
   afterAll(() => jobs.close());
 
-  it('ends a job at its time limit with a message, and runs the next one', async () => {
-    const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.abort());
-    onTestFinished(() => timeout.mockRestore());
+  const kinds = [cleanPhotoJob, cleanLargePhotoJob];
 
-    await expect(jobs.run(cleanPhotoJob, photo(PIXEL))).rejects.toThrow('took too long');
+  it.each(kinds)(
+    'ends a $lane job at its time limit with a message, and runs the next',
+    async kind => {
+      const timeout = vi.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.abort());
+      onTestFinished(() => timeout.mockRestore());
 
-    expect((await jobs.run(cleanPhotoJob, photo(PIXEL))).format).toBe('jpeg');
-  });
+      await expect(jobs.run(kind, photo(PIXEL))).rejects.toThrow('took too long');
 
-  it('passes a refusal on as an ApiError', async () => {
-    const error = await jobs.run(cleanPhotoJob, photo(Buffer.from('hi'))).catch(thrown => thrown);
+      expect((await jobs.run(kind, photo(PIXEL))).format).toBe('jpeg');
+    }
+  );
+
+  it.each(kinds)('passes a $lane job’s refusal on as an ApiError', async kind => {
+    const error = await jobs.run(kind, photo(Buffer.from('hi'))).catch(thrown => thrown);
     expect(error).toBeInstanceOf(ApiError);
     expect(error).toMatchObject({ status: 400, message: expect.stringContaining('damaged') });
   });

@@ -79,6 +79,12 @@ describe('a photo', () => {
     expect([status, message]).toEqual([413, expect.stringContaining(limit)]);
   });
 
+  it('that is one very long row is refused unread', async () => {
+    const { send } = await uploader();
+    const { message } = await refusal(send(await blankImage(30_001, 1).png().toBuffer()));
+    expect(message).toContain('30,000 pixels');
+  });
+
   it('that is cut off, text or a drawing is refused, and leaves no file', async () => {
     const { send, backend } = await uploader();
     const jpeg = await blankImage(800, 600).jpeg().toBuffer();
