@@ -6,7 +6,7 @@ import { type Page, type ParsedInputOf, type VisitEvery, wrongState } from '@spr
 
 import { formAt, presentForm, selectVersions, type StoredForm } from './versions';
 import { type Db, flag } from '../db/database';
-import { fetchPage, mapPage } from '../db/paging';
+import { fetchBoundedPage, mapPage } from '../db/paging';
 import type { Tables } from '../db/tables';
 import { toJson } from '../db/tables/common';
 import type { FrameworkContent, TemplateContent } from '../db/tables/forms';
@@ -108,8 +108,6 @@ export async function reviseForm<Form extends StoredForm>(
   return presentForm({ ...stored, ...head, content: json });
 }
 
-const PAGE_CHARACTERS = 2_000_000;
-
 /** The latest version of each form, in the order in which they were added. Long forms make a page shorter. */
 export async function pageOfForms<Form extends StoredForm>(
   db: Db,
@@ -122,10 +120,6 @@ export async function pageOfForms<Form extends StoredForm>(
     .where('kind', 'in', kinds);
   if (archived !== undefined) query = query.where('archived', '=', flag(archived));
   const order = { by: ['forms.seq', 'forms.id'] };
-  const sizes = query.clearSelect().select(['id', 'seq', sql<number>`length(content)`.as('size')]);
-  let room = PAGE_CHARACTERS;
-  const { items } = await fetchPage(sizes, page, order);
-  const tooMany = items.findIndex(({ size }) => (room -= size) < 0);
-  const limit = tooMany === -1 ? page.limit : Math.max(1, tooMany);
-  return mapPage(await fetchPage(query, { ...page, limit }, order), presentForm<Form>);
+  const forms = await fetchBoundedPage(query, sql`length(content)`, page, order);
+  return mapPage(forms, presentForm<Form>);
 }

@@ -79,6 +79,23 @@ const Maximum = ({ file }: ImportQuestionProps) => {
   );
 };
 
+/** An earlier answer, which can be taken back. */
+const Answered = ({ file: { choices, choose } }: Pick<ImportQuestionProps, 'file'>) => {
+  const { dateOrder, maxScore } = choices;
+  const text = dateOrder
+    ? `Dates are read ${ORDER_LABELS[dateOrder].toLowerCase()}.`
+    : maxScore && `An item without a maximum gets ${maxScore}.`;
+  const askAgain = () => choose({ dateOrder: undefined, maxScore: undefined });
+
+  return (
+    <InlineMessage
+      tone="neutral"
+      text={text || undefined}
+      action={<Button title="Change" variant="plain" compact onPress={askAgain} />}
+    />
+  );
+};
+
 /** What the user must say before the file can be read, if anything. */
 export const ImportQuestion = ({ file, reading }: ImportQuestionProps) => {
   const { needs, problems, dateExample } = file.error?.details ?? {};
@@ -89,7 +106,7 @@ export const ImportQuestion = ({ file, reading }: ImportQuestionProps) => {
       <InlineMessage tone="mid" text={`${problems?.[0]?.message}. Check what each column holds.`} />
     );
   }
-  if (!dateExample) return null;
+  if (!dateExample) return <Answered file={file} />;
 
   return (
     <>

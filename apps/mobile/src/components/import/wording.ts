@@ -1,3 +1,4 @@
+import { countOf } from '@/utils/wording';
 import type { Reading } from '@sprout/core';
 
 interface Place {
@@ -15,3 +16,11 @@ export function placeText({ sheet, line }: Place, reading: Reading | undefined):
 export const columnLetters = (index: number): string =>
   (index < 26 ? '' : columnLetters(Math.floor(index / 26) - 1)) +
   String.fromCharCode(65 + (index % 26));
+
+/** "1 sheet and 3 other rows left out", or nothing. */
+export function leftOutText({ skipped }: Reading): string {
+  const sheets = skipped.filter(({ line }) => line === null).length;
+  const rows = skipped.length - sheets;
+  const parts = [sheets > 0 && countOf(sheets, 'sheet'), rows > 0 && countOf(rows, 'other row')];
+  return skipped.length > 0 ? `${parts.filter(Boolean).join(' and ')} left out` : '';
+}

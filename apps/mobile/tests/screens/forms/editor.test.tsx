@@ -24,7 +24,7 @@ async function editTemplate(texts = ['Exits', 'Gates']) {
     dimensions: [{ name: 'Safety', items: texts.map(text => ({ text, maxScore: 5 })) }],
   });
   await renderApp(principal, { path: `editor/template?id=${template.id}` });
-  await screen.findByText(/Saving makes version 2\. Existing records/);
+  await screen.findByText(/is saved as version 2\. Existing records/);
   const stored = () => principal.api.getQualityTemplate({ id: template.id });
   return { backend, api: principal.api, template, items: template.dimensions[0].items, stored };
 }
@@ -267,7 +267,7 @@ it('brings back unsaved changes after the app was killed, on the version they we
   });
 
   await reopen();
-  await screen.findByText(/Saving makes version 4/);
+  await screen.findByText(/is saved as version 4/);
   expect(screen.queryByText(/had not saved last time/)).toBeNull();
 });
 

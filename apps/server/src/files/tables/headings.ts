@@ -50,14 +50,16 @@ export function findHeaderLine(rows: Row[], named: Vocabulary<string>): number {
   const widest = Math.max(...top.map(row => filledOf(row).length));
   const scores = top.map(row => {
     const known = knownCount(row.cells, named);
+    // One known word may be a title's or an item's, and "Date:" is a blank to fill in.
     if (known > 1) return known;
-    // One known word may be a title's or an item's.
-    return filledOf(row).length > widest / 2 ? 1 : 0;
+    if (widest === 1) return known;
+    return Number(filledOf(row).filter(cell => !/[:：]\s*_*$/.test(cell)).length > widest / 2);
   });
-  const best = Math.max(...scores);
-  const lone =
-    widest === 1 && best === 1 ? top.find(row => knownCount(row.cells, named)) : undefined;
-  return (lone ?? top[scores.indexOf(best)])?.line ?? 0;
+  const at = scores.indexOf(Math.max(...scores));
+  const [above, best] = [top[at - 1], top[at]];
+  return (
+    (above && best && dividesHeadings(above.cells, best.cells, named) ? above : best)?.line ?? 0
+  );
 }
 
 /** Whether `below` divides a merged heading, as Yes and No may stand under "Result". */
@@ -65,6 +67,7 @@ function dividesHeadings(above: string[], below: string[], named: Vocabulary<str
   const isMerged = (at: number): boolean => !above[at] || !above[at + 1];
   const isHeading = (cell: string): boolean => Boolean(named(cell)) || /^\D{0,8}\d\b/.test(cell);
   return (
+    above.filter(Boolean).length > 1 &&
     below.every((cell, at) => !cell || isMerged(at)) &&
     below.some((cell, at) => cell && !above[at]) &&
     below.filter(isHeading).length > 1 &&

@@ -54,6 +54,7 @@ function splitRows(source: string[], delimiter: string): Row[] {
         rows.push({
           line,
           hidden: false,
+          mergedAcross: 0,
           cells: cells.slice(0, MOST_COLUMNS).map(cell => unguardFormula(cell).trim()),
         });
         line = lines + 1;

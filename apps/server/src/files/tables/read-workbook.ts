@@ -3,7 +3,7 @@ import readExcelFile from 'read-excel-file/node';
 
 import { ApiError, LIMITS } from '@sprout/core';
 
-import { hiddenIn } from './hidden';
+import { appearanceOf } from './appearance';
 import { showingValues } from './shown-values';
 import { badFile, type Grid, MOST_COLUMNS } from './table';
 import { assertModest, assertQuickToParse, tooBig } from './workbook-limits';
@@ -56,24 +56,28 @@ async function readGrids(bytes: Uint8Array, exactDates: boolean): Promise<Grid[]
     parts.get('xl/styles.xml') ?? '',
     exactDates
   );
-  const hidden = hiddenIn(parts);
+  const appearances = appearanceOf(parts);
   const sheetParts = [...parts].filter(([, xml]) => xml.includes('sheetData'));
   assertModest(sheetParts.map(([, xml]) => xml));
   for (const [path, xml] of sheetParts) parts.set(path, show(xml));
 
   const files = Object.fromEntries([...parts].map(([path, xml]) => [path, Buffer.from(xml)]));
   const sheets = await readExcelFile(Buffer.from(zipSync(files, { level: 0 })));
-  return sheets.map(({ sheet: name, data = [] }, at) => ({
-    name,
-    hidden: hidden[at]?.sheet ?? false,
-    rows: data.flatMap((values, index) => {
+  return sheets.map(({ sheet: name, data = [] }, at) => {
+    const { hidden, hiddenLines, mergedAcross } = appearances[at]!;
+    const rows = data.flatMap((values, index) => {
       if (values.every(value => value === null)) return [];
       const [line, cells] = [index + 1, values.slice(0, MOST_COLUMNS).map(textOf)];
-      return cells.some(Boolean)
-        ? [{ line, cells, hidden: hidden[at]?.lines.has(line) ?? false }]
-        : [];
-    }),
-  }));
+      const row = {
+        line,
+        cells,
+        hidden: hiddenLines.has(line),
+        mergedAcross: mergedAcross.get(line) ?? 0,
+      };
+      return cells.some(Boolean) ? [row] : [];
+    });
+    return { name, hidden, rows };
+  });
 }
 
 /** Every sheet, with its cells as Excel shows them. With `exactDates`, a date is YYYY-MM-DD. */

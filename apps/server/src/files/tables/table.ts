@@ -5,6 +5,8 @@ export interface Row {
   line: number;
   cells: string[];
   hidden: boolean;
+  /** How many columns its widest merged cell takes in, beyond its own. */
+  mergedAcross: number;
 }
 
 /** A workbook's sheet, or the whole of a text file, which has no name. */

@@ -36,7 +36,7 @@ export function assertQuickToParse(parts: Iterable<string>): void {
   }
 }
 
-const columnNumber = (letters: string): number =>
+export const columnNumber = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 
 /** Refuses, before they are read, sheets that would take seconds or gigabytes to read. */

@@ -7,18 +7,20 @@ import {
   LEVEL_COLUMNS,
 } from '@sprout/core';
 
-import { isNumbering, markIn, numberIn } from './cells';
-import { vocabulary } from '../../files/tables/headings';
+import { markIn } from './cells';
 import {
-  type Column,
-  namedFor,
-  shareOf,
-  type Subject,
-  varietyOf,
-} from '../../files/tables/subject';
+  covers,
+  holdsNumbering,
+  holdsNumbers,
+  holdsWords,
+  mayGroup,
+  numbers,
+  wordiest,
+} from './signs';
+import { vocabulary } from '../../files/tables/headings';
+import { type Column, namedFor, type Subject, varietyOf } from '../../files/tables/subject';
 
 type FormColumnOf = Column<FormColumn>;
-type Taken = Map<FormColumnOf, FormColumn>;
 
 const named = vocabulary<FormColumn>({
   group: 'dimension domain section category area 维度 评价维度 领域 类别 一级指标 重点内容',
@@ -35,135 +37,130 @@ const LEVEL = /^(?:level|水平|等级)?\s*([1-5])(?![.,]?\d)/;
 /** These alone may head the numbering, or be anything else. */
 const NO = /^(no?|否)\.?$/i;
 const DESCRIPTION = /description|说明/i;
-/** A column keeps its nature through a few totals and headings. */
-const MOST = 0.7;
 
-const holdsNumbering = (column: FormColumnOf): boolean => shareOf(column, isNumbering) >= MOST;
-const holdsNumbers = (column: FormColumnOf): boolean =>
-  shareOf(column, value => numberIn(value) >= 0) >= MOST;
-const holdsWords = (column: FormColumnOf): boolean =>
-  varietyOf(column) > 0 && !holdsNumbering(column) && !holdsNumbers(column);
+/** The columns of a table, as they are given their roles one after another. */
+class Casting {
+  readonly roles = new Map<FormColumnOf, FormColumn>();
 
-/** Each of its values stands for several of `finer`'s, by being repeated or left empty. */
-const isCoarser = (column: FormColumnOf, finer: FormColumnOf): boolean =>
-  holdsWords(column) && varietyOf(column) < varietyOf(finer);
+  constructor(readonly columns: FormColumnOf[]) {}
 
-/** How often its value changes from one row to the next. A middle level's seldom does. */
-const runsOf = ({ values }: FormColumnOf): number =>
-  values.filter(Boolean).filter((value, at, filled) => value !== filled[at - 1]).length;
+  take(role: FormColumn, column: FormColumnOf | undefined): FormColumnOf | undefined {
+    if (column) this.roles.set(column, role);
+    return column;
+  }
 
-function takeLevels(columns: FormColumnOf[], taken: Taken): void {
-  const levels = LEVEL_COLUMNS.flatMap(
+  /** Those without a role yet, between two columns if these are given. */
+  free({ after, before }: { after?: FormColumnOf; before?: FormColumnOf } = {}): FormColumnOf[] {
+    const { columns } = this;
+    return columns
+      .slice(after && columns.indexOf(after) + 1, before && columns.indexOf(before))
+      .filter(column => !this.roles.has(column));
+  }
+
+  named(role: FormColumn): FormColumnOf[] {
+    return namedFor(this.free(), role);
+  }
+}
+
+function castRubric(cast: Casting, itemIsNamed: boolean): void {
+  cast.take('atHome', cast.named('atHome')[0]);
+  const numbered = LEVEL_COLUMNS.flatMap(
     (_, at) =>
-      columns.find(column => LEVEL.exec(foldText(column.heading))?.[1] === String(at + 1)) ?? []
+      cast.columns.find(column => LEVEL.exec(foldText(column.heading))?.[1] === String(at + 1)) ??
+      []
   );
+  // Under unknown headings, the last five of many columns that all hold words are a rubric's.
+  const worded = itemIsNamed ? [] : cast.free().filter(holdsWords);
+  const levels = numbered.length < 5 && worded.length > 5 ? worded.slice(-5) : numbered;
   // Under the same headings a paper form has boxes to tick, which describe nothing.
   const described = levels[0]?.values.some((_, row) => levels.every(({ values }) => values[row]));
   if (levels.length === 5 && described)
-    levels.forEach((column, at) => taken.set(column, LEVEL_COLUMNS[at]!));
+    LEVEL_COLUMNS.forEach((role, at) => cast.take(role, levels[at]));
 }
 
-function takeScoring(columns: FormColumnOf[], taken: Taken): void {
-  const [maxScore] = namedFor(columns, 'maxScore');
-  if (maxScore) taken.set(maxScore, 'maxScore');
-  const [critical] = namedFor(columns, 'critical');
-  if (critical?.values.every(value => markIn(value) !== undefined)) taken.set(critical, 'critical');
-  const answers = namedFor(columns, 'yesNo').filter(
-    column => varietyOf(column) < 3 || !holdsNumbering(column)
-  );
+/** Answers whether the headings say how an item is scored. */
+function castScoring(cast: Casting): boolean {
+  const [critical] = cast.named('critical');
+  if (critical?.values.every(value => markIn(value) !== undefined)) cast.take('critical', critical);
+  if (cast.take('maxScore', cast.named('maxScore')[0])) return true;
+  const answers = cast.named('yesNo');
   const yes = answers.find(column => !NO.test(column.heading));
-  if (!yes || maxScore) return;
-  for (const column of answers.filter(each => columns.indexOf(each) >= columns.indexOf(yes) - 1)) {
-    taken.set(column, 'yesNo');
-  }
+  const first = yes ? cast.columns.indexOf(yes) - 1 : Infinity;
+  for (const column of answers.filter(each => cast.columns.indexOf(each) >= first))
+    cast.take('yesNo', column);
+  return yes !== undefined;
 }
 
 /** The column that the headings give as the item: the deepest one that holds more than numbering. */
 function namedItem(columns: FormColumnOf[]): FormColumnOf | undefined {
   const all = namedFor(columns, 'text');
-  const worded = all.filter(column => !holdsNumbering(column));
-  const deepest = worded.reduce<FormColumnOf | undefined>((best, column) => {
-    const deeper =
-      best &&
-      columns.indexOf(column) > columns.indexOf(best) &&
-      runsOf(best) <= runsOf(column) * MOST;
-    return !best || deeper ? column : best;
-  }, undefined);
-  const [description] = namedFor(columns, 'guidance');
-  if (all.length === 0 || !description || !holdsWords(description)) return deepest;
-  if (!deepest) return description;
-  // Under "Item, Description" the first is a middle level if each of its values covers several rows.
-  const covers = runsOf(deepest) <= runsOf(description) * MOST;
-  return covers && DESCRIPTION.test(description.heading) ? description : deepest;
+  const [surest, ...others] = all.filter(column => !holdsNumbering(column));
+  const description = namedFor(columns, 'guidance').find(holdsWords);
+  if (!surest) return all.length > 0 ? description : undefined;
+  // Under "Item, Description" the first may be a middle level.
+  if (description && DESCRIPTION.test(description.heading)) others.push(description);
+  return others.reduce(
+    (best, column) =>
+      columns.indexOf(column) > columns.indexOf(best) && covers(best, column) ? column : best,
+    surest
+  );
 }
 
-/** Takes what the headings say, and fills the gaps from what the columns hold. */
-function guess(kind: FormKind, columns: FormColumnOf[]): ReturnType<Subject<FormColumn>['guess']> {
-  const taken: Taken = new Map();
-  const free = (among: FormColumnOf[]): FormColumnOf[] =>
-    among.filter(column => !taken.has(column));
-  const take = (role: FormColumn, column: FormColumnOf | undefined): FormColumnOf | undefined => {
-    if (column) taken.set(column, role);
-    return column;
-  };
-  if (kind === 'template') takeScoring(columns, taken);
-  else takeLevels(columns, taken);
-  if (kind === 'framework') take('atHome', namedFor(columns, 'atHome')[0]);
-
-  const namedText = take('text', namedItem(columns));
-  const wordiest = free(columns)
-    .filter(column => holdsWords(column) && column.named?.role !== 'group')
-    .map(column => ({ column, size: varietyOf(column), length: column.values.join('').length }))
-    .sort((a, b) => b.size - a.size || b.length - a.length);
-  const text = namedText ?? take('text', wordiest[0]?.column);
-  const before = columns.slice(0, text && columns.indexOf(text));
-  const groups = namedFor(columns, 'group');
+/** Gives the item its group and middle level. Answers whether the group had to be guessed. */
+function castLevelsAbove(cast: Casting, item: FormColumnOf): boolean {
+  const isUnnamedAbove = (column: FormColumnOf): boolean => !column.named && mayGroup(column, item);
+  const before = cast.free({ before: item });
   // Of two, such as Area and Category, the one on the left holds the other.
-  const namedGroup = take(
-    'group',
-    before.find(column => groups.includes(column) && holdsWords(column)) ??
-      free(groups).find(varietyOf)
-  );
-  const above = (): FormColumnOf[] =>
-    free(before).filter(column => text && isCoarser(column, text));
-  const guessedGroup =
-    !namedGroup &&
-    take('group', above()[0] ?? (namedText ? undefined : free(before).find(holdsWords)));
-  const between = free(before.slice(before.findIndex(column => taken.get(column) === 'group') + 1));
-  take(
+  const namedGroup =
+    before.find(column => column.named?.role === 'group' && holdsWords(column)) ??
+    cast.named('group').find(varietyOf);
+  const guessed = before.find(isUnnamedAbove) ?? (item.named ? undefined : before.find(holdsWords));
+  const group = cast.take('group', namedGroup ?? guessed);
+  const isMiddle = (column: FormColumnOf): boolean =>
+    isUnnamedAbove(column) ||
+    (holdsWords(column) && ['group', 'text'].includes(column.named?.role ?? ''));
+  cast.take(
     'subgroup',
-    namedFor(columns, 'subgroup')[0] ??
-      between.findLast(
-        column =>
-          holdsWords(column) &&
-          (['group', 'text'].includes(column.named?.role ?? '') || above().includes(column))
-      )
+    cast.named('subgroup')[0] ?? cast.free({ after: group, before: item }).findLast(isMiddle)
   );
-  take('guidance', free(namedFor(columns, 'guidance'))[0]);
-  // On the rows that hold no item, this column may name a group.
-  const numbersItems = (column: FormColumnOf): boolean =>
-    holdsNumbering({ ...column, values: column.values.filter((_, row) => text?.values[row]) });
-  take('number', free(before).findLast(numbersItems));
+  return group !== namedGroup;
+}
 
-  const roles = new Set(taken.values());
-  const unscored = kind === 'template' && !roles.has('maxScore') && !roles.has('yesNo');
-  const guessedMax =
-    unscored && take('maxScore', free(columns.slice(before.length)).find(holdsNumbers));
-  const doubled = [...taken].some(
+/** Another column that holds something has the same heading as one that was taken by its name. */
+const hasDouble = ({ columns, roles }: Casting): boolean =>
+  [...roles].some(
     ([column, role]) =>
-      role !== 'yesNo' &&
       column.named &&
+      !['yesNo', 'number'].includes(role) &&
       columns.some(
         other =>
           other !== column &&
           foldText(other.heading) === foldText(column.heading) &&
           varietyOf(other) > 0 &&
-          taken.get(other) !== 'number'
+          roles.get(other) !== 'number'
       )
   );
+
+/** Takes what the headings say, and fills the gaps from what the columns hold. */
+function guess(kind: FormKind, columns: FormColumnOf[]): ReturnType<Subject<FormColumn>['guess']> {
+  const cast = new Casting(columns);
+  const namedText = cast.take('text', namedItem(columns));
+  if (kind === 'framework') castRubric(cast, namedText !== undefined);
+  const scored = kind === 'framework' || castScoring(cast);
+  const item =
+    namedText ??
+    cast.take('text', wordiest(cast.free().filter(column => column.named?.role !== 'group')));
+  const guessedGroup = item && castLevelsAbove(cast, item);
+  cast.take('guidance', cast.named('guidance')[0]);
+  cast.take(
+    'number',
+    item && cast.free({ before: item }).findLast(column => numbers(column, item))
+  );
+  const guessedMax =
+    !scored && cast.take('maxScore', cast.free({ after: item }).find(holdsNumbers));
   return {
-    roles: columns.map(column => taken.get(column) ?? null),
-    sure: Boolean(namedText) && !guessedGroup && !guessedMax && !doubled,
+    roles: columns.map(column => cast.roles.get(column) ?? null),
+    sure: namedText !== undefined && !guessedGroup && !guessedMax && !hasDouble(cast),
   };
 }
 

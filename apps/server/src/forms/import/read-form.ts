@@ -15,7 +15,7 @@ import {
 
 import { isDash } from './cells';
 import { formSubject } from './columns';
-import { groupHeadings } from './group-rows';
+import { headingsAmong } from './group-rows';
 import { check, readItem } from './read-item';
 import { isTotal } from './totals';
 import { type ListFile, readList } from '../../files/tables/read-list';
@@ -60,16 +60,26 @@ class FormReader {
 
   /** `label` names the group of a list that has no column for it. */
   read(entries: FormEntry[], label: string): void {
-    const headings = groupHeadings(entries);
+    const headings = headingsAmong(entries);
+    const lastItem = entries.findLastIndex(({ values }) => values.text || values.maxScore);
     this.above = { group: entries[0]?.values.group === undefined ? label : '', subgroup: '' };
     entries.forEach((entry, at) => {
-      const total = this.isTotal(entry);
-      if (total && (entry.leftOut || this.skip(entry, 'It is a total'))) return;
+      const leaves = (reason: string): boolean => entry.leftOut || this.skip(entry, reason);
+      if (this.isTotal(entry) && leaves('It is a total')) return;
+      if (lastItem >= 0 && at > lastItem && leaves('It stands below the list')) return;
       // A merged cell's text is in its first row, which may be the one that is left out.
       if (entry.leftOut && !entry.hidden && !entry.values.text) return;
-      this.follow(headings.get(entry) ?? entry.values.group, entry.values.subgroup);
-      if (entry.leftOut || headings.has(entry) || isHeading(entry, entries[at + 1])) return;
-      if (!(hasOnlyNumber(entry) && this.skip(entry, NOTHING_READ))) this.add(entry);
+      this.follow(entry.values);
+
+      const heading = headings.get(entry);
+      if (
+        heading &&
+        (!heading.saysMore || leaves('It is taken as the heading of the rows under it'))
+      ) {
+        this.follow({ [heading.role]: heading.name });
+      } else if (!entry.leftOut && !isHeading(entry, entries[at + 1])) {
+        if (!(hasOnlyNumber(entry) && leaves(NOTHING_READ))) this.add(entry);
+      }
     });
   }
 
@@ -78,7 +88,7 @@ class FormReader {
     return isTotal(entry, group, [this.items, this.groups.get(nameKey(group))?.items ?? []]);
   }
 
-  private follow(group = '', subgroup = ''): void {
+  private follow({ group, subgroup }: FormEntry['values']): void {
     if (group && nameKey(group) !== nameKey(this.above.group)) this.above = { group, subgroup: '' };
     if (subgroup) this.above.subgroup = isDash(subgroup) ? '' : subgroup;
   }

@@ -4,25 +4,30 @@ import { numberIn } from './cells';
 import type { Entry } from '../../files/tables/subject';
 
 const TOTAL = /\b(sub[ -]?)?totals?\b|合计|总计|小计|总分/;
+const ENDS_AS_TOTAL = new RegExp(`(${TOTAL.source}):?$`);
 /** What stands around that word in a label, such as "Total points for this section". */
 const FILLER =
-  /\b(grand|overall|section|domain|dimension|area|category|score|points?|marks?|max(imum)?|possible|for|of|this|the|out)\b|得分|分值|\P{L}/gu;
+  /\b([a-z]|grand|part|overall|section|domain|dimension|area|category|score|points?|marks?|max(imum)?|possible|for|of|this|the|out)\b|得分|分值|\P{L}/gu;
 const LONGEST_LABEL = 250;
 
 const maximumOf = (items: FormItem[]): number =>
   items.reduce((sum, item) => sum + (item.maxScore ?? NaN), 0);
 
+/** Chinese labels are spaced out to fill their cell. */
+const labelIn = (cell: string): string =>
+  foldText(cell.slice(0, LONGEST_LABEL)).replace(/(?<=\p{sc=Han})\s+/gu, '');
+
 /** Says "total", and besides that at most which group's. */
 function isLabel(cell: string, group: string): boolean {
-  const text = foldText(cell.slice(0, LONGEST_LABEL));
-  if (!TOTAL.test(text)) return false;
-  return text.replace(TOTAL, ' ').replace(foldText(group), ' ').replace(FILLER, '') === '';
+  const text = labelIn(cell);
+  return (
+    TOTAL.test(text) &&
+    text.replace(TOTAL, ' ').replace(labelIn(group), ' ').replace(FILLER, '') === ''
+  );
 }
 
-const mayBeLabel = (cell: string): boolean => {
-  const text = foldText(cell.slice(0, LONGEST_LABEL));
-  return TOTAL.test(text) || /^sum:?$/.test(text);
-};
+const mayBeLabel = (cell: string): boolean =>
+  TOTAL.test(labelIn(cell)) || /^sum:?$/.test(labelIn(cell));
 
 /**
  * Whether a row totals those above it. An item may be called "Sum" or "Total screen time", so such
@@ -40,8 +45,8 @@ export function isTotal(
       maxScore || cell !== values.group ? mayBeLabel(cell) : isLabel(cell, group)
     );
   if (isLabel(text, group)) return true;
-  return (
-    mayBeLabel(text) &&
-    runs.some(items => items.length > 1 && maximumOf(items) === numberIn(maxScore))
-  );
+  const sums = runs.filter(items => items.length > 1).map(maximumOf);
+  // A spreadsheet's sum takes in the hidden rows.
+  if (ENDS_AS_TOTAL.test(labelIn(text))) return sums.some(sum => numberIn(maxScore) >= sum);
+  return mayBeLabel(text) && sums.some(sum => sum === numberIn(maxScore));
 }

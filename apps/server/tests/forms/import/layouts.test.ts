@@ -79,9 +79,24 @@ describe('a checklist as people lay it out', () => {
       [],
     ],
     [
+      'numbered groups that carry their sums',
+      'No.,Item,Max / 1,Safety,8 / 1.1,Gates latch,5 / 1.2,Exits are clear,3 / 2,Play,5 / 2.1,Sand is raked,5',
+      [2, 5],
+    ],
+    [
+      'lettered and spaced totals, and a signature',
+      'Area,Item,Max / Safety,Gates latch,5 / ,Exits are clear,3 / ,Indoor total,12 / Play,Sand is raked,5 / ,Part B total,5 / 总 分,,13 / Signed:,,',
+      [4, 6, 7, 8],
+    ],
+    [
       'a table under each caption',
       'Our walk / Safety / Item,Max / Gates latch,5 / Exits are clear,3 / Play / Item,Max / Sand is raked,5',
       [1, 7],
+    ],
+    [
+      'sparse columns before the item',
+      'Area,Guidance,Tip,Item,Max / Safety,Try it,,Gates latch,5 / ,,Walk,Exits are clear,3 / Play,,,Sand is raked,5',
+      [],
     ],
     [
       'a title on every page',
@@ -125,6 +140,14 @@ describe('a checklist as people lay it out', () => {
     [
       'Area,Item,Notes,Max / Hall,Floor,Mop,1 / Hall,Bins,Lid,1 / Yard,Floor,Sweep,1 / Yard,Bins,Empty,1',
       'Hall: Floor 1, Bins 1; Yard: Floor 1, Bins 1',
+    ],
+    [
+      'Room:,,Checked by: / Item,Result,,Action / ,Yes,No, / INDOORS,,, / Exits,,, / Yard:,,, / Gate,,,',
+      'INDOORS: Exits 1; Yard: Gate 1',
+    ],
+    [
+      'No.,Item,Max / 1,Care, / 1.1,Meals, / 1.1.1,Menu,2 / 2,Play, / 2.1,Sand,1',
+      'Care: Meals › Menu 2; Play: Sand 1',
     ],
   ])('reads %s', async (file, expected) => {
     expect(outline(await read(file))).toBe(expected);
@@ -186,7 +209,7 @@ describe('what the user is asked', () => {
   });
 
   it('lets a bad row be left out', async () => {
-    const file = 'Area,Item,Max / Yard,Gate,2 / Signed:,,';
+    const file = 'Area,Item,Max / Yard,Gate,2 / ,Percentage,';
     const { problems } = await refusal(file);
     const preview = await read(file, { rows: { [problems[0].key]: false } });
     expect([outline(preview), skipped(preview)]).toEqual(['Yard: Gate 2', [[null, 3]]]);
@@ -211,6 +234,14 @@ describe('the sheets of a workbook', () => {
     expect(outline(await read(await workbook({ Safety: sheet(SAFETY), Play: sheet(PLAY) })))).toBe(
       EXPECTED
     );
+  });
+
+  it('may name a group in a cell that is merged across its row', async () => {
+    const group = value => [{ value, columnSpan: 3 }, null, null];
+    const file = await workbook({
+      List: [['Item', 'Yes', 'No'], group('Hall'), ['Exits'], ['Sockets'], group('Yard'), ['Gate']],
+    });
+    expect(outline(await read(file))).toBe('Hall: Exits 1, Sockets 1; Yard: Gate 1');
   });
 
   it('are offered as a choice when they look like versions', async () => {

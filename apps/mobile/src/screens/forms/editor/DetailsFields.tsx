@@ -36,6 +36,11 @@ export const DetailsFields = ({ kind, form, storedId, onEditWording }: DetailsFi
           render={({ field }) => (
             <SelectField
               label="Age band"
+              hint={
+                field.value
+                  ? undefined
+                  : 'Where a class’s age band has a framework, this one is an extra that no child is owed.'
+              }
               options={BANDS}
               value={field.value ?? 'any'}
               onChange={band => field.onChange(band === 'any' ? null : band)}

@@ -62,7 +62,7 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
       {stored && (
         <InlineMessage
           tone="action"
-          text={`Saving makes version ${stored.version + 1}. Existing ${kind === 'framework' ? 'assessments' : 'records'} and drafts keep the version that they were started on.`}
+          text={`Changed content is saved as version ${stored.version + 1}. Existing ${kind === 'framework' ? 'assessments' : 'records'} and drafts keep the version that they were started on.`}
         />
       )}
       <StarterOffer {...{ kind, groups, details }} onChange={setGroups} />

@@ -3,6 +3,7 @@ import { ImportButtons } from '@/components/import/ImportButtons';
 import { ImportExample } from '@/components/import/ImportExample';
 import { ImportReview } from '@/components/import/ImportReview';
 import { useImport } from '@/components/import/useImport';
+import { leftOutText } from '@/components/import/wording';
 import { Button, InlineMessage, Sheet } from '@/components/ui';
 import { countOf, dotted } from '@/utils/wording';
 import {
@@ -82,10 +83,7 @@ export const ImportSheet = ({ kind, current, onUse, onClose }: ImportSheetProps)
         <ImportReview file={file} roles={FORM_COLUMNS[kind]}>
           <InlineMessage
             tone="high"
-            text={dotted(
-              sizeText(kind, groups),
-              !!preview?.skipped.length && `${preview.skipped.length} left out`
-            )}
+            text={dotted(sizeText(kind, groups), preview && leftOutText(preview))}
           />
           {current.length > 0 && <Changes {...{ kind, groups, current }} />}
         </ImportReview>

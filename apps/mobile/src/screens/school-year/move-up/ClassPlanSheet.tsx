@@ -73,7 +73,7 @@ export const ClassPlanSheet = ({
         control={control}
         name="name"
         label="Its name next year"
-        hint="Its teachers and its quality history stay with it."
+        hint="Its teachers and its history stay with it, under this name."
         autoCapitalize="words"
       />
       <Controller

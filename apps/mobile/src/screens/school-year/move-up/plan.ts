@@ -23,16 +23,21 @@ export type Plans = Record<string, ClassPlan>;
 
 const NEXT_BAND = { small: 'middle', middle: 'large' } as const;
 
-/** The oldest leave, and the first class of each other band follows the first of the next. */
-export function suggestedPlan(
-  { id, name, ageBand }: SchoolClass,
-  classes: SchoolClass[]
-): ClassPlan {
-  const inBand = (band: AgeBand): string[] =>
-    classes.filter(each => each.ageBand === band && !each.archived).map(each => each.id);
-  const toClassId =
-    ageBand === 'large' ? null : (inBand(NEXT_BAND[ageBand])[inBand(ageBand).indexOf(id)] ?? id);
-  return { toClassId, name, ageBand, exceptions: {} };
+/** The first class of a band follows the first of the next, if that is vacated. Null for the oldest. */
+function successorOf({ id, ageBand }: SchoolClass, classes: SchoolClass[]): string | null {
+  if (ageBand === 'large') return null;
+  const inBand = (band: AgeBand): SchoolClass[] =>
+    classes.filter(each => each.ageBand === band && !each.archived);
+  const next = inBand(NEXT_BAND[ageBand])[inBand(ageBand).findIndex(each => each.id === id)];
+  return next && (next.childCount === 0 || successorOf(next, classes) !== next.id) ? next.id : id;
+}
+
+/** It merges no classes. Children with no class to go to stay in theirs, which goes up a band. */
+export function suggestedPlan(schoolClass: SchoolClass, classes: SchoolClass[]): ClassPlan {
+  const { id, name, ageBand, childCount } = schoolClass;
+  const toClassId = successorOf(schoolClass, classes);
+  const grows = toClassId === id && ageBand !== 'large' && childCount > 0;
+  return { toClassId, name, ageBand: grows ? NEXT_BAND[ageBand] : ageBand, exceptions: {} };
 }
 
 export function rolloverOf(plans: Plans, children: Child[]): Required<RolloverPlan> {
@@ -61,6 +66,15 @@ export function arrivalsOf(
     arrivals.set(nextClassOf(child), from.set(child.classId, (from.get(child.classId) ?? 0) + 1));
   }
   return arrivals;
+}
+
+/** The classes, by next year's name, into which two whole classes go. */
+export function mergedClasses(plans: Plans, children: Child[]): string[] {
+  const sources = new Set(children.map(child => child.classId));
+  const targets = [...sources].map(id => plans[id]?.toClassId);
+  return Object.entries(plans).flatMap(([id, { name }]) =>
+    targets.filter(target => target === id).length > 1 ? [name] : []
+  );
 }
 
 /** A name that the plan gives to a class in use while another has it too. */

@@ -22,7 +22,14 @@ import {
 } from '@sprout/core';
 
 import type { TermPlan } from './NextTerm';
-import { type ClassPlan, doubledName, type Plans, rolloverOf, suggestedPlan } from './plan';
+import {
+  type ClassPlan,
+  doubledName,
+  mergedClasses,
+  type Plans,
+  rolloverOf,
+  suggestedPlan,
+} from './plan';
 
 export interface Year {
   classes: SchoolClass[];
@@ -88,9 +95,11 @@ export function useMoveUp({ classes, present, terms }: Year): MoveUp {
 
   const moveUp = async () => {
     if (unanswered) return send(unanswered);
+    const merged = mergedClasses(plans, present);
+    const merging = merged.length > 0 ? ` Classes are merged in ${merged.join(' and ')}.` : '';
     const question = {
       title: 'Move everybody up now?',
-      message: `${countsText(counts)}. It all happens at once, and cannot be undone in one step. Past reports and visits stay as they are.`,
+      message: `${countsText(counts)}.${merging} It all happens at once, and cannot be undone in one step. Past reports and scores stay as they are.`,
       confirmLabel: 'Move up now',
     };
     if (doubled || !(await confirm(question))) return;
@@ -99,7 +108,7 @@ export function useMoveUp({ classes, present, terms }: Year): MoveUp {
       rolloverId,
       ...rollover,
       classes: shown.flatMap(({ id, name, ageBand }) => {
-        const plan = edited[id] ?? { name, ageBand };
+        const plan = plans[id] ?? { name, ageBand };
         const changes = {
           ...(plan.name !== name && { name: plan.name }),
           ...(plan.ageBand !== ageBand && { ageBand: plan.ageBand }),

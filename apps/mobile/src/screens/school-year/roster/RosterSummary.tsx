@@ -1,5 +1,5 @@
 import { SomeRows } from '@/components/import/SomeRows';
-import { placeText } from '@/components/import/wording';
+import { leftOutText, placeText } from '@/components/import/wording';
 import { Disclosure, InlineMessage, ListRow, Titled } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useClasses } from '@/hooks/useClasses';
@@ -33,7 +33,7 @@ const Known = ({ rows }: { rows: RosterRow[] }) => {
 
 /** Accounts for every row: those to add, those already there, and those that cannot go in. */
 export const RosterSummary = ({ preview }: RosterSummaryProps) => {
-  const { rows, skipped } = preview;
+  const { rows } = preview;
   const bad = rows.filter(row => row.problem);
   const known = rows.filter(row => !row.problem && row.childId);
 
@@ -45,7 +45,7 @@ export const RosterSummary = ({ preview }: RosterSummaryProps) => {
           `${countOf(rows.filter(isNewChild).length, 'child', 'children')} to add`,
           known.length > 0 && `${known.length} already on the roster`,
           bad.length > 0 && `${countOf(bad.length, 'row')} cannot go in`,
-          skipped.length > 0 && `${skipped.length} left out`
+          leftOutText(preview)
         )}
       />
       {bad.length > 0 && (

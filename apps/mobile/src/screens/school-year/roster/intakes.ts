@@ -28,12 +28,12 @@ const YEAR_DAYS = 365.25;
 export const isNewChild = (row: RosterRow): row is NewChild =>
   row.problem === null && row.childId === null;
 
-/** A class's middle child is about 4, 5 or 6 halfway through its year. */
-export function bandFitting(birthDates: string[], today: string): AgeBand {
-  const middle = [...birthDates].sort()[Math.floor(birthDates.length / 2)] ?? today;
-  const age = daysBetween(middle, today) / YEAR_DAYS;
-  if (age < 4.5) return 'small';
-  return age < 5.5 ? 'middle' : 'large';
+/** A class's middle child starts its year aged about 3½, 4½ or 5½, and rosters come a little earlier. */
+function bandFitting(birthDates: string[], today: string): AgeBand {
+  const ages = birthDates.map(day => daysBetween(day, today) / YEAR_DAYS).sort((a, b) => a - b);
+  const middle = ages[Math.floor(ages.length / 2)] ?? 0;
+  if (middle < 4.2) return 'small';
+  return middle < 5.2 ? 'middle' : 'large';
 }
 
 function targetFor(className: string, classes: SchoolClass[]): string | undefined {
