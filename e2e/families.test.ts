@@ -43,6 +43,30 @@ test('acceptance check 9: an offline observation and its photo outlast reloads, 
   expect(await sharp(bytes).metadata()).toMatchObject({ width: 1600, height: 1200 });
 });
 
+test('one note reaches a whole class with photos that were still being prepared, each sent once', async ({
+  sprout,
+}) => {
+  const { teacher, classId, addChild } = await createSchool(sprout);
+  const ben = await addChild(classId, 'Ben');
+  const { page, find, see, chooseFile } = await sprout.open(teacher, { path: 'children' });
+  const uploads = [];
+  page.on('request', request => request.url().endsWith('/uploads') && uploads.push(request));
+
+  await find('button', 'Select').click();
+  await find('button', 'Select all').click();
+  await find('button', 'Observe').click();
+  await see(/^Each of these 2 children’s families/);
+  await chooseFile('Add photo', [await photo(), await photo()]);
+  await find('button', 'Save').click();
+
+  await expect
+    .poll(async () => (await teacher.api.listObservations({ childId: ben.id })).items, {
+      timeout: 30_000,
+    })
+    .toMatchObject([{ photoUrls: [expect.any(String), expect.any(String)] }]);
+  expect(uploads).toHaveLength(2);
+});
+
 test('acceptance check 6: a book of one report, its pages dragged into order, reaches the parent', async ({
   sprout,
 }) => {
@@ -124,9 +148,9 @@ test('a message with a photo is retried once offline, and the answer arrives by 
   await see('The principal can read this conversation.');
 
   await visit.setOffline(true);
-  await visit.chooseFile('Add photo', await photo());
-  await find('button', 'Remove photo').waitFor();
   await find('textbox', 'Message').fill('Her map');
+  // Sent at once, while the photo is still being prepared.
+  await visit.chooseFile('Add photo', await photo());
   await find('button', 'Send').click();
   await find('button', 'Retry sending').waitFor();
   expect(await visit.accessibilityFaults()).toEqual([]);

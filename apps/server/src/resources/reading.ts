@@ -6,13 +6,10 @@ import { categoriesOf, spellingOf } from './categories';
 import { wordsOf } from './search';
 import { demand, open, takesPart } from '../access';
 import type { Db } from '../db/database';
-import { fetchPage, mapPage, newestFirst, pageQuery } from '../db/paging';
+import { fetchBoundedPage, fetchPage, mapPage, newestFirst } from '../db/paging';
 import { containing } from '../db/text-search';
 import type { Context } from '../kernel/context';
 import { read } from '../kernel/handler';
-
-/** A page ends early once its articles hold this much. The longest article is about half of it. */
-const PAGE_BYTES = 2 * 1024 * 1024;
 
 /** A brief page still carries articles up to this size, so that they can be read offline. */
 const SHORT_BYTES = 8 * 1024;
@@ -43,11 +40,6 @@ export const readResource = ({ db }: Context, { id }: { id: string }): Promise<R
 const withoutSeq = <Row extends { seq: number }>({ seq: _seq, ...rest }: Row): Omit<Row, 'seq'> =>
   rest;
 
-function countThatFit(rows: readonly { bytes: number }[]): number {
-  let total = 0;
-  return Math.max(1, rows.filter(({ bytes }) => (total += bytes) <= PAGE_BYTES).length);
-}
-
 /** Answers whether the caller gets any resources: a family that has left gets empty lists. */
 function isReader({ caller }: Context, scope: { kindergartenId: string }): boolean {
   demand(caller, 'kindergarten.read', scope);
@@ -70,9 +62,10 @@ export const readingHandlers = {
         const page = await fetchPage(query.select(body.as('body')), asked, order);
         return mapPage(page, row => ({ ...withoutSeq(row), body: row.body ?? undefined }));
       }
-      const sizes = await pageQuery(query.select(BODY_BYTES.as('bytes')), asked, order).execute();
-      const limit = Math.min(asked.limit, countThatFit(sizes));
-      return mapPage(await fetchPage(query.select('body'), { ...asked, limit }, order), withoutSeq);
+      return mapPage(
+        await fetchBoundedPage(query.select('body'), BODY_BYTES, asked, order),
+        withoutSeq
+      );
     },
   }),
 

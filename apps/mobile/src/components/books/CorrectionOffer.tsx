@@ -33,7 +33,7 @@ export const CorrectionOffer = ({ book }: CorrectionOfferProps) => {
           compact
           variant="plain"
           title="Put it in"
-          label={`Put the corrected report in ${book.title}`}
+          label={`Put it in ${book.title}`}
           loading={update.busy}
           onPress={replace}
         />

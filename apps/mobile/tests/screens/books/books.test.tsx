@@ -164,7 +164,7 @@ test('a corrected report is offered on the page of the former one', async () => 
   const corrected = await teacher.api.submitAssessment(assessment);
   await renderApp(teacher, { path: `children/${childId}?tab=books` });
   await press(/Report corrected/);
-  await press('Put the corrected report in Year');
+  await press('Put it in Year');
 
   await gone('Item removed');
   expect(await books()).toMatchObject([{ items: [{ refId: corrected.id }, items[1]] }]);

@@ -116,7 +116,7 @@ export const archiveHandlers = read('getChildArchive', {
       ? asGuardian(ctx.caller)
       : WHOLE_FAMILY;
     return new StreamedFile({
-      name: fileName(child.name, 'zip'),
+      name: fileName(`${child.name} Records`, 'zip'),
       contentType: 'application/zip',
       content: zipped(archiveEntries(ctx, child, reader), ctx.now),
     });

@@ -16,11 +16,11 @@ export const ReportPage = ({ report: { id, term, domainScores, comment } }: Repo
       <Text role="heading" aria-level={3} variant="title">
         {term}
       </Text>
+      {!!comment.trim() && <Text selectable>{comment.trim()}</Text>}
       {domainScores.map(score => (
         <DomainBar key={score.domainId} score={score} />
       ))}
       <Text variant="caption">{averagesNote(null)}</Text>
-      {!!comment.trim() && <Text selectable>{comment.trim()}</Text>}
       <Button
         compact
         variant="secondary"
