@@ -40,7 +40,7 @@ test('headings turn on their side only where a word would not fit across', () =>
   expect(turned(330, ['Play', '环境创设与材料'])).toBe(false);
 });
 
-test('scores five points apart within a band have different shades', () => {
+test('scores within a band have different shades', () => {
   for (const band of [
     [47, 52, 57],
     [62, 67, 72, 77],

@@ -109,7 +109,7 @@ export function concernsOf({ counts, slipping, checklists }: ReportContent): str
     criticalOpen > 0 &&
       `${counted(criticalOpen, 'critical finding is', 'critical findings are')} still open.`,
     open > 0 &&
-      `${counted(open, 'finding is', 'findings are')} open in all, ${late} of them past the due date.`,
+      `${counted(open, 'finding is', 'findings are')} open in all, ${late || 'none'} of them past the due date.`,
     slipping.length > 0 &&
       `Slipping at the latest visit: ${listed(slipping.map(each => `${each.className} (${formatChange(changeBetween(each.best, each.latest))})`))}.`,
     weakest && `Our weakest item is “${weakest.text}”, at ${formatPercent(weakest.percent)}.`,

@@ -11,7 +11,7 @@ export const HeatLegend = () => (
     <View className="h-2.5 flex-row overflow-hidden rounded">
       {STEPS.map(percent => (
         <View key={percent} className="flex-1">
-          <Shade percent={percent} />
+          <Shade percent={percent + 2.5} />
         </View>
       ))}
     </View>

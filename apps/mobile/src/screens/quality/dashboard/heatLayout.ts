@@ -48,9 +48,6 @@ export function turnedLength(
   return Math.min(LONGEST_HEADING, Math.max(longestWord, ...halves)) * letterWidth + 4;
 }
 
-/** From 0 to 1, in steps of five points: deeper towards the worse end of a band, or the better of the best. */
-export function depthOf(percent: number): number {
-  const step = Math.floor(percent / 5);
-  if (percent < 60) return Math.min(1, (13 - step) / 4);
-  return Math.min(1, (percent < 80 ? 15 - step : step - 16) / 3);
-}
+/** From 0 to 1: deeper towards the worse end of a band, or the better end of the best. */
+export const depthOf = (percent: number): number =>
+  Math.min(1, percent < 60 ? (70 - percent) / 30 : Math.abs(percent - 80) / 20);
