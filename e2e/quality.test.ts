@@ -54,7 +54,7 @@ test('the quality loop, from a spreadsheet to an export', async ({ sprout }) => 
 
   await head.setOffline(false);
   await see('79.0%');
-  await see('1 action item raised');
+  await see('1 thing to put right');
   expect(await head.accessibilityFaults()).toEqual([]);
   const pdf = await head.download(() => find('button', 'PDF').click());
   expect(pdf.bytes.toString('latin1', 0, 5)).toBe('%PDF-');
@@ -77,14 +77,14 @@ test('the quality loop, from a spreadsheet to an export', async ({ sprout }) => 
   const { items } = await principal.api.listQualityTemplates({ kindergartenId });
   const weekly = items.find(({ name }) => name === 'Weekly safety check')!;
   for (const { text } of weekly.dimensions.flatMap(dimension => dimension.items)) {
-    await choice(room, text, '1').click();
+    await choice(room, text, 'Yes').click();
   }
   await room.find('button', 'Submit').click();
   await room.see('nothing to fix');
   await room.find('button', 'Done').click();
 
   await room.find('button', /1 action item/).click();
-  await room.find('button', 'Mark done: Point 1, Sunflower').click();
+  await room.find('button', 'Mark done: Not met: Point 1, Sunflower').click();
   await room.find('textbox', 'What was done (optional)').fill('门口已清理');
   const photo = sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } });
   await chooseFile(
