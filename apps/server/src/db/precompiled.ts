@@ -10,7 +10,7 @@ const SHAPES_KEPT = 50;
 
 /** Stands in for a text or a number while a query is built. It can be put into SQL, and not read. */
 export class Placeholder<T> implements Expression<T> {
-  declare readonly expressionType: T | undefined;
+  readonly expressionType: T | undefined = undefined;
 
   constructor(readonly valueIn: (args: QueryArgs) => unknown) {}
 
