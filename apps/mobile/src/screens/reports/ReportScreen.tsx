@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { BooksToCorrect } from '@/components/books/BooksToCorrect';
 import { EmptyState, QueryView, Screen } from '@/components/common';
 import { WriteToTeacher } from '@/components/messages/WriteToTeacher';
 import { ReportBody } from '@/components/reports/ReportBody';
@@ -64,6 +65,7 @@ export const ReportScreen = ({ route, navigation }: RouteProps<'Report'>) => {
       }
     >
       {report.releasedAt === null && <HeldNotice report={report} />}
+      <BooksToCorrect report={report} />
       <ReportBody content={content} />
       {mayReopen && (
         <ReopenButton
