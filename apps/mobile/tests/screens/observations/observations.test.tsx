@@ -20,6 +20,7 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: false }),
+  getPendingResultAsync: async () => null,
 }));
 
 async function openTimeline() {

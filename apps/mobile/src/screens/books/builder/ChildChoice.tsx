@@ -1,3 +1,4 @@
+import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { SelectField } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { confirm } from '@/store/overlays';
@@ -30,7 +31,11 @@ export const ChildChoice = ({ child, hasPages, onChange }: ChildChoiceProps) => 
   return (
     <SelectField
       label="Child"
-      options={listed.map(each => ({ value: each.id, label: labelOf(each) }))}
+      options={listed.map(each => ({
+        value: each.id,
+        label: labelOf(each),
+        leading: <ChildAvatar child={each} />,
+      }))}
       value={child.id}
       onChange={choose}
     />

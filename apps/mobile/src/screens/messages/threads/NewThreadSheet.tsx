@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { QueryView } from '@/components/common';
 import { Contacts } from '@/components/messages/Contacts';
+import { ChildAvatar } from '@/components/roster/ChildAvatar';
 import { SelectField, Sheet } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
 import { useCan } from '@/hooks/useCan';
@@ -42,6 +43,7 @@ export const NewThreadSheet = ({ onClose }: NewThreadSheetProps) => {
               value: child.id,
               label: labelOf(child),
               hint: nameOf(child.classId),
+              leading: <ChildAvatar child={child} />,
             }))}
             value={childId}
             onChange={setChosenId}
