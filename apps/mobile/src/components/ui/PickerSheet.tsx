@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { CheckRow } from './CheckRow';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
@@ -7,6 +9,8 @@ export interface Choice<Value extends string = string> {
   value: Value;
   label: string;
   hint?: string;
+  /** Such as a child's photo. */
+  leading?: ReactNode;
 }
 
 export interface ChoiceProps<Value extends string> {
@@ -36,6 +40,7 @@ export const PickerSheet = <Value extends string>({
           radio
           title={option.label}
           subtitle={option.hint}
+          leading={option.leading}
           checked={option.value === value}
           onChange={() => {
             sheet.onClose();
