@@ -85,6 +85,20 @@ describe('a roster as people lay it out', () => {
     expect((await read(file)).skipped).toMatchObject([{ sheet: 'Parents', line: null }]);
   });
 
+  it('is read with each class in a cell that is merged across its row', async () => {
+    const banner = value => [{ value, columnSpan: 3 }, null, null];
+    const [zoe, lin, omar] = EXPECTED.map(row => row.slice(0, 3));
+    const file = await writeExcelFile([
+      ['Name', 'Born', 'Sex'],
+      banner('Sunflower'),
+      zoe,
+      lin,
+      banner('Maple'),
+      omar,
+    ]).toBuffer();
+    expect(await rowsOf(file)).toEqual(EXPECTED);
+  });
+
   it('is asked about under unknown headings, with a guess', async () => {
     const { needs, tables } = await refusal(
       'Gruppe;Kind;Geboren / Bären;Ada;23.11.2022 / Bären;Ben;01.03.2022'

@@ -3,7 +3,9 @@ import type { ImportChoices } from '@sprout/core';
 import { rowKey } from './headings';
 import { type Entry, NOTHING_READ, type Roles, type Section, type Skip } from './subject';
 import { filledOf, type Row } from './table';
-import { type Page, repeatsTop } from './tables';
+import { type Page, repeatsTop, rowsUnderHeader } from './tables';
+
+const LINE_TO_WRITE_ON = /^_{3,}$/;
 
 export function valuesIn<Role extends string>(
   { cells }: Row,
@@ -11,7 +13,7 @@ export function valuesIn<Role extends string>(
 ): Entry<Role>['values'] {
   const values: Entry<Role>['values'] = {};
   roles.forEach((role, at) => {
-    if (role) values[role] ||= cells[at] ?? '';
+    if (role) values[role] ||= (cells[at] ?? '').replace(LINE_TO_WRITE_ON, '');
   });
   return values;
 }
@@ -27,6 +29,18 @@ function captionsOf({ rows, header }: Page): Row[] {
   return new Set(captions.map(row => rowKey(row.cells))).size > 1 ? captions : [];
 }
 
+/** The rows under the headings that are one cell, merged across more columns than the row after it. */
+function bannersOf(page: Page): Row[] {
+  const repeats = repeatsTop(page);
+  return rowsUnderHeader(page).filter(
+    (row, at, rows) =>
+      !row.hidden &&
+      !repeats(row) &&
+      filledOf(row).length === 1 &&
+      row.mergedAcross > (rows[at + 1]?.mergedAcross ?? Infinity)
+  );
+}
+
 interface Reader<Role extends string> {
   roles: Roles<Role>;
   groupRole: Role;
@@ -40,11 +54,13 @@ export function sectionsOf<Role extends string>(
   { roles, groupRole, choices, skip }: Reader<Role>
 ): Section<Role>[] {
   const { header } = page;
-  const captions = new Set(roles.includes(groupRole) ? [] : captionsOf(page));
+  const captions = new Set(
+    roles.includes(groupRole) ? [] : [...captionsOf(page), ...bannersOf(page)]
+  );
   const repeats = repeatsTop(page);
   const sections: Section<Role>[] = [];
   const start = (label: string | null): number =>
-    sections.push({ label, headerLine: header.line, entries: [] });
+    sections.push({ label, captioned: sections.length > 0, headerLine: header.line, entries: [] });
   start(page.name);
 
   for (const row of page.rows.filter(each => !header.rows.includes(each))) {

@@ -27,6 +27,7 @@ export interface Entry<Role extends string> extends Row {
 export interface Section<Role extends string> {
   /** The caption, or else the sheet's name. */
   label: string | null;
+  captioned: boolean;
   headerLine: number;
   entries: Entry<Role>[];
 }

@@ -94,8 +94,10 @@ function castScoring(cast: Casting): boolean {
 /** The column that the headings give as the item: the deepest one that holds more than numbering. */
 function namedItem(columns: FormColumnOf[]): FormColumnOf | undefined {
   const all = namedFor(columns, 'text');
-  const [surest, ...others] = all.filter(column => !holdsNumbering(column));
   const description = namedFor(columns, 'guidance').find(holdsWords);
+  const [surest, ...others] = all.filter(
+    column => !holdsNumbering(column) && !(description && numbers(column, description))
+  );
   if (!surest) return all.length > 0 ? description : undefined;
   // Under "Item, Description" the first may be a middle level.
   if (description && DESCRIPTION.test(description.heading)) others.push(description);
@@ -113,7 +115,8 @@ function castLevelsAbove(cast: Casting, item: FormColumnOf): boolean {
   // Of two, such as Area and Category, the one on the left holds the other.
   const namedGroup =
     before.find(column => column.named?.role === 'group' && holdsWords(column)) ??
-    cast.named('group').find(varietyOf);
+    cast.named('group').find(varietyOf) ??
+    before.find(column => column.named?.role === 'text' && mayGroup(column, item));
   const guessed = before.find(isUnnamedAbove) ?? (item.named ? undefined : before.find(holdsWords));
   const group = cast.take('group', namedGroup ?? guessed);
   const isMiddle = (column: FormColumnOf): boolean =>
@@ -150,12 +153,13 @@ function guess(kind: FormKind, columns: FormColumnOf[]): ReturnType<Subject<Form
   const item =
     namedText ??
     cast.take('text', wordiest(cast.free().filter(column => column.named?.role !== 'group')));
-  const guessedGroup = item && castLevelsAbove(cast, item);
-  cast.take('guidance', cast.named('guidance')[0]);
+  const numbering = item && cast.free({ before: item }).filter(column => numbers(column, item));
   cast.take(
     'number',
-    item && cast.free({ before: item }).findLast(column => numbers(column, item))
+    numbering?.findLast(column => column.named?.role !== 'group')
   );
+  const guessedGroup = item && castLevelsAbove(cast, item);
+  cast.take('guidance', cast.named('guidance')[0]);
   const guessedMax =
     !scored && cast.take('maxScore', cast.free({ after: item }).find(holdsNumbers));
   return {

@@ -37,11 +37,11 @@ function loneWords({ cells, values }: FormEntry): string | undefined {
 
 const isInCapitals = (text: string): boolean => /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
 
-/** How a heading is set off from its items: merged across, in capitals, with a colon, or in a column of its own. */
+/** How a heading is set off from its items: in capitals, with a colon, or in a column of its own. */
 function standsOut(entry: FormEntry, name: string, next: FormEntry): boolean {
   const besideItems = entry.values.text === '' && entry.cells.findIndex(Boolean) === 0;
   const louder = isInCapitals(name) && !isInCapitals(next.values.text ?? '');
-  return besideItems || louder || entry.mergedAcross > next.mergedAcross || /[:：]$/.test(name);
+  return besideItems || louder || /[:：]$/.test(name);
 }
 
 /** The headings among a list's rows. Where a column holds the group, only numbering shows one. */

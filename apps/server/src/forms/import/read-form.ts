@@ -133,8 +133,10 @@ export const readForm = ({ kind, ...file }: ListFile & { kind: FormKind }): Prom
     }
 
     const reader = new FormReader(kind, usualMax, skip);
-    for (const { entries, label } of sections)
-      reader.read(entries, (sections.length > 1 && label) || ONLY_GROUP);
+    for (const { entries, label, captioned } of sections) {
+      const namesGroup = captioned || sections.filter(section => !section.captioned).length > 1;
+      reader.read(entries, (namesGroup && label) || ONLY_GROUP);
+    }
     if (reader.problems.length > 0) throw badLines(reader.problems);
     if (reader.items.length === 0) {
       const message = `There are no ${FORM_WORDS[kind].item}s under the header`;

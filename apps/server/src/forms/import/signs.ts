@@ -16,14 +16,19 @@ export const holdsNumbers = (column: AnyColumn): boolean =>
 export const holdsWords = (column: AnyColumn): boolean =>
   varietyOf(column) > 0 && !holdsNumbering(column) && !holdsNumbers(column);
 
-/** On the rows that hold no item, such a column may name a group. */
+/** A column on the rows that hold an item. On the others it may hold a heading or a total's label. */
+const beside = (column: AnyColumn, items: AnyColumn): AnyColumn => ({
+  ...column,
+  values: column.values.filter((_, row) => items.values[row]),
+});
+
 export const numbers = (column: AnyColumn, items: AnyColumn): boolean =>
-  holdsNumbering({ ...column, values: column.values.filter((_, row) => items.values[row]) });
+  holdsNumbering(beside(column, items));
 
 /** It has a value from the first item on, and each stands for several by being repeated or left empty. */
 export function mayGroup(column: AnyColumn, items: AnyColumn): boolean {
   const startsInTime = column.values.findIndex(Boolean) <= items.values.findIndex(Boolean);
-  return startsInTime && holdsWords(column) && varietyOf(column) < varietyOf(items);
+  return startsInTime && holdsWords(column) && varietyOf(beside(column, items)) < varietyOf(items);
 }
 
 const runsOf = ({ values }: AnyColumn): number =>
@@ -31,7 +36,7 @@ const runsOf = ({ values }: AnyColumn): number =>
 
 /** Its value changes much less often than `finer`'s, as a middle level's does. */
 export const covers = (column: AnyColumn, finer: AnyColumn): boolean =>
-  runsOf(column) <= runsOf(finer) * MOST;
+  holdsWords(finer) && runsOf(beside(column, finer)) <= runsOf(finer) * MOST;
 
 /** The one with the most different values, and then the longest. */
 export const wordiest = <Own extends AnyColumn>(columns: Own[]): Own | undefined =>

@@ -99,6 +99,21 @@ describe('a checklist as people lay it out', () => {
       [],
     ],
     [
+      'a line to sign on',
+      'Area,Item,Max / Safety,Gates latch,5 / ,Exits are clear,3 / Play,Sand is raked,5 / Auditor,______,',
+      [5],
+    ],
+    [
+      'two columns named for the item',
+      '项目,检查内容,分值 / Safety,Gates latch,5 / ,Exits are clear,3 / Play,Sand is raked,5 / 合计,,13',
+      [5],
+    ],
+    [
+      'groups among the numbering',
+      'Item,Description,Max / Safety,, / 1a,Gates latch,5 / 1b,Exits are clear,3 / Play,, / 2a,Sand is raked,5',
+      [],
+    ],
+    [
       'a title on every page',
       'Our walk / Area,Item,Max / Safety,Gates latch,5 / Our walk / Area,Item,Max / ,Exits are clear,3 / Play,Sand is raked,5',
       [1, 4, 5],
@@ -193,6 +208,13 @@ describe('what the user is asked', () => {
       role: null,
       reason: 'Nothing here is imported',
     });
+  });
+
+  it('includes a column that looks like the groups', async () => {
+    const { needs, tables } = await refusal(
+      'Subscale,Item,Max / Space,Room,7 / ,Chairs,7 / Subscale total,,14 / Care,Meals,7'
+    );
+    expect([needs, tables[0].columns[0].role]).toEqual(['columns', 'group']);
   });
 
   it('includes that there are no headings', async () => {
