@@ -123,7 +123,12 @@ export const actionOperations = {
   planActionItems: post(
     '/action-items/plan',
     'Give several action items one owner or one due date',
-    z.object({ ids, ...plan }),
+    z.object({
+      ids,
+      ...plan,
+      /** What the sender saw on each. If another has changed that, `details.clashes` names the items. */
+      replaces: listOf(z.object({ id: idField, ...plan }), LIMITS.page, 'action items').optional(),
+    }),
     nothing
   ),
   closeActionItems: post(

@@ -121,7 +121,10 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
       title: `${countOf(quality.visitsDueCount, 'visit')} due`,
       subtitle: `Next: ${namesText([...new Set(quality.visitsDue.map(due => due.className))].slice(0, 2))}`,
       onPress: () =>
-        navigation.navigate('Tabs', { screen: 'Quality', params: { part: 'dashboard' } }),
+        navigation.navigate('Tabs', {
+          screen: 'Quality',
+          params: { part: 'dashboard', show: 'visitsDue' },
+        }),
     },
     totalled &&
       quality.overdueCount > 0 && {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { EmptyState, QueryView, Screen } from '@/components/common';
+import { RecordGone } from '@/components/quality/RecordGone';
 import { RECORD_WORDS } from '@/components/quality/wording';
 import { Button, ButtonRow, FormField, InlineMessage } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -11,6 +12,7 @@ import { useDownload } from '@/hooks/useDownload';
 import type { RouteProps } from '@/navigation/types';
 import { confirm } from '@/store/overlays';
 import { announce } from '@/utils/announce';
+import { statusOf } from '@/utils/failure';
 import type { QualityResult } from '@sprout/core';
 
 import { ActionSheets, type ActionTask } from './actions/ActionSheets';
@@ -149,7 +151,11 @@ export const QualityResultScreen = ({ route, navigation }: RouteProps<'QualityRe
         )
       }
     >
-      <QueryView query={query}>{submitted ? resultView : draftView}</QueryView>
+      {statusOf(query.error) === 404 ? (
+        <RecordGone />
+      ) : (
+        <QueryView query={query}>{submitted ? resultView : draftView}</QueryView>
+      )}
       <ActionSheets task={task} onClose={() => setTask(undefined)} />
       {withdrawing && (
         <WithdrawSheet

@@ -1,5 +1,7 @@
 import { QueryView, Screen } from '@/components/common';
+import { RecordGone } from '@/components/quality/RecordGone';
 import type { RouteProps } from '@/navigation/types';
+import { statusOf } from '@/utils/failure';
 
 import { QualityForm } from './quality/QualityForm';
 import { useChecklist } from './quality/useChecklist';
@@ -11,7 +13,11 @@ export const QualityFormScreen = ({ route }: RouteProps<'QualityForm'>) => {
     <QualityForm key={route.params.recordId} {...checklist.data} />
   ) : (
     <Screen title="Checklist">
-      <QueryView query={checklist}>{() => null}</QueryView>
+      {statusOf(checklist.error) === 404 ? (
+        <RecordGone />
+      ) : (
+        <QueryView query={checklist}>{() => null}</QueryView>
+      )}
     </Screen>
   );
 };

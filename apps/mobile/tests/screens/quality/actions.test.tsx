@@ -105,9 +105,9 @@ test('an edit keeps a colleague’s other change, and asks about a clash', async
   );
 });
 
-test('an item added by hand is stored once after a lost answer, and assigned with another', async () => {
-  const { backend, principal, teacher, submit, actions } = await startQuality();
-  await submit([5, 8, 8]);
+test('an item added by hand is stored once after a lost answer, and assigning several spares a colleague’s choice', async () => {
+  const { backend, principal, api, teacher, submit, actions } = await startQuality();
+  const [{ id }] = (await submit([5, 8, 8])).actionItems;
   await renderApp(principal, { path: 'action-items' });
 
   await press('Add an action item');
@@ -129,10 +129,13 @@ test('an item added by hand is stored once after a lost answer, and assigned wit
   await press('Assign or redate');
   await press(/^Owner.*Leave as it is/);
   await press(/^Tess Teacher/, 'radio');
+  await api.updateActionItem({ id, assigneeId: principal.id });
   await press('Save');
+  await screen.findByText('Somebody else has changed 1 item');
+  await press('Keep theirs');
   await gone('2 selected');
   expect(await actions('open')).toMatchObject([
-    { assigneeId: teacher.id },
+    { assigneeId: principal.id },
     { assigneeId: teacher.id, text: 'Oil the gate' },
   ]);
 });

@@ -1,4 +1,13 @@
-import { actionDueOn, badField, longDay, notFound, type Action } from '@sprout/core';
+import {
+  actionDueOn,
+  ApiError,
+  badField,
+  longDay,
+  mergeEdit,
+  notFound,
+  type Action,
+  type ParsedInputOf,
+} from '@sprout/core';
 
 import { closingOf, OPEN, replaceProof } from './closing';
 import { COUNTED_COLUMNS, recount } from './counts';
@@ -47,6 +56,19 @@ function refuseDueBeforeVisit(dueOn: string | undefined, rows: readonly ActionRo
   const early = rows.find(row => row.recordId && dueOn !== row.dueOn && dueOn < row.raisedOn);
   if (early)
     throw badField('dueOn', `It cannot be due before it was found, on ${longDay(early.raisedOn)}`);
+}
+
+function refuseChangedPlans(
+  { replaces = [], assigneeId, dueOn }: ParsedInputOf<'planActionItems'>,
+  rows: readonly ActionRow[]
+): void {
+  const clashes = replaces.flatMap(({ id, ...seen }) => {
+    const row = rows.find(each => each.id === id);
+    const clash = row && mergeEdit(row, { assigneeId, dueOn }, seen).clashes[0];
+    return clash ? [{ field: id, stored: clash.stored }] : [];
+  });
+  if (clashes.length > 0)
+    throw new ApiError('wrong_state', 'Somebody else has changed some of these', { clashes });
 }
 
 /** Stores a change to each item, with its counts and its photos. */
@@ -173,9 +195,11 @@ export const actionHandlers = {
 
   ...write('planActionItems', {
     allow: (ctx, { ids }) => allowEach(ctx, ids, 'quality.manage'),
-    async run(ctx, { ids, assigneeId, dueOn }, kindergartenId) {
+    async run(ctx, input, kindergartenId) {
+      const { ids, assigneeId, dueOn } = input;
       if (assigneeId === undefined && dueOn === undefined) return;
       const stored = await readForChange(ctx, kindergartenId, ids);
+      refuseChangedPlans(input, stored);
       await demandOwner(ctx.db, assigneeId, stored);
       refuseDueBeforeVisit(dueOn, stored);
       const changed = await ctx.db

@@ -37,7 +37,10 @@ export const StartSheet = ({ kind, templateId, classId, hintFor, onClose }: Star
   const inUse = templates.inUse(kind);
   const usable = inUse.filter(template => placesFor(template).length > 0);
   const choices = usable.length > 0 ? usable : inUse;
-  const chosen = choices.find(({ id }) => id === wanted) ?? choices[0];
+  // Opening on the check that is due mentions it, whichever the user came to start.
+  const isDue = (template: QualityTemplate) =>
+    placesFor(template).some(({ id }) => openOn(template.id, id).due);
+  const chosen = choices.find(({ id }) => id === wanted) ?? choices.find(isDue) ?? choices[0];
 
   const markerOf = (id: string, placeId: string): Marker | undefined => {
     const { own, colleagues, due } = openOn(id, placeId);

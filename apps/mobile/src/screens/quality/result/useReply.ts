@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { z } from 'zod';
 
 import { useApiWrite } from '@/hooks/useApiWrite';
@@ -27,7 +28,10 @@ export function useReply(record: QualityRecord | undefined): Reply {
   const acknowledging = useApiWrite('acknowledgeQualityRecord');
   const state = useSubmitForm(schema, { reply: '' });
   useLeaveGuard(state.dirty);
-  const earlier = record?.acknowledgements.find(each => each.userId === userId)?.reply;
+  // Fixed while she types, so that a second try after a lost answer replaces the first.
+  const stored = record?.acknowledgements.find(each => each.userId === userId)?.reply;
+  const [earlier, setEarlier] = useState(stored);
+  if (!state.dirty && earlier !== stored) setEarlier(stored);
 
   const send = () =>
     state.submit(
