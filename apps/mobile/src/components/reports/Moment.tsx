@@ -1,9 +1,7 @@
-import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { PrivateImage } from '@/components/photos/PrivateImage';
-import { Badge, Icon, Text } from '@/components/ui';
+import { LeadPhoto } from '@/components/observations/LeadPhoto';
+import { Badge, Text } from '@/components/ui';
 import { textBasis } from '@/config/text-room';
 import { shortDay } from '@/utils/dates';
 import { dotted } from '@/utils/wording';
@@ -17,44 +15,26 @@ interface MomentProps {
 const CAPTION = 110;
 
 export const Moment = ({ moment: { text, photoUrls, observedOn, type } }: MomentProps) => {
-  const [shown, setShown] = useState<number | null>(null);
   const [photo, ...more] = photoUrls;
   const narrow = photo !== undefined && text.length <= CAPTION;
 
   return (
     <View className={`gap-1 ${narrow ? 'shrink grow' : 'w-full'}`} style={narrow && textBasis(8.5)}>
-      {photo !== undefined && (
-        <Pressable
-          role="button"
-          aria-label={`Photos of ${shortDay(observedOn)}`}
-          onPress={() => setShown(0)}
-          className="active:opacity-60"
-        >
-          <PrivateImage
-            photo={photo}
-            size={800}
-            className="aspect-[3/2] max-h-72 w-full rounded-xl bg-line"
-            fallback={<Icon name="image-outline" size={24} />}
-          />
-          {more.length > 0 && (
-            <Badge text={`+${more.length}`} className="absolute bottom-2 right-2" />
-          )}
-        </Pressable>
-      )}
+      <LeadPhoto
+        photos={photoUrls}
+        label={`Photos of ${shortDay(observedOn)}`}
+        className="aspect-[3/2] max-h-72 w-full rounded-xl bg-line"
+      >
+        {more.length > 0 && (
+          <Badge text={`+${more.length}`} className="absolute bottom-2 right-2" />
+        )}
+      </LeadPhoto>
       {!!text.trim() && (
         <Text selectable variant={narrow ? 'caption' : 'body'} color="ink">
           {text.trim()}
         </Text>
       )}
       <Text variant="caption">{dotted(shortDay(observedOn), type === 'home' && 'At home')}</Text>
-      {shown !== null && (
-        <PhotoViewer
-          photos={photoUrls}
-          index={shown}
-          onShow={setShown}
-          onClose={() => setShown(null)}
-        />
-      )}
     </View>
   );
 };
