@@ -30,7 +30,7 @@ demoTest(
 demoTest('a teacher reads the class summary and exports it', async ({ sprout, demo }) => {
   const { id, children } = demo.classes[0]!;
   const teacher = await sprout.open(demo.teacher, { path: `assessment-summary?classId=${id}` });
-  await teacher.see(`9 of ${children.length} submitted`);
+  await teacher.see('10 of 15 submitted · 1 excused');
   await teacher.find('button', /^Language/).click();
   expect(await teacher.accessibilityFaults()).toEqual([]);
 

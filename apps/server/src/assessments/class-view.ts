@@ -11,7 +11,7 @@ import type { Tables } from '../db/tables';
 import { fromJson } from '../db/tables/common';
 import type { Context } from '../kernel/context';
 import { read } from '../kernel/handler';
-import { presentChild } from '../roster/children';
+import { presentChild } from '../roster/child-store';
 
 export async function openClassRound(
   ctx: Context,

@@ -8,7 +8,7 @@ import { classRollOf, groupBy, placeOfTerm, rollOf, type Roll } from './roll';
 import type { Db } from '../db/database';
 import { lookUp } from '../db/look-up';
 import { read } from '../kernel/handler';
-import { presentChild } from '../roster/children';
+import { presentChild } from '../roster/child-store';
 
 // How far each report has come: held, read by the principal, released, and opened by the family.
 

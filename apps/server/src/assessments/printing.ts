@@ -20,7 +20,7 @@ import { inBatches } from '../db/batches';
 import type { Db } from '../db/database';
 import type { Context } from '../kernel/context';
 import { read } from '../kernel/handler';
-import { presentChild } from '../roster/children';
+import { presentChild } from '../roster/child-store';
 
 function print(ctx: Context, title: string, reports: ReportContent[]): Promise<FileData> {
   const { files, jobs } = ctx.services;

@@ -6,7 +6,7 @@ import { open, seesUnreleased, visibleResultsOf, type Located } from '../access'
 import { fetchPage, newestFirst } from '../db/paging';
 import type { Context } from '../kernel/context';
 import { read } from '../kernel/handler';
-import { presentChild } from '../roster/children';
+import { presentChild } from '../roster/child-store';
 
 export const openReport = (ctx: Context, { id }: { id: string }): Promise<Located<'reports'>> =>
   open(ctx, 'reports', id);

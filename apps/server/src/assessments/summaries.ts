@@ -6,7 +6,7 @@ import { forEachLevel } from './tally';
 import { outlineOf } from './versions';
 import { exportTableJob } from '../files/file-jobs';
 import { read } from '../kernel/handler';
-import { presentChild } from '../roster/children';
+import { presentChild } from '../roster/child-store';
 
 export const summaryHandlers = {
   ...read('getAssessmentSummary', {
