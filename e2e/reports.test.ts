@@ -1,7 +1,9 @@
 import { extractText } from 'unpdf';
 import { expect } from 'vitest';
 
-import { demoTest } from './support/test';
+import { addFramework } from './support/scoring';
+import { demoTest, test } from './support/test';
+import { createSchool } from '../apps/server/tests/support';
 
 demoTest(
   'acceptance 7: Growth shows a parent their own child and no classmate',
@@ -38,4 +40,44 @@ demoTest('a teacher reads the class summary and exports it', async ({ sprout, de
   const { name, bytes } = await teacher.download(() => teacher.find('button', /^CSV file/).click());
   expect(name).toMatch(/^Sunflower .*\.csv$/);
   expect(bytes.toString().trim().split('\n')).toHaveLength(1 + children.length);
+});
+
+test('the principal reads and releases 30 reports in 33 taps, and a family opens theirs', async ({
+  sprout,
+}) => {
+  const school = await createSchool(sprout);
+  const { kindergartenId: id, classId, principal, teacher } = school;
+  const { id: frameworkId, domains } = await addFramework(school, 2, 1);
+  const [term] = (await principal.api.listTerms({ kindergartenId: id })).items;
+  await principal.api.updateKindergarten({ id, reviewReports: true });
+  const scores = domains[0]!.indicators.map(each => ({ indicatorId: each.id, value: 4 }));
+  for (let at = 1; at <= 30; at++) {
+    const childId =
+      at === 1 ? school.childId : (await school.addChild(classId, `Child ${at + 10}`)).id;
+    const draft = { childId, frameworkId, term: term!.id, scores, comment: `Comment ${at}.` };
+    await teacher.api.submitAssessment(await teacher.api.createAssessment(draft));
+  }
+
+  const head = await sprout.open(principal);
+  let taps = 0;
+  const tap = (name: string | RegExp) => (taps++, head.find('button', name).click());
+  await tap(/^30 reports to read/);
+  await tap('Read next');
+  for (let at = 1; at <= 30; at++) {
+    await head.see(`Comment ${at}.`);
+    await tap(at < 30 ? 'Next' : 'Release 30');
+  }
+  expect(await head.page.getByText(/You have not read/).count()).toBe(0);
+  await tap('Release 30 reports');
+  await head.see('0 of 30 families have opened it');
+  expect(taps).toBe(33);
+
+  const family = await sprout.open(school.parent);
+  await family.find('button', /^Read the report/).click();
+  await family.find('button', 'Write to the teacher').click();
+  await family.see('Tess Teacher');
+  await head.goto('reports');
+  await head.find('button', /1 of 30 families/).click();
+  const { bytes } = await head.download(() => head.find('button', 'Print these 29').click());
+  expect((await extractText(new Uint8Array(bytes))).text.join()).not.toContain('Amara');
 });

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { badField, noAccess } from '@sprout/core';
+import { badField, noAccess, type Assessment } from '@sprout/core';
 
 import { openAssessment, presentAssessment, selectAssessments } from './store';
 import { open, visibleResults, visibleResultsOf } from '../access';
@@ -9,6 +9,12 @@ import { read } from '../kernel/handler';
 import { findTerm } from '../terms/store';
 
 const NEWEST = newestFirst('assessments');
+
+const inBrief = (assessment: Assessment): Assessment => ({
+  ...assessment,
+  scores: assessment.scores.map(({ indicatorId, value }) => ({ indicatorId, value })),
+  comment: '',
+});
 
 export const readingHandlers = {
   ...read('getAssessment', {
@@ -30,7 +36,11 @@ export const readingHandlers = {
       if (classId !== undefined) return (await open(ctx, 'classes', classId)).kindergartenId;
       throw badField('childId', 'Name a child or a class');
     },
-    async run({ db, caller }, { childId, classId, term: termName, ...page }, kindergartenId) {
+    async run(
+      { db, caller },
+      { childId, classId, term: termName, brief, ...page },
+      kindergartenId
+    ) {
       let query = selectAssessments(db).where(visibleResults(caller, kindergartenId));
 
       if (childId !== undefined) query = query.where('assessments.childId', '=', childId);
@@ -53,7 +63,8 @@ export const readingHandlers = {
           )`
         );
       }
-      return mapPage(await fetchPage(query, page, NEWEST), presentAssessment);
+      const found = mapPage(await fetchPage(query, page, NEWEST), presentAssessment);
+      return brief ? mapPage(found, inBrief) : found;
     },
   }),
 };

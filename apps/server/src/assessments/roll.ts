@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { defaultFramework, hasEnded, type Term } from '@sprout/core';
+import { classLabels, defaultFramework, hasEnded, type Term } from '@sprout/core';
 
 import { frameworkOfClass, standingOf, type Standing } from './owed';
 import { frameworksInUse } from './versions';
@@ -125,7 +125,12 @@ export async function rollOf(db: Db, reach: Reach, place: TermPlace): Promise<Ro
   const forAge = new Map(
     allClasses.map(({ id, ageBand }) => [id, defaultFramework(frameworks, ageBand)?.id])
   );
-  const open = new Set(allClasses.filter(each => !each.archived).map(each => each.id));
+  const present = allClasses.filter(each => !each.archived);
+  const open = new Set(present.map(each => each.id));
+  const labelOf = classLabels(present);
+  const classNames = new Map(
+    allClasses.map(each => [each.id, each.archived ? each.name : labelOf(each)])
+  );
   const begun = groupBy(
     // What began as an extra counts as soon as the principal makes it the class's framework.
     assessments.map(each =>
@@ -154,14 +159,13 @@ export async function rollOf(db: Db, reach: Reach, place: TermPlace): Promise<Ro
       const frameworkId = frameworkOfClass(members, { termEnded, forItsAge, inUse });
       return {
         classId: id,
-        className: name,
+        className: classNames.get(id) ?? name,
         archived: archived === 1,
         frameworkId,
         forItsAge,
         members,
       };
     });
-  const classNames = new Map(allClasses.map(({ id, name }) => [id, name]));
   return { ...place, classes, standings, classNames };
 }
 

@@ -154,11 +154,12 @@ export const assessmentOperations = {
   ),
   listAssessments: get(
     '/assessments',
-    'Assessments of a child or a class, newest first',
+    'Assessments of a child or a class, newest first; `brief` leaves out notes, and the comment’s text',
     z.object({
       childId: idField.optional(),
       classId: idField.optional(),
       term: nameField.optional(),
+      brief: z.boolean().optional(),
       ...pageFields,
     }),
     pageOf(assessmentSchema)

@@ -20,7 +20,7 @@ interface ChildAssessmentsProps {
 export const ChildAssessments = ({ childId }: ChildAssessmentsProps) => {
   const navigation = useNavigation();
   const { timeZone } = useMembership();
-  const query = usePagedList('listAssessments', { childId });
+  const query = usePagedList('listAssessments', { childId, brief: true });
   const child = useApiQuery('getChild', { id: childId }).data;
   const frameworks = useForms('framework').data;
   const mayAssess = useCan('assessment.write') && child !== undefined && !child.archived;

@@ -67,7 +67,14 @@ export const FamilyReach = ({ title, delivery, term }: FamilyReachProps) => {
   const subtitle = partlyKnown ? `${count} since Sprout began to record that` : count;
 
   return (
-    <Disclosure summary={<RowText title={title} subtitle={subtitle} />} className="py-3">
+    <Disclosure
+      summary={
+        <View className="flex-row">
+          <RowText title={title} subtitle={subtitle} />
+        </View>
+      }
+      className="py-3"
+    >
       <Unopened classId={classId} term={term} />
     </Disclosure>
   );

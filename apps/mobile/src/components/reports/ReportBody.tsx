@@ -25,11 +25,15 @@ interface ReportBodyProps {
 export const ReportBody = ({ content }: ReportBodyProps) => {
   const { child, framework, assessorName, date } = content;
   const { chart, earlier, domains, strengths, nextSteps } = outlineReport(content);
+  // The first figures on a new framework come after the words that explain them.
+  const afresh = chart.terms.length === 1;
+  const earlierCharts = <EarlierFrameworks present={chart} earlier={earlier} />;
 
   return (
     <View className="gap-3">
       <TeacherWords content={content} />
       <Highlights strengths={strengths} nextSteps={nextSteps} />
+      {afresh && earlierCharts}
       <Titled title={`This term, out of ${TOP_LEVEL}`}>
         <DomainResults domains={domains} />
         <Text variant="caption" className="px-1">
@@ -41,7 +45,7 @@ export const ReportBody = ({ content }: ReportBodyProps) => {
           <TermChart table={chart} />
         </Card>
       )}
-      <EarlierFrameworks present={chart} earlier={earlier} />
+      {!afresh && earlierCharts}
       <View className="gap-1.5 px-1 pt-1">
         <Text variant="caption">
           {`${framework.name}\nAssessed by ${assessorName} on ${longDay(date)}, at ${ageText(child.birthDate, date)}`}

@@ -41,8 +41,8 @@ export const Activity = ({ summary }: ActivityProps) => {
       {quiet && !needsClass && (
         <EmptyState icon="sunny-outline" title="No activity yet" message={QUIET[role]} />
       )}
-      {newReports.map(report => (
-        <NewReport key={report.id} report={report} />
+      {newReports.map((report, at) => (
+        <NewReport key={report.id} report={report} leads={at === 0} />
       ))}
       {news && (
         <Titled title="New for you">

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { EmptyState } from '@/components/common';
 import { ClassSheet } from '@/components/roster/ClassSheet';
-import { Card } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 
 export const FirstClass = () => {
   const navigation = useNavigation();
@@ -14,8 +14,15 @@ export const FirstClass = () => {
       <EmptyState
         icon="people-outline"
         title="Create your first class"
-        message="Then add its children and invite its teachers and parents."
+        message="Add one by hand, or import a spreadsheet with all your classes and children."
         action={{ title: 'Add class', onPress: () => setAdding(true) }}
+      />
+      <Button
+        title="Import a roster"
+        icon="cloud-upload-outline"
+        variant="plain"
+        className="-mt-4 mb-4 self-center"
+        onPress={() => navigation.navigate('RosterImport')}
       />
       {adding && (
         <ClassSheet

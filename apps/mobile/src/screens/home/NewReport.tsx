@@ -8,9 +8,11 @@ import type { Report } from '@sprout/core';
 
 interface NewReportProps {
   report: Report;
+  /** Only the first of several has its photo, so that the others stay in view. */
+  leads: boolean;
 }
 
-export const NewReport = ({ report: { id, term, comment } }: NewReportProps) => {
+export const NewReport = ({ report: { id, term, comment }, leads }: NewReportProps) => {
   const navigation = useNavigation();
   // The whole report, so that it opens at once, and offline too.
   const content = useApiQuery('getReportContent', { id }).data;
@@ -21,7 +23,9 @@ export const NewReport = ({ report: { id, term, comment } }: NewReportProps) => 
 
   return (
     <Card bare className="overflow-hidden rounded-xl">
-      {!!photo && <PrivateImage photo={photo} size={800} className="aspect-[2/1] w-full bg-line" />}
+      {leads && !!photo && (
+        <PrivateImage photo={photo} size={800} className="aspect-[2/1] w-full bg-line" />
+      )}
       <View className="gap-2.5 p-3.5">
         <View className="flex-row items-start gap-2">
           <Text role="heading" aria-level={2} variant="title" className="flex-1">

@@ -30,8 +30,10 @@ export function drawHighlights(pdf: PdfWriter, { strengths, nextSteps }: ReportO
     const blocks = [
       wrap(title, { ...textStyles.strong, size: 11, color }),
       ...lines.map(({ text, atHome }) => [
-        ...wrap(text, textStyles.strong),
-        ...(atHome && lines === nextSteps ? wrap(`Try at home: ${atHome}`, textStyles.body) : []),
+        ...wrap(text, textStyles.body),
+        ...(atHome && lines === nextSteps
+          ? wrap(`Try at home: ${atHome}`, { size: 9.5, color })
+          : []),
       ]),
     ];
     const height = heightOf(blocks.flat()) + (blocks.length - 1) * LINE_GAP + 2 * PADDING;

@@ -34,14 +34,10 @@ function drawDomain(pdf: PdfWriter, { name, avg, lines }: ReportDomain): void {
   pdf.heading(`${name} · ${formatFigure(avg)}`, Math.min(lines.length, 4) * ROW_HEIGHT);
   drawTable(
     pdf,
-    [{}, { width: 150, align: 'right' }, { width: 24, align: 'right' }],
-    lines.map(({ text, value, level = '', description, note }) => [
-      [
-        text,
-        ...(description ? [{ text: description, ...textStyles.small }] : []),
-        ...(note ? [{ text: note, size: 9, color: ink.action }] : []),
-      ],
-      { text: level, ...textStyles.muted },
+    [{}, { width: 230 }, { width: 24, align: 'right' }],
+    lines.map(({ text, value, level = '', description = level, note }) => [
+      note ? [text, { text: note, size: 9, color: ink.action }] : text,
+      { text: description, ...textStyles.muted, size: 9 },
       { text: String(value), bold: true },
     ])
   );
@@ -51,6 +47,7 @@ function drawDomain(pdf: PdfWriter, { name, avg, lines }: ReportDomain): void {
 function drawFigures(pdf: PdfWriter, outline: ReportOutline, levels: readonly string[]): void {
   const { chart, earlier, domains } = outline;
   pdf.heading(`This term, out of ${TOP_LEVEL}`, Math.min(domains.length, 6) * ROW_HEIGHT);
+  if (earlier.length > 0 && chart.terms.length === 1) pdf.paragraph(frameworkNote(chart));
   drawTable(
     pdf,
     [{}, { width: 250 }, { width: 30, align: 'right' }, { width: 36, align: 'right' }],
@@ -68,7 +65,6 @@ function drawFigures(pdf: PdfWriter, outline: ReportOutline, levels: readonly st
     pdf.heading('Across terms', CHART_HEIGHT);
     drawTermChart(pdf, chart);
   }
-  if (earlier.length > 0) pdf.paragraph(frameworkNote(chart));
 }
 
 async function drawReport(pdf: PdfWriter, content: ReportContent, photos: Photos): Promise<void> {

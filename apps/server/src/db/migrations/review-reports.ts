@@ -3,14 +3,15 @@ import type { Db } from '../database';
 
 /**
  * A framework with no age band was an extra where the class had at least half as many assessments
- * on one with a band. Otherwise it was what the class was assessed on.
+ * on one with a band. One with a band stood in, unless it is the class's band and its most used.
  */
-async function markExtras(db: Db): Promise<void> {
+async function settleFits(db: Db): Promise<void> {
   const rounds = await db
     .selectFrom('assessments')
-    .select(['classId', 'termId', 'frameworkId'])
+    .innerJoin('classes', 'classes.id', 'classId')
+    .select(['classId', 'termId', 'frameworkId', 'ageBand'])
     .select(eb => eb.fn.countAll<number>().as('count'))
-    .groupBy(['classId', 'termId', 'frameworkId'])
+    .groupBy(['classId', 'termId', 'frameworkId', 'ageBand'])
     .execute();
   const frameworks = await db
     .selectFrom('forms')
@@ -19,21 +20,20 @@ async function markExtras(db: Db): Promise<void> {
     .whereRef('formVersions.version', '=', 'forms.version')
     .where('kind', '=', 'framework')
     .execute();
-  const banded = new Set(
-    frameworks
-      .filter(({ content }) => (JSON.parse(content) as { ageBand: string | null }).ageBand)
-      .map(({ id }) => id)
+  const bands = new Map(
+    frameworks.map(({ id, content }) => [id, (JSON.parse(content) as { ageBand: unknown }).ageBand])
   );
 
   const mostBanded = new Map<string, number>();
   for (const { classId, termId, frameworkId, count } of rounds) {
     const key = `${classId} ${termId}`;
-    if (banded.has(frameworkId)) mostBanded.set(key, Math.max(count, mostBanded.get(key) ?? 0));
+    if (bands.get(frameworkId)) mostBanded.set(key, Math.max(count, mostBanded.get(key) ?? 0));
   }
-  for (const { count, ...round } of rounds) {
+  for (const { count, ageBand, ...round } of rounds) {
     const rival = mostBanded.get(`${round.classId} ${round.termId}`) ?? 0;
-    const fit = banded.has(round.frameworkId)
-      ? count < rival && 'standIn'
+    const band = bands.get(round.frameworkId);
+    const fit = band
+      ? (count < rival || band !== ageBand) && 'standIn'
       : 2 * rival >= count && 'extra';
     if (!fit) continue;
     await db
@@ -52,7 +52,7 @@ export async function reviewReports(db: Db): Promise<void> {
   await assessments
     .addColumn('reopenings', 'integer', each => each.notNull().defaultTo(0))
     .execute();
-  await markExtras(db);
+  await settleFits(db);
 
   const reports = db.schema.alterTable('reports');
   for (const column of ['releasedAt', 'reviewedAt', 'highlights'])

@@ -21,7 +21,7 @@ interface CommentDeskProps {
   onDone: (view: 'child') => void;
 }
 
-/** From child to child through those who are not yet submitted. It opens at the first with no comment. */
+/** From child to child through those who are not yet submitted. It opens at the first draft with no comment. */
 export const CommentDesk = ({ round, pupils: all, versions, tabs, onDone }: CommentDeskProps) => {
   // Fixed on opening, so that a colleague's Submit does not take a child away in mid-sentence.
   const [ids] = useState(() =>
@@ -31,9 +31,10 @@ export const CommentDesk = ({ round, pupils: all, versions, tabs, onDone }: Comm
   );
   const pupils = useMemo(() => all.filter(pupil => ids.includes(pupil.child.id)), [all, ids]);
   const targets = useMemo(() => pupils.map(pupil => pupil.target), [pupils]);
-  const [chosenId, choose] = useState(
-    () => pupils.find(pupil => !viewOf(pupil.target).fields.comment.trim())?.child.id
-  );
+  const [chosenId, choose] = useState(() => {
+    const silent = pupils.filter(pupil => !viewOf(pupil.target).fields.comment.trim());
+    return (silent.find(pupil => viewOf(pupil.target).status.started) ?? silent[0])?.child.id;
+  });
   const place = Math.max(
     0,
     pupils.findIndex(pupil => pupil.child.id === chosenId)
