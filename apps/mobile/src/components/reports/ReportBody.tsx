@@ -48,7 +48,7 @@ export const ReportBody = ({ content }: ReportBodyProps) => {
       {!afresh && earlierCharts}
       <View className="gap-1.5 px-1 pt-1">
         <Text variant="caption">
-          {`${framework.name}\nAssessed by ${assessorName} on ${longDay(date)}, at ${ageText(child.birthDate, date)}`}
+          {`${framework.name}\nAssessed by ${assessorName} on ${longDay(date)}, at ${ageText(child.birthDate, date).replaceAll(' ', '\u00a0')}`}
         </Text>
         <Text variant="caption">{REPORT_CAVEAT}</Text>
       </View>

@@ -1,6 +1,9 @@
+import { useState } from 'react';
+
 import { QueryView, Screen } from '@/components/common';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { RouteProps } from '@/navigation/types';
+import { useReadMarks } from '@/services/sync/read-marks';
 import { isHeld } from '@sprout/core';
 
 import { ReviewQueue } from './review/ReviewQueue';
@@ -8,11 +11,17 @@ import { ReviewQueue } from './review/ReviewQueue';
 export const ReportReviewScreen = ({ route, navigation }: RouteProps<'ReportReview'>) => {
   const { classId, term } = route.params;
   const query = useApiQuery('getClassReports', { id: classId, term });
-  const held = query.data?.reports.filter(isHeld);
+  const read = useReadMarks();
+  const held = query.data?.reports
+    .filter(isHeld)
+    .map(each => (read.includes(each.id) ? { ...each, state: 'reviewed' as const } : each));
   const leave = () => navigation.popTo('Reports', { term });
 
   // Her place is taken from the server's list, not from a copy that may be older than her reading.
-  return held?.length && (query.isFetchedAfterMount || !query.isFetching) ? (
+  const [checked, setChecked] = useState(false);
+  if (!checked && !query.isFetching) setChecked(true);
+
+  return checked && held?.length ? (
     <ReviewQueue reports={held} onDone={leave} />
   ) : (
     <Screen title="Read reports">

@@ -21,7 +21,7 @@ test('the principal goes from the kindergarten to a class and its spread', async
   await press('Sunflower');
   await screen.findByText('2 of 2 submitted');
   await press('Language');
-  await press(/^1 child at 3/);
+  await press('at level 3');
   expect(await screen.findByRole('button', { name: 'Ben' })).toBeOnTheScreen();
   expect(screen.queryByText('Amara O.')).toBeNull();
 });

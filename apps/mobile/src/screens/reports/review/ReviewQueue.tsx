@@ -5,6 +5,7 @@ import { QueryView, Screen } from '@/components/common';
 import { ReportBody } from '@/components/reports/ReportBody';
 import { Button, IconButton, InlineMessage } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useTopOnChange } from '@/hooks/useTopOnChange';
 import { markRead } from '@/services/sync/read-marks';
 import { dotted } from '@/utils/wording';
 import { childLabels, type ClassReport } from '@sprout/core';
@@ -37,18 +38,16 @@ export const ReviewQueue = ({ reports, onDone }: ReviewQueueProps) => {
     if (readId) void markRead('markHeldReportRead', { id: readId });
   }, [readId]);
   const { release, busy } = useRelease();
+  const scrollRef = useTopOnChange(shown?.id);
   if (!shown) return null;
 
   const releaseAll = async () => {
-    const read = reports.map(each =>
-      each === shown ? { ...each, state: 'reviewed' as const } : each
-    );
-    if (await release(read)) onDone();
+    if (await release(reports)) onDone();
   };
 
   return (
     <Screen
-      key={shown.id}
+      scrollRef={scrollRef}
       title={childLabels(reports.map(each => each.child))(shown.child)}
       subtitle={dotted(`${place + 1} of ${reports.length}`, query.data?.report.term, shown.extra)}
       footer={
@@ -62,6 +61,7 @@ export const ReviewQueue = ({ reports, onDone }: ReviewQueueProps) => {
           />
           {query.data && (
             <ReopenButton
+              key={shown.id}
               report={query.data.report}
               title="Send back"
               onReopened={() => show((next ?? previous)?.id)}
@@ -77,7 +77,9 @@ export const ReviewQueue = ({ reports, onDone }: ReviewQueueProps) => {
       }
     >
       {!shown.hasComment && <InlineMessage tone="mid" text="This report has no comment." />}
-      <QueryView query={query}>{content => <ReportBody content={content} />}</QueryView>
+      <QueryView query={query}>
+        {content => <ReportBody key={shown.id} content={content} />}
+      </QueryView>
     </Screen>
   );
 };

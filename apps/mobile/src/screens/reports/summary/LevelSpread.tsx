@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { countOf } from '@/utils/wording';
 import { childrenIn, type IndicatorSpread, type InputOf } from '@sprout/core';
 
 import { LevelChildren } from './LevelChildren';
@@ -33,7 +32,6 @@ export const LevelSpread = ({
           <Pressable
             key={at}
             role="button"
-            aria-label={`${countOf(count, 'child', 'children')} at ${at + 1}, ${levels[at]}`}
             disabled={count === 0}
             onPress={() => open(at + 1)}
             className="min-h-11 flex-1 justify-end gap-0.5 active:opacity-60"
@@ -46,7 +44,7 @@ export const LevelSpread = ({
               style={{ height: (count / total) * FULL_HEIGHT }}
             />
             <Text variant="axis" color="muted" className="text-center">
-              Level {at + 1}
+              at level {at + 1}
             </Text>
           </Pressable>
         ))}

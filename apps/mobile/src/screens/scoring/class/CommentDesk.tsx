@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { EmptyState, Screen } from '@/components/common';
 import { Button, ButtonRow } from '@/components/ui';
 import type { Round } from '@/hooks/useRound';
+import { useTopOnChange } from '@/hooks/useTopOnChange';
 import { useWidths } from '@/hooks/useWidths';
 import { viewOf } from '@/services/sync/draft-views';
 
@@ -42,10 +43,11 @@ export const CommentDesk = ({ round, pupils: all, versions, tabs, onDone }: Comm
   const [previous, pupil, next] = [-1, 0, 1].map(step => pupils[place + step]);
   const framework = pupil && versions.get(pupil.target.version);
   const { laptop } = useWidths();
+  const scrollRef = useTopOnChange(pupil?.child.id);
 
   return (
     <Screen
-      key={pupil?.child.id}
+      scrollRef={scrollRef}
       title={round.schoolClass.name}
       subtitle={roundLine(round)}
       wide={laptop}
@@ -73,7 +75,11 @@ export const CommentDesk = ({ round, pupils: all, versions, tabs, onDone }: Comm
     >
       {!pupil && <EmptyState icon="checkmark-done-outline" title="No comment is left to write" />}
       {pupil && framework && (
-        <DeskPage {...{ round, pupil, framework }} place={`${place + 1} of ${pupils.length}`} />
+        <DeskPage
+          key={pupil.child.id}
+          {...{ round, pupil, framework }}
+          place={`${place + 1} of ${pupils.length}`}
+        />
       )}
     </Screen>
   );
