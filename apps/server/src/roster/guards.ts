@@ -31,5 +31,3 @@ export async function demandClassesOf(
   if (rows.length < new Set(classIds).size) throw notFound('class');
   return rows;
 }
-
-export { sortNameOf } from '../db/sort-name';

@@ -35,7 +35,7 @@ export const useChildDoubts = (stored: Child | undefined, today: string): ChildD
       confirm({
         title: `${twin.name} is already ${twin.archived ? 'among the archived children of' : 'in'} ${nameOf(twin.classId)}`,
         message: `That child was also born on ${longDay(twin.birthDate)}. Is this a different child?`,
-        confirmLabel: 'Save as another child',
+        confirmLabel: 'Different child',
         cancelLabel: 'Keep editing',
       })
     );
