@@ -57,9 +57,9 @@ export function sortNameOf(name: string): string {
     .replace(/[^ -~]/gu, keyOf);
 }
 
-/** Works out the stored keys anew. */
+/** Works out the stored keys anew. The collator's order of Chinese differs a little between versions of Node. */
 export async function renewSortNames(db: Db): Promise<void> {
-  for (const table of ['classes', 'children'] as const) {
+  for (const table of ['classes', 'areas', 'children'] as const) {
     for (const row of await db.selectFrom(table).select(['id', 'name', 'sortName']).execute()) {
       const sortName = sortNameOf(row.name);
       if (sortName !== row.sortName)

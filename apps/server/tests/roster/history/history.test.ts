@@ -71,6 +71,12 @@ async function checkEveryRead(world: World, person: World['people'][number], his
   }
 }
 
+async function checkCodes({ api, kindergartenId, model }: World, history: string) {
+  const { items } = await api.listInvites({ kindergartenId, usable: true, limit: 200 });
+  const unspent = model.codes.filter(code => !code.spent);
+  expect(items.map(({ code }) => code).reverse(), history).toEqual(unspent.map(({ code }) => code));
+}
+
 const dice = fc.sample(
   fc.noBias(fc.array(fc.nat(), { minLength: 5000, maxLength: 5000 })),
   HISTORIES
@@ -95,6 +101,7 @@ it.each(dice.map((rolls, index) => ({ index: index + 1, rolls })))(
       const [name, person] = [pick(names), pick(world.people)];
       if ((await steps[name](person)) === false) continue;
       done.push(`${name} ${world.people.indexOf(person)}`);
+      await checkCodes(world, done.join(', '));
       if (done.length % 2 === 0) await checkEveryRead(world, person, done.join(', '));
     }
     for (const person of world.people) await checkEveryRead(world, person, done.join(', '));
