@@ -15,10 +15,19 @@ async function rosterWorkbook() {
   const rows = Array.from({ length: 360 }, (_, index) => {
     const room = Math.floor(index / 30);
     const youngest = plusMonths(today, -(37 + 12 * Math.floor(room / 4)));
-    return [`Child ${index + 1}`, plusDays(youngest, -(index % 30) * 10), index % 2 ? 'F' : 'M', `Class ${room + 1}`];
+    return [
+      `Child ${index + 1}`,
+      plusDays(youngest, -(index % 30) * 10),
+      index % 2 ? 'F' : 'M',
+      `Class ${room + 1}`,
+    ];
   });
   const sheet = { name: 'Roster', header: ['Pupil', 'D.O.B.', 'Sex', 'Room'], rows };
-  const { name, contentType, bytes } = await exportTable({ title: 'Roster', format: 'xlsx', sheets: [sheet] });
+  const { name, contentType, bytes } = await exportTable({
+    title: 'Roster',
+    format: 'xlsx',
+    sheets: [sheet],
+  });
   return { name, mimeType: contentType, buffer: Buffer.from(bytes) };
 }
 
@@ -44,7 +53,9 @@ function tapping({ find }: Visit) {
   return hand;
 }
 
-test('a year from registering: a workbook in, slips printed and scanned, and everybody moved up', async ({ sprout }) => {
+test('a year from registering: a workbook in, slips printed and scanned, and everybody moved up', async ({
+  sprout,
+}) => {
   await sprout.travelTo(AUGUST);
   const office = await sprout.open(null);
   const principal = tapping(office);
