@@ -44,8 +44,6 @@ const childrenPage = precompiledPage(
   }
 );
 
-export { presentChild };
-
 export const childHandlers = {
   ...write('createChild', {
     allow: (ctx, { classId }) => open(ctx, 'classes', classId, 'child.write'),
