@@ -125,3 +125,28 @@ test('the PDF holds the scores, the change, the evidence and names in any script
   ])
     expect(text).toContain(part);
 });
+
+test('the PDF holds the conversation and the fixes that were checked, and is named for its checklist', async () => {
+  const { api, teacher, addMember, draft, submit } = await setUpQuality();
+  const [fix] = (await submit({ a: 1, b: 9, c: 9 })).actionItems;
+  await teacher.api.closeActionItems({ ids: [fix.id], note: 'Shelf lowered' });
+  const { id } = await draft({ a: 9, b: 9 });
+  const words = { strengths: 'A calm room', nextStep: 'Wash in groups' };
+  const deputy = await addMember('principal', 'Ana');
+  await deputy.api.updateQualityRecord({ id, scores: [{ itemId: 'c', value: 0 }], ...words });
+  await api.submitQualityRecord({ id });
+  await teacher.api.acknowledgeQualityRecord({ id, reply: 'We will try' });
+
+  const { name, bytes } = await api.getQualityRecordPdf({ id });
+
+  expect(name).toContain('Our inspection');
+  const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
+  const rest = [
+    'Pat Principal, Ana',
+    'We will try',
+    'Shelf lowered',
+    'Confirmed',
+    'Not met: Item c',
+  ];
+  for (const part of [...Object.values(words), ...rest]) expect(text).toContain(part);
+});

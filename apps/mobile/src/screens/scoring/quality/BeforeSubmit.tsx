@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Card, DateField, Titled } from '@/components/ui';
 import { useField } from '@/hooks/useDraft';
 import { useToday } from '@/hooks/useToday';
@@ -13,20 +11,19 @@ interface BeforeSubmitProps {
   target: QualityTarget;
   /** A self-check has a day and no words. */
   isVisit: boolean;
-  /** Told of a day that is typed and cannot be stored, so that Submit does not send another. */
-  onBadDay: (bad: boolean) => void;
+  /** A day that was typed and cannot be stored. The form keeps it, so that Submit waits for another. */
+  refused: string | undefined;
+  onRefuse: (day: string | undefined) => void;
 }
 
-export const BeforeSubmit = ({ target, isVisit, onBadDay }: BeforeSubmitProps) => {
+export const BeforeSubmit = ({ target, isVisit, refused, onRefuse }: BeforeSubmitProps) => {
   const today = useToday();
   const day = useField(target, 'completedOn') ?? today;
-  const [refused, setRefused] = useState<string>();
   const earliest = earliestVisitDay(today);
 
   const choose = (chosen: string) => {
     const fits = chosen >= earliest && chosen <= today;
-    setRefused(fits ? undefined : chosen);
-    onBadDay(!fits);
+    onRefuse(fits ? undefined : chosen);
     if (fits) editField(target, 'completedOn', chosen);
   };
 

@@ -41,7 +41,7 @@ export const QualityForm = memo((checklist: Checklist) => {
   const locked = submit !== 'none';
   const history = useHistory(checklist, submit === 'done');
   const day = useField(target, 'completedOn') ?? today;
-  const [badDay, setBadDay] = useState(false);
+  const [refused, setRefused] = useState<string>();
   const isVisit = template.kind === 'inspection';
   const dayText = day === today ? 'today' : shortDay(day);
 
@@ -80,7 +80,7 @@ export const QualityForm = memo((checklist: Checklist) => {
       !locked && (
         <>
           {(isVisit || (correcting && manages)) && (
-            <BeforeSubmit target={target} isVisit={isVisit} onBadDay={setBadDay} />
+            <BeforeSubmit {...{ target, isVisit, refused }} onRefuse={setRefused} />
           )}
           {(manages || (ownAndFresh && !scheduled && !correcting)) && (
             <DiscardButton
@@ -91,7 +91,7 @@ export const QualityForm = memo((checklist: Checklist) => {
           )}
         </>
       ),
-    [locked, isVisit, correcting, manages, ownAndFresh, scheduled, target]
+    [locked, isVisit, correcting, manages, ownAndFresh, scheduled, target, refused]
   );
 
   const when = correctionOf
@@ -109,7 +109,13 @@ export const QualityForm = memo((checklist: Checklist) => {
       renderLine={renderLine}
       intro={intro}
       outro={outro}
-      buttons={<QualityButtons {...{ form, submit, badDay }} recordId={target.recordId} />}
+      buttons={
+        <QualityButtons
+          {...{ form, submit }}
+          badDay={refused !== undefined}
+          recordId={target.recordId}
+        />
+      }
     />
   );
 });
