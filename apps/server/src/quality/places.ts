@@ -1,20 +1,25 @@
 import { noAccess, notFound } from '@sprout/core';
 
 import type { Db } from '../db/database';
+import { precompiled, type Placeholders } from '../db/precompiled';
 import type { Tables } from '../db/tables';
 
 export type PlaceRow = Pick<Tables['places'], 'id' | 'name' | 'archived' | 'isArea'>;
 
-/** A kindergarten's classes and then its areas, each by name. */
-export const listPlaces = (db: Db, kindergartenId: string): Promise<PlaceRow[]> =>
+const selectPlaces = precompiled((db, { id }: Placeholders<{ id: string }>) =>
   db
     .selectFrom('places')
     .select(['id', 'name', 'archived', 'isArea'])
-    .where('kindergartenId', '=', kindergartenId)
+    .where('kindergartenId', '=', id)
     .orderBy('isArea')
     .orderBy('sortName')
     .orderBy('id')
-    .execute();
+    .compile()
+);
+
+/** A kindergarten's classes and then its areas, each by name. */
+export const listPlaces = (db: Db, kindergartenId: string): Promise<PlaceRow[]> =>
+  selectPlaces(db, { id: kindergartenId });
 
 /** Checks in one query that ids from a body are all classes or areas of this kindergarten. */
 export async function demandPlacesOf(

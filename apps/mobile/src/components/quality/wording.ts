@@ -18,14 +18,10 @@ export interface Marker {
   tone: Tone;
 }
 
-export const BANDS = {
-  low: { tone: 'low', label: 'Under 60' },
-  fair: { tone: 'mid', label: '60 to 79.9' },
-  good: { tone: 'high', label: '80 and over' },
-} as const satisfies Record<QualityBand, { tone: Tone; label: string }>;
+const BAND_TONES: Record<QualityBand, Tone> = { low: 'low', fair: 'mid', good: 'high' };
 
 export const toneOf = (percent: number | null): Tone =>
-  percent === null ? 'neutral' : BANDS[bandOf(percent)].tone;
+  percent === null ? 'neutral' : BAND_TONES[bandOf(percent)];
 
 /** What one record of each kind is called in a sentence. */
 export const RECORD_WORDS: Record<TemplateKind, string> = {
