@@ -1,12 +1,6 @@
 import { type DraftStatus, type DraftView, ownDrafts, viewOf } from '@/services/sync/draft-views';
 import { draftKey, type DraftTarget, needsAttention } from '@/services/sync/queue/draft';
-import {
-  EMPTY_ENTRY,
-  type Entries,
-  type Entry,
-  type RecordFieldName,
-  type RecordFields,
-} from '@sprout/core';
+import { type Entries, type RecordFieldName, type RecordFields } from '@sprout/core';
 
 import { useQueueValue } from './useQueueValue';
 import { useScreenInFront } from './useWatchOptions';
@@ -33,16 +27,10 @@ export const useDraftValue = <T>(
 export const useEntries = (target: DraftTarget): Entries =>
   useQueueValue(() => readEntries(target));
 
-/** Renders again only when this line changes. */
-export const useEntry = (target: DraftTarget, lineId: string): Entry =>
-  useQueueValue(() => readEntries(target).get(lineId) ?? EMPTY_ENTRY);
-
 export const useField = <Name extends RecordFieldName>(
   target: DraftTarget,
   name: Name
 ): RecordFields[Name] => useQueueValue(() => viewOf(target).fields[name]);
-
-export const useComment = (target: DraftTarget): string => useField(target, 'comment');
 
 export const useDraftStatus = (target: DraftTarget): DraftStatus =>
   useQueueValue(() => readStatus(target));

@@ -16,10 +16,12 @@ export const soleMembershipId = ([first, second]: Membership[]): string | null =
   first && !second ? first.id : null;
 
 /** The user and their memberships. The same answer sets the app's clock. */
-export async function fetchMe(token: string): Promise<Omit<OutputOf<'getMe'>, 'now'>> {
-  const { now, ...me } = await accountApi(token).getMe({});
+export async function fetchMe(
+  token: string
+): Promise<Pick<OutputOf<'getMe'>, 'user' | 'memberships'>> {
+  const { user, memberships, now } = await accountApi(token).getMe({});
   hearServerTime(now);
-  return me;
+  return { user, memberships };
 }
 
 let latestRequest = 0;
@@ -35,7 +37,7 @@ export async function refreshMe(): Promise<void> {
   const session = useSession.getState();
   if (session.token !== token || request < latestAnswer) return;
   latestAnswer = request;
-  const known = { user: session.user, memberships: session.memberships, terms: session.terms };
+  const known = { user: session.user, memberships: session.memberships };
   const fresh = replaceEqualDeep(known, me);
   if (fresh === known) return;
   const stillActive = me.memberships.some(({ id }) => id === session.activeId);

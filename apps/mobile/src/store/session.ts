@@ -6,7 +6,7 @@ import { create } from 'zustand';
 import { DEFAULT_SERVER } from '@/config/server';
 import { dayIn } from '@/utils/dates';
 import { parseStored } from '@/utils/stored-text';
-import { type Membership, membershipSchema, termSchema, userSchema } from '@sprout/core';
+import { type Membership, membershipSchema, userSchema } from '@sprout/core';
 
 import { serverNow } from './clock';
 
@@ -17,8 +17,6 @@ const sessionSchema = z.object({
   token: z.string().nullable(),
   user: userSchema.nullable(),
   memberships: z.array(membershipSchema),
-  /** A principal's, so that the dashboard can ask for this term's figures with nothing cached. */
-  terms: z.array(termSchema).default([]),
   /** The membership in use; null on Join or Create. */
   activeId: z.string().nullable(),
 });
@@ -29,7 +27,7 @@ export interface SessionState extends Session {
   hydrated: boolean;
 }
 
-export const SIGNED_OUT = { token: null, user: null, memberships: [], terms: [], activeId: null };
+export const SIGNED_OUT = { token: null, user: null, memberships: [], activeId: null };
 
 export const useSession = create<SessionState>(() => ({
   hydrated: false,

@@ -1,7 +1,8 @@
 import { act, render, waitFor } from '@testing-library/react-native';
 
 import { useApiQuery } from '@/hooks/useApiQuery';
-import { readStatus, useEntry, useLocalDrafts } from '@/hooks/useDraft';
+import { readStatus, useLocalDrafts } from '@/hooks/useDraft';
+import { useScore } from '@/screens/scoring/score/useScore';
 import { call, replaceBackend } from '@/services/api';
 import { editEntry } from '@/services/sync/drafts';
 import { queryClient, refreshQueries } from '@/services/sync/query-client';
@@ -12,12 +13,12 @@ import { teachersPhone } from '../services/sync/phone';
 /** Draws two rows and a list of drafts, and notes what each render showed. */
 async function openForm({ target, sheetInput }) {
   const drawn = { a: [], b: [], drafts: [] };
-  const Row = ({ id }) => void drawn[id].push(useEntry(target, id).mark);
+  const Row = ({ id }) => void drawn[id].push(useScore(target, id)[0]);
   const Drafts = () => void drawn.drafts.push(useLocalDrafts().length);
-  const Sheet = () => void useApiQuery('getClassSheet', sheetInput);
+  const ClassList = () => void useApiQuery('getClassSheet', sheetInput);
   render(
     <>
-      <Sheet />
+      <ClassList />
       <Row id="a" />
       <Row id="b" />
       <Drafts />

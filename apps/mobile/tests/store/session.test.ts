@@ -10,10 +10,11 @@ test('in a time zone that the phone does not know, today is the device’s date'
   );
 });
 
-test('a session stored by 0.1.0, which has no terms, stays signed in', async () => {
+test('a session stored by 0.1.0 stays signed in without its terms', async () => {
   const user = { id: 'u', displayName: 'Pat', phoneOrEmail: 'pat@example.com', createdAt: '' };
   const stored = { token: 'kept', user, memberships: [], activeId: null };
-  await AsyncStorage.setItem('sprout.session', JSON.stringify(stored));
+  await AsyncStorage.setItem('sprout.session', JSON.stringify({ ...stored, terms: [] }));
   await loadSession();
-  expect(useSession.getState()).toMatchObject({ ...stored, terms: [] });
+  expect(useSession.getState()).toMatchObject(stored);
+  expect(useSession.getState()).not.toHaveProperty('terms');
 });

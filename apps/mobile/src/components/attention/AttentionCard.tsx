@@ -1,12 +1,10 @@
-import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { Card, InlineMessage, ListRow, Text } from '@/components/ui';
+import { Card, ListRow } from '@/components/ui';
 import type { Draft } from '@/services/sync/queue/draft';
-import { longDay } from '@/utils/dates';
 
-import { RefusalButtons } from './RefusalButtons';
+import { RefusedObservation } from './RefusedObservation';
 import { ScoredAttention } from './ScoredAttention';
 import { useAttentionDraft } from './useAttention';
-import { KINDS, refusalText, retryTitle } from './wording';
+import { KINDS } from './wording';
 
 interface AttentionCardProps {
   target: Draft['target'];
@@ -24,16 +22,7 @@ export const AttentionCard = ({ target }: AttentionCardProps) => {
       <ListRow icon={icon} title={target.label} subtitle={name} />
       {draft.kind === 'scored' && <ScoredAttention draft={draft} />}
       {draft.kind === 'observation' && refusal && (
-        <>
-          <InlineMessage text={refusalText(refusal, target)} />
-          <Text variant="caption">{longDay(draft.content.observedOn)}</Text>
-          <Text selectable>{draft.content.text}</Text>
-          <PhotoStrip photos={draft.content.photoUrls} />
-          <RefusalButtons
-            target={target}
-            retry={draft.finished ? retryTitle(refusal, target) : null}
-          />
-        </>
+        <RefusedObservation draft={draft} refusal={refusal} />
       )}
     </Card>
   );

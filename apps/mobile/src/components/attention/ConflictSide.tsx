@@ -10,11 +10,13 @@ interface ConflictSideProps {
   children?: ReactNode;
 }
 
+const LONGEST_BOLD = 40;
+
 /** One of two values that stand side by side. */
 export const ConflictSide = ({ heading, value, children }: ConflictSideProps) => (
   <View className="grow gap-1 rounded-xl border border-line bg-page p-2.5" style={textBasis(8)}>
     <Text variant="overline">{heading}</Text>
-    <Text selectable variant="strong" className="grow">
+    <Text selectable variant={value.length > LONGEST_BOLD ? 'body' : 'strong'} className="grow">
       {value}
     </Text>
     {children}

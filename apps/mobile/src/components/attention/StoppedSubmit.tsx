@@ -47,7 +47,7 @@ export const StoppedSubmit = ({ target, seen, reason }: StoppedSubmitProps) => {
           onPress={() => retryDraft(target)}
         />
         {sendable && (
-          <Button compact title="Submit as it is now" onPress={() => submitDraft(target, record)} />
+          <Button compact title="Submit as it is" onPress={() => submitDraft(target, record)} />
         )}
       </ButtonRow>
     </>

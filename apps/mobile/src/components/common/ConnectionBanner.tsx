@@ -59,14 +59,16 @@ export const ConnectionBanner = () => {
       {(offline || outdated || refreshFailed || waiting > 0) && (
         <View role="status" className="flex-row items-center justify-center gap-2 bg-mid-tint px-4">
           <Icon name={cause.icon} size={18} color="mid" />
-          <Text variant="label" color="mid">
-            {cause.title}
-          </Text>
-          <Text variant="caption" color="mid" className="shrink py-2.5">
-            {waiting > 0
-              ? `${countOf(waiting, 'draft')} will sync when ${cause.until}`
-              : cause.shows}
-          </Text>
+          <View className="shrink flex-row flex-wrap items-center gap-x-2 py-2.5">
+            <Text variant="label" color="mid">
+              {cause.title}
+            </Text>
+            <Text variant="caption" color="mid" className="shrink">
+              {waiting > 0
+                ? `${countOf(waiting, 'draft')} will sync when ${cause.until}`
+                : cause.shows}
+            </Text>
+          </View>
           {refreshFailed && (
             <Button
               title="Retry"

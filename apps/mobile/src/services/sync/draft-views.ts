@@ -8,7 +8,7 @@ import { contentOf, type FormContent, storedContent } from './queue/view';
 
 // What screens see of a record: the cache's copy with its draft laid over it.
 
-export type ServerRecord = (Assessment | QualityRecord) & { reopenings?: number };
+export type ServerRecord = Assessment | QualityRecord;
 
 export interface DraftStatus {
   /** `onDevice`: stored, and waiting for the server. `notStored`: so far only in memory. */

@@ -99,9 +99,6 @@ export const editField = <Name extends RecordFieldName>(
   to: RecordFields[Name]
 ): void => editValue(target, { id: null, field }, to);
 
-export const editComment = (target: DraftTarget, to: string): void =>
-  editField(target, 'comment', to);
-
 /** Puts a text that is being typed up against the one that has arrived in its place. */
 export function contestText(target: DraftTarget, spot: Spot, typed: string): void {
   const start = startOf(target);

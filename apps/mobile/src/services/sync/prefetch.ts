@@ -55,6 +55,7 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
     all('listQualityTemplates', here),
     all('listQualityRecords', { ...here, status: 'draft' }),
     all('listAreas', here),
+    one('getKindergarten', { id: here.kindergartenId }),
   ]);
   for (const { id: recordId, templateId: id, templateVersion: version } of drafts) {
     // A record that has been opened is read from its own answer, and no longer from the list.

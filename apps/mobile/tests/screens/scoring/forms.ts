@@ -9,9 +9,15 @@ const lineOf = (name: string) => screen.findAllByLabelText(name).then(found => f
 const buttonFor = async (line: string, value: number) =>
   within(await lineOf(line)).getByRole('radio', { name: new RegExp(`^${value}(,|$)`) });
 
-export async function score(line: string, value: number) {
+export async function tapScore(line: string, value: number) {
   const button = await buttonFor(line, value);
   await act(async () => fireEvent.press(button));
+}
+
+/** Also waits for the rest of the row, which follows the frame that shows the score. */
+export async function score(line: string, value: number) {
+  await tapScore(line, value);
+  await act(() => new Promise(done => requestAnimationFrame(() => setTimeout(done))));
 }
 
 export const inLine = async (line: string) => within(await lineOf(line));

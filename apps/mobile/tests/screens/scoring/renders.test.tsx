@@ -1,16 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { useEntry } from '@/hooks/useDraft';
 import { useQualityTasks } from '@/screens/home/useQualityTasks';
+import { useLine } from '@/screens/scoring/form/useLine';
 import { useQueueSummary } from '@/store/queue';
 
-import { chosenIn, inLine, score, withChecklist, withFramework } from './forms';
+import { chosenIn, inLine, score, tapScore, withChecklist, withFramework } from './forms';
 import { press, renderApp } from '../../support/app';
 
 // A row reads its entry once each time that it is drawn.
-jest.mock('@/hooks/useDraft', () => {
-  const actual = jest.requireActual('@/hooks/useDraft');
-  return { ...actual, useEntry: jest.fn(actual.useEntry) };
+jest.mock('@/screens/scoring/form/useLine', () => {
+  const actual = jest.requireActual('@/screens/scoring/form/useLine');
+  return { ...actual, useLine: jest.fn(actual.useLine) };
 });
 
 jest.mock('@/screens/home/useQualityTasks', () => {
@@ -21,11 +21,11 @@ jest.mock('@/screens/home/useQualityTasks', () => {
 /** The rows drawn from a tap until the server has answered it. */
 async function rowsDrawnBy(line: string, value: number) {
   await screen.findByText('Saved');
-  jest.mocked(useEntry).mockClear();
+  jest.mocked(useLine).mockClear();
   await score(line, value);
   await screen.findByText('Saving');
   await screen.findByText('Saved');
-  return jest.mocked(useEntry).mock.calls;
+  return jest.mocked(useLine).mock.calls;
 }
 
 test('a tap on an inspection draws its own row once', async () => {
@@ -66,13 +66,21 @@ test('a tap that starts a child’s draft by indicator draws that child’s row 
   ]);
 });
 
-test('a tapped score is in the draft and drawn at once', async () => {
+test('a tapped score is in the draft and drawn at once, and the rest of its row after the frame', async () => {
   const { teacher, formPath } = await withFramework();
   await renderApp(teacher, { path: formPath });
   const row = await inLine('Runs');
+  const frames: FrameRequestCallback[] = [];
+  const held = jest
+    .spyOn(global, 'requestAnimationFrame')
+    .mockImplementation(frame => frames.push(frame));
 
-  await score('Runs', 3);
+  await tapScore('Runs', 3);
   expect(useQueueSummary.getState().unsent).toBe(1);
   expect(await chosenIn('Runs')).toBe('3');
-  expect(row.getByText('3 · Sometimes')).toBeTruthy();
+  expect(row.queryByText('3 · Sometimes')).toBeNull();
+
+  held.mockRestore();
+  act(() => frames.forEach(frame => frame(0)));
+  expect(await row.findByText('3 · Sometimes')).toBeTruthy();
 });

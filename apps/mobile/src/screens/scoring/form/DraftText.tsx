@@ -12,8 +12,6 @@ import type { DraftTarget, Spot } from '@/services/sync/queue/draft';
 import { valueAt } from '@/services/sync/queue/view';
 import { noteField } from '@sprout/core';
 
-import { LooseText, type LooseTextProps } from './LooseText';
-
 interface DraftTextProps {
   target: DraftTarget;
   field: 'note' | 'comment' | 'strengths' | 'nextStep';
@@ -26,14 +24,11 @@ interface DraftTextProps {
 
 const schema = z.object({ text: noteField });
 
-export const DraftText = (props: DraftTextProps | LooseTextProps) =>
-  'target' in props ? <BoundText {...props} /> : <LooseText {...props} />;
-
 /**
  * A text that goes into the draft as it is typed, so there is nothing to save. It follows a
  * colleague's newer text until the first key. From then on it stays, and both are offered.
  */
-const BoundText = ({ target, field, lineId, ...input }: DraftTextProps) => {
+export const DraftText = ({ target, field, lineId, ...input }: DraftTextProps) => {
   const spot: Spot = { id: lineId ?? null, field };
   const { shown, conflict, undisputed } = useDraftValue([target], ([view]) => ({
     shown: view ? String(valueAt(view, spot)) : '',

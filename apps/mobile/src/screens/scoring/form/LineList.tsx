@@ -30,7 +30,10 @@ interface LineListProps {
   ref?: Ref<LineListHandle>;
 }
 
-/** Draws only the lines near the screen, so a tap costs the same on a form of any length. */
+/**
+ * Draws only the lines near the screen, so a tap costs the same on a form of any length. It recycles
+ * no rows, which would scramble their order for the Tab key and for screen readers.
+ */
 export const LineList = memo(
   ({ ids, renderLine, header, footer, onTopLine, ref }: LineListProps) => {
     const list = useRef<FlatList<string>>(null);
@@ -68,11 +71,11 @@ export const LineList = memo(
         scrollEventThrottle={50}
         initialNumToRender={8}
         maxToRenderPerBatch={2}
-        windowSize={7}
+        windowSize={3}
         removeClippedSubviews={false}
         {...FIELD_SCROLLING}
         tabIndex={0}
-        contentContainerClassName="line-list web:block web:touch-manipulation"
+        contentContainerClassName="web:touch-manipulation"
       />
     );
   }

@@ -18,11 +18,9 @@ export const useSubmitState = (target: DraftTarget): SubmitState =>
 export const useIsComplete = ({ target, groups }: ScoredFormHandle): boolean =>
   useDraftValue([target], ([view]) => !!view && unscoredIds(groups, view.entries).length === 0);
 
-const SUMMARY_DELAY_MS = 80;
-
 /**
- * A total over one draft or many. It follows a moment after a tap, and not at all behind another
- * screen, so that the tapped score is painted first however large the form or the class.
+ * Something worked out from one draft or many. It follows a change once the next frame is painted,
+ * so that a tapped score shows first, and it rests while its screen is behind another.
  */
 export function useDraftsSummary<Value>(
   targets: readonly DraftTarget[],
@@ -33,18 +31,17 @@ export function useDraftsSummary<Value>(
 
   const subscribe = useCallback(
     (onChange: () => void) => {
-      let timer: ReturnType<typeof setTimeout> | undefined;
-      const stop = useDrafts.subscribe(() => {
-        if (!focused) return;
-        timer ??= setTimeout(() => {
-          timer = undefined;
-          onChange();
-        }, SUMMARY_DELAY_MS);
+      let due = false;
+      return useDrafts.subscribe(() => {
+        if (due || !focused) return;
+        due = true;
+        requestAnimationFrame(() =>
+          setTimeout(() => {
+            due = false;
+            onChange();
+          })
+        );
       });
-      return () => {
-        stop();
-        clearTimeout(timer);
-      };
     },
     [focused]
   );

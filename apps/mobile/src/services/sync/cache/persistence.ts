@@ -29,6 +29,7 @@ const RANKS: Partial<Record<OperationName, number>> = {
   getHome: 2,
   listClasses: 2,
   listAreas: 2,
+  getKindergarten: 2,
   listTerms: 2,
   listFrameworks: 2,
   getFramework: 2,

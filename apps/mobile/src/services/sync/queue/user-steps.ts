@@ -40,7 +40,7 @@ export interface ScoredStart {
 }
 
 /** Refusals that the user answers by going on with the form. */
-const MENDABLE = ['incomplete', 'bad_input', 'unseen'];
+const MENDABLE = ['incomplete', 'bad_input'];
 
 function resumed(draft: Draft | null, { target, origin, serverId }: ScoredStart): ScoredDraft {
   if (draft?.kind === 'scored') {
@@ -104,7 +104,9 @@ export const submitted =
   stored => {
     const draft = resumed(stored, start);
     if (draft.frozen?.step === 'submit') return draft;
-    return { ...draft, finished: true, completedOn: draft.completedOn ?? today, seen };
+    // A stopped Submit stays in sight through later edits, until it is dismissed or made again.
+    const refusal = draft.refusal?.code === 'unseen' ? null : draft.refusal;
+    return { ...draft, finished: true, refusal, completedOn: draft.completedOn ?? today, seen };
   };
 
 /** Too late once the Submit itself may have reached the server. */

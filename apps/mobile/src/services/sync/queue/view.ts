@@ -19,7 +19,7 @@ export interface FormContent {
   fields: RecordFields;
 }
 
-export const storedContent = (record: Omit<ScoredRecord, 'reopenings'> | null): FormContent => ({
+export const storedContent = (record: ScoredRecord | null): FormContent => ({
   entries: entriesOf(record?.scores ?? []),
   fields: fieldsOf(record ?? {}),
 });

@@ -11,7 +11,7 @@ import { Device, Tab } from './device';
 import { Ledger, storedDrafts } from './ledger';
 import { Scheduler } from './scheduler';
 import { LINES, User } from './user';
-import { assertNothingLost, assertSubmitCameLast } from './verdict';
+import { assertNothingLost, assertSubmitCameLast, assertSubmitWasSeen } from './verdict';
 
 const ACTIONS = 36;
 const TERM = { term: 'Spring', termId: randomUUID() };
@@ -64,6 +64,7 @@ async function play(stage: Stage, scheduler: Scheduler) {
     ledger.observe(device, key, record, LINES);
     if (record.status === 'submitted' && records.get(key).status === 'draft') {
       assertSubmitCameLast(ledger, users, device, key);
+      assertSubmitWasSeen(users, device, key, record);
     }
     records.set(key, record);
   }
@@ -126,6 +127,7 @@ async function play(stage: Stage, scheduler: Scheduler) {
     photos: uploads.size,
     submitted: [...records.values()].filter(record => record.status === 'submitted').length,
     conflicts: left.filter(draft => draft.kind === 'scored' && draft.conflicts.length > 0).length,
+    stoppedSubmits: left.filter(draft => draft.refusal?.code === 'unseen').length,
     refusals: left.filter(draft => draft.refusal).length,
   };
 }

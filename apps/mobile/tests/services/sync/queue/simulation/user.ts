@@ -11,7 +11,7 @@ import {
   settled,
   submitted,
 } from '@/services/sync/queue/user-steps';
-import { asSeen } from '@/services/sync/queue/view';
+import { asSeen, type FormContent } from '@/services/sync/queue/view';
 import { DAY_MS, EMPTY_ENTRY } from '@sprout/core';
 
 import type { Tab } from './device';
@@ -30,7 +30,9 @@ interface Deed {
 
 /** A teacher at one tab, who does something at random whenever asked. */
 export class User {
-  readonly submits: Deed[] = [];
+  readonly submits: (Deed & { shown: FormContent })[] = [];
+  /** The values that were picked from a conflict. */
+  readonly chosen = new Set<string>();
   readonly photos: (Deed & { id: string; line: string })[] = [];
   readonly observations: (Deed & { id: string; text: string; photoIds: string[] })[] = [];
 
@@ -139,7 +141,7 @@ export class User {
   private submit(target: DraftTarget) {
     const shown = this.tab.shown(target);
     if (LINES.some(line => (shown.entries.get(line)?.mark ?? null) === null)) return;
-    const deed = this.deed(draftKey(target));
+    const deed = { ...this.deed(draftKey(target)), shown };
     this.submits.push(deed);
     this.change(deed, submitted(this.start(target), TODAY, asSeen(shown, 0)), 'submit');
   }
@@ -158,6 +160,7 @@ export class User {
     const field = fieldOf(key, conflict.id, conflict.field === 'score' ? 'mark' : conflict.field);
     const keep = scheduler.pick(['mine', 'theirs'] as const);
     ledger.saw(this.tab.device, field, conflict.stored);
+    this.chosen.add(`${field} ${keep === 'mine' ? conflict.sent : conflict.stored}`);
     if (keep === 'theirs') {
       ledger.giveUp(this.tab.device, tap => tap.field === field && tap.value === conflict.sent);
     }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { isSendable, needsAttention } from '@/services/sync/queue/draft';
+import { differences, storedContent } from '@/services/sync/queue/view';
 import type { Observation, QualityRecord } from '@sprout/core';
 
 import type { Device } from './device';
@@ -27,6 +28,21 @@ export function assertSubmitCameLast(ledger: Ledger, users: User[], device: Devi
     if (tap.tab.device !== device || tap.key !== key || !(tap.storedAt < tappedAt)) continue;
     assert(ledger.isAccountedFor(tap, new Set()), `Submit overtook ${tap.field} = ${tap.value}`);
   }
+}
+
+/** What was submitted is what a form showed at a tap on Submit, but for conflicts settled since. */
+export function assertSubmitWasSeen(users: User[], device: Device, key: string, record) {
+  const here = users.filter(({ tab }) => tab.device === device);
+  const wasChosen = ({ id, field, after }) =>
+    here.some(user =>
+      user.chosen.has(`${fieldOf(key, id, field === 'score' ? 'mark' : field)} ${after}`)
+    );
+  const matches = ({ shown }) =>
+    differences(shown, storedContent({ ...record, completedOn: null })).every(change =>
+      change.field === 'photos' ? change.before.length === change.after.length : wasChosen(change)
+    );
+  const submits = here.flatMap(user => user.submits).filter(deed => deed.key === key);
+  assert(submits.some(matches), `${device.name} submitted ${key} in a state that nobody there saw`);
 }
 
 function assertTaps({ ledger }: Ending, device: Device) {
