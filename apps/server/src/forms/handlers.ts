@@ -30,6 +30,7 @@ import type { Context } from '../kernel/context';
 import { read, write } from '../kernel/handler';
 import { settleScheduleFor } from '../quality/class-changes';
 import { demandAreasOf } from '../quality/places';
+import { beginChange } from '../quality/revision';
 import { contentOf } from '../uploads/file-input';
 
 type FormRow = Tables['forms'];
@@ -139,7 +140,10 @@ export const formHandlers = {
       mayCreate(ctx, input);
       await demandAreasOf(ctx.db, input.kindergartenId, input.areaIds ?? []);
     },
-    run: (ctx, input) => insertForm<QualityTemplate>(ctx, input, templateContent(input)),
+    async run(ctx, input) {
+      await beginChange(ctx.db, input.kindergartenId);
+      return insertForm<QualityTemplate>(ctx, input, templateContent(input));
+    },
     creates: 'forms',
     again: createdBefore<QualityTemplate>('template'),
   }),
@@ -153,6 +157,7 @@ export const formHandlers = {
     async run(ctx, input, stored) {
       const { archived, areaIds = [] } = input;
       await demandAreasOf(ctx.db, stored.kindergartenId, areaIds);
+      await beginChange(ctx.db, stored.kindergartenId);
       if (archived !== undefined && flag(archived) !== stored.archived) {
         await settleScheduleFor(ctx, stored, archived);
       }
