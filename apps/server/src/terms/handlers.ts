@@ -1,7 +1,7 @@
 import { type Term, wrongState } from '@sprout/core';
 
 import { addTerm, checkDays, freeName } from './rules';
-import { nameTerm } from './store';
+import { hasAssessments, nameTerm } from './store';
 import { demand, open, openLocked } from '../access';
 import { fetchPage, mapPage } from '../db/paging';
 import { read, write } from '../kernel/handler';
@@ -56,16 +56,16 @@ export const termHandlers = {
     again: 'getTerm',
   }),
 
+  ...read('getTermUse', {
+    allow: (ctx, { id }) => open(ctx, 'terms', id, 'term.manage'),
+    run: async ({ db }, { id }) => ({ inUse: await hasAssessments(db, id) }),
+  }),
+
   ...write('deleteTerm', {
     allow: (ctx, { id }) => openLocked(ctx, 'terms', id, 'term.manage'),
     async run({ db }, { id }) {
-      const used = await db
-        .selectFrom('assessments')
-        .select('id')
-        .where('termId', '=', id)
-        .limit(1)
-        .executeTakeFirst();
-      if (used) throw wrongState('This term has assessments, so it cannot be deleted');
+      if (await hasAssessments(db, id))
+        throw wrongState('This term has assessments, so it cannot be deleted');
       await db.deleteFrom('terms').where('id', '=', id).execute();
     },
   }),

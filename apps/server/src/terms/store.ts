@@ -57,6 +57,11 @@ export async function findTerm(
   )?.term;
 }
 
+export async function hasAssessments(db: Db, termId: string): Promise<boolean> {
+  const use = db.selectFrom('assessments').select('id').where('termId', '=', termId).limit(1);
+  return (await use.executeTakeFirst()) !== undefined;
+}
+
 /** Makes a term answer to its present name, as well as to any earlier ones. */
 export async function nameTerm(db: Db, { id, kindergartenId, name }: Term): Promise<void> {
   await db

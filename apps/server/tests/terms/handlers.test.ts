@@ -107,6 +107,7 @@ it('keeps a term that has an assessment, under its new name', async () => {
   const [framework] = (await api.listFrameworks({ kindergartenId })).items;
   const draft = await api.createAssessment({ childId, frameworkId: framework.id, term: 'Fall' });
   await api.updateTerm({ id, name: 'Autumn' });
+  expect(await api.getTermUse({ id })).toEqual({ inUse: true });
   expect(await statusOf(api.deleteTerm({ id }))).toBe(409);
   expect((await api.getAssessment({ id: draft.id })).term).toBe('Autumn');
 });

@@ -53,5 +53,11 @@ export const termOperations = {
     termFields.partial().extend({ id: idField, ...wasField }),
     termSchema
   ),
+  getTermUse: get(
+    '/terms/:id/use',
+    'Whether a term has assessments, and so cannot be deleted',
+    byId,
+    z.object({ inUse: z.boolean() })
+  ),
   deleteTerm: remove('/terms/:id', 'Delete an unused term', byId, nothing),
 };

@@ -8,6 +8,7 @@ import {
   type TermValues,
 } from '@/components/forms/termForm';
 import { Button, ButtonRow, InlineMessage, Sheet } from '@/components/ui';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { useApiWrite } from '@/hooks/useApiWrite';
 import { useRecordEditor } from '@/hooks/useRecordEditor';
 import { useSubmitForm } from '@/hooks/useSubmitForm';
@@ -51,6 +52,7 @@ export const TermSheet = ({ term, terms, onClose }: TermSheetProps) => {
       assessmentsDueOn: ['Assessments due by', dayText],
     },
   });
+  const use = useApiQuery('getTermUse', term ? { id: term.id } : null).data;
   const removal = useApiWrite('deleteTerm');
   const { control, submit, saving, dirty, failure } = useSubmitForm(termFormSchema, {
     name: term?.name ?? '',
@@ -70,7 +72,7 @@ export const TermSheet = ({ term, terms, onClose }: TermSheetProps) => {
   const remove = async ({ id, name }: Term) => {
     const sure = await confirm({
       title: `Delete “${name}”?`,
-      message: 'Only a term without assessments can be deleted.',
+      message: 'It has no assessments. Any excusals for it go too.',
       confirmLabel: 'Delete',
       danger: true,
     });
@@ -86,7 +88,7 @@ export const TermSheet = ({ term, terms, onClose }: TermSheetProps) => {
         <>
           <InlineMessage text={failure ?? removal.message} />
           <ButtonRow>
-            {term && (
+            {term && use?.inUse === false && (
               <Button
                 title="Delete"
                 variant="danger"

@@ -257,7 +257,7 @@ it('brings back unsaved changes after the app was killed, on the version they we
   await api.updateQualityTemplate({ id: template.id, name: 'Theirs' });
 
   await reopen();
-  await screen.findByText(/had not saved last time/);
+  await screen.findByText(/your changes from last time/);
   await press('Save');
   await press('Keep mine');
   await screen.findByText('Saved');
@@ -268,7 +268,7 @@ it('brings back unsaved changes after the app was killed, on the version they we
 
   await reopen();
   await screen.findByText(/is saved as version 4/);
-  expect(screen.queryByText(/had not saved last time/)).toBeNull();
+  expect(screen.queryByText(/your changes from last time/)).toBeNull();
 });
 
 it.each(['Start over', 'Back'])('forgets unsaved changes that %s discards', async way => {

@@ -5,7 +5,7 @@ import { knownCount } from './headings';
 import { readText } from './read-text';
 import { isZip, readWorkbook } from './read-workbook';
 import { sectionsOf } from './sections';
-import type { Section, Skip, Subject } from './subject';
+import type { ListSection, Skip, Subject } from './subject';
 import { badFile, badLines, rowExcerpt } from './table';
 import { describeTable, pagesOf, tablesOf } from './tables';
 import { assertShortEnough } from './workbook-limits';
@@ -26,7 +26,7 @@ const inFileOrder = (skipped: Skipped[]): Skipped[] =>
 export async function readList<Role extends string, Result>(
   { bytes, choices = {} }: ListFile,
   subject: Subject<Role>,
-  interpret: (sections: Section<Role>[], skip: Skip) => Result
+  interpret: (sections: ListSection<Role>[], skip: Skip) => Result
 ): Promise<Result & Reading> {
   const grids = isZip(bytes)
     ? await readWorkbook(bytes, subject.exactDates ?? false)

@@ -1,7 +1,7 @@
 import type { ImportChoices } from '@sprout/core';
 
 import { rowKey } from './headings';
-import { type Entry, NOTHING_READ, type Roles, type Section, type Skip } from './subject';
+import { type Entry, NOTHING_READ, type Roles, type ListSection, type Skip } from './subject';
 import { filledOf, type Row } from './table';
 import { type Page, repeatsTop, rowsUnderHeader } from './tables';
 
@@ -52,13 +52,13 @@ interface Reader<Role extends string> {
 export function sectionsOf<Role extends string>(
   page: Page,
   { roles, groupRole, choices, skip }: Reader<Role>
-): Section<Role>[] {
+): ListSection<Role>[] {
   const { header } = page;
   const captions = new Set(
     roles.includes(groupRole) ? [] : [...captionsOf(page), ...bannersOf(page)]
   );
   const repeats = repeatsTop(page);
-  const sections: Section<Role>[] = [];
+  const sections: ListSection<Role>[] = [];
   const start = (label: string | null): number =>
     sections.push({ label, captioned: sections.length > 0, headerLine: header.line, entries: [] });
   start(page.name);

@@ -24,7 +24,7 @@ export interface Entry<Role extends string> extends Row {
 }
 
 /** A sheet's rows, or those under one of its captions. */
-export interface Section<Role extends string> {
+export interface ListSection<Role extends string> {
   /** The caption, or else the sheet's name. */
   label: string | null;
   captioned: boolean;

@@ -19,7 +19,7 @@ import { headingsAmong } from './group-rows';
 import { check, readItem } from './read-item';
 import { isTotal } from './totals';
 import { type ListFile, readList } from '../../files/tables/read-list';
-import { type Entry, NOTHING_READ, type Section, type Skip } from '../../files/tables/subject';
+import { type Entry, NOTHING_READ, type ListSection, type Skip } from '../../files/tables/subject';
 import { badLines } from '../../files/tables/table';
 
 export type FormPreview = Reading & { groups: FormGroup[] };
@@ -116,7 +116,7 @@ class FormReader {
 }
 
 /** Has a column for the maximum with something in it, or is answered Yes or No. */
-const statesMaximum = ({ entries }: Section<FormColumn>): boolean =>
+const statesMaximum = ({ entries }: ListSection<FormColumn>): boolean =>
   entries.length === 0 ||
   entries.some(({ values }) => values.maxScore || values.yesNo !== undefined);
 

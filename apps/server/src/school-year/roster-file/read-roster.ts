@@ -13,7 +13,7 @@ import { rosterSubject } from './columns';
 import { dateIn, dateOrderOf } from './dates';
 import { bestSpelling, classInLabel, nameIn, sexIn, tidied } from './words';
 import { type ListFile, readList } from '../../files/tables/read-list';
-import { type Entry, OVERRUN, type Section, type Skip } from '../../files/tables/subject';
+import { type Entry, OVERRUN, type ListSection, type Skip } from '../../files/tables/subject';
 import { badFile, badLines, excerpt } from '../../files/tables/table';
 
 export interface RosterFile extends ListFile {
@@ -42,7 +42,7 @@ const isTotal = ({ cells, values }: Entry<RosterColumn>): boolean =>
   cells.some(cell => TOTAL.test(nameKey(cell)));
 
 /** The rows that should each hold a child. A blank or merged cell continues the class above it. */
-function childEntries({ label, entries }: Section<RosterColumn>, skip: Skip): ClassedEntry[] {
+function childEntries({ label, entries }: ListSection<RosterColumn>, skip: Skip): ClassedEntry[] {
   let className = entries.some(({ values }) => values.className) ? '' : classInLabel(label);
   return entries.flatMap((entry, at) => {
     if (isTotal(entry) && (entry.leftOut || skip(entry, 'It is a total'))) return [];

@@ -33,6 +33,7 @@ export const formsCases: Cases = {
   listTerms: [[MEMBERS, here]],
   getTerm: [[MEMBERS, s => ({ id: s.report.termId })]],
   updateTerm: [[PRINCIPAL, fresh('term', { endsOn: '2020-06-01' })]],
+  getTermUse: [[PRINCIPAL, s => ({ id: s.report.termId })]],
   deleteTerm: [[PRINCIPAL, fresh('term')]],
   importChildren: [[PRINCIPAL, s => ({ ...here(s), file: { ...csv().file, bytes: Buffer.from('Name,Born\nAda,2022-03-01') } })]],
   exportChildren: [[PRINCIPAL, s => ({ ...here(s), format: 'csv' })]],

@@ -55,7 +55,7 @@ export const FormEditor = ({ title, importFirst, ...start }: FormEditorProps) =>
       {kept.found && (
         <InlineMessage
           tone="mid"
-          text="These are the changes that you had not saved last time."
+          text="These are your changes from last time. Save to finish."
           action={<Button title="Start over" variant="plain" compact onPress={startOver} />}
         />
       )}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Badge, ListRow } from '@/components/ui';
 import { dotted } from '@/utils/wording';
@@ -11,12 +12,13 @@ interface ItemRowProps {
   onPress?: () => void;
 }
 
-const badgesOf = ({ critical, maxScore }: FormItem): ReactNode => (
-  <>
-    {critical && <Badge text="Critical" tone="low" />}
-    {maxScore !== undefined && <Badge text={maxScore === 1 ? 'No or Yes' : `0–${maxScore}`} />}
-  </>
-);
+const badgesOf = ({ critical, maxScore }: FormItem): ReactNode =>
+  maxScore !== undefined && (
+    <View className="items-end gap-1">
+      <Badge text={maxScore === 1 ? 'No or Yes' : `0–${maxScore}`} />
+      {critical && <Badge text="Critical" tone="low" />}
+    </View>
+  );
 
 const notesOf = ({ subgroup, levels, atHome, guidance }: FormItem): string =>
   dotted(subgroup, levels && 'Five levels described', atHome && 'Idea for home', guidance);

@@ -55,23 +55,21 @@ export function useRosterImport(): RosterImport {
     if (!latest) return;
     const stillNew = new Set(latest.rows.filter(isNewChild).map(identityOf));
     const outcome = await task.perform(async send => {
-      const children = [];
-      for (const { className, target, ageBand, children: rows } of intakes) {
-        const own = rows.filter(row => stillNew.has(identityOf(row)));
-        if (own.length === 0 || !target) continue;
-        const classId = target === NEW_CLASS ? idFor(className) : target;
+      const place = async ({ className: name, target, ageBand, children }: Intake) => {
+        const own = children.filter(row => stillNew.has(identityOf(row)));
+        if (own.length === 0 || !target) return [];
+        const classId = target === NEW_CLASS ? idFor(name) : target;
         if (target === NEW_CLASS)
-          await send('createClass', { id: classId, kindergartenId, name: className, ageBand });
-        children.push(
-          ...own.map(row => ({
-            id: idFor(identityOf(row)),
-            classId,
-            name: row.name,
-            birthDate: row.birthDate,
-            sex: row.sex,
-          }))
-        );
-      }
+          await send('createClass', { id: classId, kindergartenId, name, ageBand });
+        return own.map(row => ({
+          id: idFor(identityOf(row)),
+          classId,
+          name: row.name,
+          birthDate: row.birthDate,
+          sex: row.sex,
+        }));
+      };
+      const children = (await Promise.all(intakes.map(place))).flat();
       await send('createChildren', { kindergartenId, children });
     });
     if (outcome.ok) setAdded(intakes.flatMap(intake => intake.children).length);
