@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { Database } from '../db/database';
 import { migrate } from '../db/migrate';
 import { openDatabase } from '../db/open';
+import { renewSortNames } from '../db/sort-name';
 import { diskFileStore, type FileStore } from '../files/file-store';
 import type { Jobs } from '../files/jobs';
 import { sweepScratchFolders } from '../files/scratch-folder';
@@ -34,6 +35,7 @@ export async function startServices(parts: ServiceParts): Promise<Services> {
   };
   try {
     await migrate(parts.database);
+    await parts.database.write(renewSortNames);
   } catch (error) {
     await close();
     throw error;
