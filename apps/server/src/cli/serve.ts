@@ -11,6 +11,8 @@ const FROM_SOURCE = import.meta.url.endsWith('.ts');
 const WEB_ROOT = new URL(FROM_SOURCE ? '../../../../dist/web' : '../web', import.meta.url);
 
 const GRACE_MS = 25_000;
+/** Connections that may wait to be taken. Past it, a client tries again only after a second. */
+const BACKLOG = 4096;
 
 function addressOf({ address, port }: AddressInfo): string {
   const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : address;
@@ -29,7 +31,7 @@ export async function serve(
     trustProxy,
     logger: true,
   });
-  await http.listen({ host, port });
+  await http.listen({ host, port, backlog: BACKLOG });
   onListening(addressOf(http.server.address() as AddressInfo));
 
   await stopped;

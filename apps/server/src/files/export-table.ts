@@ -8,13 +8,7 @@ import { rowBatches, shownText, type Cell, type LongWorksheet } from './table';
 import { SPREADSHEET_TYPE } from './workbook/parts';
 import { writeWorkbook } from './workbook/write-workbook';
 
-export type {
-  Cell,
-  LongWorksheet,
-  LongWorksheet as LongSheet,
-  Worksheet,
-  Worksheet as Sheet,
-} from './table';
+export type { Cell, LongWorksheet, Worksheet } from './table';
 
 export interface TableExport {
   /** The file's name, without its extension. */

@@ -1,8 +1,9 @@
 /**
  * A `short` job usually takes well under a second, and has threads that no `long` one may use.
+ * A `photo` job only waits for sharp, so several share one thread.
  * One that runs `apart` gets a process of its own: only then does a library's memory all come back.
  */
-export type Lane = 'short' | 'long' | 'apart';
+export type Lane = 'short' | 'long' | 'photo' | 'apart';
 
 /**
  * Work that is too heavy for the main thread: a pure function of one argument, whose input and

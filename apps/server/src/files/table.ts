@@ -8,8 +8,6 @@ export interface Worksheet<Rows extends Iterable<Cell[]> = Cell[][]> {
   rows: Rows;
 }
 
-export type { Worksheet as Sheet };
-
 /** Its rows are read once, so a job may make them as they are written. */
 export type LongWorksheet = Worksheet<Iterable<Cell[]>>;
 
@@ -19,7 +17,7 @@ export function shownText(cell: Cell): string {
   return 'date' in cell ? cell.date : cell.decimal.toFixed(1);
 }
 
-const CELLS_AT_ONCE = 20_000;
+const CELLS_AT_ONCE = 4000;
 
 /** A sheet's header and rows, some at a time. */
 export function* rowBatches({ header, rows }: LongWorksheet): Generator<Cell[][]> {

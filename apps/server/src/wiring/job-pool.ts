@@ -14,13 +14,18 @@ const WORKER = new URL(
 );
 
 /** Past its lane's limit a job fails, and its thread or process is ended. */
-const LIMIT_MS: Record<Lane, number> = { short: 30_000, long: 5 * 60_000, apart: 5 * 60_000 };
+const LIMIT_MS: Record<Lane, number> = {
+  short: 30_000,
+  long: 5 * 60_000,
+  photo: 60_000,
+  apart: 5 * 60_000,
+};
 
 const startPool = (lane: Lane, idleMs: number): Piscina<JobTask, JobReply> =>
   new Piscina({
     filename: WORKER.href,
     minThreads: 0,
-    maxThreads: 2,
+    ...(lane === 'photo' ? { maxThreads: 1, concurrentTasksPerWorker: 4 } : { maxThreads: 2 }),
     idleTimeout: idleMs,
     niceIncrement: lane === 'long' ? 10 : 0,
     // A job that runs away ends its own thread, not the server.

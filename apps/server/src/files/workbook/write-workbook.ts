@@ -31,16 +31,21 @@ function columnWidth(rows: Cell[][], column: number): number {
   return Math.min(COLUMN_WIDTH.most, longest + 2);
 }
 
-/** A cell's style, type and value: what follows its address. */
-function cellContent(cell: NonNullable<Cell>, isHeader: boolean, strings: Strings): string {
-  if (typeof cell === 'number') return `s="${STYLE.number}"><v>${cell}`;
+const endOfNumber = (style: number, value: number): string => `s="${style}"><v>${value}</v></c>`;
+
+/** Nearly every cell of a long export is a score, so theirs are written once. */
+const SCORE_ENDS = Array.from({ length: 101 }, (_, score) => endOfNumber(STYLE.number, score));
+
+/** A cell's style, type and value: all that follows its address. */
+function cellEnd(cell: NonNullable<Cell>, isHeader: boolean, strings: Strings): string {
+  if (typeof cell === 'number') return SCORE_ENDS[cell] ?? endOfNumber(STYLE.number, cell);
   if (typeof cell === 'string') {
     if (!strings.has(cell)) strings.set(cell, strings.size);
-    return `s="${isHeader ? STYLE.header : STYLE.text}" t="s"><v>${strings.get(cell)}`;
+    return `s="${isHeader ? STYLE.header : STYLE.text}" t="s"><v>${strings.get(cell)}</v></c>`;
   }
   return 'date' in cell
-    ? `s="${STYLE.date}"><v>${(Date.parse(cell.date) - EXCEL_DAY_ZERO) / DAY_MS}`
-    : `s="${STYLE.decimal}"><v>${cell.decimal}`;
+    ? endOfNumber(STYLE.date, (Date.parse(cell.date) - EXCEL_DAY_ZERO) / DAY_MS)
+    : endOfNumber(STYLE.decimal, cell.decimal);
 }
 
 /** A sheet of the file, and which of its source's columns it shows. */
@@ -76,8 +81,7 @@ function rowsXml({ columns }: Band, rows: Cell[][], linesBefore: number, strings
     let xml = `<row r="${line}">`;
     columns.forEach((column, at) => {
       const cell = row[column] ?? null;
-      if (cell !== null)
-        xml += `${openings[at]}${afterName}${cellContent(cell, line === 1, strings)}</v></c>`;
+      if (cell !== null) xml += openings[at] + afterName + cellEnd(cell, line === 1, strings);
     });
     return `${xml}</row>`;
   });

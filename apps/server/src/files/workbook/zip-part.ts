@@ -19,7 +19,7 @@ export function addZipPart(zip: Zip, filename: string): ZipPart {
     if (bytes.length > 0) file.crc = crc32(bytes, file.crc);
     // A piece that is flushed and not finished can be followed by another.
     const finishFlush = last ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
-    pieces.push(deflateRawSync(bytes, { level: 2, finishFlush }));
+    pieces.push(deflateRawSync(bytes, { level: 1, finishFlush }));
   };
   return {
     write: text => push(text, false),
