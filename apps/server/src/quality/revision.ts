@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 const REVISIONS = 2 ** 48 - 1;
 
 /**
- * Comes first in any change to submitted records, scheduled checks or action items. It makes a
+ * Comes first in any change to checklists, submitted records, scheduled checks or action items. It makes a
  * kindergarten's changes take turns, and tells every server process that its memory is behind.
  * A revision is random, since a counter would repeat itself once an older database is put back.
  */

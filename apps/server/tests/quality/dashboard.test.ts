@@ -366,13 +366,18 @@ test('the weakest item is found among more items than one version can hold', asy
   ]);
 });
 
-test('a rename or a score on an overdue check shows in the very next answer', async () => {
-  const { api, teacher, classId, selfCheck, dashboard } = await setUpQuality();
+test('an edit, a rename or a score on an overdue check shows in the very next answer', async () => {
+  const { api, teacher, classId, visit, selfCheck, addTemplate, dashboard } = await setUpQuality();
   const once = { firstDueOn: '2027-02-01', repeat: 'none' as const };
   await api.createAssignment({ templateId: selfCheck.id, classIds: [classId], ...once });
   const check = async () => (await dashboard()).overdue[0]!;
   const { id } = await check();
 
+  const dimensions = dimensionsOf({ garden: { d: 5 } });
+  const added = await addTemplate('inspection', { room: { a: 1 } });
+  expect((await dashboard()).checklists.at(-1).id).toBe(added.id);
+  await api.updateQualityTemplate({ id: visit.id, dimensions });
+  expect((await dashboard()).templates[0].dimensions).toMatchObject([{ id: 'garden' }]);
   await api.updateClass({ id: classId, name: 'Daisy' });
   expect((await check()).className).toBe('Daisy');
   await api.updateQualityTemplate({ id: selfCheck.id, name: 'Renamed' });

@@ -1,21 +1,13 @@
 import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
-import {
-  counterpartOf,
-  placesFor,
-  withHistories,
-  type Checklist,
-  type ChecklistRow,
-} from './checklists';
+import { counterpartOf, placesFor, type Checklist } from './checklists';
 import { meanIn } from './column';
 import { figuresOf } from './figures';
 import { countOf, spansOf, type Days } from './history';
-import type { Histories } from './rows';
 import type { PlaceRow } from '../places';
 
-/** Everything but the submitted records that the dashboard depends on. */
+/** Everything but the checklists and their records that the dashboard depends on. */
 export interface Question {
-  checklists: ChecklistRow[];
   places: PlaceRow[];
   days: Days;
   templateId?: string | undefined;
@@ -64,9 +56,8 @@ function compare(
   });
 }
 
-export function answerOf(histories: Histories, question: Question): QualityDashboard {
+export function answerOf(all: readonly Checklist[], question: Question): QualityDashboard {
   const { places, days, templateId, trendClassId, brief } = question;
-  const all = withHistories(question.checklists, histories);
   const checklists = listed(
     all,
     checklist => countOf(spansOf(checklist.history, days)),

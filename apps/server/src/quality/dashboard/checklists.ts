@@ -1,93 +1,83 @@
-import { LRUCache } from 'lru-cache';
+import type { QualityTemplate } from '@sprout/core';
 
-import type { TemplateKind } from '@sprout/core';
-
-import { NO_HISTORY, type History, type Parts } from './history';
-import { historiesAt, type Histories } from './rows';
+import { historyOf, type History, type Parts } from './history';
+import { readRows } from './rows';
 import type { Db } from '../../db/database';
-import { precompiled, type Placeholders } from '../../db/precompiled';
-import { fromJson } from '../../db/tables/common';
-import type { TemplateContent } from '../../db/tables/forms';
+import { presentForm, selectVersions } from '../../forms/versions';
 import type { Context } from '../../kernel/context';
+import { untilChanged } from '../memory';
 import { listPlaces, type PlaceRow } from '../places';
 import { momentOf } from '../schedule/checks';
-import { closestMatch, itemsOf } from '../templates';
+import { closestMatch, itemsOf, type TemplateRow } from '../templates';
 
-const selectChecklists = precompiled(
-  (db, { kindergartenId }: Placeholders<{ kindergartenId: string }>) =>
-    db
-      .selectFrom('forms as f')
-      .innerJoin('formVersions as v', join =>
-        join.onRef('v.formId', '=', 'f.id').onRef('v.version', '=', 'f.version')
-      )
-      .select([
-        'f.id',
-        'f.kind',
-        'f.archived',
-        'f.seq',
-        'f.version',
-        'f.areaIds',
-        'f.visitEvery',
-        'v.content',
-      ])
-      .where('f.kindergartenId', '=', kindergartenId)
-      .where('f.kind', '!=', 'framework')
-      .orderBy('f.seq')
-      .$narrowType<{ kind: TemplateKind }>()
-      .compile()
-);
-
-export type ChecklistRow = Awaited<ReturnType<typeof selectChecklists>>[number];
-
-/** A kindergarten's checklists, each at its latest version. */
-export const readChecklists = (db: Db, kindergartenId: string): Promise<ChecklistRow[]> =>
-  selectChecklists(db, { kindergartenId });
-
-/** The places in use that a checklist is for: its areas, or else the classes. */
-export function placesFor(
-  { areaIds }: Pick<ChecklistRow, 'areaIds'>,
-  places: readonly PlaceRow[]
-): PlaceRow[] {
-  const areas = fromJson(areaIds);
-  return places.filter(
-    ({ id, archived, isArea }) => !archived && (areas.length > 0 ? areas.includes(id) : !isArea)
-  );
-}
-
-export interface Checklist extends ChecklistRow, TemplateContent, Parts {
+/** A checklist at its latest version, with all that has been submitted on it. */
+export interface Checklist
+  extends Omit<QualityTemplate, 'archived'>, Pick<TemplateRow, 'archived' | 'seq'>, Parts {
   history: History;
 }
 
-const contents = new LRUCache<ChecklistRow['content'], TemplateContent & Pick<Parts, 'items'>>({
-  maxSize: 4_000_000,
-  sizeCalculation: (_, text) => text.length,
-  memoMethod(text) {
-    const content = fromJson(text) as TemplateContent;
-    return { ...content, items: itemsOf(content.dimensions) };
-  },
-});
+/** Over all kindergartens, at about 30 bytes each. */
+const MOST_SCORES_KEPT = 3_000_000;
+/** About what an item's own text weighs, in scores. */
+const ITEM_WEIGHT = 10;
 
-export const withHistories = (rows: readonly ChecklistRow[], histories: Histories): Checklist[] =>
-  rows.map(row => ({
-    ...row,
-    ...contents.memo(row.content),
-    history: histories.get(row.id) ?? NO_HISTORY,
-  }));
+async function readChecklists(
+  db: Db,
+  kindergartenId: string,
+  last: Checklist[] = []
+): Promise<Checklist[]> {
+  const rows = await readRows(
+    db,
+    kindergartenId,
+    last.flatMap(({ history }) => history.rows)
+  );
+  const forms = await selectVersions(db)
+    .where('kindergartenId', '=', kindergartenId)
+    .where('kind', '!=', 'framework')
+    .whereRef('formVersions.version', '=', 'forms.version')
+    .orderBy('seq')
+    .execute();
+  return forms.map(form => {
+    const template = presentForm<QualityTemplate>(form);
+    const own = rows.filter(row => row.templateId === form.id);
+    const kept = last.find(({ id }) => id === form.id)?.history;
+    const same = kept?.rows.length === own.length && own.every((row, at) => row === kept.rows[at]);
+    const history = same ? kept : historyOf(own);
+    const { archived, seq } = form;
+    return { ...template, archived, seq, items: itemsOf(template.dimensions), history };
+  });
+}
 
-/** A kindergarten's checklists with all their records, and its places. */
+export const checklistsAt = untilChanged<Checklist[]>(
+  (db, { kindergartenId }, last) => readChecklists(db, kindergartenId, last),
+  {
+    most: MOST_SCORES_KEPT,
+    weigh: all =>
+      all.reduce(
+        (sum, { items, history }) => sum + items.length * (ITEM_WEIGHT + history.rows.length),
+        0
+      ),
+  }
+);
+
 export interface Standing {
   checklists: Checklist[];
   places: PlaceRow[];
 }
 
-export async function readStanding(ctx: Context, kindergartenId: string): Promise<Standing> {
-  const [histories, checklists, places] = await Promise.all([
-    historiesAt(ctx, await momentOf(ctx, kindergartenId)),
-    readChecklists(ctx.db, kindergartenId),
-    listPlaces(ctx.db, kindergartenId),
-  ]);
-  return { checklists: withHistories(checklists, histories), places };
-}
+export const readStanding = async (ctx: Context, kindergartenId: string): Promise<Standing> => ({
+  checklists: await checklistsAt(ctx, await momentOf(ctx, kindergartenId)),
+  places: await listPlaces(ctx.db, kindergartenId),
+});
+
+/** The places in use that a checklist is for: its areas, or else the classes. */
+export const placesFor = (
+  { areaIds }: Pick<Checklist, 'areaIds'>,
+  places: readonly PlaceRow[]
+): PlaceRow[] =>
+  places.filter(
+    ({ id, archived, isArea }) => !archived && (areaIds.length > 0 ? areaIds.includes(id) : !isArea)
+  );
 
 /** The self-check that an inspection is compared with, or the other way round. */
 export const counterpartOf = (own: Checklist, all: readonly Checklist[]): Checklist | undefined =>

@@ -80,8 +80,6 @@ export function historyOf(rows: Row[]): History {
   };
 }
 
-export const NO_HISTORY = historyOf([]);
-
 /** Halves its way to the first row of a span that is not before a time. */
 function firstFrom(times: Float64Array, { first, end }: Span, time: number): number {
   while (first < end) {

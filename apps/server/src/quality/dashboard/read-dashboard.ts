@@ -3,8 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { LIMITS, type ParsedInputOf, type QualityDashboard } from '@sprout/core';
 
 import { answerOf, type Question } from './answer';
-import { readChecklists } from './checklists';
-import { historiesAt, type Histories } from './rows';
+import { checklistsAt, type Checklist } from './checklists';
 import { demand, openIn } from '../../access';
 import type { Context } from '../../kernel/context';
 import { actionsByMonth, backlogOf } from '../backlog';
@@ -25,14 +24,14 @@ export async function allowDashboard(
   if (trendClassId !== undefined) await openIn(ctx, kindergartenId, 'places', trendClassId);
 }
 
-const lastAnswers = new WeakMap<Histories, { question: Question; answer: QualityDashboard }>();
+const lastAnswers = new WeakMap<Checklist[], { question: Question; answer: QualityDashboard }>();
 
-/** The same question about the same records is not worked out again, nor, being frozen, written again. */
-function remembered(histories: Histories, question: Question): QualityDashboard {
-  const last = lastAnswers.get(histories);
-  if (last && isDeepStrictEqual(last.question, question)) return last.answer;
-  const answer = Object.freeze(answerOf(histories, question));
-  lastAnswers.set(histories, { question, answer });
+/** The same question about the same records is not worked out again, nor, once frozen, written again. */
+function remembered(checklists: Checklist[], question: Question): QualityDashboard {
+  const last = lastAnswers.get(checklists);
+  if (last && isDeepStrictEqual(last.question, question)) return Object.freeze(last.answer);
+  const answer = answerOf(checklists, question);
+  lastAnswers.set(checklists, { question, answer });
   return answer;
 }
 
@@ -44,26 +43,14 @@ export async function readDashboard(
   const days = boundsOf(input);
   const moment = await momentOf(ctx, kindergartenId);
   const { today } = moment;
-  const [histories, checklists, places, overdue, backlog, byMonth] = await Promise.all([
-    historiesAt(ctx, moment),
-    readChecklists(ctx.db, kindergartenId),
+  const [checklists, places, overdue, backlog, byMonth] = await Promise.all([
+    checklistsAt(ctx, moment),
     listPlaces(ctx.db, kindergartenId),
     brief ? [] : overdueChecks(ctx.db, { kindergartenId, today, limit: LIMITS.page }),
     backlogOf(ctx, moment),
     actionsByMonth(ctx, moment),
   ]);
-  const {
-    overdueCount,
-    actionItems: { open, late },
-  } = backlog;
-  const waiting = { overdue, overdueCount, actionItems: { open, late, byMonth } };
-  return remembered(histories, {
-    days,
-    templateId,
-    trendClassId,
-    brief,
-    checklists,
-    places,
-    waiting,
-  });
+  const { open, late } = backlog.actionItems;
+  const waiting = { ...backlog, overdue, actionItems: { open, late, byMonth } };
+  return remembered(checklists, { days, templateId, trendClassId, brief, places, waiting });
 }

@@ -7,6 +7,7 @@ import { dueDatesFrom, nextDueDate, plusDays, type Schedule } from '@sprout/core
 import { scheduleOf, selectAssignments, type AssignmentRow } from './store';
 import { inBatches } from '../../db/batches';
 import type { Db } from '../../db/database';
+import { precompiled, type Placeholders } from '../../db/precompiled';
 import type { Tables } from '../../db/tables';
 import { fromJson } from '../../db/tables/common';
 import {
@@ -151,17 +152,14 @@ export async function changeSchedules(
   await makeOwedChecks(ctx, kindergartenId);
 }
 
-const selectState = (
-  db: Db,
-  { kindergartenId, today }: { kindergartenId: string; today: string }
-) =>
-  sql<{ revision: number; unsettled: number }>`
+const selectState = precompiled(
+  (db, { kindergartenId, today }: Placeholders<{ kindergartenId: string; today: string }>) =>
+    sql<{ revision: number; unsettled: number }>`
       select revision,
         (select count(*) from assignments where "kindergartenId" = ${kindergartenId}
           and ("pendingFrom" <= ${today} or "settledOn" > ${today})) as unsettled
-      from "qualityRevisions" where "kindergartenId" = ${kindergartenId}`
-    .execute(db)
-    .then(({ rows }) => rows);
+      from "qualityRevisions" where "kindergartenId" = ${kindergartenId}`.compile(db)
+);
 
 /** Comes before any read of scheduled checks: makes those that are owed, and answers the state after that. */
 export async function momentOf(ctx: Context, kindergartenId: string): Promise<Moment> {

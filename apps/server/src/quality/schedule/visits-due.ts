@@ -61,7 +61,7 @@ export async function visitsDue(ctx: Context, kindergartenId: string): Promise<V
     .flatMap(form => {
       const round = visitRounds(form.visitEvery!, calendar, { from: today, to: today }).at(-1);
       if (!round) return [];
-      return placesFor(form, places)
+      return placesFor({ areaIds: fromJson(form.areaIds) }, places)
         .map(place => ({
           templateId: form.id,
           templateName: form.name,

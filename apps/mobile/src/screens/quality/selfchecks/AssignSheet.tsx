@@ -5,6 +5,8 @@ import { FormDate } from '@/components/common/FormDate';
 import { usePlaces } from '@/components/quality/usePlaces';
 import { Segmented, SelectField, Text } from '@/components/ui';
 import { choicesOf, namedChoices } from '@/config/labels';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { useMembership } from '@/store/session';
 import { dateField } from '@sprout/core';
 
 import { useTemplates } from '../useTemplates';
@@ -35,6 +37,9 @@ export const AssignSheet = ({ onClose, ...start }: AssignSheetProps) => {
       fitting.includes(place) || [...classIds, ...(assignment?.classIds ?? [])].includes(place.id)
   );
   const fixed = assignment?.begun === true;
+  const closed = useApiQuery('getKindergarten', {
+    id: useMembership().kindergartenId,
+  }).data?.closedDays.some(({ from, to }) => from <= firstDueOn && firstDueOn <= to);
   const byDate = repeat === 'weekly' || repeat === 'monthly';
 
   const chooseTemplate = (id: string) => {
@@ -113,9 +118,11 @@ export const AssignSheet = ({ onClose, ...start }: AssignSheetProps) => {
               { none: 'Due', daily: 'From', weekly: 'First due', monthly: 'First due' }[repeat]
             }
             hint={
-              byDate && dateField.safeParse(firstDueOn).success
-                ? rhythmText({ repeat, firstDueOn, weekdays: null })
-                : undefined
+              closed
+                ? 'You are closed that day, so no check falls due on it.'
+                : byDate && dateField.safeParse(firstDueOn).success
+                  ? rhythmText({ repeat, firstDueOn, weekdays: null })
+                  : undefined
             }
           />
         </>
