@@ -164,6 +164,8 @@ const edits = {
   templateVersion: versionField.optional(),
   scores: listOf(qualityScoreEditSchema, LIMITS.formItems, 'scores').optional(),
   ...qualityFieldEdits,
+  /** Null takes back a day that was chosen in this draft. */
+  completedOn: dateField.nullish(),
 };
 const savedRecord = qualityRecordSchema.extend(conflictsField);
 

@@ -3,7 +3,7 @@ import { usePlaces } from '@/components/quality/usePlaces';
 import { useWholeList } from '@/hooks/useApiList';
 import { type LocalDraft, useLocalDrafts } from '@/hooks/useDraft';
 import { useMembership } from '@/store/session';
-import type { QualityRecord } from '@sprout/core';
+import { compareNames, type QualityRecord } from '@sprout/core';
 
 import { useTemplates } from './useTemplates';
 
@@ -20,7 +20,7 @@ export interface Unfinished extends Pick<
 }
 
 const byDueDate = (a: Unfinished, b: Unfinished): number =>
-  (a.dueOn ?? '').localeCompare(b.dueOn ?? '') || a.className.localeCompare(b.className);
+  (a.dueOn ?? '').localeCompare(b.dueOn ?? '') || compareNames(a.className, b.className);
 
 /** The server's drafts and this device's: unscheduled ones first, then by due date. */
 export function useUnfinished(): QueryState<Unfinished[]> {

@@ -80,7 +80,8 @@ export const draftHandlers = {
     allow: openToWrite,
     async run(ctx, { id, ...edits }, record) {
       refuseSubmitted(record);
-      refuseWrongDay(edits.completedOn, todayAt(ctx, record.kindergartenId));
+      if (edits.completedOn !== record.completedOn)
+        refuseWrongDay(edits.completedOn, todayAt(ctx, record.kindergartenId));
       const template = await openTemplate(ctx, record.kindergartenId, record.templateId);
       const sentVersion = sentVersionOf(template, edits.templateVersion);
       const own = await templateAt(ctx.db, template.id, record.templateVersion ?? sentVersion);

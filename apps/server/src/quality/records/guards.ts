@@ -52,8 +52,8 @@ export function refuseSubmitted({ status }: RecordRow): void {
     throw wrongState('This record is already submitted. A principal can reopen it');
 }
 
-export function refuseWrongDay(day: string | undefined, today: string): void {
-  if (day === undefined) return;
+export function refuseWrongDay(day: string | null | undefined, today: string): void {
+  if (!day) return;
   if (day > today)
     throw badField('completedOn', `The day must not be later than today, ${longDay(today)}`);
   if (day < earliestVisitDay(today))

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { PagedList } from '@/components/common';
 import type { EmptyStateProps } from '@/components/common/EmptyState';
 import { type ActionGroup, groupOf, groupRepeats } from '@/components/quality/action-groups';
+import { usePlaces } from '@/components/quality/usePlaces';
 import { ownerText, standingOf } from '@/components/quality/wording';
 import { CheckRow, Chip, ChipRow } from '@/components/ui';
 import { usePagedList, useWholeList } from '@/hooks/useApiList';
@@ -12,6 +13,7 @@ import { useToday } from '@/hooks/useToday';
 import { useWidths } from '@/hooks/useWidths';
 import { useMembership } from '@/store/session';
 import { dotted } from '@/utils/wording';
+import type { ActionItem } from '@sprout/core';
 
 import { ActionCard } from './ActionCard';
 import { type ActionTask, ActionSheets } from './ActionSheets';
@@ -60,6 +62,7 @@ export const ActionList = (props: ActionListProps) => {
   const manages = useCan('quality.manage');
   const { laptop } = useWidths();
   const today = useToday();
+  const { nameOf } = usePlaces();
   const [classId, setClassId] = useState(props.classId);
   const [ownerId, setOwnerId] = useState<string>();
   const [filter, setFilter] = useState<Filter>('Open');
@@ -74,16 +77,21 @@ export const ActionList = (props: ActionListProps) => {
     filter === 'Done' ? { ...scope, ...owned, status: 'done' } : null
   );
 
+  // Two classes can share a name, and only the list of places tells them apart.
+  const named = (item: ActionItem) => ({
+    ...item,
+    className: nameOf(item.classId) ?? item.className,
+  });
   const groups =
     open.data &&
-    groupRepeats(open.data).filter(
+    groupRepeats(open.data.map(named)).filter(
       ({ shown }) => ownerId === undefined || ownerId === (shown.assigneeId ?? '')
     );
   const items = groups?.flatMap(group => group.items);
   const counts = { Open: items?.length, Late: items?.filter(item => item.late).length, Done: 0 };
   const query =
     filter === 'Done'
-      ? { ...done, data: done.data?.map(item => groupOf(item)) }
+      ? { ...done, data: done.data?.map(item => groupOf(named(item))) }
       : { ...open, data: groups?.filter(({ shown }) => filter === 'Open' || shown.late) };
 
   const selectable = (manages && filter !== 'Done' && query.data) || [];
