@@ -108,8 +108,10 @@ describe('a repeat by key', () => {
     const send = () => outcomeOf(person.api[each.name](input, options));
     const first = await send();
     expect(first.status).toBe(200);
+    // A reset code is stored only as a hash, so it cannot be shown again.
+    if (each.name === 'createResetCode') expect((await send()).status).toBe(409);
     // A preview is not stored, so it is read again, under new ids.
-    if (!each.name.startsWith('import')) expect(await send()).toEqual(first);
+    else if (!each.name.startsWith('import')) expect(await send()).toEqual(first);
     if (!leavesARecord(each)) return;
 
     await remove(school, person);
