@@ -1,4 +1,4 @@
-import { noAccess, notFound } from '@sprout/core';
+import { classLabels, noAccess, notFound } from '@sprout/core';
 
 import type { Db } from '../db/database';
 import { precompiled, type Placeholders } from '../db/precompiled';
@@ -17,9 +17,19 @@ const selectPlaces = precompiled((db, { id }: Placeholders<{ id: string }>) =>
     .compile()
 );
 
-/** A kindergarten's classes and then its areas, each by name. */
-export const listPlaces = (db: Db, kindergartenId: string): Promise<PlaceRow[]> =>
-  selectPlaces(db, { id: kindergartenId });
+/** A kindergarten's classes and then its areas, each by name. Classes in use that share one are told apart. */
+export async function listPlaces(db: Db, kindergartenId: string): Promise<PlaceRow[]> {
+  const places = await selectPlaces(db, { id: kindergartenId });
+  if (new Set(places.map(({ name }) => name.toLowerCase())).size === places.length) return places;
+  const classes = await db
+    .selectFrom('classes')
+    .select(['id', 'name', 'ageBand'])
+    .where(eb => eb.and({ kindergartenId, archived: 0 }))
+    .execute();
+  const labelOf = classLabels(classes);
+  const labels = new Map(classes.map(each => [each.id, labelOf(each)]));
+  return places.map(place => ({ ...place, name: labels.get(place.id) ?? place.name }));
+}
 
 /** Checks in one query that ids from a body are all classes or areas of this kindergarten. */
 export async function demandPlacesOf(
