@@ -5,6 +5,9 @@ import { expect, it, onTestFinished } from 'vitest';
 import { memberTakesPart } from '../../src/db/member-classes';
 import { migrate } from '../../src/db/migrate';
 import { openDatabase } from '../../src/db/open';
+import { inlineJobs } from '../../src/files/jobs';
+import { startServices } from '../../src/wiring/services';
+import { memoryFileStore } from '../support';
 import { emptyLocation } from '../support/installation';
 
 const RELEASED_FORMAT = 5;
@@ -131,7 +134,8 @@ it('ends the classes and codes that outlived a link or a membership in 0.1.0', a
     for (const [table, rows] of Object.entries(oldRows()))
       await db.insertInto(table).values(rows).execute();
   });
-  await migrate(database);
+  // Starting migrates, and renews the names' keys.
+  await startServices({ database, files: memoryFileStore(), jobs: inlineJobs(), clock: Date.now });
 
   const db = database.reader;
   const lines = async query => (await query.execute()).map(row => Object.values(row).join(' '));

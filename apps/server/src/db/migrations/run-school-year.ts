@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 
 import { createTable, partOf } from './define';
 import type { Db } from '../database';
-import { renewSortNames } from '../sort-name';
 
 /** Each ending of somebody's access that the audit trail holds: a removal, or the unlinking of a child. */
 const ENDINGS = sql`
@@ -90,5 +89,4 @@ export async function runSchoolYear(db: Db): Promise<void> {
     )`.execute(db);
   await endSpareCodes(db);
   await endClassesOfEndedLinks(db);
-  await renewSortNames(db);
 }
