@@ -79,6 +79,15 @@ test('an area is assigned and scored like a class, and each checklist misses onl
   });
 });
 
+test('two classes of one name are told apart', async () => {
+  const { api, kindergartenId, classId, dashboard } = await setUpQuality();
+  await api.updateClass({ id: classId, ageBand: 'small' });
+  await api.createClass({ kindergartenId, name: 'Sunflower', ageBand: 'large' });
+
+  const names = (await dashboard()).classes.map(({ name }) => name);
+  expect(names.sort()).toEqual(['Sunflower (large)', 'Sunflower (small)']);
+});
+
 test('visits due, made and missed match a walk through the months', async () => {
   const school = await setUpQuality({ startAt: '2027-03-15T08:00:00Z' });
   const { api, kindergartenId, classId, addClass, addTemplate, submit } = school;
@@ -113,6 +122,54 @@ test('visits due, made and missed match a walk through the months', async () => 
       await api.updateQualityTemplate({ id: template.id, visitEvery: null });
     }),
     { numRuns: 8 }
+  );
+});
+
+test('a class’s page, its slipping and the report’s figures match a plain reading of its visits', async () => {
+  const visit = fc.record({ a: fc.nat(10), closeOpen: fc.boolean() });
+  const histories = fc.array(visit, { minLength: 3, maxLength: 7 });
+  const { api, backend, kindergartenId, addClass, submit, actions } = await setUpQuality();
+  let day = '2027-03-01';
+
+  await fc.assert(
+    fc.asyncProperty(histories, async visits => {
+      const { id: classId } = await addClass(`From ${day}`);
+      const days: string[] = [];
+      for (const { a, closeOpen } of visits) {
+        days.push((day = plusDays(day, 1)));
+        backend.setTime(`${day}T08:00:00Z`);
+        await submit({ a, b: null, c: null }, { classId });
+        const ids = (await actions({ classId, status: 'open' })).map(({ id }) => id);
+        if (closeOpen && ids.length > 0) await api.closeActionItems({ ids });
+      }
+      // The period leaves out the first visit.
+      const from = days[1];
+      const scores = visits.map(({ a }) => a * 10);
+      const [first, latest] = [scores[1], scores.at(-1)];
+      const best = Math.max(...scores.slice(-4, -1));
+      const standings = visits.flatMap(({ a }, at) => {
+        if (at === 0 || a >= 6) return [];
+        const closedAt = visits.findIndex((each, later) => later >= at && each.closeOpen);
+        const next = visits[closedAt + 1];
+        return closedAt < 0 ? 'open' : !next ? 'closed' : next.a < 6 ? 'returned' : 'confirmed';
+      });
+      const count = (standing: string) => standings.filter(each => each === standing).length;
+
+      const { figures } = await api.getPlaceQuality({ id: classId, from });
+      expect(figures.dimensions[0].scores).toEqual(scores.slice(1));
+      const { slipping } = await api.getQualityAttention({ kindergartenId });
+      expect(slipping.filter(each => each.classId === classId)).toMatchObject(
+        best - latest >= 10 ? [{ best, latest }] : []
+      );
+      const text = await textOf(await api.getQualityReportPdf({ kindergartenId, from }));
+      expect(text).toContain(`went from ${first}.0% to ${latest}.0%`);
+      expect(text).toContain(
+        standings.length === 0
+          ? 'Nothing was found'
+          : `${count('confirmed')} confirmed fixed ${count('closed')} closed, to be checked ${count('returned')} returned ${count('open')} open`
+      );
+    }),
+    { numRuns: 10 }
   );
 });
 
