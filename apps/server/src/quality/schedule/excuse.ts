@@ -1,3 +1,5 @@
+import { ApiError, noAccess } from '@sprout/core';
+
 import { demand } from '../../access';
 import { inBatches } from '../../db/batches';
 import type { Db } from '../../db/database';
@@ -23,7 +25,20 @@ export async function noteExcused(
 }
 
 export const excuseHandlers = write('excuseChecks', {
-  allow: (ctx, { kindergartenId }) => demand(ctx.caller, 'quality.manage', { kindergartenId }),
+  async allow({ db, caller }, { kindergartenId, ids }) {
+    demand(caller, 'quality.manage', { kindergartenId });
+    const found = await db
+      .selectFrom('qualityRecords')
+      .select('kindergartenId')
+      .where('id', 'in', ids)
+      .execute();
+    if (found.some(row => row.kindergartenId !== kindergartenId)) throw noAccess();
+    if (found.length < new Set(ids).size)
+      throw new ApiError(
+        'not_found',
+        'Some of these checks have been excused or taken back meanwhile'
+      );
+  },
   async run(ctx, { kindergartenId, ids, reason }) {
     const { db } = ctx;
     await beginChange(db, kindergartenId);
@@ -31,7 +46,6 @@ export const excuseHandlers = write('excuseChecks', {
       const checks = await db
         .deleteFrom('qualityRecords')
         .where('id', 'in', batch)
-        .where('kindergartenId', '=', kindergartenId)
         .where('assignmentId', 'is not', null)
         .where('completedOn', 'is', null)
         .returning(['id', 'kindergartenId', 'classId', 'assignmentId', 'dueOn'])

@@ -45,7 +45,7 @@ export const ExcuseSheet = ({ checks, onClose }: ExcuseSheetProps) => {
 
   const save = () =>
     state.submit(
-      values => excuse.run({ kindergartenId, ...values }),
+      ({ reason }) => excuse.run({ kindergartenId, reason, ids: chosen.map(({ id }) => id) }),
       () => {
         toast('Excused');
         onClose();
