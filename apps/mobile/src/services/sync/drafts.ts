@@ -88,8 +88,13 @@ export function editEntry(target: DraftTarget, lineId: string, wanted: Partial<E
   if (change) edit(target, { edits: [change] });
 }
 
-export function editValue(target: DraftTarget, spot: Spot, to: Value): void {
-  const was = valueAt(viewOf(target), spot);
+/** `was` is what the user sees there, for a field that holds on to what is being typed. */
+export function editValue(
+  target: DraftTarget,
+  spot: Spot,
+  to: Value,
+  was = valueAt(viewOf(target), spot)
+): void {
   if (!isSameValue(to, was)) edit(target, changeAt(spot, to, was));
 }
 

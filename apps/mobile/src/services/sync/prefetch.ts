@@ -79,8 +79,8 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
       const likely = membership.role === 'teacher' || suits(framework, group);
       if (term === undefined || (framework.id !== inUse && (framework.archived || !likely)))
         continue;
-      const sheet = await one('getClassSheet', { id: group.id, frameworkId: framework.id, term });
-      const versions = new Set(sheet?.rows.map(row => row.assessment?.frameworkVersion));
+      const list = await one('getClassSheet', { id: group.id, frameworkId: framework.id, term });
+      const versions = new Set(list?.rows.map(row => row.assessment?.frameworkVersion));
       for (const version of versions) {
         if (version && version !== framework.version) {
           await one('getFramework', { id: framework.id, version });

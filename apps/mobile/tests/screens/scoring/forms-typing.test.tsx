@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import fc from 'fast-check';
 
 import { DraftText } from '@/screens/scoring/form/DraftText';
+import { ScoreNumber } from '@/screens/scoring/score/ScoreNumber';
 import { oneQuery } from '@/services/sync/cache/queries';
 import { viewOf } from '@/services/sync/draft-views';
 import { editEntry, submitDraft } from '@/services/sync/drafts';
@@ -147,4 +148,41 @@ test('a comment over the limit is kept, and holds back Submit until it is shorte
   act(() => void submitDraft(phone.target));
   await sync();
   expect(await phone.assessment()).toMatchObject({ status: 'submitted', comment: 'Later.' });
+});
+
+test('a typed score is not spliced with a colleague’s that arrives between two digits', async () => {
+  const { principal, kindergartenId, classId } = await teachersPhone();
+  const { api } = principal;
+  const { id: templateId } = await api.createQualityTemplate({
+    kindergartenId,
+    name: 'Weekly',
+    kind: 'selfcheck',
+    dimensions: [{ name: 'Room', items: [{ id: 'toys', text: 'Toys', maxScore: 100 }] }],
+  });
+  const { id } = await api.createQualityRecord({
+    templateId,
+    classId,
+    scores: [{ itemId: 'toys', value: 7 }],
+  });
+  const target = {
+    kind: 'quality',
+    recordId: id,
+    templateId,
+    classId,
+    version: 1,
+    label: '',
+  } as const;
+  render(
+    <ScoreNumber target={target} lineId="toys" label="Toys" min={0} max={100} disabled={false} />
+  );
+  const field = () => screen.getByLabelText('Toys');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await api.updateQualityRecord({ id, scores: [{ itemId: 'toys', value: 8 }] });
+
+  await act(async () => fireEvent.changeText(field(), '1'));
+  await waitFor(() => expect(viewOf(target).status.save).toBe('attention'));
+  await act(async () => fireEvent.changeText(field(), field().props.value + '5'));
+
+  expect(field().props.value).toBe('15');
+  expect(viewOf(target).draft.conflicts).toMatchObject([{ stored: 8, sent: 15 }]);
 });

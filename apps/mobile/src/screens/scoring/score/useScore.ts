@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { readEntries } from '@/hooks/useDraft';
 import { useQueueValue } from '@/hooks/useQueueValue';
+import { viewOf } from '@/services/sync/draft-views';
 import { editEntry } from '@/services/sync/drafts';
 import type { DraftTarget } from '@/services/sync/queue/draft';
 
@@ -21,7 +21,7 @@ export function useScore(
   target: DraftTarget,
   lineId: string
 ): [score: number | null, setScore: (score: number | null) => void] {
-  const mark = useQueueValue(() => readEntries(target).get(lineId)?.mark);
+  const mark = useQueueValue(() => viewOf(target).entries.get(lineId)?.mark);
   const setScore = useCallback(
     (score: number | null) => editEntry(target, lineId, { mark: score }),
     [target, lineId]

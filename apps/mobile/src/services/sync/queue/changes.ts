@@ -79,10 +79,14 @@ export function changeAt({ id, field }: Spot, to: Value, was: Value): Changes {
   return { edits: [{ id, to: part(to), was: part(was) }] };
 }
 
-/** The value that `changes` gives to a spot, if any. */
-export function valueFor(changes: Changes, { id, field }: Spot): Value | undefined {
-  if (field !== 'score' && field !== 'note') return changes[field]?.to;
-  return changes.edits.find(edit => edit.id === id)?.to[PART_OF[field]];
+/** The value that `changes` gives to a spot, or the one that it replaces there, if any. */
+export function valueFor(
+  changes: Changes,
+  { id, field }: Spot,
+  side: 'to' | 'was' = 'to'
+): Value | undefined {
+  if (field !== 'score' && field !== 'note') return changes[field]?.[side];
+  return changes.edits.find(edit => edit.id === id)?.[side][PART_OF[field]];
 }
 
 export function withoutSpot(changes: Changes, { id, field }: Spot): Changes {

@@ -71,17 +71,23 @@ export const carriedOn = (conflicts: Conflict[], later: Changes): Conflict[] =>
     })
     .filter(({ sent, stored }) => !isSameValue(sent, stored));
 
-/** A tap settles a score's conflict. Typing only carries on one's own side of a text's. */
+/** A tap over the other person's score settles its conflict. Typing carries on one's own side. */
+const settles = (changes: Changes, conflict: Conflict): boolean =>
+  conflict.field === 'score' &&
+  valueFor(changes, conflict) !== undefined &&
+  valueFor(changes, conflict, 'was') !== conflict.sent;
+
 export const edited =
   (start: ScoredStart, changes: Changes): DraftChange =>
   stored => {
     const draft = resumed(stored, start);
-    const open = draft.conflicts.filter(
-      conflict => conflict.field !== 'score' || valueFor(changes, conflict) === undefined
+    const open = carriedOn(
+      draft.conflicts.filter(conflict => !settles(changes, conflict)),
+      changes
     );
     return unlessDone({
       ...draft,
-      conflicts: carriedOn(open, changes),
+      conflicts: open,
       pending: joinChanges(draft.pending, open.reduce(withoutSpot, changes)),
     });
   };
