@@ -2,53 +2,48 @@ import type { AssessmentSummary, SummaryFigures, Term } from '@sprout/core';
 
 import type { Cohort, CohortClass, Submission, SummarySubject } from './cohort';
 import { countStages } from './owed';
+import { groupBy } from './roll';
 import { averagesOf, countLevels, domainMeans, spreadOf } from './tally';
 import { outlineOf } from './versions';
 import { within } from '../access';
 import type { Db } from '../db/database';
 import { mapInTurns } from '../kernel/take-turns';
 
+const ALL = 'all';
+
 interface Round {
-  term?: Term;
+  term: Term;
   reports: Pick<Submission, 'totals'>[];
 }
 
 /**
- * Makes the function that finds, for one class or for all in view, the nearest earlier term with
- * reports on this framework. They are the reports behind that term's own summary, whatever has
- * become of their classes since.
+ * For each class, and under `ALL` for all in view, the nearest earlier term with reports on this
+ * framework. They are the reports behind that term's own summary, whatever has become of their
+ * classes since.
  */
 async function previousRounds(
   db: Db,
   { framework, reach }: SummarySubject,
   { earlier, classes }: Cohort
-): Promise<(classId?: string) => Round> {
-  const submitted = db
-    .selectFrom('assessments')
-    .where('frameworkId', '=', framework.id)
-    .where('status', '=', 'submitted')
-    .where(within(reach, 'classId'));
-  const used = await submitted.select(['termId', 'classId']).distinct().execute();
-  const rounds = new Set(used.flatMap(({ termId, classId }) => [termId, termId + classId]));
-  const termFor = (classId = ''): Term | undefined =>
-    earlier.find(({ id }) => rounds.has(id + classId));
-
-  const terms = [termFor(), ...classes.map(each => termFor(each.classId))];
-  const termIds = [...new Set(terms.flatMap(term => term?.id ?? []))];
-  const reports =
-    termIds.length === 0
-      ? []
-      : await submitted
-          .innerJoin('reports', 'reports.assessmentId', 'assessments.id')
-          .select(['termId', 'classId', 'totals'])
-          .where('termId', 'in', termIds)
-          .execute();
-  return classId => {
-    const term = termFor(classId);
-    const inRound = (each: (typeof reports)[number]): boolean =>
-      each.termId === term?.id && (classId === undefined || each.classId === classId);
-    return { term, reports: reports.filter(inRound) };
-  };
+): Promise<Map<string, Round>> {
+  const rounds = new Map<string, Round>();
+  for (const term of earlier) {
+    const lacking = classes.filter(each => each.submissions.length > 0 && !rounds.has(each.classId));
+    if (rounds.has(ALL) && lacking.length === 0) break;
+    const classIds = lacking.map(each => each.classId);
+    const reports = await db
+      .selectFrom('assessments')
+      .innerJoin('reports', 'reports.assessmentId', 'assessments.id')
+      .select(['classId', 'totals'])
+      .where('termId', '=', term.id)
+      .where('frameworkId', '=', framework.id)
+      .where(within(rounds.has(ALL) ? { ...reach, everything: false, classIds } : reach, 'classId'))
+      .execute();
+    if (reports.length > 0 && !rounds.has(ALL)) rounds.set(ALL, { term, reports });
+    for (const [classId, own] of groupBy(reports, each => each.classId))
+      rounds.set(classId, { term, reports: own });
+  }
+  return rounds;
 }
 
 export async function summarise(
@@ -58,17 +53,17 @@ export async function summarise(
 ): Promise<AssessmentSummary> {
   const { classes, versions } = cohort;
   const outline = outlineOf(versions);
-  const roundBefore = await previousRounds(db, subject, cohort);
+  const rounds = await previousRounds(db, subject, cohort);
 
   const figuresOf = (
     { submissions, children }: Pick<CohortClass, 'submissions' | 'children'>,
-    before: Round
+    before: Round | undefined
   ): SummaryFigures => {
     const { childCount, submitted, excused } = countStages(children);
     return {
       ...{ childCount, submitted, excused },
-      domainScores: domainMeans(outline, averagesOf(submissions), averagesOf(before.reports)),
-      previousTerm: before.term?.name ?? null,
+      domainScores: domainMeans(outline, averagesOf(submissions), averagesOf(before?.reports ?? [])),
+      previousTerm: before?.term.name ?? null,
       spread: spreadOf(outline, countLevels(outline, submissions)),
     };
   };
@@ -81,13 +76,13 @@ export async function summarise(
       submissions: classes.flatMap(each => each.submissions),
       children: counted.flatMap(each => each.children),
     },
-    roundBefore()
+    rounds.get(ALL)
   );
   return {
     previousTerm: overall.previousTerm,
     classes: await mapInTurns(classes, each => {
       const { classId, className, usesFramework, ownFramework } = each;
-      const figures = figuresOf(each, roundBefore(classId));
+      const figures = figuresOf(each, rounds.get(classId));
       return { classId, className, usesFramework, ownFramework, ...figures };
     }),
     overall,

@@ -17,6 +17,8 @@ export const REPORT_CAVEAT =
 export interface ReportLine {
   id: string;
   text: string;
+  /** The heading of a three-level framework that begins with this line. */
+  subgroup: string | undefined;
   /** Null only in the preview of an unfinished draft. */
   value: number | null;
   /** What the value means on this framework. */
@@ -111,12 +113,13 @@ export function outlineReport(
       avg,
       meaning: avg === null ? undefined : averageInWords(avg, framework.levels),
       change: chart.domains.find(each => each.domainId === domainId)?.change ?? null,
-      lines: indicators.map(({ id, text, levels, atHome }) => {
+      lines: indicators.map(({ id, text, levels, atHome, subgroup: under }, at) => {
         const { value = null, note } = scored.get(id) ?? {};
         const [level, description] = [framework.levels, levels].map(
           texts => (value && texts?.[value - 1]) || undefined
         );
-        return { id, text, value, level, description, atHome, note };
+        const subgroup = under === indicators[at - 1]?.subgroup ? undefined : under;
+        return { id, text, subgroup, value, level, description, atHome, note };
       }),
     };
   });

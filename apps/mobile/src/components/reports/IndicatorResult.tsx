@@ -8,9 +8,10 @@ interface IndicatorResultProps {
 }
 
 export const IndicatorResult = ({
-  line: { text, value, level, description, note },
+  line: { text, subgroup, value, level, description, note },
 }: IndicatorResultProps) => (
   <View className="gap-1">
+    {!!subgroup && <Text variant="overline">{subgroup}</Text>}
     <Text>{text}</Text>
     <View className="flex-row items-center gap-2">
       <View className="flex-row gap-1">

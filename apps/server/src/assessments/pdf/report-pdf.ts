@@ -35,8 +35,12 @@ function drawDomain(pdf: PdfWriter, { name, avg, lines }: ReportDomain): void {
   drawTable(
     pdf,
     [{}, { width: 230 }, { width: 24, align: 'right' }],
-    lines.map(({ text, value, level = '', description = level, note }) => [
-      note ? [text, { text: note, size: 9, color: ink.action }] : text,
+    lines.map(({ text, subgroup, value, level = '', description = level, note }) => [
+      [
+        ...(subgroup ? [{ text: subgroup, ...textStyles.label }] : []),
+        text,
+        ...(note ? [{ text: note, size: 9, color: ink.action }] : []),
+      ],
       { text: description, ...textStyles.muted, size: 9 },
       { text: String(value), bold: true },
     ])
