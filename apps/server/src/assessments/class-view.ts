@@ -1,4 +1,4 @@
-import type { ClassSheetRow, Owed, Term } from '@sprout/core';
+import type { ClassAssessmentRow, Owed, Term } from '@sprout/core';
 
 import { assessorNamesOf } from './assessors';
 import { countStages, type Standing } from './owed';
@@ -37,7 +37,7 @@ export const listedIn = ({ standings }: Roll, classId: string): Standing[] =>
       assessments.some(each => each.classId === classId)
   );
 
-type LastScores = Pick<ClassSheetRow, 'lastScores' | 'lastTerm'>;
+type LastScores = Pick<ClassAssessmentRow, 'lastScores' | 'lastTerm'>;
 
 /** By child, the scores of their latest submitted assessment in one of the `earlier` terms. */
 async function lastScoresOf(
@@ -86,7 +86,7 @@ async function rowsOf(
   roll: Roll,
   standings: readonly Standing[],
   { id: classId, frameworkId }: { id: string; frameworkId: string }
-): Promise<ClassSheetRow[]> {
+): Promise<ClassAssessmentRow[]> {
   const childIds = standings.map(({ child }) => child.id);
   const begun = await selectAssessments(db)
     .where('assessments.childId', 'in', childIds)
@@ -124,7 +124,7 @@ export const classViewHandlers = read('getClassSheet', {
     const roll = await classRollOf(ctx, schoolClass, input.term);
     const { members = [], frameworkId = null } = roll.classes[0] ?? {};
     const isSeen = ({ child }: Standing): boolean => isStaffOf(ctx.caller, child);
-    const rows: ClassSheetRow[] = [];
+    const rows: ClassAssessmentRow[] = [];
     for (const batch of inBatches(listedIn(roll, input.id).filter(isSeen)))
       rows.push(...(await rowsOf(ctx.db, roll, batch, input)));
     return {

@@ -160,6 +160,7 @@ export const draftHandlers = {
       }
       await ctx.db.deleteFrom('assessments').where('id', '=', draft.id).execute();
       await forgetConflicts(ctx.db, [draft.id]);
+      ctx.afterCommit.push(ctx.services.database.scrub);
       await audit(ctx, draft.scope.kindergartenId, 'assessment.discard', draft.id, draft.childId);
     },
   }),

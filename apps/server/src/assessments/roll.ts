@@ -74,21 +74,23 @@ export function groupBy<Row, Key>(rows: readonly Row[], keyOf: (row: Row) => Key
 
 /** The children who are in these classes now, and those who have gone but have something in the term. */
 async function rowsOf(db: Db, reach: Reach, termId: string) {
-  const inClasses = reach.everything
-    ? sql`"classId" in (select id from classes where "kindergartenId" = ${reach.kindergartenId})`
-    : within(reach, 'classId');
-  const childIds = sql<string>`(
-    select id from children where ${inClasses} and (archived = 0 or exists (
-      select 1 from assessments where "childId" = children.id and "termId" = ${termId}
-    ))
-    union select "childId" from assessments where "termId" = ${termId} and ${inClasses}
-    union select "childId" from excusals where "termId" = ${termId} and ${inClasses}
+  const inClasses = within(reach, 'classId');
+  const has = (table: 'assessments' | 'excusals') =>
+    sql`select "childId" from ${sql.table(table)} where "termId" = ${termId}`;
+  const listed = sql`(archived = 0 or id in (${has('assessments')} union all ${has('excusals')}))`;
+  const childIds = sql`(
+    select id from children where ${inClasses} and ${listed}
+    union ${has('assessments')} and ${inClasses}
+    union ${has('excusals')} and ${inClasses}
   )`;
+  const [ofChildren, ofAssessments] = reach.everything
+    ? [sql<boolean>`"kindergartenId" = ${reach.kindergartenId} and ${listed}`, sql<boolean>`1 = 1`]
+    : [sql<boolean>`id in ${childIds}`, sql<boolean>`"childId" in ${childIds}`];
   return Promise.all([
     db
       .selectFrom('children')
       .selectAll()
-      .where('id', 'in', childIds)
+      .where(ofChildren)
       .orderBy('sortName')
       .orderBy('id')
       .execute(),
@@ -96,7 +98,7 @@ async function rowsOf(db: Db, reach: Reach, termId: string) {
       .selectFrom('assessments')
       .select(['id', 'childId', 'classId', 'frameworkId', 'status', 'everSubmitted', 'fit'])
       .where('termId', '=', termId)
-      .where('childId', 'in', childIds)
+      .where(ofAssessments)
       .orderBy('seq')
       .execute(),
     db

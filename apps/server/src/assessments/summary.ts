@@ -28,7 +28,9 @@ async function previousRounds(
 ): Promise<Map<string, Round>> {
   const rounds = new Map<string, Round>();
   for (const term of earlier) {
-    const lacking = classes.filter(each => each.submissions.length > 0 && !rounds.has(each.classId));
+    const lacking = classes.filter(
+      each => each.submissions.length > 0 && !rounds.has(each.classId)
+    );
     if (rounds.has(ALL) && lacking.length === 0) break;
     const classIds = lacking.map(each => each.classId);
     const reports = await db
@@ -62,7 +64,11 @@ export async function summarise(
     const { childCount, submitted, excused } = countStages(children);
     return {
       ...{ childCount, submitted, excused },
-      domainScores: domainMeans(outline, averagesOf(submissions), averagesOf(before?.reports ?? [])),
+      domainScores: domainMeans(
+        outline,
+        averagesOf(submissions),
+        averagesOf(before?.reports ?? [])
+      ),
       previousTerm: before?.term.name ?? null,
       spread: spreadOf(outline, countLevels(outline, submissions)),
     };

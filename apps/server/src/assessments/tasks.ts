@@ -1,4 +1,4 @@
-import { currentTerm, plusDays, type HomeSummary, type Term } from '@sprout/core';
+import { childLabels, currentTerm, plusDays, type HomeSummary, type Term } from '@sprout/core';
 
 import { isStaffOf } from './class-view';
 import { countStages, type Standing } from './owed';
@@ -22,15 +22,29 @@ const draftsWithin = (db: Db, reach: Reach) =>
     .where(within(reach, 'children.classId'))
     .where('submittedAt', 'is', null);
 
-const returnedDrafts = (db: Db, reach: Reach): Promise<HomeSummary['returned']> =>
-  draftsWithin(db, reach)
+async function returnedDrafts(db: Db, reach: Reach): Promise<HomeSummary['returned']> {
+  const rows = await draftsWithin(db, reach)
     .innerJoin('terms', 'terms.id', 'termId')
-    .select(['assessments.id as assessmentId', 'childId', 'children.name as childName'])
+    .select(['assessments.id as assessmentId', 'children.id', 'children.name', 'birthDate'])
     .select(['frameworkId', 'terms.name as term', 'termId', 'returnNote'])
     .where('everSubmitted', '=', 1)
     .orderBy('assessments.seq', 'desc')
     .limit(MOST_RETURNED)
     .execute();
+  const labelOf = childLabels(rows);
+  return rows.map(row => {
+    const { assessmentId, id: childId, frameworkId, term, termId, returnNote } = row;
+    return {
+      assessmentId,
+      childId,
+      childName: labelOf(row),
+      frameworkId,
+      term,
+      termId,
+      returnNote,
+    };
+  });
+}
 
 const heldReports = (db: Db, kindergartenId: string): Promise<HomeSummary['heldReports']> =>
   db

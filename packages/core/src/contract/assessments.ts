@@ -111,7 +111,7 @@ const owedSchema = z.object({
 });
 export type Owed = z.infer<typeof owedSchema>;
 
-export const classSheetRowSchema = z.object({
+export const classAssessmentRowSchema = z.object({
   child: childSchema,
   /** On the framework that was asked for. */
   assessment: assessmentSchema.nullable(),
@@ -122,7 +122,8 @@ export const classSheetRowSchema = z.object({
   lastScores: z.array(z.object({ indicatorId: str, value: num })),
   lastTerm: maybeStr.default(null),
 });
-export type ClassSheetRow = z.infer<typeof classSheetRowSchema>;
+export const classSheetRowSchema = classAssessmentRowSchema;
+export type ClassAssessmentRow = z.infer<typeof classAssessmentRowSchema>;
 
 const edits = {
   scores: listOf(assessmentScoreEditSchema, LIMITS.formItems, 'scores').optional(),
@@ -189,7 +190,7 @@ export const assessmentOperations = {
     'Each child of a class with their assessment for a term',
     byId.extend(frameworkAndTerm),
     z.object({
-      rows: z.array(classSheetRowSchema),
+      rows: z.array(classAssessmentRowSchema),
       /** The framework that the class is assessed on in this term. */
       classFrameworkId: maybeStr.optional(),
       /** The class's children of this term who have no row, as the caller may no longer see them. */

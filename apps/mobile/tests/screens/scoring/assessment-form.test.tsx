@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { dateIn } from '@sprout/core';
+import { dateIn, LIMITS } from '@sprout/core';
 
 import { chosenIn, INDICATORS, inLine, score, scoresOf, withFramework } from './forms';
 import { fillIn, gone, press, renderApp, setOnline } from '../../support/app';
@@ -32,6 +32,24 @@ test('five of six blocks Submit and marks the missing one; 4 and 5 then report 4
   await press('Next child: Ben K.');
   await screen.findByRole('heading', { name: 'Ben K.' });
   expect(await chosenIn('Runs')).toBeNull();
+});
+
+test('Submit sends only what the preview showed, and never a comment over the limit', async () => {
+  const { principal, teacher, parent, childId, round, formPath } = await withFramework();
+  const scores = scoresOf(4, 4, 3, 3, 3, 3);
+  const { id } = await teacher.api.createAssessment({ childId, ...round, scores, comment: 'Mine' });
+  await renderApp(teacher, { path: formPath });
+  await press('Submit');
+  await fillIn('Comment for the family', 'a'.repeat(LIMITS.note + 1));
+  await press('Submit report');
+  await screen.findByText(/^Not submitted\. Shorten the text/);
+
+  await fillIn('Comment for the family', 'Mine');
+  await principal.api.updateAssessment({ id, scores: scoresOf(1, 1) });
+  await press('Submit report');
+  await screen.findByText('Not submitted: it changed after you last saw it.');
+  expect((await screen.findAllByText(/Score 1/)).length).toBe(2);
+  expect((await parent.api.listReports({ childId })).items).toEqual([]);
 });
 
 test('last term’s score and linked observations are shown, and nothing is pre-filled', async () => {

@@ -83,6 +83,7 @@ async function drawReport(pdf: PdfWriter, content: ReportContent, photos: Photos
   pdf.title(child.name, `${report.term} · ${framework.name}`);
   drawFacts(pdf, [
     { label: 'Date', value: longDay(date) },
+    { label: 'Born', value: longDay(child.birthDate) },
     { label: 'Age then', value: ageInWords(child.birthDate, date) },
     { label: 'Assessed by', value: content.assessorName },
   ]);

@@ -17,6 +17,7 @@ interface ChildAssessmentProps {
 export const ChildAssessment = ({ round, child }: ChildAssessmentProps) => {
   const pupils = usePupils(round);
   const pupil = pupils.data?.find(({ target }) => target.childId === child.id);
+  const name = pupil?.name ?? child.name;
   const { id, version } = round.framework;
   const wanted = pupil?.target.version ?? version;
   const older = useApiQuery('getFramework', wanted === version ? null : { id, version: wanted });
@@ -24,7 +25,7 @@ export const ChildAssessment = ({ round, child }: ChildAssessmentProps) => {
 
   if (pupil && !mayScore(round, pupil)) {
     return (
-      <Screen title={child.name} toolbar={<RoundPickers round={round} />}>
+      <Screen title={name} toolbar={<RoundPickers round={round} />}>
         <EmptyState
           icon="archive-outline"
           title={`This ${round.schoolClass.archived ? 'class' : 'framework'} is archived`}
@@ -45,7 +46,7 @@ export const ChildAssessment = ({ round, child }: ChildAssessmentProps) => {
     );
   }
   return (
-    <Screen title={child.name} toolbar={<RoundPickers round={round} />}>
+    <Screen title={name} toolbar={<RoundPickers round={round} />}>
       <QueryView query={pupil ? firstMissing(older) : pupils}>
         {() => (
           <EmptyState

@@ -15,7 +15,7 @@ import { dotted } from '@/utils/wording';
 import {
   type Child,
   childLabels,
-  type ClassSheetRow,
+  type ClassAssessmentRow,
   type OutputOf,
   type TermCounts,
 } from '@sprout/core';
@@ -23,7 +23,7 @@ import {
 import type { ScoringParams } from '../routes';
 
 /** A child of the round. It holds no scores, so a saved tap leaves it as it is. */
-export interface Pupil extends Omit<ClassSheetRow, 'assessment'> {
+export interface Pupil extends Omit<ClassAssessmentRow, 'assessment'> {
   /** With the birth date, if a classmate has the same name. */
   name: string;
   target: AssessmentTarget;
@@ -62,7 +62,7 @@ export const formParamsOf = ({
 
 type ClassList = OutputOf<'getClassSheet'>;
 
-const bareRow = (child: Child): ClassSheetRow => ({
+const bareRow = (child: Child): ClassAssessmentRow => ({
   child,
   assessment: null,
   assessorName: null,

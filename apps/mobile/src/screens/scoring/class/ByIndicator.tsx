@@ -82,7 +82,11 @@ export const ByIndicator = memo(
     return (
       <Screen
         title={round.schoolClass.name}
-        subtitle={dotted(domain?.name, indicator.subgroup, `indicator ${place + 1} of ${indicators.length}`)}
+        subtitle={dotted(
+          domain?.name,
+          indicator.subgroup,
+          `indicator ${place + 1} of ${indicators.length}`
+        )}
         scroll={false}
         action={<SaveState targets={targets} />}
         toolbar={pinned && toolbar}
