@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { PendingScreen, QueryView, Screen } from '@/components/common';
+import { useKindergartenLabels } from '@/components/roster/useChildLabel';
 import { InlineMessage } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -21,6 +22,7 @@ export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
   const { threadId } = route.params;
   const { userId } = useMembership();
   const takesPart = !useCan('thread.oversee');
+  const labelOf = useKindergartenLabels();
   const threadQuery = useApiQuery('getThread', { id: threadId });
   const thread = threadQuery.data;
   const contacts = useApiQuery(
@@ -49,7 +51,7 @@ export const ThreadScreen = ({ route }: RouteProps<'Thread'>) => {
     <Screen
       scroll={false}
       title={partnersOf(thread, userId)}
-      subtitle={`About ${thread.childName}`}
+      subtitle={`About ${labelOf({ id: thread.childId, name: thread.childName })}`}
       toolbar={
         <InlineMessage
           tone="action"

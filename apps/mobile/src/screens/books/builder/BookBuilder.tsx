@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import type { BookContent, BookPage } from '@/components/books/pages';
 import { Screen } from '@/components/common';
+import { useChildLabel } from '@/components/roster/useChildLabel';
 import { Button, ButtonRow, Card, FormField, InlineMessage, Segmented } from '@/components/ui';
 import { choicesOf } from '@/config/labels';
 import { countOf, dotted } from '@/utils/wording';
@@ -31,6 +32,7 @@ export const BookBuilder = ({ firstChild, content }: BookBuilderProps) => {
     control,
     name: ['child', 'title', 'message', 'pages'],
   });
+  const childLabel = useChildLabel(child);
   const range = useDateRange();
   const scroller = useRef<ScrollView>(null);
   const [step, showStep] = useState<BuilderStep>('choose');
@@ -55,7 +57,7 @@ export const BookBuilder = ({ firstChild, content }: BookBuilderProps) => {
       scrollRef={scroller}
       scroll={step !== 'preview'}
       title={content ? 'Edit growth book' : 'New growth book'}
-      subtitle={dotted(child.name, countOf(pages.length, 'page'))}
+      subtitle={dotted(childLabel, countOf(pages.length, 'page'))}
       toolbar={<Segmented options={STEPS} value={step} onChange={setStep} />}
       footer={
         <>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { PagedList } from '@/components/common';
+import { useKindergartenLabels } from '@/components/roster/useChildLabel';
 import { Avatar, Badge, ListRow, Text } from '@/components/ui';
 import { usePagedList } from '@/hooks/useApiList';
 import { useMembership } from '@/store/session';
@@ -20,10 +21,11 @@ const NOTHING_YET: Record<Role, string> = {
 export const ThreadList = () => {
   const navigation = useNavigation();
   const { kindergartenId, userId, role } = useMembership();
+  const labelOf = useKindergartenLabels();
   const query = usePagedList('listThreads', { kindergartenId }, { pollMs: LIST_POLL_MS });
 
   const row = (thread: Thread) => {
-    const { id, childName, lastMessage, unread } = thread;
+    const { id, childId, childName, lastMessage, unread } = thread;
     const partners = partnersOf(thread, userId);
     const preview = lastMessage
       ? lastMessage.text.trim().replace(/\s+/g, ' ') || 'Photo'
@@ -34,7 +36,7 @@ export const ThreadList = () => {
           <Avatar name={thread.participantIds.includes(userId) ? partners : childName} size={40} />
         }
         title={partners}
-        subtitle={`About ${childName}\n${preview}`}
+        subtitle={`About ${labelOf({ id: childId, name: childName })}\n${preview}`}
         subtitleLines={2}
         trailing={
           <View className="items-end gap-1">
