@@ -9,7 +9,8 @@ import { extractText } from 'unpdf';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { prebuiltSqliteSettings } from './prebuilt-sqlite';
-import { createSchool, type School } from '../../apps/server/tests/support';
+import released from '../../apps/server/tests/db/fixtures/0.1.0.json';
+import { createSchool, PASSWORD, type School } from '../../apps/server/tests/support';
 import { scratchFolder, sproutCommand } from '../../apps/server/tests/support/command';
 import { ROOT } from '../../scripts/lib/process.js';
 import { launchBrowser } from '../support/browser';
@@ -22,6 +23,8 @@ async function npm(args: string[], cwd: string, settings = {}) {
   const env = { ...Object.fromEntries(own), ...settings };
   return (await promisify(execFile)('npm', args, { cwd, env })).stdout;
 }
+
+const RELEASED_BACKUP = path.join(ROOT, 'apps/server/tests/db/fixtures/0.1.0.tar.gz');
 
 const SOURCES = {
   async 'the tarball'() {
@@ -57,6 +60,22 @@ async function inspectClass({ kindergartenId, classId, principal }: School) {
     scores,
   });
   return principal.api.submitQualityRecord({ id });
+}
+
+/** The kindergarten in 0.1.0's backup, with its principal doing a teacher's work too. */
+async function releasedSchool(server) {
+  const { phoneOrEmail } = released.principal;
+  const api = server.connect(await server.connect().login({ phoneOrEmail, password: PASSWORD }));
+  const [{ kindergartenId }] = (await api.getMe({})).memberships;
+  const { items } = await api.listClasses({ kindergartenId });
+  return {
+    kindergartenId,
+    classId: items.find(({ name }) => name === 'Sunflower').id,
+    principal: { api },
+    teacher: { api },
+    addChild: (classId, name) =>
+      api.createChild({ classId, name, birthDate: '2022-03-01', sex: 'female' }),
+  } as School;
 }
 
 async function uploadPhoto({ teacher }: School) {
@@ -115,5 +134,14 @@ test.each(Object.entries(SOURCES))(
     expect(await sharp((await restored.getUpload({ id: photoId })).bytes).metadata()).toMatchObject(
       { width: 8 }
     );
+
+    const upgraded = { DATA_DIR: 'upgraded' };
+    expect(await sprout.run(['restore', RELEASED_BACKUP], upgraded)).toMatchObject({ code: 0 });
+    const old = await releasedSchool(await sprout.serve('start', upgraded));
+    for (const { id } of [{ id: released.reportId }, await assessChild(old)])
+      expect((await old.principal.api.getReportPdf({ id })).bytes.toString()).toMatch(/^%PDF/);
+    expect((await inspectClass(old)).actionItems).toMatchObject([{ status: 'open' }]);
+    const year = { kindergartenId: old.kindergartenId };
+    expect((await old.principal.api.getQualityReportPdf(year)).bytes.toString()).toMatch(/^%PDF/);
   }
 );

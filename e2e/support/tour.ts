@@ -65,6 +65,7 @@ async function stopsIn(demo: Demo, newcomer: Person): Promise<Partial<Record<Rou
     QualityResult: [[principal, { recordId }]],
     QualityItems: [[principal, { recordId }]],
     QualityRecords: [[principal, { classId }]],
+    Areas: [[principal]],
     PlaceQuality: [[principal, { classId }]],
     SelfChecks: [[teacher], ...each(principal, 'part', ['assignments', 'punctuality'])],
     ActionItem: [[principal, { actionId }]],
