@@ -17,6 +17,7 @@ import {
   numbers,
   wordiest,
 } from './signs';
+import { mayBeLabel } from './totals';
 import { vocabulary } from '../../files/tables/headings';
 import { type Column, namedFor, type Subject, varietyOf } from '../../files/tables/subject';
 
@@ -181,5 +182,8 @@ export const formSubject = (kind: FormKind): Subject<FormColumn> => ({
       ? undefined
       : 'Choose a column for each of the five levels, or for none';
   },
-  likenesses: [values => values.group, values => values.text],
+  // Every sheet may end in a total.
+  likenesses: (['group', 'text'] as const).map(
+    role => values => (mayBeLabel(values[role] ?? '') ? undefined : values[role])
+  ),
 });

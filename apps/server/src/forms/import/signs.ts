@@ -6,7 +6,8 @@ import { type Column, shareOf, varietyOf } from '../../files/tables/subject';
 type AnyColumn = Column<string>;
 
 /** A column keeps its nature through a few totals and headings. */
-const MOST = 0.7;
+const MOST = 0.6;
+const MUCH_LESS = 0.7;
 
 export const holdsNumbering = (column: AnyColumn): boolean => shareOf(column, isNumbering) >= MOST;
 
@@ -36,7 +37,7 @@ const runsOf = ({ values }: AnyColumn): number =>
 
 /** Its value changes much less often than `finer`'s, as a middle level's does. */
 export const covers = (column: AnyColumn, finer: AnyColumn): boolean =>
-  holdsWords(finer) && runsOf(beside(column, finer)) <= runsOf(finer) * MOST;
+  holdsWords(finer) && runsOf(beside(column, finer)) <= runsOf(finer) * MUCH_LESS;
 
 /** The one with the most different values, and then the longest. */
 export const wordiest = <Own extends AnyColumn>(columns: Own[]): Own | undefined =>

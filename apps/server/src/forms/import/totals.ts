@@ -26,7 +26,7 @@ function isLabel(cell: string, group: string): boolean {
   );
 }
 
-const mayBeLabel = (cell: string): boolean =>
+export const mayBeLabel = (cell: string): boolean =>
   TOTAL.test(labelIn(cell)) || /^sum:?$/.test(labelIn(cell));
 
 /**

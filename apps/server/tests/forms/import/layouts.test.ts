@@ -252,7 +252,7 @@ describe('the sheets of a workbook', () => {
   });
 
   it('name the groups when no column does', async () => {
-    const sheet = rows => [HEADER, ...rows].map(row => row.slice(1));
+    const sheet = rows => [HEADER, ...rows, [null, 'Total', 9]].map(row => row.slice(1));
     expect(outline(await read(await workbook({ Safety: sheet(SAFETY), Play: sheet(PLAY) })))).toBe(
       EXPECTED
     );
