@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { type SessionState, useSession } from '@/store/session';
 import { parseStored } from '@/utils/stored-text';
 import {
-  classSheetRowSchema,
+  classAssessmentRowSchema,
   type OperationName,
   operations,
   type OutputOf,
@@ -102,7 +102,7 @@ function restore(text: string): Placing | null {
 function foldIntoList(id: string, text: string): void {
   const list = queries.get(id.slice(0, id.indexOf('\n'))) as Query | undefined;
   if (!list) return;
-  const saved = parseStored(z.object({ at: z.number(), row: classSheetRowSchema }), text);
+  const saved = parseStored(z.object({ at: z.number(), row: classAssessmentRowSchema }), text);
   if (!saved) return dropQuery(list);
   if (saved.at < list.state.dataUpdatedAt) return;
   const data = list.state.data as OutputOf<'getClassSheet'>;
