@@ -19,6 +19,7 @@ export interface TextStyle {
   /** In points. */
   size: number;
   bold?: boolean;
+  /** As `#rrggbb`. */
   color?: string;
   align?: 'left' | 'center' | 'right';
 }

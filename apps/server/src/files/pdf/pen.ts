@@ -1,4 +1,5 @@
 import { type FamilyName, loadFont } from './fonts';
+import { ink, type TextStyle } from './look';
 import type { Run } from './runs';
 
 /** In thousandths of the type size. */
@@ -34,6 +35,17 @@ function wordsShapedIn(font: string): object {
 
 const rounded = (value: number): number => Math.round(value * 1000) / 1000;
 
+const fills = new Map<string, string>();
+
+/** The operator that fills with a colour given as `#rrggbb`. */
+function fillOf(color: string): string {
+  if (!fills.has(color)) {
+    const shares = [...Buffer.from(color.slice(1), 'hex')].map(part => rounded(part / 255));
+    fills.set(color, `${shares.join(' ')} rg`);
+  }
+  return fills.get(color)!;
+}
+
 function shape(font: EmbeddedFont, text: string): Shaped {
   const [glyphs, positions] = font.encode(text);
   const groups: Shaped['groups'] = [];
@@ -64,9 +76,10 @@ export class Pen {
     return this.fontOf(family, bold).widthOfString(text, 1);
   }
 
-  /** Draws runs side by side in the present fill colour, from `x` along the baseline at `y`. */
-  draw(runs: Run[], { size, bold }: { size: number; bold: boolean }, x: number, y: number): void {
-    let operators = 'BT';
+  /** Draws runs side by side, from `x` along the baseline at `y`. */
+  draw(runs: Run[], style: TextStyle, x: number, y: number): void {
+    const { size, bold = false, color = ink.text } = style;
+    let operators = `${fillOf(color)} BT`;
     for (const { family, text } of runs) {
       const key = `${family} ${bold} ${text}`;
       if (!this.shaped.has(key)) this.shaped.set(key, shape(this.fontOf(family, bold), text));

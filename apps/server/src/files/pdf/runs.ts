@@ -13,6 +13,7 @@ const MISSING_MARK = '□';
 /** Stands between fields, as in a name and a term, which keep their order whatever their scripts. */
 const FIELD_MARK = '·';
 
+const PLAIN = /^[ -~·]*$/;
 const LETTER =
   /\p{RI}{2}|.(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200C|\u200D\p{Extended_Pictographic}?)*/gsu;
 const RIGHT_TO_LEFT = /[\p{sc=Arabic}\p{sc=Hebrew}]/u;
@@ -57,6 +58,7 @@ function placeLetters(line: string, rightToLeft: boolean): Placed[] {
 }
 
 function printable(letter: string, bold: boolean): Run {
+  if (PLAIN.test(letter)) return { family: 'latin', text: letter };
   const family = familyOf(letter, bold);
   if (!family) return { family: 'latin', text: MISSING_MARK };
   const dropped = ['latin', 'chinese', 'korean'].includes(family) ? INVISIBLE : UNSHAPING;
@@ -65,7 +67,7 @@ function printable(letter: string, bold: boolean): Run {
 
 /** Splits one line into stretches that a single font can print, from left to right. */
 export function runsOf(line: string, bold: boolean, rightToLeft = false): Run[] {
-  if (!rightToLeft && /^[ -~·]*$/.test(line)) return [{ family: 'latin', text: line }];
+  if (!rightToLeft && PLAIN.test(line)) return [{ family: 'latin', text: line }];
 
   const stretches: { family: FamilyName; backwards: boolean; parts: string[] }[] = [];
   for (const { letter, backwards } of placeLetters(line, rightToLeft)) {

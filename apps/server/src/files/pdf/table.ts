@@ -20,6 +20,8 @@ const PADDING_Y = 5;
 /** A taller row, such as one with a long note, is split between pages instead of being moved. */
 const TALLEST_WHOLE_ROW = 160;
 
+const partsOf = (cell: TableCell = []): StyledText[] => (Array.isArray(cell) ? cell : [cell]);
+
 const rowHeight = (cells: Line[][]): number => Math.max(...cells.map(heightOf)) + 2 * PADDING_Y;
 
 /** Removes and answers the first lines that fit in `room`. */
@@ -41,14 +43,15 @@ export function drawTable(pdf: PdfWriter, columns: TableColumn[], rows: TableCel
 
   const layOut = (row: TableCell[], base: TextStyle): Line[][] =>
     slots.map(({ width, align }, index) =>
-      [row[index] ?? []].flat().flatMap(part => {
-        const { text, ...style } = typeof part === 'string' ? { text: part } : part;
-        return pdf.typesetter.wrap(text, width, { ...base, align, ...style });
+      partsOf(row[index]).flatMap(part => {
+        const own = typeof part === 'string' ? { text: part } : part;
+        const { size = base.size, bold = base.bold, color = base.color } = own;
+        return pdf.typesetter.wrap(own.text, width, { size, bold, color, align: own.align ?? align });
       })
     );
   const drawRow = (cells: Line[][]): void => {
-    slots.forEach((slot, index) =>
-      pdf.typesetter.draw(cells[index] ?? [], { ...slot, y: pdf.y + PADDING_Y })
+    slots.forEach(({ x, width }, index) =>
+      pdf.typesetter.draw(cells[index] ?? [], { x, width, y: pdf.y + PADDING_Y })
     );
     pdf.space(rowHeight(cells));
   };

@@ -1,6 +1,6 @@
 import { LineBreaker } from 'linebreak';
 
-import { ink, type TextStyle } from './look';
+import type { TextStyle } from './look';
 import { Pen } from './pen';
 import { isRightToLeft, letters, runsOf } from './runs';
 
@@ -10,7 +10,10 @@ export interface Line {
   height: number;
   /** Its paragraph is read from the right. */
   rightToLeft: boolean;
+  align: NonNullable<TextStyle['align']>;
 }
+
+type BareLine = Omit<Line, 'style' | 'height'>;
 
 export interface Box {
   x: number;
@@ -40,10 +43,10 @@ function* unbreakablePieces(paragraph: string): Generator<string> {
 /** Measures, wraps and draws text across several fonts, which pdfkit cannot do by itself. */
 export class Typesetter {
   private readonly pen: Pen;
-  private readonly wrapped = new Map<string, string[]>();
+  private readonly wrapped = new Map<string, BareLine[]>();
   private readonly unitWidths = new Map<string, number>();
 
-  constructor(private readonly doc: PDFKit.PDFDocument) {
+  constructor(doc: PDFKit.PDFDocument) {
     this.pen = new Pen(doc);
   }
 
@@ -60,20 +63,15 @@ export class Typesetter {
 
   /** Breaks text into lines no wider than `width`. Past `maxLines` it ends in an ellipsis. */
   wrap(text: string, width: number, style: TextStyle, maxLines = Infinity): Line[] {
-    const lines = text
-      .normalize('NFC')
-      .replaceAll('\t', ' ')
-      .split(/\r\n|[\n\v\f\r\x85\u2028\u2029]/)
-      .flatMap(paragraph => {
-        const key = `${width} ${style.size} ${style.bold} ${paragraph}`;
-        const texts = this.wrapped.get(key) ?? this.wrapParagraph(paragraph, width, style);
-        this.wrapped.set(key, texts);
-        const rightToLeft = isRightToLeft(paragraph);
-        // A name stays where any other would stand. Running text starts at its own edge.
-        const align = style.align ?? (rightToLeft && texts.length > 1 ? 'right' : 'left');
-        const height = style.size * LINE_HEIGHT;
-        return texts.map(line => ({ text: line, style: { ...style, align }, height, rightToLeft }));
-      });
+    const key = `${width} ${style.size} ${style.bold} ${text}`;
+    if (!this.wrapped.has(key)) this.wrapped.set(key, this.wrapText(text, width, style));
+    const lines = this.wrapped.get(key)!.map(line => ({
+      text: line.text,
+      rightToLeft: line.rightToLeft,
+      align: style.align ?? line.align,
+      style,
+      height: style.size * LINE_HEIGHT,
+    }));
     const last = lines[maxLines - 1];
     if (last && lines.splice(maxLines).length > 0) {
       const kept = letters(last.text);
@@ -86,14 +84,26 @@ export class Typesetter {
   /** Draws lines downwards from the top of `box`. */
   draw(lines: readonly Line[], box: Box): void {
     let y = box.y;
-    for (const { text, style, height, rightToLeft } of lines) {
-      const { size, bold = false } = style;
-      const share = { left: 0, center: 0.5, right: 1 }[style.align ?? 'left'];
+    for (const { text, style, height, rightToLeft, align } of lines) {
+      const share = { left: 0, center: 0.5, right: 1 }[align];
       const x = share === 0 ? box.x : box.x + (box.width - this.widthOf(text, style)) * share;
-      this.doc.fillColor(style.color ?? ink.text);
-      this.pen.draw(runsOf(text, bold, rightToLeft), { size, bold }, x, y + size * BASELINE);
+      this.pen.draw(runsOf(text, style.bold ?? false, rightToLeft), style, x, y + style.size * BASELINE);
       y += height;
     }
+  }
+
+  private wrapText(text: string, width: number, style: TextStyle): BareLine[] {
+    return text
+      .normalize('NFC')
+      .replaceAll('\t', ' ')
+      .split(/\r\n|[\n\v\f\r\x85\u2028\u2029]/)
+      .flatMap(paragraph => {
+        const texts = this.wrapParagraph(paragraph, width, style);
+        const rightToLeft = isRightToLeft(paragraph);
+        // A name stays where any other would stand. Running text starts at its own edge.
+        const align = rightToLeft && texts.length > 1 ? 'right' : 'left';
+        return texts.map(line => ({ text: line, rightToLeft, align }));
+      });
   }
 
   private wrapParagraph(paragraph: string, width: number, style: TextStyle): string[] {
