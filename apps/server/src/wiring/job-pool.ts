@@ -61,7 +61,18 @@ export function pooledJobs(idleMs = 60_000): Jobs {
     return pools.get(lane)!;
   }
 
+  /** A resting thread keeps what its last job left, and the next job needs the room. */
+  async function endRestingThreads(): Promise<void> {
+    for (const lane of ['short', 'long'] as const) {
+      const pool = pools.get(lane);
+      if (!pool || pool.idleThreads < pool.threads.length || pool.queueSize > 0) continue;
+      pools.delete(lane);
+      await pool.destroy();
+    }
+  }
+
   async function runNow(lane: Lane, task: JobTask): Promise<unknown> {
+    if (lane === 'apart') await endRestingThreads();
     const signal = AbortSignal.timeout(LIMIT_MS[lane]);
     const running = lane === 'apart' ? runApart(task, signal) : poolFor(lane).run(task, { signal });
     const reply = await running.catch((error: NodeJS.ErrnoException) => {

@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 
 import { attachment, restore, saveBackup, smallSchool } from './support';
 import { tidy } from '../../src/wiring/tidy';
-import { scratchFolder, sproutFromSource as sprout } from '../support/command';
+import { sprout } from '../cli/support';
+import { scratchFolder } from '../support/command';
 import { emptyLocation, openAt, settingsFor } from '../support/installation';
 
 const hiddenIn = async (folder: string) =>

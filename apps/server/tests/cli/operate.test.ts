@@ -5,7 +5,8 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 
 import { createSchool, PASSWORD } from '../support';
-import { scratchFolder, sproutFromSource as sprout } from '../support/command';
+import { sprout } from './support';
+import { scratchFolder } from '../support/command';
 import { emptyLocation, openAt, settingsFor } from '../support/installation';
 import { statusOf } from '../support/vitest';
 

@@ -10,7 +10,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { version } from '../../../../package.json';
 import { PASSWORD, signUp } from '../support';
-import { scratchFolder, sproutFromSource as sprout } from '../support/command';
+import { sprout } from './support';
+import { scratchFolder } from '../support/command';
 import { emptyLocation, settingsFor } from '../support/installation';
 import { statusOf } from '../support/vitest';
 

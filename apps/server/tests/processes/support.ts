@@ -6,18 +6,15 @@ import { expect, onTestFinished } from 'vitest';
 
 import { ApiError, apiOver, uploadIdOf } from '@sprout/core';
 
-import { SERVER_ENTRY } from '../../../../scripts/lib/build.js';
+import { sprout } from '../cli/support';
 import type { Connector } from '../support';
 import type { BusySchool } from '../support/busy-school';
-import { sproutCommand } from '../support/command';
 import { settingsFor } from '../support/installation';
 
 /** How often a test kills its server. `KILLS=50` gives the full count. */
 export const KILLS = Number(process.env.KILLS ?? 6);
 
-/** The built server, which starts several times faster than its source. */
-export const startAt = location =>
-  sproutCommand([process.execPath, SERVER_ENTRY]).serve('start', settingsFor(location));
+export const startAt = location => sprout.serve('start', settingsFor(location));
 
 /** Hands each call to the next of the servers that are in the list at that moment. */
 export function inTurn(servers: Connector[]): Connector {

@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { onTestFinished } from 'vitest';
 
@@ -102,9 +101,3 @@ export function sproutCommand([program, ...leading]: string[], cwd?: string) {
     },
   };
 }
-
-export const sproutFromSource = sproutCommand([
-  process.execPath,
-  '--import=tsx',
-  fileURLToPath(new URL('../../src/cli/main.ts', import.meta.url)),
-]);

@@ -46,7 +46,12 @@ export function drawTable(pdf: PdfWriter, columns: TableColumn[], rows: TableCel
       partsOf(row[index]).flatMap(part => {
         const own = typeof part === 'string' ? { text: part } : part;
         const { size = base.size, bold = base.bold, color = base.color } = own;
-        return pdf.typesetter.wrap(own.text, width, { size, bold, color, align: own.align ?? align });
+        return pdf.typesetter.wrap(own.text, width, {
+          size,
+          bold,
+          color,
+          align: own.align ?? align,
+        });
       })
     );
   const drawRow = (cells: Line[][]): void => {

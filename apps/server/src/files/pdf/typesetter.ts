@@ -87,7 +87,12 @@ export class Typesetter {
     for (const { text, style, height, rightToLeft, align } of lines) {
       const share = { left: 0, center: 0.5, right: 1 }[align];
       const x = share === 0 ? box.x : box.x + (box.width - this.widthOf(text, style)) * share;
-      this.pen.draw(runsOf(text, style.bold ?? false, rightToLeft), style, x, y + style.size * BASELINE);
+      this.pen.draw(
+        runsOf(text, style.bold ?? false, rightToLeft),
+        style,
+        x,
+        y + style.size * BASELINE
+      );
       y += height;
     }
   }
