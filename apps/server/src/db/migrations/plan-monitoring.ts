@@ -5,6 +5,11 @@ import type { Db } from '../database';
 export async function planMonitoring(db: Db): Promise<void> {
   await db.schema.dropTable('qualityLedger').execute();
   await db.schema.alterTable('qualityRecords').addColumn('revision', 'bigint').execute();
+  await db.schema
+    .createIndex('qualityRecords_revisions')
+    .on('qualityRecords')
+    .columns(['kindergartenId', 'status', 'classId', 'day', 'seq', 'id', 'revision'])
+    .execute();
   await db.schema.alterTable('excusedChecks').addColumn('reason', 'text').execute();
 
   const assignments = db.schema.alterTable('assignments');
