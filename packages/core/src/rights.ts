@@ -54,7 +54,7 @@ export const ACTIONS = {
   'thread.joinAsGuardian': { parent: 'child' },
   'thread.oversee': PRINCIPAL,
   'notice.post': CLASS_STAFF,
-  'notice.seeAllReceipts': PRINCIPAL,
+  'notice.seeAllReaders': PRINCIPAL,
   'resource.write': ALL_STAFF,
   'resource.editAny': PRINCIPAL,
 } as const satisfies Record<string, Rule>;

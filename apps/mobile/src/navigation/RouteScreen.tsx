@@ -1,6 +1,6 @@
 import { NoAccess, Screen } from '@/components/common';
 import { CrashBoundary } from '@/components/common/CrashBoundary';
-import type { Role } from '@sprout/core';
+import { extentOf, type Role } from '@sprout/core';
 
 import { LazyScreen } from './LazyScreen';
 import { ROUTES } from './routes';
@@ -12,10 +12,10 @@ interface RouteScreenProps {
   navigation: unknown;
 }
 
-/** What every route renders: its role check, its error boundary, then its own screen. */
+/** What every route renders: its check of the right, its error boundary, then its own screen. */
 export const RouteScreen = ({ role, ...props }: RouteScreenProps) => {
-  const { title, roles } = ROUTES[props.route.name];
-  const allowed = !roles || (role !== undefined && roles.includes(role));
+  const { title, needs } = ROUTES[props.route.name];
+  const allowed = !needs || (role !== undefined && extentOf(needs, role) !== undefined);
 
   return allowed ? (
     <CrashBoundary title={title}>

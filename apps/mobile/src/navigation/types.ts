@@ -16,7 +16,7 @@ import type { RosterParams } from '@/screens/roster/routes';
 import type { SchoolYearParams } from '@/screens/school-year/routes';
 import type { ScoringParams } from '@/screens/scoring/routes';
 import type { SyncParams } from '@/screens/sync/routes';
-import type { Role } from '@sprout/core';
+import type { Action } from '@sprout/core';
 
 type AllParams = AccountParams &
   BookParams &
@@ -51,8 +51,8 @@ export interface RouteEntry<Props> {
   path: string;
   /** Names the browser's tab, and heads the screen while it loads. */
   title: string;
-  /** Any other role that opens the address sees "No access". */
-  roles?: readonly Role[];
+  /** A role without this right that opens the address sees "No access". */
+  needs?: Action;
   load: () => Promise<ComponentType<Props>>;
 }
 

@@ -34,7 +34,7 @@ export function selectRecipients(db: Db, kindergartenId: string, classId: string
 }
 
 export const seesReaders = (caller: Caller, notice: Tables['notices']): boolean =>
-  can(caller, notice.createdBy === caller.userId ? 'notice.post' : 'notice.seeAllReceipts', notice);
+  can(caller, notice.createdBy === caller.userId ? 'notice.post' : 'notice.seeAllReaders', notice);
 
 /** The recipients of each class that these notices went to, and under null those of the whole kindergarten. */
 async function recipientsOf(

@@ -9,7 +9,7 @@ export const bookRoutes: FeatureRoutes<BookParams> = {
   BookBuilder: {
     path: 'children/:childId/book-builder',
     title: 'Growth book',
-    roles: ['principal', 'teacher'],
+    needs: 'book.write',
     load: async () => (await import('./BookBuilderScreen')).BookBuilderScreen,
   },
   Book: {

@@ -19,19 +19,19 @@ export const formRoutes: FeatureRoutes<FormParams> = {
   Frameworks: {
     path: 'frameworks',
     title: 'Frameworks',
-    roles: ['principal'],
+    needs: 'form.manage',
     load: async () => (await import('./FrameworksScreen')).FrameworksScreen,
   },
   Terms: {
     path: 'terms',
     title: 'Terms',
-    roles: ['principal'],
+    needs: 'term.manage',
     load: async () => (await import('./TermsScreen')).TermsScreen,
   },
   FormEditor: {
     path: 'editor/:kind',
     title: 'Editor',
-    roles: ['principal'],
+    needs: 'form.manage',
     load: async () => (await import('./FormEditorScreen')).FormEditorScreen,
   },
 };

@@ -15,7 +15,7 @@ export const observationRoutes: FeatureRoutes<ObservationParams> = {
   ClassObservations: {
     path: 'classes/:classId/observations',
     title: 'Observations',
-    roles: ['principal', 'teacher'],
+    needs: 'observation.writeSchool',
     load: async () => (await import('./ClassObservationsScreen')).ClassObservationsScreen,
   },
 };

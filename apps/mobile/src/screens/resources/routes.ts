@@ -20,7 +20,7 @@ export const resourceRoutes: FeatureRoutes<ResourceParams> = {
   ResourceEditor: {
     path: 'resource-editor',
     title: 'Resource',
-    roles: ['principal', 'teacher'],
+    needs: 'resource.write',
     load: async () => (await import('./ResourceEditorScreen')).ResourceEditorScreen,
   },
 };

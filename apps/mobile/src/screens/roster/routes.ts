@@ -18,19 +18,19 @@ export const rosterRoutes: FeatureRoutes<RosterParams> = {
   Classes: {
     path: 'classes',
     title: 'Classes',
-    roles: ['principal'],
+    needs: 'class.manage',
     load: async () => (await import('./ClassesScreen')).ClassesScreen,
   },
   ClassDetail: {
     path: 'classes/:classId',
     title: 'Class',
-    roles: ['principal'],
+    needs: 'class.manage',
     load: async () => (await import('./ClassDetailScreen')).ClassDetailScreen,
   },
   Members: {
     path: 'members',
     title: 'Members',
-    roles: ['principal'],
+    needs: 'member.manage',
     load: async () => (await import('./MembersScreen')).MembersScreen,
   },
   ChildDetail: {
@@ -41,7 +41,7 @@ export const rosterRoutes: FeatureRoutes<RosterParams> = {
   ChildEditor: {
     path: 'child-editor',
     title: 'Child',
-    roles: ['principal', 'teacher'],
+    needs: 'child.write',
     load: async () => (await import('./ChildEditorScreen')).ChildEditorScreen,
   },
 };

@@ -9,13 +9,13 @@ export const schoolYearRoutes: FeatureRoutes<SchoolYearParams> = {
   RosterImport: {
     path: 'roster-import',
     title: 'Import the roster',
-    roles: ['principal'],
+    needs: 'class.manage',
     load: async () => (await import('./RosterImportScreen')).RosterImportScreen,
   },
   MoveUp: {
     path: 'move-up',
     title: 'Move up',
-    roles: ['principal'],
+    needs: 'class.manage',
     load: async () => (await import('./MoveUpScreen')).MoveUpScreen,
   },
 };
