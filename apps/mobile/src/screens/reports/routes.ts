@@ -22,19 +22,19 @@ export const reportRoutes: FeatureRoutes<ReportParams> = {
   Reports: {
     path: 'reports',
     title: 'Reports',
-    roles: ['principal'],
+    needs: 'report.release',
     load: async () => (await import('./ReportsScreen')).ReportsScreen,
   },
   ReportReview: {
     path: 'classes/:classId/review',
     title: 'Read reports',
-    roles: ['principal'],
+    needs: 'report.release',
     load: async () => (await import('./ReportReviewScreen')).ReportReviewScreen,
   },
   AssessmentSummary: {
     path: 'assessment-summary',
     title: 'Assessment summary',
-    roles: ['principal', 'teacher'],
+    needs: 'assessment.summarise',
     load: async () => (await import('./AssessmentSummaryScreen')).AssessmentSummaryScreen,
   },
 };

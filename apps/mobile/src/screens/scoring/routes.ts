@@ -10,19 +10,19 @@ export const scoringRoutes: FeatureRoutes<ScoringParams> = {
   ClassAssessments: {
     path: 'classes/:classId/assessments',
     title: 'Assessments',
-    roles: ['principal', 'teacher'],
+    needs: 'assessment.write',
     load: async () => (await import('./ClassAssessmentsScreen')).ClassAssessmentsScreen,
   },
   AssessmentForm: {
     path: 'children/:childId/assess',
     title: 'Assessment',
-    roles: ['principal', 'teacher'],
+    needs: 'assessment.write',
     load: async () => (await import('./AssessmentFormScreen')).AssessmentFormScreen,
   },
   QualityForm: {
     path: 'quality-records/:recordId/score',
     title: 'Checklist',
-    roles: ['principal', 'teacher'],
+    needs: 'selfcheck.write',
     load: async () => (await import('./QualityFormScreen')).QualityFormScreen,
   },
 };
