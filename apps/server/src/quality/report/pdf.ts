@@ -124,7 +124,7 @@ function drawPunctuality(pdf: PdfWriter, { punctuality }: ReportContent): void {
 
 function drawScores(pdf: PdfWriter, { checklists }: ReportContent): void {
   const used = checklists.filter(({ records }) => records > 0);
-  const roomFor = (places = 0): number => 40 + journeysHeight(Math.min(places, ROWS_KEPT_TOGETHER));
+  const roomFor = (places = 0): number => 68 + journeysHeight(Math.min(places, ROWS_KEPT_TOGETHER));
   pdf.heading('First against latest scores', 30 + roomFor(used[0]?.places.length));
   pdf.paragraph(
     used.length > 0

@@ -37,7 +37,7 @@ export const Directions = ({ dashboard, template, range }: DirectionsProps) => {
             subtitle={dotted(
               slipping && 'Slipping',
               shortDay(lastOn),
-              `average\u00a0${formatPercent(percent)}`
+              `average ${formatPercent(percent)}`
             )}
             trailing={<ScoreDirection {...{ history, change, slipping }} />}
             onPress={() =>
