@@ -58,9 +58,10 @@ export const AssessmentForm = memo(
           <RoundPickers round={round} />
           <LevelKey levels={levels} />
           <PupilNotices round={round} pupil={pupil} />
+          {!locked && <ExcuseButton pupil={pupil} />}
         </Card>
       ),
-      [round, pupil, levels]
+      [round, pupil, levels, locked]
     );
     const nextChild = useMemo(
       () => (
@@ -73,11 +74,10 @@ export const AssessmentForm = memo(
         <>
           <CommentCard target={target} locked={locked} onEdit={() => setReviewing(true)} />
           {!locked && nextChild}
-          {!locked && <ExcuseButton pupil={pupil} />}
           {!locked && <DiscardButton target={target} />}
         </>
       ),
-      [target, pupil, locked, nextChild]
+      [target, locked, nextChild]
     );
 
     return (

@@ -56,7 +56,7 @@ export const ExcuseButton = ({ pupil }: ExcuseButtonProps) => {
         title="Excuse from this term"
         variant="plain"
         compact
-        className="self-center"
+        className="-mb-2.5 -ml-1 -mt-1.5 self-start"
         onPress={() => setOpen(true)}
       />
       {open && <ExcuseSheet pupil={pupil} onClose={() => setOpen(false)} />}
