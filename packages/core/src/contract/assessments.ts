@@ -122,7 +122,6 @@ export const classAssessmentRowSchema = z.object({
   lastScores: z.array(z.object({ indicatorId: str, value: num })),
   lastTerm: maybeStr.default(null),
 });
-export const classSheetRowSchema = classAssessmentRowSchema;
 export type ClassAssessmentRow = z.infer<typeof classAssessmentRowSchema>;
 
 const edits = {

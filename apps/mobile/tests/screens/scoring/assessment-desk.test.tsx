@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { refreshQueries } from '@/services/sync/query-client';
 import { dateIn, plusDays } from '@sprout/core';
 
 import { scoresOf, withFramework } from './forms';
@@ -53,6 +54,22 @@ test('the desk takes a comment, a moment and a strength offline, and Submit all 
     nextStepIds: ['Shares'],
     moments: [{ id: moment.id }],
   });
+});
+
+test('Submit all leaves out a draft that changed behind its question', async () => {
+  const { principal, teacher, childId, benId, round, openClass } = await withFramework();
+  const scores = scoresOf(3, 3, 3, 3, 3, 3);
+  await teacher.api.createAssessment({ childId: benId, ...round, scores });
+  const { id } = await teacher.api.createAssessment({ childId, ...round, scores });
+  await openClass();
+  await press('Submit all complete drafts (2)');
+  await principal.api.updateAssessment({ id, comment: 'Half writ' });
+  await act(() => refreshQueries());
+
+  await press('Submit 2 reports');
+  await screen.findByText(/^Not submitted: Amara O\./);
+  await screen.findByText('1 of 2 submitted');
+  expect((await teacher.api.getAssessment({ id })).status).toBe('draft');
 });
 
 test('the class view counts a stand-in, an excusal and a child who moved as the summary does', async () => {

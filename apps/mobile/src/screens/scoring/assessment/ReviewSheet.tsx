@@ -1,10 +1,10 @@
 import { Button, Disclosure, Sheet, Titled } from '@/components/ui';
-import { submitDraft } from '@/services/sync/drafts';
 import { confirm } from '@/store/overlays';
 
 import { HighlightPicker } from './HighlightPicker';
 import { MomentPicker } from './MomentPicker';
 import { ReportPreview } from './ReportPreview';
+import { submitLater } from './submit-later';
 import type { DraftReportProps } from './useDraftReport';
 import { useSubmitWording } from './useSubmitWording';
 import { DraftText } from '../form/DraftText';
@@ -24,9 +24,10 @@ export const ReviewSheet = ({ form, onClose, ...draft }: ReviewSheetProps) => {
   const { outcome, early } = useSubmitWording(round.term);
 
   const submit = async () => {
+    const send = submitLater(target);
     const question = { title: 'Submit before the term begins?', confirmLabel: 'Submit anyway' };
     if (early && !(await confirm({ ...question, message: early }))) return;
-    if (submitDraft(target)) onClose();
+    if (send()) onClose();
   };
 
   return (

@@ -1,10 +1,10 @@
 import { Button } from '@/components/ui';
-import { submitDraft } from '@/services/sync/drafts';
 import { choose } from '@/store/overlays';
 import { countOf } from '@/utils/wording';
 import type { Term } from '@sprout/core';
 
 import type { StandingRow } from './standing-rows';
+import { submitLater } from '../assessment/submit-later';
 import { useSubmitWording } from '../assessment/useSubmitWording';
 
 interface SubmitAllButtonProps {
@@ -23,6 +23,7 @@ export const SubmitAllButton = ({
   const { outcome, early } = useSubmitWording(term);
 
   const submitAll = async () => {
+    const submits = complete.map(row => submitLater(row.pupil.target));
     const silent = complete.filter(row => !row.standing.hasComment).map(row => row.pupil.name);
     const noComment =
       silent.length > 0 &&
@@ -33,7 +34,7 @@ export const SubmitAllButton = ({
       confirmLabel: `Submit ${countOf(complete.length, 'report')}`,
       otherLabel: noComment ? 'Write comments' : undefined,
     });
-    if (answer === 'confirm') complete.forEach(row => submitDraft(row.pupil.target));
+    if (answer === 'confirm') submits.forEach(submit => submit());
     if (answer === 'other') onWriteComments();
   };
 
