@@ -3,6 +3,30 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { startAssessing } from './support';
 import { fillIn, gone, press, renderApp } from '../../support/app';
 
+test('a release says so when a report was sent back meanwhile, or when its answer is lost', async () => {
+  const {
+    backend,
+    principal,
+    kindergartenId: id,
+    classId,
+    addChild,
+    assess,
+  } = await startAssessing();
+  await principal.api.updateKindergarten({ id, reviewReports: true });
+  const first = await assess([4, 5, 2]);
+  await assess([3, 3, 3], { childId: (await addChild(classId, 'Ben')).id });
+  await renderApp(principal, { path: 'reports' });
+  await press('Release 2');
+  await principal.api.reopenAssessment({ id: first.assessmentId });
+  await press('Release 2 reports');
+  await screen.findByText(/^Nothing was released/);
+
+  backend.addFault({ on: 'releaseReports', fail: 'unreachable', afterEffect: true, times: 1 });
+  await press('Release 1');
+  await press('Release 1 report');
+  expect(await screen.findByText(/may have gone through/)).toBeOnTheScreen();
+});
+
 test('the principal reads, sends one back and releases; the family opens it and staff see that', async () => {
   const { principal, teacher, parent, kindergartenId, classId, addChild, assess } =
     await startAssessing();

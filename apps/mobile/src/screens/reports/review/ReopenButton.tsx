@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui';
 import { useWholeList } from '@/hooks/useApiList';
+import { useApiQuery } from '@/hooks/useApiQuery';
 import { announceFailure } from '@/utils/announce';
 import type { GrowthBook, Report } from '@sprout/core';
 
@@ -13,15 +14,20 @@ interface ReopenButtonProps {
   onReopened: () => void;
 }
 
-/** Asks first, naming the growth books that hold the report at this moment. */
+/** Asks first, by what holds at this moment: whether the family has it, and in which growth books. */
 export const ReopenButton = ({ report, title, onReopened }: ReopenButtonProps) => {
   const query = useWholeList('listGrowthBooks', { childId: report.childId, reportId: report.id });
+  const content = useApiQuery('getReportContent', { id: report.id });
   const [checking, setChecking] = useState(false);
   const [books, setBooks] = useState<GrowthBook[]>();
 
   const ask = async (): Promise<void> => {
     setChecking(true);
-    const { data = [], error } = await query.refetch();
+    const [{ data = [], ...listed }, fresh] = await Promise.all([
+      query.refetch(),
+      content.refetch(),
+    ]);
+    const error = listed.error ?? fresh.error;
     setChecking(false);
     if (error) announceFailure(error);
     else setBooks(data);

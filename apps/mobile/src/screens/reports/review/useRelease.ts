@@ -1,8 +1,10 @@
 import { useApiWrite } from '@/hooks/useApiWrite';
-import { confirm } from '@/store/overlays';
+import { isFinal } from '@/services/api/errors';
+import { refreshQueries } from '@/services/sync/query-client';
+import { confirm, toast } from '@/store/overlays';
 import { announce } from '@/utils/announce';
 import { countOf } from '@/utils/wording';
-import type { ClassReport } from '@sprout/core';
+import { type ClassReport, outdatedBy } from '@sprout/core';
 
 type Held = Pick<ClassReport, 'id' | 'hasComment' | 'state'>;
 
@@ -11,6 +13,9 @@ interface Release {
   release: (reports: readonly Held[]) => Promise<boolean>;
   busy: boolean;
 }
+
+const SENT_BACK = 'Nothing was released, because a report has been sent back meanwhile.';
+const UNANSWERED = 'No answer came, so the release may have gone through. It is safe to try again.';
 
 function warningsFor(reports: readonly Held[]): string[] {
   const unread = reports.filter(each => each.state === 'held').length;
@@ -31,9 +36,13 @@ export function useRelease(): Release {
       message: ['Each family finds its report on Home.', ...warningsFor(reports)].join(' '),
       confirmLabel: `Release ${these}`,
     });
-    return (
-      sure && announce(await run({ reportIds: reports.map(({ id }) => id) }), `Released ${these}`)
-    );
+    if (!sure) return false;
+    const outcome = await run({ reportIds: reports.map(({ id }) => id) });
+    if (outcome.ok || (isFinal(outcome.error) && outcome.error.code !== 'not_found'))
+      return announce(outcome, `Released ${these}`);
+    toast(isFinal(outcome.error) ? SENT_BACK : UNANSWERED, 'failed');
+    void refreshQueries(outdatedBy('releaseReports'));
+    return false;
   };
   return { release, busy };
 }
