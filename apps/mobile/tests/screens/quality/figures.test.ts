@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { groupRepeats } from '@/screens/quality/actions/groups';
+import { groupRepeats } from '@/components/quality/action-groups';
 import { monthsOf } from '@/screens/quality/dashboard/figures';
 import { depthOf, heatLayoutOf, turnedLength } from '@/screens/quality/dashboard/heatLayout';
 import { rhythmText } from '@/screens/quality/selfchecks/schedule';

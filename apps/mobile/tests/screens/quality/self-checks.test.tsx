@@ -153,5 +153,7 @@ test('a teacher sees what is due and the class’s results, and starts an extra 
   await press('Start an extra self-check');
   await press('Room check');
   await press('Sunflower');
+  await screen.findByText(/^This check was due/);
+  await press('Start an extra one');
   await screen.findByText('Exits are clear');
 });

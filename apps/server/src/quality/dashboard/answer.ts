@@ -7,7 +7,7 @@ import { countOf, spansOf, type Days } from './history';
 import type { PlaceRow } from '../places';
 
 /** Everything but the checklists and their records that the dashboard depends on. */
-export interface Question {
+export interface DashboardAsk {
   places: PlaceRow[];
   days: Days;
   templateId?: string | undefined;
@@ -56,7 +56,7 @@ function compare(
   });
 }
 
-export function answerOf(all: readonly Checklist[], question: Question): QualityDashboard {
+export function answerOf(all: readonly Checklist[], question: DashboardAsk): QualityDashboard {
   const { places, days, templateId, trendClassId, brief } = question;
   const checklists = listed(
     all,

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { LIMITS, type ParsedInputOf, type QualityDashboard } from '@sprout/core';
 
-import { answerOf, type Question } from './answer';
+import { answerOf, type DashboardAsk } from './answer';
 import { checklistsAt, type Checklist } from './checklists';
 import { demand, openIn } from '../../access';
 import type { Context } from '../../kernel/context';
@@ -24,10 +24,13 @@ export async function allowDashboard(
   if (trendClassId !== undefined) await openIn(ctx, kindergartenId, 'places', trendClassId);
 }
 
-const lastAnswers = new WeakMap<Checklist[], { question: Question; answer: QualityDashboard }>();
+const lastAnswers = new WeakMap<
+  Checklist[],
+  { question: DashboardAsk; answer: QualityDashboard }
+>();
 
 /** The same question about the same records is not worked out again, nor, once frozen, written again. */
-function remembered(checklists: Checklist[], question: Question): QualityDashboard {
+function remembered(checklists: Checklist[], question: DashboardAsk): QualityDashboard {
   const last = lastAnswers.get(checklists);
   if (last && isDeepStrictEqual(last.question, question)) return Object.freeze(last.answer);
   const answer = answerOf(checklists, question);
