@@ -80,14 +80,14 @@ test('periods end where the next term starts, and last month on its last day', (
 
 test('repeats are grouped within one class and checklist, under the earliest due date', () => {
   const item = (id: string, classId: string, templateId: string, raisedOn: string, dueOn: string) =>
-    ({ id, classId, templateId, itemId: 'exits', raisedOn, dueOn, late: false }) as ActionItem;
+    ({ id, classId, templateId, itemId: 'exits', raisedOn, dueOn, critical: false }) as ActionItem;
   const groups = groupRepeats([
     item('other class', 'b', 'walk', '2027-01-05', '2027-01-19'),
     item('first', 'a', 'walk', '2027-01-01', '2027-01-15'),
     item('other checklist', 'a', 'check', '2027-01-06', '2027-01-20'),
     item('second', 'a', 'walk', '2027-01-08', '2027-01-22'),
   ]);
-  expect(groups.map(({ items, dueOn }) => [items.map(({ id }) => id), dueOn])).toEqual([
+  expect(groups.map(({ items, shown }) => [items.map(({ id }) => id), shown.dueOn])).toEqual([
     [['second', 'first'], '2027-01-15'],
     [['other class'], '2027-01-19'],
     [['other checklist'], '2027-01-20'],
