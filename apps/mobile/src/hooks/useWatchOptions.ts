@@ -5,6 +5,7 @@ import { scopeOf } from '@/services/sync/cache/keys';
 import { type SessionState, useSession } from '@/store/session';
 
 export interface WatchOptions {
+  /** Asks again this often, and half as often once the answer has stayed the same for four turns. */
   pollMs?: number;
   /** Keeps showing the answer to the previous input while the new one loads. */
   keepPrevious?: boolean;
@@ -15,8 +16,19 @@ export interface WatchOptions {
 interface ObserverOptions {
   enabled: boolean;
   subscribed: boolean;
-  refetchInterval: number | undefined;
+  refetchInterval: ((query: { state: { data: unknown } }) => number) | undefined;
   refetchOnMount: true | 'always';
+}
+
+const QUIET_POLLS = 4;
+/** An unchanged answer keeps its identity, so this is when each last changed. */
+const firstSeenAt = new WeakMap<object, number>();
+
+function pauseAfter(data: unknown, pollMs: number): number {
+  if (typeof data !== 'object' || data === null) return pollMs;
+  const since = firstSeenAt.get(data) ?? performance.now();
+  firstSeenAt.set(data, since);
+  return performance.now() - since > QUIET_POLLS * pollMs ? 2 * pollMs : pollMs;
 }
 
 /** True outside any screen, as in the tab bar. */
@@ -45,7 +57,12 @@ export function useWatchOptions(
   const enabled = input !== null && session.token !== null;
   return [
     session,
-    { enabled, subscribed, refetchInterval: pollMs, refetchOnMount: fresh ? 'always' : true },
+    {
+      enabled,
+      subscribed,
+      refetchInterval: pollMs ? ({ state }) => pauseAfter(state.data, pollMs) : undefined,
+      refetchOnMount: fresh ? 'always' : true,
+    },
   ];
 }
 
