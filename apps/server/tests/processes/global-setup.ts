@@ -1,1 +1,0 @@
-export { buildServer as setup } from '../../../../scripts/lib/build.js';
