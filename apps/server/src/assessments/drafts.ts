@@ -3,6 +3,7 @@ import { badField, noAccess, wrongState, type OutputOf, type ParsedInputOf } fro
 import { settleFit } from './fit';
 import { EMPTY_DRAFT, mergeDraft, type DraftEdits } from './merge';
 import { refuseBadPicks } from './picks';
+import { classInTerm } from './roll';
 import {
   findAlias,
   lockAssessmentsOf,
@@ -83,10 +84,11 @@ async function startDraft(
   await refuseBadPicks(ctx.db, { ...EMPTY_DRAFT, childId: child.id }, input, onForm);
 
   const { content, conflicts } = mergeDraft(EMPTY_DRAFT, input, onForm, ctx.caller.userId);
+  const classId = await classInTerm(ctx.db, child, termId);
   const row: AssessmentRow = {
     ...authored(ctx, input.id),
     childId: child.id,
-    classId: child.classId,
+    classId,
     frameworkId: framework.id,
     frameworkVersion,
     termId,
@@ -95,7 +97,7 @@ async function startDraft(
     submittedAt: null,
     everSubmitted: 0,
     reopenings: 0,
-    fit: await settleFit(ctx, form, { classId: child.classId, termId }),
+    fit: await settleFit(ctx, form, { classId, termId }),
     returnNote: null,
   };
   await ctx.db.insertInto('assessments').values(row).execute();

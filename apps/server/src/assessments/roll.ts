@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 
-import { classLabels, defaultFramework, hasEnded, type Term } from '@sprout/core';
+import { classLabels, defaultFramework, hasEnded, lastDayOf, type Term } from '@sprout/core';
 
 import { frameworkOfClass, standingOf, type Standing } from './owed';
 import { frameworksInUse } from './versions';
 import { within, type Reach } from '../access';
 import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
 import { todayAt, type Context } from '../kernel/context';
 import { findTerm, termsOf } from '../terms/store';
 
@@ -35,6 +36,28 @@ export async function placeOfTerm(
   const term =
     terms.find(({ id }) => id === name) ?? (await findTerm(ctx.db, kindergartenId, name));
   return placeAmong(terms, term?.id, todayAt(ctx, kindergartenId));
+}
+
+/** The class that a child is in for a term: the present one, unless they have moved up since its end. */
+export async function classInTerm(
+  db: Db,
+  child: Tables['children'],
+  termId: string
+): Promise<string> {
+  const terms = await termsOf(db, child.kindergartenId);
+  const lastDay = lastDayOf(
+    terms,
+    terms.find(({ id }) => id === termId)!
+  );
+  if (lastDay === null) return child.classId;
+  const former = await db
+    .selectFrom('formerClasses')
+    .select('classId')
+    .where('childId', '=', child.id)
+    .where('leftOn', '>=', lastDay)
+    .orderBy('leftOn')
+    .executeTakeFirst();
+  return (former ?? child).classId;
 }
 
 export interface ClassRoll {

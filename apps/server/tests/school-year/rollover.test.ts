@@ -155,3 +155,23 @@ it('leaves past reports, summaries and visits as they were', async () => {
   });
   expect(await history()).toEqual(before);
 });
+
+it('counts a late report for last year in the class that the child was in then', async () => {
+  const { backend, api, plan, kindergartenId, childId, middle, large } = await withYear();
+  const [last] = (await api.listTerms({ kindergartenId })).items;
+  await api.updateTerm({ id: last.id, endsOn: '2027-03-05' });
+  backend.setTime('2027-03-10T08:00:00Z');
+  await api.rollOver({ ...plan, term: { name: 'Next year', startsOn: '2027-03-08' } });
+  const framework = (await api.listFrameworks({ kindergartenId })).items.find(
+    each => each.ageBand === 'middle'
+  );
+  const scores = framework.domains.flatMap(domain =>
+    domain.indicators.map(({ id }) => ({ indicatorId: id, value: 4 }))
+  );
+  const classOfReport = async term => {
+    const { id } = await api.createAssessment({ childId, frameworkId: framework.id, term, scores });
+    await api.submitAssessment({ id });
+    return (await api.getAssessment({ id })).classId;
+  };
+  expect([await classOfReport(last.id), await classOfReport('Next year')]).toEqual([middle, large]);
+});

@@ -22,4 +22,10 @@ export async function extendForms(db: Db): Promise<void> {
     },
     { primary: ['kindergartenId', 'id'] }
   );
+  await createTable(
+    db,
+    'formerClasses',
+    { childId: partOf('children'), leftOn: text, classId: partOf('classes') },
+    { primary: ['childId', 'leftOn'], indexes: [['classId']] }
+  );
 }

@@ -49,6 +49,15 @@ export interface FormTables {
   termNames: { kindergartenId: string; nameKey: string; termId: string };
   /** Each moving up that was carried out, with what it answered. */
   rollovers: RolloverCounts & { kindergartenId: string; id: string; doneOn: string };
+  /** The class that a child left by moving up. */
+  formerClasses: { childId: string; leftOn: string; classId: string };
 }
 
-export const FORM_TABLES = ['forms', 'formVersions', 'terms', 'termNames', 'rollovers'] as const;
+export const FORM_TABLES = [
+  'forms',
+  'formVersions',
+  'terms',
+  'termNames',
+  'rollovers',
+  'formerClasses',
+] as const;

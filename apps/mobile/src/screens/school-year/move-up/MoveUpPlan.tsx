@@ -11,6 +11,7 @@ import { countRollover, plusMonths } from '@sprout/core';
 import { ClassPlanSheet } from './ClassPlanSheet';
 import { NextTerm } from './NextTerm';
 import { NextYear } from './NextYear';
+import { UnfinishedAssessments } from './UnfinishedAssessments';
 import { countsText, useMoveUp, type Year } from './useMoveUp';
 
 interface MoveUpPlanProps extends Year {
@@ -69,6 +70,7 @@ export const MoveUpPlan = ({ doneOn, ...year }: MoveUpPlanProps) => {
           text={`The children were already moved up on ${longDay(doneOn)}. This would move them again.`}
         />
       )}
+      <UnfinishedAssessments />
       <Text color="muted">
         This suggestion goes by the age bands. Tap a class to change where its children go, who
         stays or leaves, and its name.
