@@ -69,7 +69,7 @@ async function leave(ctx: WriteContext, kindergartenId: string, name: string): P
       `You are the last principal of ${name}. Invite another principal to take it over first.`
     );
   for (const { id } of members.filter(member => member.userId === caller.userId))
-    await endMembership(ctx, (await locate(db, 'memberships', id))!);
+    await endMembership(ctx, (await locate(db, 'memberships', id))!, { byChoice: true });
   await audit(ctx, kindergartenId, 'account.delete', caller.userId);
 }
 

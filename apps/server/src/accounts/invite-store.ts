@@ -82,17 +82,16 @@ export async function revokeCodes({ db }: WriteContext, codes: Codes): Promise<v
   await db.deleteFrom('invites').where(among(codes)).where('usedBy', 'is', null).execute();
 }
 
-/** Those of these codes that exist now will not work for this person. */
-export async function barCodes(ctx: WriteContext, userId: string, codes: Codes): Promise<void> {
-  const { db } = ctx;
+/** Those of these codes that exist now will not work for this person, even if the clock is wrong. */
+export async function barCodes({ db }: WriteContext, userId: string, codes: Codes): Promise<void> {
   const spent = db
     .selectFrom('invites')
     .select('id')
     .where('kindergartenId', '=', codes.kindergartenId)
-    .where(eb => eb.not(isUsable(ctx)));
+    .where('usedBy', 'is not', null);
   await db.deleteFrom('inviteBars').where('inviteId', 'in', spent).execute();
   await sql`
     insert into "inviteBars" ("inviteId", "userId")
-    select id, ${userId} from invites where ${among(codes)} and ${isUsable(ctx)}
+    select id, ${userId} from invites where ${among(codes)} and "usedBy" is null
     on conflict do nothing`.execute(db);
 }

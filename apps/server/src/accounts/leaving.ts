@@ -40,8 +40,15 @@ async function refuseLastManager(
   if (!another) throw wrongState('The last principal cannot be removed');
 }
 
-/** Removes an active member, and revokes the codes with which a new account would see what they saw. */
-export async function endMembership(ctx: WriteContext, member: Member): Promise<void> {
+/**
+ * Removes an active member, and revokes the codes with which a new account would see what they saw.
+ * Staff who go by choice are not being shut out, so the families' slips stay as they are.
+ */
+export async function endMembership(
+  ctx: WriteContext,
+  member: Member,
+  { byChoice = false } = {}
+): Promise<void> {
   const { db } = ctx;
   const { id, kindergartenId, userId, role } = member;
   if (extentOf('member.manage', role)) await refuseLastManager(ctx, member);
@@ -62,6 +69,7 @@ export async function endMembership(ctx: WriteContext, member: Member): Promise<
       links.map(link => link.childId)
     );
   }
+  if (byChoice) return;
   const only: Codes['only'] =
     extent === 'class' ? ['classId', await classesOfMember(db, id)] : undefined;
   await revokeCodes(ctx, { kindergartenId, only });

@@ -91,3 +91,11 @@ test('a kindergarten that was only tried out goes whole with its principal', asy
     expect(await tablesHolding(backend, trace)).toEqual([]);
   expect((await teacher.api.getChild({ id: childId })).id).toBe(childId);
 });
+
+test('families’ slips outlast the accounts of their teacher and of a principal who has handed over', async () => {
+  const { backend, principal, teacher, kindergartenId, childId, addMember } = await setUp();
+  const successor = await addMember('principal', 'Next');
+  const slip = await successor.api.createInvite({ kindergartenId, role: 'parent', childId });
+  expect([await erase(teacher), await erase(principal)]).toEqual([200, 200]);
+  expect(await endingOf((await signUp(backend)).api.redeemInvite(slip))).toBe(200);
+});
