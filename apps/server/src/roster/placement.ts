@@ -16,6 +16,19 @@ const leaveClasses = (db: Db, links: RawBuilder<unknown>): Promise<unknown> =>
     db
   );
 
+/** With no child left who attends, a parent also leaves a class that they joined by its code. */
+const leaveAllIfLast = (
+  db: Db,
+  links: RawBuilder<unknown>,
+  others: RawBuilder<unknown>
+): Promise<unknown> =>
+  sql`
+    delete from "memberClasses"
+    where "membershipId" in (select m.id ${FAMILIES} where ${links})
+      and "membershipId" not in (select m.id ${FAMILIES} where c.archived = 0 and ${others})`.execute(
+    db
+  );
+
 const joinClasses = (db: Db, links: RawBuilder<unknown>): Promise<unknown> =>
   sql`
     insert into "memberClasses" ("membershipId", "classId")
@@ -36,10 +49,9 @@ export async function placeChildren(
     .set({ classId, archived: archived === undefined ? undefined : flag(archived) })
     .where('id', 'in', childIds)
     .execute();
-  await joinClasses(
-    db,
-    sql`g."userId" in (select "userId" from guardianships where "childId" in (${ids}))`
-  );
+  const siblings = sql`g."userId" in (select "userId" from guardianships where "childId" in (${ids}))`;
+  await leaveAllIfLast(db, sql`c.id in (${ids})`, siblings);
+  await joinClasses(db, siblings);
   if (classId === undefined) return;
   await db
     .updateTable('invites')
@@ -55,11 +67,13 @@ export async function dropLinks(
   childIds: readonly string[]
 ): Promise<void> {
   if (childIds.length === 0) return;
-  await leaveClasses(db, sql`g."userId" = ${userId} and c.id in (${sql.join(childIds)})`);
+  const [own, these] = [sql`g."userId" = ${userId}`, sql`c.id in (${sql.join(childIds)})`];
+  await leaveClasses(db, sql`${own} and ${these}`);
+  await leaveAllIfLast(db, sql`${own} and ${these}`, sql`${own} and not ${these}`);
   await db
     .deleteFrom('guardianships')
     .where('userId', '=', userId)
     .where('childId', 'in', childIds)
     .execute();
-  await joinClasses(db, sql`g."userId" = ${userId}`);
+  await joinClasses(db, own);
 }

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { DAY_MS } from '@sprout/core';
+
 import { signUp } from '../support';
 import { setUp, statusOf } from '../support/vitest';
 
@@ -136,4 +138,26 @@ it('hands a teacher’s action items back when she leaves their class, or is rem
   expect(await owners()).toEqual([null, teacher.id]);
   await setStatus(teacher, 'removed');
   expect(await owners()).toEqual([null, null]);
+});
+
+it.each(['leaves', 'is unlinked'])(
+  'a class joined by its code is left too when the last child %s',
+  async how => {
+    const { principal, parent, childId, addClass, invite, unlink, classesOf } = await school();
+    const { id: classId } = await addClass('Oak');
+    await parent.api.redeemInvite(await invite('parent', { classId }));
+    await (how === 'leaves'
+      ? principal.api.updateChild({ id: childId, archived: true })
+      : unlink());
+    expect(await classesOf(parent)).toEqual([]);
+  }
+);
+
+it('a code that looks expired while the clock is ahead is barred all the same', async () => {
+  const { backend, parent, classId, invite, setStatus } = await school();
+  const spare = await invite('parent', { classId });
+  backend.advance(30 * DAY_MS);
+  await setStatus(parent, 'removed');
+  backend.advance(-30 * DAY_MS);
+  expect(await statusOf(parent.api.redeemInvite(spare))).toBe(410);
 });

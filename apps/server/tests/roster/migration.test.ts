@@ -4,11 +4,13 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { memberTakesPart } from '../../src/db/member-classes';
 import { migrate } from '../../src/db/migrate';
+import { releaseItemsOfLeavers } from '../../src/db/migrations/run-school-year';
 import { openDatabase } from '../../src/db/open';
 import { inlineJobs } from '../../src/files/jobs';
 import { startServices } from '../../src/wiring/services';
 import { memoryFileStore } from '../support';
 import { emptyLocation } from '../support/installation';
+import { setUp } from '../support/vitest';
 
 const RELEASED_FORMAT = 5;
 const kindergartenId = 'k';
@@ -163,4 +165,27 @@ it('ends the classes and codes that outlived a link or a membership in 0.1.0', a
     'Øle',
     'Zed',
   ]);
+});
+
+it('takes open action items from teachers who had been removed, or taken out of the class', async () => {
+  const { backend, principal, teacher, classId, addMember } = await setUp();
+  const [gone, moved] = [
+    await addMember('teacher', 'Gone', { classId }),
+    await addMember('teacher', 'Moved', { classId }),
+  ];
+  const items = [];
+  for (const { id: assigneeId } of [principal, teacher, gone, moved, gone])
+    items.push(await principal.api.createActionItem({ classId, text: 'Mend', assigneeId }));
+  await principal.api.updateActionItem({ id: items[4].id, status: 'done' });
+  await backend.services.database.write(async db => {
+    await db
+      .updateTable('memberships')
+      .set({ status: 'removed' })
+      .where('id', '=', gone.membership.id)
+      .execute();
+    await db.deleteFrom('memberClasses').where('membershipId', '=', moved.membership.id).execute();
+    await releaseItemsOfLeavers(db);
+  });
+  const now = await Promise.all(items.map(({ id }) => principal.api.getActionItem({ id })));
+  expect(now.map(item => item.assigneeId)).toEqual([principal.id, teacher.id, null, null, gone.id]);
 });

@@ -78,6 +78,19 @@ async function endClassesOfEndedLinks(db: Db): Promise<void> {
     )`.execute(db);
 }
 
+export async function releaseItemsOfLeavers(db: Db): Promise<void> {
+  await sql`
+    update "actionItems" set "assigneeId" = null
+    where status = 'open' and "assigneeId" is not null and not exists (
+      select 1 from memberships m
+      where m."userId" = "actionItems"."assigneeId" and m."kindergartenId" = "actionItems"."kindergartenId"
+        and m.status = 'active'
+        and (m.role = 'principal' or m.role = 'teacher' and exists (
+          select 1 from "memberClasses" c where c."membershipId" = m.id and c."classId" = "actionItems"."classId"
+        ))
+    )`.execute(db);
+}
+
 export async function runSchoolYear(db: Db): Promise<void> {
   await sql`alter table kindergartens add "reviewReports" bigint not null default 0`.execute(db);
   await sql`alter table kindergartens add "closedDays" text not null default '[]'`.execute(db);
@@ -89,4 +102,5 @@ export async function runSchoolYear(db: Db): Promise<void> {
     )`.execute(db);
   await endSpareCodes(db);
   await endClassesOfEndedLinks(db);
+  await releaseItemsOfLeavers(db);
 }

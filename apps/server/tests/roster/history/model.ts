@@ -35,10 +35,11 @@ export class Person {
     !!this.roles.teacher?.active ||
     (!!this.roles.parent?.active && (!this.wasLinked || this.roles.parent.classes.size > 0));
 
-  /** Leaves a class, unless a child who attends keeps them there. */
+  /** Leaves a class, unless a child who attends keeps them there, and every class with their last. */
   followChildren(leftClassId?: string) {
     const { classes } = this.roles.parent!;
     classes.delete(leftClassId!);
+    if (leftClassId && [...this.children].every(child => child.archived)) classes.clear();
     for (const child of this.children) if (!child.archived) classes.add(child.classId);
   }
 
