@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { badField, noAccess, type Assessment } from '@sprout/core';
 
 import { openAssessment, presentAssessment, selectAssessments } from './store';
-import { open, visibleResults, visibleResultsOf } from '../access';
+import { open, seesUnreleased, type Caller, visibleResults, visibleResultsOf } from '../access';
 import { fetchPage, mapPage, newestFirst, pageQuery } from '../db/paging';
 import { read } from '../kernel/handler';
 import { findTerm } from '../terms/store';
@@ -16,6 +16,15 @@ const inBrief = (assessment: Assessment): Assessment => ({
   comment: '',
 });
 
+/** A family reads the moments in the report, which leaves out any that are no longer shared. */
+const presentTo =
+  (caller: Caller, kindergartenId: string) =>
+  (row: Parameters<typeof presentAssessment>[0]): Assessment => {
+    const scope = { kindergartenId, classId: row.presentClassId, childId: row.childId };
+    const assessment = presentAssessment(row);
+    return seesUnreleased(caller, scope) ? assessment : { ...assessment, momentIds: [] };
+  };
+
 export const readingHandlers = {
   ...read('getAssessment', {
     allow: (ctx, { id }) => openAssessment(ctx, id),
@@ -26,7 +35,7 @@ export const readingHandlers = {
         .where(visibleResultsOf(caller, scope))
         .executeTakeFirst();
       if (!row) throw noAccess();
-      return presentAssessment(row);
+      return presentTo(caller, scope.kindergartenId)(row);
     },
   }),
 
@@ -63,7 +72,10 @@ export const readingHandlers = {
           )`
         );
       }
-      const found = mapPage(await fetchPage(query, page, NEWEST), presentAssessment);
+      const found = mapPage(
+        await fetchPage(query, page, NEWEST),
+        presentTo(caller, kindergartenId)
+      );
       return brief ? mapPage(found, inBrief) : found;
     },
   }),

@@ -78,7 +78,9 @@ export const releaseHandlers = {
 
   ...write('markReportRead', {
     allow: (ctx, { id }) => open(ctx, 'reports', id, 'report.markRead'),
-    async run({ db, caller }, { id }) {
+    async run({ db, caller }, { id }, { releasedAt }) {
+      // A guardian who also teaches the child can open a held report, which is still new once released.
+      if (releasedAt === null) return;
       await db
         .insertInto('reportReads')
         .values({ reportId: id, userId: caller.userId })

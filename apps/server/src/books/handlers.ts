@@ -111,6 +111,11 @@ export const bookHandlers = {
         publishedAt: book.publishedAt ?? instantOf(ctx),
       });
       if (published.items.every(page => page.removed)) throw needsAPage();
+      if (published.items.every(page => page.removed || page.withheld))
+        throw new ApiError(
+          'incomplete',
+          'The family cannot read any of these pages yet. Add a page, or publish once the report is released.'
+        );
       return published;
     },
     again: 'getGrowthBook',

@@ -56,6 +56,7 @@ test('a moment is the child’s own and the whole family’s, and leaves the rep
   await teacher.api.deleteObservation({ id: deleted });
   await parent.api.updateObservation({ id: shared, sharedWithFamily: false });
   expect(await moments()).toEqual([kept]);
+  expect((await parent.api.getAssessment(draft)).momentIds).toEqual([]);
 });
 
 test('Submit stops if a colleague has changed what its sender saw, or it was reopened since', async () => {

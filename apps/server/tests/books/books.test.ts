@@ -67,8 +67,8 @@ it('marks the page of a reopened assessment as removed', async () => {
   });
 });
 
-async function withReportInBook(options?: Parameters<typeof withReport>[0]) {
-  const school = await withReport(options);
+async function withReportInBook() {
+  const school = await withReport();
   const { teacher, childId, report } = school;
   const items = [{ kind: 'report' as const, refId: report.id }];
   const book = await teacher.api.createGrowthBook({ childId, title: 'Spring', items });
@@ -90,9 +90,20 @@ it('offers staff the corrected report in place of the reopened one, also after a
 });
 
 it('shows the family no trace of a report that is held, or sent back, until one is released', async () => {
-  const { teacher, principal, parent, childId, draft, book, report } = await withReportInBook({
+  const { teacher, principal, parent, childId, draft, report } = await withReport({
     reviewReports: true,
   });
+  const held = { kind: 'report' as const, refId: report.id };
+  const book = await teacher.api.createGrowthBook({ childId, title: 'Spring', items: [held] });
+  expect(await statusOf(teacher.api.publishGrowthBook(book))).toBe(422);
+  const note = await teacher.api.createObservation({
+    childId,
+    text: 'Hopped',
+    observedOn: '2027-02-20',
+  });
+  const seen = { kind: 'observation' as const, refId: note.id };
+  await teacher.api.updateGrowthBook({ id: book.id, items: [held, seen] });
+  await teacher.api.publishGrowthBook(book);
   const familyPages = async () => {
     const {
       book: { items },
@@ -104,15 +115,15 @@ it('shows the family no trace of a report that is held, or sent back, until one 
       (await parent.api.listGrowthBooks({ childId })).items[0].items.length,
     ];
   };
-  expect(await familyPages()).toEqual([0, 0, 0]);
+  expect(await familyPages()).toEqual([1, 0, 1]);
   expect((await parent.api.listGrowthBooks({ childId, reportId: report.id })).items).toEqual([]);
-  expect((await teacher.api.getGrowthBook(book)).items).toMatchObject([{ withheld: true }]);
+  expect((await teacher.api.getGrowthBook(book)).items).toMatchObject([{ withheld: true }, seen]);
 
   await principal.api.reopenAssessment(draft);
-  expect(await familyPages()).toEqual([0, 0, 0]);
+  expect(await familyPages()).toEqual([1, 0, 1]);
 
   const { id: refId } = await teacher.api.submitAssessment(draft);
-  await teacher.api.updateGrowthBook({ id: book.id, items: [{ kind: 'report', refId }] });
+  await teacher.api.updateGrowthBook({ id: book.id, items: [{ kind: 'report', refId }, seen] });
   await principal.api.releaseReports({ reportIds: [refId] });
-  expect(await familyPages()).toEqual([1, 1, 1]);
+  expect(await familyPages()).toEqual([2, 1, 2]);
 });
