@@ -197,16 +197,30 @@ test('a class that joins owes nothing of the past, and one that leaves keeps wha
   ]);
 });
 
-test('a check whose only tap was cleared does not fall due in a pause', async () => {
-  const { api, teacher, assign, checks, dueDays } = await setUpSchedule();
+test.each(['before', 'after'])(
+  'a check whose only tap is cleared %s a pause is made does not fall due in it',
+  async when => {
+    const { api, teacher, assign, checks, dueDays } = await setUpSchedule();
+    const { id } = await assign();
+    const [check] = await checks();
+    const tap = value =>
+      teacher.api.updateQualityRecord({ id: check.id, scores: [{ itemId: 'a', value }] });
+    await tap(5);
+    if (when === 'before') await tap(null);
+    await api.updateAssignment({ id, pauses: [{ from: '2027-03-02', to: '2027-03-08' }] });
+    if (when === 'after') await tap(null);
+
+    expect(await dueDays()).toEqual(['03-12']);
+  }
+);
+
+test('a check that holds only words outlasts a pause', async () => {
+  const { api, teacher, assign, checks } = await setUpSchedule();
   const { id } = await assign();
   const [check] = await checks();
-  for (const value of [5, null])
-    await teacher.api.updateQualityRecord({ id: check.id, scores: [{ itemId: 'a', value }] });
-
+  await teacher.api.updateQualityRecord({ id: check.id, strengths: 'Tidy' });
   await api.updateAssignment({ id, pauses: [{ from: '2027-03-02', to: '2027-03-08' }] });
-
-  expect(await dueDays()).toEqual(['03-12']);
+  expect((await api.getQualityRecord(check)).strengths).toBe('Tidy');
 });
 
 test('an assignment cannot end before it starts, but is taken back until a check is begun', async () => {

@@ -10,6 +10,7 @@ import { templateAt } from '../../forms/versions';
 import { authored, todayAt, type Context } from '../../kernel/context';
 import { write, type Receipt } from '../../kernel/handler';
 import { refuseArchived } from '../../roster/guards';
+import { changeSchedules } from '../schedule/checks';
 import { openTemplate, type TemplateRow } from '../templates';
 
 const NEW_DRAFT = {
@@ -102,7 +103,15 @@ export const draftHandlers = {
         .where('id', '=', id)
         .execute();
       await holdRecordPhotos(ctx, id, record, after);
-      return { ...(await readRecord(ctx, { id })), conflicts };
+      const saved = await readRecord(ctx, { id });
+      // A pause or an end that came meanwhile spared this check only because it had been started.
+      if (isUnstarted(after) && !isUnstarted(record))
+        await changeSchedules(
+          ctx,
+          { kindergartenId: record.kindergartenId, id: record.assignmentId! },
+          async () => {}
+        );
+      return { ...saved, conflicts };
     },
     again: answerAgain,
   }),

@@ -68,7 +68,7 @@ async function makeChecks(
   }
 }
 
-/** Scheduled checks that hold no score, note or photo, which a change of plan may take back. */
+/** Scheduled checks that hold nothing, which a change of plan may take back. */
 export const deleteUnstarted = (
   db: Db
 ): DeleteQueryBuilder<Tables, 'qualityRecords', DeleteResult> =>
@@ -76,7 +76,7 @@ export const deleteUnstarted = (
     .deleteFrom('qualityRecords')
     .where('status', '=', 'draft')
     .where('assignmentId', 'is not', null)
-    .where('completedOn', 'is', null)
+    .where(eb => eb.and({ completedOn: null, chosenDay: null, strengths: null, nextStep: null }))
     .where('scores', '=', BLANK_RECORD.scores);
 
 /** Takes back the unstarted checks that a schedule does not ask for today, past ones included. */
