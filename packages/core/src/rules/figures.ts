@@ -22,8 +22,12 @@ export class Mean {
 
   /** The whole part of the mean times `scale`. Plain numbers serve for as long as they are exact. */
   private floorTimes(scale: number): number {
-    const common = this.totals.reduce((product, { of }) => product * of, 1);
-    const top = scale * this.totals.reduce((all, { sum, of }) => all + sum * (common / of), 0);
+    let top = 0;
+    let common = 1;
+    for (const { sum, of } of this.totals) {
+      top = top * of + scale * sum * common;
+      common *= of;
+    }
     const bottom = common * this.count;
     if (Number.isSafeInteger(top + bottom)) return Math.floor(top / bottom);
     const exact = this.totals.reduce((product, { of }) => product * BigInt(of), 1n);
