@@ -109,6 +109,7 @@ export const resourceHandlers = {
     async run(ctx, { id }) {
       await detachAll(ctx, 'resources', [id]);
       await ctx.db.deleteFrom('resources').where('id', '=', id).execute();
+      ctx.afterCommit.push(ctx.services.database.scrub);
     },
   }),
 };
