@@ -18,27 +18,19 @@ const SMALL = { allowFontScaling: false, style: { fontSize: 11, lineHeight: 14 }
 
 export const TabButton = ({ name, active, inRail, unread, onPress }: TabButtonProps) => {
   const color = active ? 'action' : 'muted';
+  const count = unread > 99 ? '99+' : unread;
   const layout = inRail
     ? `min-h-11 flex-row gap-3 rounded-xl px-3 ${active ? 'bg-action-tint' : ''}`
     : 'min-h-14 flex-1 justify-center gap-0.5';
   return (
     <Pressable
       role="tab"
-      aria-label={unread > 0 ? `${name}, ${unread} unread` : name}
+      aria-label={unread > 0 ? `${name}, ${count} unread` : name}
       aria-selected={active}
       onPress={onPress}
       className={`items-center active:opacity-60 ${layout}`}
     >
-      <View>
-        <Icon name={TAB_ICONS[name][active ? 'active' : 'idle']} size={24} color={color} />
-        {unread > 0 && (
-          <View className="absolute -top-1 left-3.5 min-w-4 items-center rounded-full bg-action px-1 py-px">
-            <Text variant="label" color="on-action" {...SMALL}>
-              {unread > 99 ? '99+' : unread}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={TAB_ICONS[name][active ? 'active' : 'idle']} size={24} color={color} />
       <Text
         variant={inRail ? 'strong' : active ? 'label' : 'caption'}
         color={color}
@@ -46,6 +38,15 @@ export const TabButton = ({ name, active, inRail, unread, onPress }: TabButtonPr
       >
         {name}
       </Text>
+      {unread > 0 && (
+        <View
+          className={`min-w-4 items-center rounded-full bg-action px-1 py-px ${inRail ? 'ml-auto' : 'absolute left-1/2 top-1 ml-1'}`}
+        >
+          <Text variant="label" color="on-action" {...SMALL}>
+            {count}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 };
