@@ -62,3 +62,11 @@ it('moves a year up once, as planned, though an answer is lost', async () => {
     (await school.principal.api.listTerms({ kindergartenId: school.kindergartenId })).items
   ).toHaveLength(2);
 });
+
+it('says before moving up that a running term’s unfinished assessments go with the children', async () => {
+  const { principal, kindergartenId, childId } = await startSchool();
+  const { assessments } = await principal.api.getHome({ kindergartenId });
+  await principal.api.createAssessment({ childId, ...assessments[0] });
+  await renderApp(principal, { path: 'move-up' });
+  await screen.findByText(/has 1 unfinished assessment\. Until it ends/);
+});
