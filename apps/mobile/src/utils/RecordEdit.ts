@@ -1,5 +1,5 @@
 import { isFinal } from '@/services/api/errors';
-import { ApiError, isIdList, notFound, sameValue } from '@sprout/core';
+import { ApiError, isAmong, isSet, notFound, sameValue, unionOf } from '@sprout/core';
 
 import { newId } from './ids';
 
@@ -71,10 +71,11 @@ export class RecordEdit {
 
   private replacedValue(seen: Seen, name: string, sent: unknown): unknown {
     const lists = [seen.fields, ...this.unanswered].map(before => before[name]);
-    if (!isIdList(sent) || !lists.every(isIdList)) return seen.record[name] ?? null;
+    if (!isSet(sent) || !lists.every(isSet)) return seen.record[name] ?? null;
     // Whichever list the server holds, what is unticked now goes, and what was ticked here comes.
-    return [...new Set(lists.flat())].filter(
-      id => !sent.includes(id) || lists.every(list => list.includes(id))
+    const [ticked, held] = [isAmong(sent), lists.map(isAmong)];
+    return unionOf(...lists).filter(
+      member => !ticked(member) || held.every(holds => holds(member))
     );
   }
 

@@ -14,9 +14,27 @@ export const sameValue = (one: unknown, other: unknown): boolean =>
     ? Object.keys({ ...one, ...other }).every(key => sameValue(one[key], other[key]))
     : (one ?? null) === (other ?? null);
 
-/** Lists of ids or addresses merge by what was added and removed, so they never clash. */
-export const isIdList = (value: unknown): value is string[] =>
-  Array.isArray(value) && value.every(each => typeof each === 'string');
+/** An id or address, or a run of days such as a holiday. */
+type Member = string | { from: string; to: string };
+
+const isMember = (value: unknown): value is Member =>
+  typeof value === 'string' || (isObject(value) && 'from' in value && 'to' in value);
+
+/** Such lists merge by what was added and removed, so they never clash. */
+export const isSet = (value: unknown): value is Member[] =>
+  Array.isArray(value) && value.every(isMember);
+
+const keyOf = (member: Member): string =>
+  typeof member === 'string' ? member : `${member.from}/${member.to}`;
+
+export function isAmong(list: readonly Member[]): (member: Member) => boolean {
+  const keys = new Set(list.map(keyOf));
+  return member => keys.has(keyOf(member));
+}
+
+export const unionOf = (...lists: Member[][]): Member[] => [
+  ...new Map(lists.flat().map(member => [keyOf(member), member])).values(),
+];
 
 /** Lays an edit over a record, given in `was` the values that its author saw. */
 export function mergeEdit(
@@ -30,10 +48,13 @@ export function mergeEdit(
     if (sent === undefined || !Object.hasOwn(was, field)) continue;
     const [stored, seen] = [record[field], was[field]];
     if (sameValue(stored, seen) || sameValue(stored, sent)) continue;
-    if (isIdList(stored) && isIdList(seen) && isIdList(sent)) {
-      const [before, after] = [new Set(seen), new Set(sent)];
-      const kept = stored.filter(id => after.has(id) || !before.has(id));
-      merged[field] = [...new Set([...kept, ...sent.filter(id => !before.has(id))])];
+    if (isSet(stored) && isSet(seen) && isSet(sent)) {
+      const [before, after] = [isAmong(seen), isAmong(sent)];
+      const kept = stored.filter(member => after(member) || !before(member));
+      merged[field] = unionOf(
+        kept,
+        sent.filter(member => !before(member))
+      );
     } else clashes.push({ field, stored: stored ?? null });
   }
   return { merged, clashes };

@@ -32,3 +32,14 @@ test('without `was` the write wins, and key order or a missing value is no chang
   expect(sameValue([{ a: 1, b: null }], [{ b: undefined, a: 1 }])).toBe(true);
   expect(sameValue([{ a: 1 }], [{ a: 1 }, { a: 1 }])).toBe(false);
 });
+
+test('two people’s closed days are both kept, and one’s removal leaves the other’s', () => {
+  const [old, theirs, mine] = ['01', '02', '03'].map(month => ({
+    from: `2027-${month}-01`,
+    to: `2027-${month}-05`,
+  }));
+  expect(mergeEdit({ days: [old, theirs] }, { days: [mine] }, { days: [{ ...old }] })).toEqual({
+    merged: { days: [theirs, mine] },
+    clashes: [],
+  });
+});
