@@ -75,11 +75,14 @@ async function drawReport(pdf: PdfWriter, content: ReportContent, photos: Photos
   const { report, child, framework, date } = content;
   const outline = outlineReport(content);
 
-  pdf.startPart({
-    owner: content.kindergartenName,
-    kind: 'Development report',
-    subject: `${child.name} · ${report.term}`,
-  });
+  pdf.startPart(
+    {
+      owner: content.kindergartenName,
+      kind: 'Development report',
+      subject: `${child.name} · ${report.term}`,
+    },
+    { ownSheet: true }
+  );
   pdf.title(child.name, `${report.term} · ${framework.name}`);
   drawFacts(pdf, [
     { label: 'Date', value: longDay(date) },

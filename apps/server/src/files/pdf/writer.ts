@@ -44,9 +44,14 @@ export class PdfWriter {
     this.typesetter = new Typesetter(this.doc);
   }
 
-  /** Starts a part on a new page, with its own page numbers: one report among a class's, say. */
-  startPart(labels: PartLabels): void {
+  /**
+   * Starts a part on a new page, with its own page numbers: one report among a class's, say.
+   * With `ownSheet`, printing on both sides never puts it on the back of the part before.
+   */
+  startPart(labels: PartLabels, { ownSheet = false } = {}): void {
+    const { start, count } = this.doc.bufferedPageRange();
     this.closePart();
+    if (ownSheet && (start + count) % 2 === 1) this.doc.addPage().flushPages();
     this.labels = labels;
     this.newPage();
   }
