@@ -68,7 +68,7 @@ function accountOf(item: Finding): Part[] {
   if (isRoutine(item))
     return [
       [dotted(title, found), SMALL],
-      [dotted(action, done, leftOut), FAINT],
+      [dotted(leftOut, action, done), FAINT],
     ];
   return [
     [
@@ -78,7 +78,8 @@ function accountOf(item: Finding): Part[] {
     [found, FAINT],
     [item.raterNote && `Seen: ${item.raterNote}`, SMALL],
     [action, SMALL],
-    [dotted(done, leftOut), SMALL],
+    [done, SMALL],
+    [leftOut, FAINT],
   ];
 }
 

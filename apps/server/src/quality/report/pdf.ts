@@ -152,7 +152,9 @@ function drawScores(pdf: PdfWriter, { checklists }: ReportContent): void {
 
 export async function selfEvaluationPdf(content: ReportContent): Promise<FileData> {
   const { kindergartenName, from, to, today, findings } = content;
-  const pdf = new PdfWriter(`Self-evaluation report ${from ? `${from} ` : ''}to ${to}`);
+  const pdf = new PdfWriter(
+    `Self-evaluation report ${from ? `${from} ` : ''}to ${to}${content.withoutPhotosAndNotes ? ' without photos' : ''}`
+  );
   pdf.startPart({
     owner: kindergartenName,
     kind: 'Self-evaluation report',
