@@ -127,9 +127,10 @@ test('a finger scores by a tap, and never by scrolling or on a submitted record'
   const top = async () => (await scoreButton(visit, 'Item 3', 1).boundingBox())!.y;
   await touch('touchStart', 0);
   await expect.poll(look).toContain('bg-action-tint');
-  for (const up of [40, 80, 120, 120]) await touch('touchMove', up);
-  // Chromium may drop the last moves if the finger lifts before it has drawn them.
-  await expect.poll(top).toBeLessThan(y - 80);
+  // Chromium drops moves that come faster than it draws, so the finger goes on until it has followed.
+  let up = 0;
+  const moved = () => touch('touchMove', (up += 20)).then(top);
+  await expect.poll(moved).toBeLessThan(y - 80);
   await touch('touchEnd');
   await expect.poll(look).toBe(resting);
   expect(await chosen()).toEqual([]);
