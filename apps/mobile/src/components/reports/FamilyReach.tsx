@@ -7,6 +7,7 @@ import { RowText } from '@/components/ui/RowText';
 import type { Tone } from '@/config/theme';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useDownload } from '@/hooks/useDownload';
+import { countOf } from '@/utils/wording';
 import { childLabels, type ClassDelivery, type ClassReport, isUnopened } from '@sprout/core';
 
 interface FamilyReachProps {
@@ -21,7 +22,8 @@ const BADGES: Partial<Record<ClassReport['state'], { text: string; tone: Tone }>
   unknown: { text: 'Not known', tone: 'neutral' },
 };
 
-const Unopened = ({ classId, term }: { classId: string; term: string }) => {
+const Unopened = ({ delivery, term }: Omit<FamilyReachProps, 'title'>) => {
+  const { classId, families } = delivery;
   const navigation = useNavigation();
   const query = useApiQuery('getClassReports', { id: classId, term });
   const pdf = useDownload('getClassReportsPdf');
@@ -31,9 +33,14 @@ const Unopened = ({ classId, term }: { classId: string; term: string }) => {
       {({ reports }) => {
         const labelOf = childLabels(reports.map(each => each.child));
         const unopened = reports.filter(isUnopened);
+        const elsewhere =
+          families - delivery.opened - new Set(unopened.map(each => each.child.id)).size;
+        const away =
+          elsewhere > 0 &&
+          `${countOf(elsewhere, 'child is', 'children are')} now in another class. The principal can see and print theirs.`;
         return unopened.length === 0 ? (
           <Text color="muted" className="pb-3">
-            There is nobody left to remind.
+            {away || 'There is nobody left to remind.'}
           </Text>
         ) : (
           <View className="pb-1.5">
@@ -46,6 +53,7 @@ const Unopened = ({ classId, term }: { classId: string; term: string }) => {
                 onPress={() => navigation.navigate('Report', { reportId: id })}
               />
             ))}
+            {away && <Text variant="caption">{away}</Text>}
             <Button
               title={unopened.length === 1 ? 'Print this one' : `Print these ${unopened.length}`}
               variant="plain"
@@ -62,7 +70,7 @@ const Unopened = ({ classId, term }: { classId: string; term: string }) => {
 
 /** How many of a class's families have opened their report. It unfolds to those who have not. */
 export const FamilyReach = ({ title, delivery, term }: FamilyReachProps) => {
-  const { classId, opened, families, partlyKnown } = delivery;
+  const { opened, families, partlyKnown } = delivery;
   const count = `${opened} of ${families} ${families === 1 ? 'family has' : 'families have'} opened it`;
   const subtitle = partlyKnown ? `${count} since Sprout began to record that` : count;
 
@@ -75,7 +83,7 @@ export const FamilyReach = ({ title, delivery, term }: FamilyReachProps) => {
       }
       className="py-3"
     >
-      <Unopened classId={classId} term={term} />
+      <Unopened delivery={delivery} term={term} />
     </Disclosure>
   );
 };

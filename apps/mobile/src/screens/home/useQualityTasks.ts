@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { groupRepeats } from '@/components/quality/action-groups';
+import { usePlaceName } from '@/components/quality/usePlaceName';
 import { CRITICAL, LOCAL_MARKERS, namesText, ownerText } from '@/components/quality/wording';
 import { useCan } from '@/hooks/useCan';
 import { useLocalDrafts } from '@/hooks/useDraft';
@@ -36,6 +37,7 @@ function quoted(text: string | null): string | undefined {
 export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
   const navigation = useNavigation();
   const { userId } = useMembership();
+  const placeName = usePlaceName();
   const drafts = useLocalDrafts();
   const manages = useCan('quality.manage');
   const { open, late, nextDueOn } = quality.actionItems;
@@ -55,7 +57,7 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
     icon: 'warning-outline',
     title,
     subtitle: dotted(
-      shown.className,
+      placeName(shown),
       shown.assigneeId && ownerText(shown, userId),
       shown.late && `due ${shortDay(shown.dueOn)}`
     ),
@@ -68,7 +70,7 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
     icon: 'chatbubble-ellipses-outline',
     title: `Visit from ${namesText(visit.scorerNames)}`,
     subtitle: dotted(
-      visit.className,
+      placeName(visit),
       visit.completedOn && shortDay(visit.completedOn),
       quoted(visit.strengths ?? visit.nextStep)
     ),
@@ -89,7 +91,7 @@ export const useQualityTasks = ({ today, quality }: HomeSummary): DueTask[] => {
       icon: 'clipboard-outline',
       title: record.templateName,
       subtitle: dotted(
-        record.className,
+        placeName(record),
         record.overdue && record.dueOn && `due ${shortDay(record.dueOn)}`
       ),
       badge: localBadge(record.id) ?? recordBadge(record, today),

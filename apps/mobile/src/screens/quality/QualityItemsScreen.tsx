@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { PagedList, Screen } from '@/components/common';
+import { usePlaceName } from '@/components/quality/usePlaceName';
 import { Chip, ChipRow, Text } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { RouteProps } from '@/navigation/types';
@@ -18,6 +19,7 @@ const FILTERS: { title: string; keeps: (line: ItemLine) => boolean }[] = [
 ];
 
 export const QualityItemsScreen = ({ route }: RouteProps<'QualityItems'>) => {
+  const placeName = usePlaceName();
   const query = useApiQuery('getQualityResult', { id: route.params.recordId });
   const [filter, setFilter] = useState(FILTERS[0]);
   const record = query.data?.record;
@@ -40,7 +42,7 @@ export const QualityItemsScreen = ({ route }: RouteProps<'QualityItems'>) => {
 
   return (
     <Screen
-      {...headingOf(record)}
+      {...headingOf(record, placeName)}
       scroll={false}
       toolbar={
         <ChipRow scroll>

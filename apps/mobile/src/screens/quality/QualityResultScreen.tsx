@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { EmptyState, QueryView, Screen } from '@/components/common';
 import { RecordGone } from '@/components/quality/RecordGone';
+import { usePlaceName } from '@/components/quality/usePlaceName';
 import { RECORD_WORDS } from '@/components/quality/wording';
 import { Button, ButtonRow, FormField, InlineMessage } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
@@ -27,6 +28,7 @@ import { VisitWords } from './result/VisitWords';
 import { WithdrawSheet } from './result/WithdrawSheet';
 
 export const QualityResultScreen = ({ route, navigation }: RouteProps<'QualityResult'>) => {
+  const placeName = usePlaceName();
   const { recordId } = route.params;
   const manages = useCan('quality.manage');
   const query = useApiQuery('getQualityResult', { id: recordId });
@@ -114,7 +116,7 @@ export const QualityResultScreen = ({ route, navigation }: RouteProps<'QualityRe
 
   return (
     <Screen
-      {...headingOf(record)}
+      {...headingOf(record, placeName)}
       onRefresh={query.refetch}
       action={
         submitted && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import { Avatar, Card, Text } from '@/components/ui';
+import { textBasis } from '@/config/text-room';
 
 const LINKS = [
   { route: 'ClassAssessments', icon: 'trending-up', title: 'Assessments' },
@@ -24,7 +25,8 @@ export const ClassLinks = ({ classId }: ClassLinksProps) => {
           key={route}
           role="button"
           onPress={() => navigation.navigate(route, { classId })}
-          className="grow basis-2/5 rounded-xl active:opacity-60"
+          className="min-w-[40%] shrink grow rounded-xl active:opacity-60"
+          style={textBasis(8.5)}
         >
           <Card bare className="grow flex-row items-center gap-2 rounded-xl p-2">
             <Avatar icon={icon} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { QueryView } from '@/components/common';
+import { usePlaceName } from '@/components/quality/usePlaceName';
 import { firstFew } from '@/components/quality/wording';
 import { Badge, Icon, type IconName, InlineMessage, ListRow, Titled } from '@/components/ui';
 import { useMembership } from '@/store/session';
@@ -22,6 +23,7 @@ const mark = (name: IconName, color: 'low' | 'mid') => <Icon {...{ name, color }
 export const NeedsYouNow = ({ dashboard, onActions, onVisitsDue }: NeedsYouNowProps) => {
   const navigation = useNavigation();
   const { userId } = useMembership();
+  const placeName = usePlaceName();
   const { overdueCount, actionItems } = dashboard;
 
   const rows = ({ critical, slipping, visitsDue, overdue }: OutputOf<'getQualityAttention'>) => {
@@ -31,7 +33,7 @@ export const NeedsYouNow = ({ dashboard, onActions, onVisitsDue }: NeedsYouNowPr
           key={item.id}
           leading={mark('warning', 'low')}
           title={actionTitle(item)}
-          subtitle={dotted(item.className, item.assigneeId === userId ? 'You' : item.assigneeName)}
+          subtitle={dotted(placeName(item), item.assigneeId === userId ? 'You' : item.assigneeName)}
           trailing={<Badge text="Critical" tone="low" />}
           onPress={() => navigation.navigate('ActionItem', { actionId: item.id })}
         />
@@ -65,7 +67,7 @@ export const NeedsYouNow = ({ dashboard, onActions, onVisitsDue }: NeedsYouNowPr
           leading={mark('time-outline', 'mid')}
           title={`${countOf(overdueCount, 'self-check')} overdue`}
           subtitle={
-            [...new Set(overdue.map(check => check.className))].join(', ') +
+            [...new Set(overdue.map(placeName))].join(', ') +
             (overdueCount > overdue.length ? '…' : '')
           }
           onPress={() => navigation.navigate('SelfChecks')}

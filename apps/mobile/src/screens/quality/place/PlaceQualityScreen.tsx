@@ -1,6 +1,7 @@
 import { EmptyState, QueryView, Screen } from '@/components/common';
 import { Button, Card, ChipRow } from '@/components/ui';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useClasses } from '@/hooks/useClasses';
 import { useToday } from '@/hooks/useToday';
 import type { RouteProps } from '@/navigation/types';
 import { refreshQueries } from '@/services/sync/query-client';
@@ -32,6 +33,7 @@ export const PlaceQualityScreen = ({ route, navigation }: RouteProps<'PlaceQuali
   );
   const { start } = useStartRecord();
   const place = query.data;
+  const name = useClasses().nameOf(classId) ?? place?.name;
   const shownId = place?.figures?.id;
   const inspection = useTemplates()
     .inUse('inspection')
@@ -41,14 +43,14 @@ export const PlaceQualityScreen = ({ route, navigation }: RouteProps<'PlaceQuali
 
   return (
     <Screen
-      title={place?.name ?? 'Quality'}
+      title={name ?? 'Quality'}
       subtitle={place?.archived ? 'Archived' : undefined}
       wide
       onRefresh={() => refreshQueries()}
       footer={
         inspection &&
         !place?.archived && (
-          <Button title={`Inspect ${place?.name}`} onPress={() => start(inspection.id, classId)} />
+          <Button title={`Inspect ${name}`} onPress={() => start(inspection.id, classId)} />
         )
       }
     >

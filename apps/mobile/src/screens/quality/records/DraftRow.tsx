@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { usePlaceName } from '@/components/quality/usePlaceName';
 import { dueMarker, LOCAL_MARKERS, type Marker } from '@/components/quality/wording';
 import { Badge, ListRow } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
@@ -24,7 +25,8 @@ export const DraftRow = ({ draft, oneClass = false }: DraftRowProps) => {
   const navigation = useNavigation();
   const today = useToday();
   const { userId } = useMembership();
-  const { id, className, templateName, raterId, raterName } = draft;
+  const className = usePlaceName()(draft);
+  const { id, templateName, raterId, raterName } = draft;
   const started = raterId && `Started by ${raterId === userId ? 'you' : raterName}`;
 
   return (

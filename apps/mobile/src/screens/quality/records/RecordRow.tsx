@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { usePlaceName } from '@/components/quality/usePlaceName';
 import { toneOf } from '@/components/quality/wording';
 import { Badge, ListRow } from '@/components/ui';
 import { shortDay } from '@/utils/dates';
@@ -16,7 +17,8 @@ interface RecordRowProps {
 
 export const RecordRow = ({ record, titledBy = 'class', dimensionId }: RecordRowProps) => {
   const navigation = useNavigation();
-  const { className, templateName, raterName, completedOn, dueOn } = record;
+  const className = usePlaceName()(record);
+  const { templateName, raterName, completedOn, dueOn } = record;
   const day = completedOn ? shortDay(completedOn) : '';
   const [title, ...details] = {
     class: [className, templateName, day],

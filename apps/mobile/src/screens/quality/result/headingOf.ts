@@ -3,11 +3,12 @@ import { dotted } from '@/utils/wording';
 import type { QualityRecord } from '@sprout/core';
 
 export const headingOf = (
-  record: QualityRecord | undefined
+  record: QualityRecord | undefined,
+  placeName: (record: QualityRecord) => string
 ): { title: string; subtitle?: string } =>
   record
     ? {
-        title: record.className,
+        title: placeName(record),
         subtitle: dotted(record.templateName, record.completedOn && longDay(record.completedOn)),
       }
     : { title: 'Result' };

@@ -19,7 +19,7 @@ export const ClassTable = ({ label, classes, overall, onOpen }: ClassTableProps)
   const domains = overall.domainScores;
   const headings = ['Submitted', ...domains.map(({ name }) => name), 'Change since'];
 
-  const row = (key: string, name: ReactNode, figures: SummaryFigures) => (
+  const row = (key: string, name: ReactNode, figures: SummaryFigures, compared = true) => (
     <View key={key} role="row" className="min-h-12 flex-row border-t border-line">
       <View role="rowheader" className={FIRST}>
         {name}
@@ -33,7 +33,7 @@ export const ClassTable = ({ label, classes, overall, onOpen }: ClassTableProps)
         return (
           <View key={domainId} role="cell" className={CELL}>
             <Text variant="strong">{formatFigure(avg)}</Text>
-            {change !== null && (
+            {compared && change !== null && (
               <Text variant="caption" color={change > 0 ? 'high' : 'muted'}>
                 {formatChange(change)}
               </Text>
@@ -43,7 +43,7 @@ export const ClassTable = ({ label, classes, overall, onOpen }: ClassTableProps)
       })}
       <View role="cell" className={CELL}>
         <Text variant="caption">
-          {(figures.domainScores.length > 0 && figures.previousTerm) || '–'}
+          {(compared && figures.domainScores.length > 0 && figures.previousTerm) || '–'}
         </Text>
       </View>
     </View>
@@ -74,7 +74,9 @@ export const ClassTable = ({ label, classes, overall, onOpen }: ClassTableProps)
                   {each.className}
                 </Text>
               </Pressable>,
-              each
+              each,
+              // A child or two on another framework are not the class that used it before.
+              each.ownFramework !== false
             )
           )}
           {classes.length > 1 && row('all', <Text variant="strong">Together</Text>, overall)}

@@ -67,7 +67,7 @@ export function useChecklist(params: ScoringParams['QualityForm']): QueryState<C
   const other = useApiQuery('getQualityTemplate', wanted);
   const template = listed ?? other.data;
   const places = usePlaces();
-  const className = record.data?.className ?? places.nameOf(classId ?? '');
+  const className = places.nameOf(classId ?? '') ?? record.data?.className;
   const {
     dueOn = null,
     correctionOf = null,
