@@ -111,7 +111,7 @@ export const bookHandlers = {
         publishedAt: book.publishedAt ?? instantOf(ctx),
       });
       if (published.items.every(page => page.removed)) throw needsAPage();
-      if (published.items.every(page => page.removed || page.withheld))
+      if (published.items.every(page => page.removed || (page.kind === 'report' && page.withheld)))
         throw new ApiError(
           'incomplete',
           'The family cannot read any of these pages yet. Add a page, or publish once the report is released.'
