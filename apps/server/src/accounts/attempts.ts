@@ -34,7 +34,12 @@ export const passwordLimit = (account: string, address: string): AttemptLimit =>
   message: 'Too many wrong passwords: the limit is 10 in 15 minutes',
 });
 
-const codeLimit = (kind: string, whose: string, most: number, period: 'an hour' | 'a week'): AttemptLimit => ({
+const codeLimit = (
+  kind: string,
+  whose: string,
+  most: number,
+  period: 'an hour' | 'a week'
+): AttemptLimit => ({
   bucket: sha256(`${kind} ${whose} ${period}`),
   most,
   windowMs: period === 'a week' ? WEEK_MS : HOUR_MS,

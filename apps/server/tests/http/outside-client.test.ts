@@ -217,7 +217,7 @@ test('an inspection goes from a draft to an action item and the dashboard', asyn
   const exported = await fetch(`${server.url}/quality-dashboard/export?${period}&format=csv`, {
     headers: { authorization: `Bearer ${principal.token}` },
   });
-  expect(Buffer.from(await exported.arrayBuffer()).toString()).toMatch(/^\uFEFF.*\nOak/s);
+  expect(Buffer.from(await exported.arrayBuffer()).toString()).toMatch(/^\uFEFF.*\n"Oak \(/s);
   await ok(`POST ${path}/reopen`);
   expect((await ok(`GET /quality-dashboard?${period}`)).cells).toEqual([]);
 });
