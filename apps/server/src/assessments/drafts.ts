@@ -84,7 +84,7 @@ async function startDraft(
   await refuseBadPicks(ctx.db, { ...EMPTY_DRAFT, childId: child.id }, input, onForm);
 
   const { content, conflicts } = mergeDraft(EMPTY_DRAFT, input, onForm, ctx.caller.userId);
-  const classId = await classInTerm(ctx.db, child, termId);
+  const classId = await classInTerm(ctx, child, termId);
   const row: AssessmentRow = {
     ...authored(ctx, input.id),
     childId: child.id,

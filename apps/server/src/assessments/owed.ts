@@ -38,15 +38,14 @@ export interface Standing {
 
 export interface Circumstances {
   termEnded: boolean;
-  /** The child has not left, and their class is not archived. */
-  attends: boolean;
+  /** The class that the child attends, or attended on the last day of a term that has ended. */
+  attends: string | null;
   excusal: Pick<Tables['excusals'], 'classId' | 'reason'> | undefined;
 }
 
 /**
  * While the term runs, whatever is unfinished goes with the child, and ends when the child leaves.
- * What was once submitted stays in its class. So does everything once the term has ended, and a
- * child with nothing in that term is then counted nowhere: nothing says that they were there.
+ * What was once submitted stays in its class. So does everything once the term has ended.
  */
 export function standingOf(
   child: Tables['children'],
@@ -59,17 +58,16 @@ export function standingOf(
   });
   const owed = owedAmong(assessments);
   const standing = { child, assessments, owed, excusedFor: null };
-  const presentClassId = attends && !termEnded ? child.classId : null;
 
   if (owed?.status === 'submitted')
     return { ...standing, stage: 'submitted', classId: owed.classId };
   if (excusal) {
-    const classId = termEnded ? excusal.classId : presentClassId;
+    const classId = termEnded ? excusal.classId : attends;
     return { ...standing, stage: 'excused', classId, excusedFor: excusal.reason };
   }
   return owed
     ? { ...standing, stage: 'draft', classId: owed.classId }
-    : { ...standing, stage: 'notStarted', classId: presentClassId };
+    : { ...standing, stage: 'notStarted', classId: attends };
 }
 
 export function countStages(stages: readonly { stage: Stage }[]): TermCounts {

@@ -56,6 +56,8 @@ async function reportsOfClass(
   const own = frameworkId === undefined || frameworkId === roll.classes[0]?.frameworkId;
   const wanted = listedIn(roll, id).flatMap(({ child, assessments, owed }) => {
     const assessment = own ? owed : assessments.find(each => each.frameworkId === frameworkId);
+    // Children who have joined the class since had that term's report from another.
+    if (roll.ended && assessment?.classId !== id) return [];
     return assessment ? { assessmentId: assessment.id, child: presentChild(child) } : [];
   });
   const reportIds = new Map<string, string>();
@@ -91,6 +93,10 @@ export const printingHandlers = {
         : await reportsOfClass(ctx.db, roll, input);
       const seen = chosen.filter(({ child }) => isStaffOf(ctx.caller, child));
       const reports = await reportContents(ctx, schoolClass.kindergartenId, seen);
+      if (chosen.length > 0 && seen.length === 0)
+        throw wrongState(
+          'These children are now in another class. The principal can print their reports.'
+        );
       if (reports.length === 0)
         throw wrongState(only?.none ?? 'No report has been submitted for this class and term yet');
       const title = `${schoolClass.name} ${only?.title ?? 'Reports'} ${roll.term?.name}`;

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { classLabels, defaultFramework, hasEnded, lastDayOf, type Term } from '@sprout/core';
 
@@ -16,6 +16,8 @@ export interface TermPlace {
   /** The terms before it, the nearest first. */
   earlier: Term[];
   ended: boolean;
+  /** Null while it has no end. */
+  lastDay: string | null;
 }
 
 export function placeAmong(terms: Term[], termId: string | undefined, today: string): TermPlace {
@@ -23,7 +25,12 @@ export function placeAmong(terms: Term[], termId: string | undefined, today: str
   const earlier = term
     ? terms.slice(0, terms.indexOf(term))
     : terms.filter(each => each.startsOn <= today);
-  return { term, earlier: earlier.reverse(), ended: !!term && hasEnded(terms, term, today) };
+  return {
+    term,
+    earlier: earlier.reverse(),
+    ended: !!term && hasEnded(terms, term, today),
+    lastDay: term ? lastDayOf(terms, term) : null,
+  };
 }
 
 /** Where a term, given by its id or a name, stands among its kindergarten's. */
@@ -38,26 +45,33 @@ export async function placeOfTerm(
   return placeAmong(terms, term?.id, todayAt(ctx, kindergartenId));
 }
 
-/** The class that a child is in for a term: the present one, unless they have moved up since its end. */
-export async function classInTerm(
+/** For each child who has moved, left or come since an ended term, where they were on its last day. */
+async function movedSince(
   db: Db,
+  { ended, lastDay }: TermPlace,
+  children: RawBuilder<boolean>
+): Promise<Map<string, string | null>> {
+  if (!ended) return new Map();
+  const moves = await db
+    .selectFrom('children')
+    .innerJoin('formerClasses', 'childId', 'children.id')
+    .select(['childId', 'formerClasses.classId'])
+    .where(children)
+    .where('leftOn', '>', lastDay)
+    .orderBy('leftOn', 'desc')
+    .execute();
+  // Of a child's moves the earliest comes last, and stays.
+  return new Map(moves.map(({ childId, classId }) => [childId, classId]));
+}
+
+/** The class in which an assessment that is begun now counts. */
+export async function classInTerm(
+  ctx: Context,
   child: Tables['children'],
   termId: string
 ): Promise<string> {
-  const terms = await termsOf(db, child.kindergartenId);
-  const lastDay = lastDayOf(
-    terms,
-    terms.find(({ id }) => id === termId)!
-  );
-  if (lastDay === null) return child.classId;
-  const former = await db
-    .selectFrom('formerClasses')
-    .select('classId')
-    .where('childId', '=', child.id)
-    .where('leftOn', '>=', lastDay)
-    .orderBy('leftOn')
-    .executeTakeFirst();
-  return (former ?? child).classId;
+  const place = await placeOfTerm(ctx, child.kindergartenId, termId);
+  return (await movedSince(ctx.db, place, sql`id = ${child.id}`)).get(child.id) ?? child.classId;
 }
 
 export interface ClassRoll {
@@ -95,16 +109,19 @@ export function groupBy<Row, Key>(rows: readonly Row[], keyOf: (row: Row) => Key
   return groups;
 }
 
-/** The children who are in these classes now, and those who have gone but have something in the term. */
-async function rowsOf(db: Db, reach: Reach, termId: string) {
+/** The children who are in these classes now, and those who have gone but were there in the term. */
+async function rowsOf(db: Db, reach: Reach, { term, ended, lastDay }: TermPlace) {
+  const termId = term?.id ?? '';
   const inClasses = within(reach, 'classId');
   const has = (table: 'assessments' | 'excusals') =>
     sql`select "childId" from ${sql.table(table)} where "termId" = ${termId}`;
-  const listed = sql`(archived = 0 or id in (${has('assessments')} union all ${has('excusals')}))`;
+  const wasThere = sql`select "childId" from "formerClasses" where ${ended ? sql`"leftOn" > ${lastDay} and "classId" is not null` : sql`1 = 0`}`;
+  const listed = sql`(archived = 0 or id in (${has('assessments')} union all ${has('excusals')}) or exists (${wasThere} and "childId" = children.id))`;
   const childIds = sql`(
     select id from children where ${inClasses} and ${listed}
     union ${has('assessments')} and ${inClasses}
     union ${has('excusals')} and ${inClasses}
+    union ${wasThere} and ${inClasses}
   )`;
   const [ofChildren, ofAssessments] = reach.everything
     ? [sql<boolean>`"kindergartenId" = ${reach.kindergartenId} and ${listed}`, sql<boolean>`1 = 1`]
@@ -136,8 +153,9 @@ async function rowsOf(db: Db, reach: Reach, termId: string) {
 export async function rollOf(db: Db, reach: Reach, place: TermPlace): Promise<Roll> {
   const { kindergartenId } = reach;
   const termEnded = place.ended;
-  const [[children, assessments, excusals], frameworks, allClasses] = await Promise.all([
-    rowsOf(db, reach, place.term?.id ?? ''),
+  const [[children, assessments, excusals], moved, frameworks, allClasses] = await Promise.all([
+    rowsOf(db, reach, place),
+    movedSince(db, place, sql`"kindergartenId" = ${kindergartenId}`),
     frameworksInUse(db, kindergartenId),
     db
       .selectFrom('classes')
@@ -166,10 +184,16 @@ export async function rollOf(db: Db, reach: Reach, place: TermPlace): Promise<Ro
     each => each.childId
   );
   const excused = new Map(excusals.map(each => [each.childId, each]));
+  // Nothing says when a class was archived. One that has assessments in an ended term was open in it.
+  if (termEnded) for (const { classId } of assessments) open.add(classId);
+  const attendedBy = ({ id, classId, archived }: Tables['children']): string | null => {
+    const attended = moved.has(id) ? moved.get(id) : !archived && classId;
+    return attended && open.has(attended) ? attended : null;
+  };
   const standings = children.map(child =>
     standingOf(child, begun.get(child.id) ?? [], {
       termEnded,
-      attends: !child.archived && open.has(child.classId),
+      attends: attendedBy(child),
       excusal: excused.get(child.id),
     })
   );

@@ -62,18 +62,32 @@ const heldReports = (db: Db, kindergartenId: string): Promise<HomeSummary['heldR
 /** A class is listed while the caller can do something for it: start or finish one, or after the term only finish. */
 async function tasksIn(ctx: Context, reach: Reach, terms: Term[], term: Term): Promise<Tasks> {
   const today = todayAt(ctx, reach.kindergartenId);
-  const { classes, ended } = await rollOf(ctx.db, reach, placeAmong(terms, term.id, today));
+  const { classes, standings, ended } = await rollOf(
+    ctx.db,
+    reach,
+    placeAmong(terms, term.id, today)
+  );
   const isOpen = ({ stage, child }: Standing): boolean =>
     (stage === 'draft' || (stage === 'notStarted' && !ended)) &&
     !child.archived &&
     isStaffOf(ctx.caller, child);
   const inTerm = { term: term.name, termId: term.id };
 
-  const assessments = classes.flatMap(({ classId, className, archived, frameworkId, members }) =>
-    frameworkId && !archived && members.some(isOpen)
-      ? { classId, className, ...inTerm, frameworkId, ...countStages(members) }
-      : []
+  // After moving up, a draft counts in the old class, but only the new one's staff can finish it.
+  const inherited = standings.filter(
+    each => isOpen(each) && !classes.some(({ classId }) => classId === each.classId)
   );
+
+  const assessments = classes.flatMap(({ classId, className, archived, frameworkId, members }) => {
+    if (archived) return [];
+    const drafts = inherited.filter(({ child }) => child.classId === classId);
+    const [listed, openOn] = members.some(isOpen)
+      ? [members, frameworkId]
+      : [drafts, drafts[0]?.owed?.frameworkId];
+    return openOn
+      ? { classId, className, ...inTerm, frameworkId: openOn, ...countStages(listed) }
+      : [];
+  });
   const totals = countStages(classes.flatMap(each => each.members));
   return {
     assessments,

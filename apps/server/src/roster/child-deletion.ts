@@ -32,7 +32,7 @@ export const childDeletionHandlers = {
     async run(ctx, { id, allCopies }, { kindergartenId }) {
       const { db } = ctx;
       await lockRoster(db, kindergartenId);
-      await placeChildren(db, [id], { archived: true });
+      await placeChildren(ctx, kindergartenId, [id], { archived: true });
       if (allCopies) await deleteCopiesBeside(ctx, id);
       await detachFromChild(ctx, id);
       const assessments = await db

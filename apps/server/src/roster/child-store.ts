@@ -59,7 +59,15 @@ export const newChildRow = (
 });
 
 export async function insertChildren(ctx: WriteContext, rows: Tables['children'][]): Promise<void> {
-  for (const batch of inBatches(rows)) await ctx.db.insertInto('children').values(batch).execute();
+  for (const batch of inBatches(rows)) {
+    await ctx.db.insertInto('children').values(batch).execute();
+    const arrivals = batch.map(({ id, kindergartenId }) => ({
+      childId: id,
+      leftOn: todayAt(ctx, kindergartenId),
+      classId: null,
+    }));
+    await ctx.db.insertInto('formerClasses').values(arrivals).execute();
+  }
   for (const { id, photoUrl } of rows) {
     if (photoUrl)
       await replaceAttachments(

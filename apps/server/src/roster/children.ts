@@ -122,7 +122,10 @@ export const childHandlers = {
         [photoUrl],
         'photoUrl'
       );
-      await placeChildren(ctx.db, [id], { classId: target?.id, archived: input.archived });
+      await placeChildren(ctx, child.kindergartenId, [id], {
+        classId: target?.id,
+        archived: input.archived,
+      });
       return presentChild(
         await ctx.db
           .updateTable('children')
@@ -149,13 +152,15 @@ export const childHandlers = {
         demand(ctx.caller, 'child.write', child);
       }
       if (children.length < new Set(childIds).size) throw notFound('child');
-      return classId === undefined
-        ? undefined
-        : openIn(ctx, kindergartenId, 'classes', classId, 'child.write');
+      const target =
+        classId === undefined
+          ? undefined
+          : await openIn(ctx, kindergartenId, 'classes', classId, 'child.write');
+      return { kindergartenId, target };
     },
-    async run({ db }, { childIds, classId, archived }, target) {
+    async run(ctx, { childIds, classId, archived }, { kindergartenId, target }) {
       if (target) refuseArchived(target, 'class');
-      await placeChildren(db, childIds, { classId, archived });
+      await placeChildren(ctx, kindergartenId, childIds, { classId, archived });
     },
   }),
 };

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 
 import { flag, type Db } from '../db/database';
+import { todayAt, type Context } from '../kernel/context';
 
 // A family is in the class of each child who attends, and leaves one with its last child there.
 
@@ -37,12 +38,19 @@ const joinClasses = (db: Db, links: RawBuilder<unknown>): Promise<unknown> =>
 
 /** Moves, archives or restores children. Their families' classes and their unused codes follow. */
 export async function placeChildren(
-  db: Db,
+  ctx: Context,
+  kindergartenId: string,
   childIds: readonly string[],
   { classId, archived }: { classId?: string | undefined; archived?: boolean | undefined }
 ): Promise<void> {
   if (classId === undefined && archived === undefined) return;
+  const { db } = ctx;
   const ids = sql.join(childIds);
+  await sql`
+    insert into "formerClasses" ("childId", "leftOn", "classId")
+    select id, ${todayAt(ctx, kindergartenId)}, case when archived = 0 then "classId" end
+    from children where id in (${ids})
+    on conflict do nothing`.execute(db);
   await leaveClasses(db, sql`c.id in (${ids})`);
   await db
     .updateTable('children')

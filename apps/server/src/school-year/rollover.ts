@@ -10,7 +10,6 @@ import {
 } from '@sprout/core';
 
 import { open } from '../access';
-import { inBatches } from '../db/batches';
 import type { Db } from '../db/database';
 import { audit } from '../kernel/audit';
 import { todayAt, type WriteContext } from '../kernel/context';
@@ -74,17 +73,14 @@ async function carryOut(ctx: WriteContext, children: Placed[], plan: Rollover): 
   // Every child's way is settled before the first moves, so nobody is carried on with the next class.
   const nextClassOf = nextClassUnder(plan);
   const moving = children.filter(child => nextClassOf(child) !== child.classId);
-  const leftOn = todayAt(ctx, plan.id);
-  for (const batch of inBatches(moving)) {
-    await ctx.db
-      .insertInto('formerClasses')
-      .values(batch.map(({ id, classId }) => ({ childId: id, leftOn, classId })))
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
   for (const target of new Set(moving.map(nextClassOf))) {
     const ids = moving.filter(child => nextClassOf(child) === target).map(child => child.id);
-    await placeChildren(ctx.db, ids, target === null ? { archived: true } : { classId: target });
+    await placeChildren(
+      ctx,
+      plan.id,
+      ids,
+      target === null ? { archived: true } : { classId: target }
+    );
   }
   for (const { id, ...changes } of plan.classes ?? []) {
     await changeClass(ctx, await open(ctx, 'classes', id), changes);

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
+import { extractText } from 'unpdf';
 import { expect, test } from 'vitest';
 
 import type { AgeBand, Api, TermCounts } from '@sprout/core';
@@ -218,12 +221,85 @@ test('over random years every count agrees, nobody counts twice, and an ended te
 
       backend.setTime('2027-02-10T08:00:00Z');
       // A class with no assessment in a term has no framework of that term to keep.
-      const ended = (await countsIn('Autumn')).map(each =>
-        each.counts === '0 of 0' ? each.counts : each
+      const begunIn = await backend.services.database.reader
+        .selectFrom('assessments')
+        .innerJoin('terms', 'terms.id', 'termId')
+        .select('classId')
+        .where(eb => eb('terms.name', '=', 'Autumn').and('fit', '!=', 'extra'))
+        .execute();
+      const ended = (await countsIn('Autumn')).map((each, at) =>
+        begunIn.some(({ classId }) => classId === classIds[at]) ? each : each.counts
       );
       expect(JSON.stringify(ended)).not.toContain(' or ');
       expect(ended).toEqual((past ??= ended));
     }
   });
   await fc.assert(play, { numRuns: 12 });
+});
+
+test('an ended term keeps the children who were never assessed, wherever they go after it', async () => {
+  const school = await setUpAssessments();
+  const {
+    backend,
+    kindergartenId,
+    classId,
+    childId,
+    teacher,
+    place,
+    addChild,
+    addClass,
+    addMember,
+    assess,
+  } = school;
+  const { api } = school.principal;
+  const [oak, acorn] = [await addClass('Oak'), await addClass('Acorn')];
+  const [begun, leaver, early] = [
+    await addChild(classId, 'Bea'),
+    await addChild(classId, 'Lee'),
+    await addChild(classId, 'Eli'),
+  ];
+  const younger = await addChild(acorn.id, 'Yara');
+  await addChild(classId, 'Nat');
+  await assess(all(3));
+  await api.submitAssessment(
+    await api.createAssessment({ ...place, childId: younger.id, scores: scoresOf(all(3)) })
+  );
+  await teacher.api.createAssessment({ ...place, childId: begun.id });
+  await api.updateChild({ id: early.id, archived: true });
+  const counts = async () => (await countsOf(api, kindergartenId, classId, 'Spring')).counts;
+  expect(await counts()).toBe('1 of 4');
+  const next = await addMember('teacher', 'Next', { classId: oak.id });
+
+  backend.setTime('2027-05-01T08:00:00Z');
+  await api.updateTerm({
+    id: (await api.listTerms({ kindergartenId })).items.at(-1).id,
+    endsOn: '2027-04-30',
+  });
+  await api.updateChild({ id: leaver.id, archived: true });
+  const moves = [
+    { classId, toClassId: oak.id },
+    { classId: acorn.id, toClassId: classId },
+  ];
+  await api.rollOver({
+    id: kindergartenId,
+    rolloverId: randomUUID(),
+    moves,
+    term: { name: 'Summer', startsOn: '2027-05-01' },
+  });
+  await addChild(classId, 'Newcomer');
+  expect(await counts()).toBe('1 of 4');
+
+  const round = { id: classId, term: 'Spring' };
+  const { text } = await extractText(new Uint8Array((await api.getClassReportsPdf(round)).bytes), {
+    mergePages: true,
+  });
+  expect([
+    text.includes((await api.getChild({ id: childId })).name),
+    text.includes('Yara'),
+  ]).toEqual([true, false]);
+  await expect(teacher.api.getClassReportsPdf(round)).rejects.toThrow('now in another class');
+  const { assessments } = await next.api.getHome({ kindergartenId });
+  expect(assessments.filter(each => each.term === 'Spring')).toMatchObject([
+    { classId: oak.id, drafts: 1 },
+  ]);
 });

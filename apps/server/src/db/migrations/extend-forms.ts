@@ -1,7 +1,9 @@
-import type { Db } from '../database';
-import { createTable, integer, partOf, text } from './define';
+import { sql } from 'kysely';
 
-/** A template's areas and rhythm of visits, a term's day for assessments, and each moving up. */
+import type { Db } from '../database';
+import { createTable, integer, optional, partOf, text } from './define';
+
+/** A template's areas and rhythm of visits, a term's day for assessments, and children's moves. */
 export async function extendForms(db: Db): Promise<void> {
   await db.schema
     .alterTable('forms')
@@ -25,7 +27,12 @@ export async function extendForms(db: Db): Promise<void> {
   await createTable(
     db,
     'formerClasses',
-    { childId: partOf('children'), leftOn: text, classId: partOf('classes') },
+    { childId: partOf('children'), leftOn: text, classId: optional(partOf('classes')) },
     { primary: ['childId', 'leftOn'], indexes: [['classId']] }
+  );
+  // Nothing stored so far says where a child was before today.
+  const today = new Date().toISOString().slice(0, 10);
+  await sql`insert into "formerClasses" ("childId", "leftOn") select id, ${today} from children`.execute(
+    db
   );
 }

@@ -49,8 +49,8 @@ export interface FormTables {
   termNames: { kindergartenId: string; nameKey: string; termId: string };
   /** Each moving up that was carried out, with what it answered. */
   rollovers: RolloverCounts & { kindergartenId: string; id: string; doneOn: string };
-  /** The class that a child left by moving up. */
-  formerClasses: { childId: string; leftOn: string; classId: string };
+  /** Where a child was until a day on which they moved, left or came; null for not attending. */
+  formerClasses: { childId: string; leftOn: string; classId: string | null };
 }
 
 export const FORM_TABLES = [
