@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { averageOf, dateIn, type AssessmentSummary, type Stage } from '@sprout/core';
 
 import { isStaffOf } from './class-view';
@@ -77,7 +79,11 @@ export async function childrenTable(
 
 export function figureTables({ classes, overall }: AssessmentSummary): Worksheet[] {
   const assessed = classes.filter(each => each.domainScores.length > 0);
-  const all = assessed.length > 1 ? [{ className: 'All classes', ...overall }] : [];
+  // One class can stand for all this term, and not in the term that they are compared with.
+  const differs = assessed.some(
+    each => !isDeepStrictEqual(each.domainScores, overall.domainScores)
+  );
+  const all = assessed.length > 1 || differs ? [{ className: 'All classes', ...overall }] : [];
   return [
     {
       name: 'Class means',

@@ -218,6 +218,9 @@ test.each([{ ageBand: 'large' as const }, { archived: true }])(
       (await principal.api.getAssessmentSummary({ ...place, term })).overall.domainScores[0];
     expect(await healthIn('Autumn')).toMatchObject({ avg: 2.8 });
     expect(await healthIn('Spring')).toMatchObject({ avg: 3.5, change: 0.7 });
+    const { bytes } = await principal.api.exportAssessmentSummary(place);
+    const [, means] = await readExcelFile(Buffer.from(bytes));
+    expect(means!.data).toContainEqual(['All classes', 'Health', 3.5, 1, 0.7, 'Autumn']);
   }
 );
 
