@@ -60,6 +60,11 @@ const ITERATOR_HELPER = {
   message,
 };
 
+/** These are slow, and only the app has components. */
+const REACT_RULES = expoConfig
+  .flatMap(block => Object.keys(block.rules ?? {}))
+  .filter(rule => rule.startsWith('react'));
+
 const COLOUR = '/(^|[^\\w&])#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl)a?\\(/i';
 
 /** A later block replaces an earlier block's list, so each one names all that it forbids. */
@@ -83,12 +88,6 @@ export default defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
         },
       ],
-      'react/function-component-definition': [
-        'error',
-        { namedComponents: 'arrow-function', unnamedComponents: 'arrow-function' },
-      ],
-      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
-      'react-hooks/exhaustive-deps': 'error',
       // The compiler checks these, and without parsing every dependency a second time.
       'import/export': 'off',
       'import/named': 'off',
@@ -96,6 +95,21 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-unresolved': 'off',
+    },
+  },
+  {
+    ignores: [`${APP}/**`],
+    rules: Object.fromEntries(REACT_RULES.map(rule => [rule, 'off'])),
+  },
+  {
+    files: [`${APP}/**`],
+    rules: {
+      'react/function-component-definition': [
+        'error',
+        { namedComponents: 'arrow-function', unnamedComponents: 'arrow-function' },
+      ],
+      'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+      'react-hooks/exhaustive-deps': 'error',
     },
   },
   {

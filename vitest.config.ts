@@ -17,11 +17,26 @@ const ONCE_IS_ENOUGH = [
   'uploads/photos.*',
 ].map(pattern => `apps/server/tests/${pattern}`);
 
+const here = (path: string) => fileURLToPath(new URL(path, import.meta.url));
+
 export default defineConfig({
+  resolve: {
+    alias: [
+      { find: /^@node-rs\/argon2$/, replacement: here('apps/server/tests/support/argon2.ts') },
+      // For the app's table of routes.
+      { find: '@', replacement: here('apps/mobile/src') },
+    ],
+  },
   test: {
     // No test measures time, so these only have to catch a hang, even on a busy machine.
     testTimeout: 120_000,
     hookTimeout: 180_000,
+    // Libraries stay loaded from one file to the next. The set-up file has our own code loaded anew.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
+    maxWorkers: '100%',
+    sequence: { setupFiles: 'list' },
     setupFiles: ['./vitest.setup.ts'],
     projects: [
       {
@@ -38,6 +53,7 @@ export default defineConfig({
           name: 'postgres',
           include: process.env.TEST_DATABASE_URL ? [SERVER_TESTS] : [],
           exclude: [PROCESS_TESTS, ...ONCE_IS_ENOUGH],
+          setupFiles: ['./apps/server/tests/support/postgres-setup.ts'],
         },
       },
       {
@@ -49,8 +65,6 @@ export default defineConfig({
       },
       {
         extends: true,
-        // For the app's table of routes.
-        resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
         test: {
           name: 'browser',
           include: ['e2e/**/*.test.ts'],

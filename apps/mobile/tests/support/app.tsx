@@ -89,5 +89,6 @@ export async function fillIn(label: string, text: string) {
   await act(async () => fireEvent.changeText(fields.at(-1)!, text));
 }
 
+/** It compares a count, since Jest takes long to print the elements at every try that fails. */
 export const gone = (text: string | RegExp) =>
-  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));

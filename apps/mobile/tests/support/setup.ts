@@ -17,6 +17,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+// The app has no animation of its own, and the libraries do without.
+jest.mock('react-native-reanimated', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));

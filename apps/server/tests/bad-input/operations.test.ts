@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { operationNames, operations, type OperationName } from '@sprout/core';
 
@@ -29,6 +29,7 @@ vi.mock('node:crypto', async original => {
             .replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-'),
   };
 });
+afterAll(() => vi.doUnmock('node:crypto'));
 
 function realValues(school: BusySchool) {
   const classes = [school.classId, school.maple.id];

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { precompiled } from '../../src/db/precompiled';
-import { createBackend, postgresUrl } from '../support/backend';
+import { createBackend, postgresUrl } from '../support';
 
 async function numbers() {
   const backend = await createBackend();

@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import { onTestFinished } from 'vitest';
 
-import { postgresUrl, scratchPostgres } from './backend';
 import { scratchFolder } from './command';
+import { postgresUrl, scratchPostgres } from './databases';
 import type { DataLocation } from '../../src/backup/stored-data';
 import { inlineJobs } from '../../src/files/jobs';
 import type { Services } from '../../src/kernel/context';

@@ -1,0 +1,5 @@
+import { afterAll } from 'vitest';
+
+import { dropSpareSchemas } from './databases';
+
+afterAll(dropSpareSchemas);
