@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { ParsedInputOf } from '@sprout/core';
+import type { ParsedInputOf, QualityScore } from '@sprout/core';
 
-import type { ExportedRecord } from './records-sheet';
+import type { ExportedRecord, ExportedVersion } from './records-sheet';
 import type { Db } from '../../db/database';
 import { fromJson, toJson, type Json } from '../../db/tables/common';
 import type { Parts } from '../dashboard/history';
@@ -10,7 +10,6 @@ import { versionReader } from '../dashboard/rows';
 import { boundsOf } from '../list-scope';
 import { listPlaces } from '../places';
 import { scorerIdsOf } from '../records/store';
-import type { TemplateVersion } from '../templates';
 
 /** Small enough that other requests wait only a few milliseconds for a page. */
 const RECORDS_PER_PAGE = 150;
@@ -18,7 +17,32 @@ const RECORDS_PER_PAGE = 150;
 export interface ExportedRecords {
   /** Each is packed as text, which is small to hold and quick to hand to another thread. */
   pages: Json<ExportedRecord[]>[];
-  versions: TemplateVersion[];
+  versions: ExportedVersion[];
+}
+
+const exported = (parts: Parts, templateId: string): ExportedVersion => ({
+  ...parts,
+  templateId,
+  positions: new Map(parts.items.map(({ id }, at) => [id, at])),
+  noted: new Set(),
+});
+
+/** Also tells the version which of its items have a note. */
+function marksAndNotes(
+  scores: readonly QualityScore[],
+  { items, positions, noted }: ExportedVersion
+): Pick<ExportedRecord, 'marks' | 'notes'> {
+  const marks = items.map((): number | null => null);
+  const notes: ExportedRecord['notes'] = [];
+  for (const { itemId, value, note } of scores) {
+    const at = positions.get(itemId);
+    if (at === undefined) continue;
+    marks[at] = value;
+    if (!note) continue;
+    notes.push([at, note]);
+    noted.add(itemId);
+  }
+  return { marks, notes };
 }
 
 /** Reads the period's submitted records in the order of time, and says after each page how many it has. */
@@ -48,7 +72,7 @@ export async function readRecords(
   const named = [...members, ...(await listPlaces(db, kindergartenId))];
   const names = new Map(named.map(({ id, name }) => [id, name]));
   const partsOf = versionReader(db);
-  const versions = new Map<Parts, TemplateVersion>();
+  const versions = new Map<Parts, ExportedVersion>();
 
   const pages: ExportedRecords['pages'] = [];
   let after = { day: from, seq: 0, id: '' };
@@ -63,10 +87,7 @@ export async function readRecords(
     const page: ExportedRecord[] = [];
     for (const row of rows) {
       const parts = await partsOf(row.templateId, row.templateVersion!);
-      if (!versions.has(parts)) versions.set(parts, { ...parts, templateId: row.templateId });
-      const scores = fromJson(row.scores);
-      const marks = new Map<string, number | null>();
-      for (const { itemId, value } of scores) marks.set(itemId, value);
+      if (!versions.has(parts)) versions.set(parts, exported(parts, row.templateId));
       const outcome = fromJson(row.outcome!);
       page.push({
         templateId: row.templateId,
@@ -79,8 +100,7 @@ export async function readRecords(
         dueOn: row.dueOn,
         percent: outcome.percent,
         percents: outcome.dimensionScores.map(score => score.percent),
-        marks: parts.items.map(item => marks.get(item.id) ?? null),
-        notes: scores.filter(score => score.note).map(({ itemId, note }) => [itemId, note!]),
+        ...marksAndNotes(fromJson(row.scores), versions.get(parts)!),
       });
     }
     pages.push(toJson(page));

@@ -1,8 +1,9 @@
-import type { QualityDashboard, QualityItem } from '@sprout/core';
+import type { QualityDashboard } from '@sprout/core';
 
 import type { Cell, LongWorksheet } from '../../files/export-table';
+import type { Parts } from '../dashboard/history';
 import { KIND_NAMES } from '../kind-names';
-import { itemsOf, versionKey, type TemplateVersion } from '../templates';
+import { itemsOf, versionKey } from '../templates';
 
 export interface ExportedRecord {
   templateId: string;
@@ -15,7 +16,16 @@ export interface ExportedRecord {
   /** By dimension and by item, in the version's order. A null mark is not applicable. */
   percents: (number | null)[];
   marks: (number | null)[];
-  notes: [itemId: string, note: string][];
+  notes: [position: number, note: string][];
+}
+
+/** A version of a checklist that some of the records are on. */
+export interface ExportedVersion extends Parts {
+  templateId: string;
+  /** Of its items, by id. */
+  positions: Map<string, number>;
+  /** The items on which any record has a note. */
+  noted: Set<string>;
 }
 
 type Template = QualityDashboard['templates'][number];
@@ -34,19 +44,20 @@ const FIXED_COLUMNS = [
   'Overall %',
 ];
 
+interface ItemColumns {
+  score: number;
+  max?: number;
+  note?: number;
+}
+
 /** Where a template's dimensions and items go, by id. */
 interface Columns {
   percent: Map<string, number>;
-  item: Map<string, { score: number; max?: number; note?: number }>;
+  item: Map<string, ItemColumns>;
 }
 
 /** Adds one column for each dimension and item that any of the versions has, under its newest name. */
-function addColumns(
-  header: string[],
-  prefix: string,
-  newestFirst: TemplateVersion[],
-  noted: Set<string>
-): Columns {
+function addColumns(header: string[], prefix: string, newestFirst: ExportedVersion[]): Columns {
   const add = (title: string): number => header.push(prefix + title) - 1;
   const columns: Columns = { percent: new Map(), item: new Map() };
   const dimensions = newestFirst.flatMap(version => version.dimensions);
@@ -62,21 +73,20 @@ function addColumns(
     columns.item.set(id, {
       score: add(rescaled ? text : `${text} (out of ${maxScore})`),
       max: rescaled ? add(`${text} (out of)`) : undefined,
-      note: noted.has(id) ? add(`${text} (note)`) : undefined,
+      note: newestFirst.some(({ noted }) => noted.has(id)) ? add(`${text} (note)`) : undefined,
     });
   }
   return columns;
 }
 
+/** The columns of one version's dimensions and items, in its order. */
 interface Plan {
   template: Template;
-  version: TemplateVersion;
-  items: QualityItem[];
-  columns: Columns;
+  percents: number[];
+  items: (ItemColumns & { maxScore: number })[];
 }
 
-function rowOf(record: ExportedRecord, plan: Plan, width: number): Cell[] {
-  const { template, version, columns } = plan;
+function rowOf(record: ExportedRecord, { template, percents, items }: Plan, width: number): Cell[] {
   const row: Cell[] = [
     record.className,
     template.name,
@@ -86,26 +96,21 @@ function rowOf(record: ExportedRecord, plan: Plan, width: number): Cell[] {
     record.dueOn === null ? null : { date: record.dueOn },
     record.scoredBy,
     decimal(record.percent),
-    ...new Array<Cell>(width - FIXED_COLUMNS.length).fill(null),
   ];
-  const put = (column: number | undefined, cell: Cell): void => {
-    if (column !== undefined) row[column] = cell;
-  };
-  version.dimensions.forEach(({ id }, at) =>
-    put(columns.percent.get(id), decimal(record.percents[at]))
-  );
-  plan.items.forEach(({ id, maxScore }, at) => {
-    put(columns.item.get(id)?.score, record.marks[at] ?? 'N/A');
-    put(columns.item.get(id)?.max, maxScore);
+  while (row.length < width) row.push(null);
+  percents.forEach((column, at) => (row[column] = decimal(record.percents[at])));
+  items.forEach(({ score, max, maxScore }, at) => {
+    row[score] = record.marks[at] ?? 'N/A';
+    if (max !== undefined) row[max] = maxScore;
   });
-  for (const [itemId, note] of record.notes) put(columns.item.get(itemId)?.note, note);
+  for (const [at, note] of record.notes) row[items[at]!.note!] = note;
   return row;
 }
 
 /** A row per record. What a record's version lacks stays empty. */
 export function recordsSheet(
-  records: ExportedRecord[],
-  versions: TemplateVersion[],
+  records: Iterable<ExportedRecord>,
+  versions: ExportedVersion[],
   templates: Template[]
 ): LongWorksheet {
   const header = [...FIXED_COLUMNS];
@@ -115,21 +120,12 @@ export function recordsSheet(
     const own = versions
       .filter(each => each.templateId === template.id)
       .sort((a, b) => b.version - a.version);
-    const noted = records.flatMap(({ templateId, notes }) =>
-      templateId === template.id ? notes.map(([itemId]) => itemId) : []
-    );
-    const columns = addColumns(
-      header,
-      used.length > 1 ? `${template.name}: ` : '',
-      own,
-      new Set(noted)
-    );
-    for (const version of own)
-      plans.set(versionKey(template.id, version.version), {
+    const columns = addColumns(header, used.length > 1 ? `${template.name}: ` : '', own);
+    for (const { version, dimensions, items } of own)
+      plans.set(versionKey(template.id, version), {
         template,
-        version,
-        items: itemsOf(version.dimensions),
-        columns,
+        percents: dimensions.map(({ id }) => columns.percent.get(id)!),
+        items: items.map(({ id, maxScore }) => ({ ...columns.item.get(id)!, maxScore })),
       });
   }
 
