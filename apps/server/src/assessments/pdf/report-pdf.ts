@@ -35,15 +35,15 @@ function drawDomain(pdf: PdfWriter, { name, avg, lines }: ReportDomain): void {
   drawTable(
     pdf,
     [{}, { width: 230 }, { width: 24, align: 'right' }],
-    lines.map(({ text, subgroup, value, level = '', description = level, note }) => [
-      [
-        ...(subgroup ? [{ text: subgroup, ...textStyles.label }] : []),
-        text,
-        ...(note ? [{ text: note, size: 9, color: ink.action }] : []),
-      ],
-      { text: description, ...textStyles.muted, size: 9 },
-      { text: String(value), bold: true },
-    ])
+    lines.map(({ text, subgroup, value, level = '', description = level, note }) => {
+      // The other cells get a blank heading, so that a level stands beside its indicator.
+      const headed = (heading = ' ') => (subgroup ? [{ text: heading, ...textStyles.label }] : []);
+      return [
+        [...headed(subgroup), text, ...(note ? [{ text: note, size: 9, color: ink.action }] : [])],
+        [...headed(), { text: description, ...textStyles.muted, size: 9 }],
+        [...headed(), { text: String(value), bold: true }],
+      ];
+    })
   );
   pdf.space(-10);
 }
