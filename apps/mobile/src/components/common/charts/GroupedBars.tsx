@@ -38,6 +38,7 @@ export const GroupedBars = ({ label, categories, series, max, format }: ChartPro
                 }}
               >
                 <BarChart
+                  accessibilityLabel={label}
                   data={rowsOf(categories, series)}
                   xKey="x"
                   series={series.map(({ color }, at) => ({ yKey: seriesKey(at), color }))}

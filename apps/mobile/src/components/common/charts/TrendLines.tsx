@@ -39,6 +39,7 @@ export const TrendLines = ({
       <ChartFrame label={label} height={HEIGHT}>
         {({ LineChart, Circle }, width) => (
           <LineChart
+            accessibilityLabel={label}
             data={rowsOf(categories, series)}
             xKey="x"
             series={series.map(({ color }, at) => ({
