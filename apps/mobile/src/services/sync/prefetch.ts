@@ -2,6 +2,7 @@ import { useConnection } from '@/store/connection';
 import { activeMembershipOf, type SessionState, todayOf, useSession } from '@/store/session';
 import {
   currentTerm,
+  extentOf,
   type Framework,
   type InputOf,
   type OperationName,
@@ -47,7 +48,7 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
 
   const here = { kindergartenId: membership.kindergartenId };
   const [home, classes] = await Promise.all([one('getHome', here), all('listClasses', here)]);
-  if (membership.role === 'parent') return void (await all('listChildren', here));
+  if (!extentOf('assessment.write', membership.role)) return void (await all('listChildren', here));
 
   const [terms, frameworks, templates, drafts, areas] = await Promise.all([
     all('listTerms', here),
@@ -69,6 +70,7 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
     await one('getLastVisits', { id });
 
   const term = currentTerm(terms, todayOf(session))?.id;
+  const fewClasses = extentOf('assessment.write', membership.role) === 'class';
   for (const group of classes.filter(({ archived }) => !archived)) {
     await Promise.all([
       all('listChildren', { classId: group.id }),
@@ -76,7 +78,7 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
     ]);
     const inUse = home?.assessments.find(task => task.classId === group.id)?.frameworkId;
     for (const framework of frameworks) {
-      const likely = membership.role === 'teacher' || suits(framework, group);
+      const likely = fewClasses || suits(framework, group);
       if (term === undefined || (framework.id !== inUse && (framework.archived || !likely)))
         continue;
       const list = await one('getClassSheet', { id: group.id, frameworkId: framework.id, term });

@@ -1,7 +1,8 @@
 import { Fragment, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Segmented, Text } from '@/components/ui';
+import { useWidths } from '@/hooks/useWidths';
 import type { TemplateFigures } from '@sprout/core';
 
 import type { HeatRow } from './figures';
@@ -22,7 +23,7 @@ const FIGURE_WIDTH = 36;
 const ROWS_PER_HEADING = 10;
 
 export const HeatGrid = ({ rows, dimensions, onOpen }: HeatGridProps) => {
-  const [width, setWidth] = useState(useWindowDimensions().width - MARGINS);
+  const [width, setWidth] = useState(useWidths().page - MARGINS);
   const [figureWidth, setFigureWidth] = useState(FIGURE_WIDTH);
   const [wanted, setWanted] = useState('0');
   const layout = heatLayoutOf(width, figureWidth, dimensions.length);
