@@ -281,12 +281,14 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
         const expectedCells = classIds.flatMap(one =>
           ['room', 'talk', 'play'].flatMap(dimensionId => {
             const mean = plainMean(ofClass(one), each => each === dimensionId);
-            const last = plainMean(inTime(ofClass(one)).slice(-1), each => each === dimensionId);
-            const latest = last?.percent ?? null;
-            return mean ? [{ templateId, classId: one, dimensionId, ...mean, latest }] : [];
+            return mean ? [{ templateId, classId: one, dimensionId, ...mean }] : [];
           })
         );
         expect(cells).toEqual(expectedCells);
+        const brief = await dashboard({ templateId, from, to, brief: true });
+        expect(brief).toMatchObject({ cells: [], templates });
+        const meansOf = (records: Plain[]) =>
+          templates[0].dimensions.map(one => plainMean(records, each => each === one.id));
         expect(templates[0]).toMatchObject({
           average: plainMean(inView)?.percent ?? null,
           records: inView.length,
@@ -299,6 +301,11 @@ test('stored percentages and the dashboard match plain arithmetic through any hi
             .map(one => ({
               ...plainMean(ofClass(one)),
               ...plainDirection(submitted.filter(each => each.classId === one && each.on <= to)),
+              byDimension: {
+                percent: meansOf(ofClass(one)).map(mean => mean?.percent ?? null),
+                records: meansOf(ofClass(one)).map(mean => mean?.records ?? 0),
+                latest: meansOf(inTime(ofClass(one)).slice(-1)).map(mean => mean?.percent ?? null),
+              },
               lastOn: ofClass(one)
                 .map(each => each.on)
                 .sort()

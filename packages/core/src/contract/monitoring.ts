@@ -89,6 +89,10 @@ const classScoreSchema = z.object({
   slipping: z.boolean(),
   /** Up to eight scores that end with `latest`, whatever the period. Only with one template in view. */
   history: z.array(num).optional(),
+  /** Its cells, in the order of the template's `dimensions`. Only with one template in view. */
+  byDimension: z
+    .object({ percent: z.array(maybeNum), records: z.array(num), latest: z.array(maybeNum) })
+    .optional(),
 });
 export type ClassScore = z.infer<typeof classScoreSchema>;
 
@@ -109,15 +113,7 @@ export type TemplateFigures = z.infer<typeof templateFiguresSchema>;
 
 export const qualityDashboardSchema = z.object({
   cells: z.array(
-    z.object({
-      templateId: str,
-      classId: str,
-      dimensionId: str,
-      percent: num,
-      records: num,
-      /** In the class's last record of the period, if that scored it. Only with one template in view. */
-      latest: maybeNum.optional(),
-    })
+    z.object({ templateId: str, classId: str, dimensionId: str, percent: num, records: num })
   ),
   /** The longest overdue first; `overdueCount` counts those past the first page too. */
   overdue: z.array(qualityRecordSchema),
@@ -231,7 +227,7 @@ export const monitoringOperations = {
     'Scores by class and dimension, and what needs attention',
     dashboardInput.extend({
       trendClassId: idField.optional(),
-      /** One template alone, by default the inspection with the most records, and `overdue` empty. */
+      /** One template alone, by default the inspection with the most records; `cells` and `overdue` are empty. */
       brief: z.boolean().optional(),
     }),
     qualityDashboardSchema

@@ -58,6 +58,27 @@ test('a cell opens the records behind it, each with that dimension’s score', a
   await screen.findByText('66.7%');
 });
 
+test('dimensions on a later page keep their own scores', async () => {
+  const { api, principal, kindergartenId, classId } = await startQuality();
+  const marks = Array.from({ length: 20 }, (_, at) => at + 1);
+  const dimensions = marks.map(mark => ({
+    id: `d${mark}`,
+    name: `Part ${mark}`,
+    items: [{ id: `i${mark}`, text: `Item ${mark}`, maxScore: 20 }],
+  }));
+  const long = { kindergartenId, name: 'Long walk', kind: 'inspection' as const, dimensions };
+  const { id: templateId } = await api.createQualityTemplate(long);
+  const scores = marks.map(value => ({ itemId: `i${value}`, value }));
+  const { id } = await api.createQualityRecord({ templateId, classId, scores });
+  await api.submitQualityRecord({ id });
+  await renderApp(principal, { path: 'quality' });
+
+  await press(/–20$/, 'tab');
+  await press('Sunflower, Part 19: 95.0%');
+  await screen.findByText('The mean of 1 record');
+  expect(screen.getAllByText('95.0%')).toHaveLength(2);
+});
+
 test('self-checks and inspections are never mixed, and a period narrows both', async () => {
   const { principal, submit, check } = await startQuality();
   await submit([6, 6, 6]);

@@ -2,7 +2,7 @@ import type { QualityDashboard, TemplateFigures } from '@sprout/core';
 
 import { counterpartOf, placesFor, type Checklist } from './checklists';
 import { meanIn } from './column';
-import { figuresOf } from './figures';
+import { cellsOf, figuresOf } from './figures';
 import { countOf, spansOf, type Days } from './history';
 import type { PlaceRow } from '../places';
 
@@ -77,9 +77,9 @@ export function answerOf(all: readonly Checklist[], question: DashboardAsk): Qua
     .filter(({ id }) => id === (onlyId ?? id))
     .map(({ id, name, kind }): TemplateFigures => {
       const checklist = all.find(each => each.id === id)!;
-      const { cells: own, ...figures } = figuresOf(checklist, view);
+      const figures = figuresOf(checklist, view);
       const visited = new Set(figures.classScores.map(({ classId }) => classId));
-      cells.push(own);
+      if (!brief) cells.push(cellsOf(checklist, figures.dimensions, view));
       const unvisitedClassIds = placesFor(checklist, places)
         .map(place => place.id)
         .filter(placeId => !visited.has(placeId));

@@ -6,7 +6,7 @@ import {
 } from '@sprout/core';
 
 import type { Checklist } from './checklists';
-import { meanIn, percentAt, type Span } from './column';
+import { meanIn, percentAt, type Column, type Span } from './column';
 import {
   countOf,
   scoresBefore,
@@ -42,6 +42,18 @@ export function partsAcross<Kind extends PartKind>(
   for (const version of versions)
     for (const part of version[kind]) if (!parts.has(part.id)) parts.set(part.id, part);
   return [...parts.values()];
+}
+
+function dimensionScores(
+  columns: (Column | undefined)[],
+  span: Span
+): NonNullable<ClassScore['byDimension']> {
+  const means = columns.map(column => meanIn(column, [span]));
+  return {
+    percent: means.map(mean => mean.percent()),
+    records: means.map(mean => mean.count),
+    latest: columns.map(column => percentAt(column, span.end - 1)),
+  };
 }
 
 export function classScoreOf(history: History, span: Span, detailed: boolean): ClassScore {
@@ -108,46 +120,51 @@ export interface View {
   /** In the order in which they are shown. */
   placeIds: readonly string[];
   trendClassId?: string | undefined;
-  /** Adds each class's history, and each cell's latest score. */
+  /** Adds each class's history, and its scores by dimension. */
   detailed: boolean;
 }
 
-export type Figures = Pick<QualityDashboard, 'cells'> &
-  Omit<TemplateFigures, 'id' | 'name' | 'kind' | 'unvisitedClassIds' | 'comparison'>;
+export type Figures = Omit<
+  TemplateFigures,
+  'id' | 'name' | 'kind' | 'unvisitedClassIds' | 'comparison'
+>;
 
 /** All that the dashboard shows of one checklist by itself, over a period. */
 export function figuresOf(checklist: Checklist, view: View): Figures {
-  const { id: templateId, history } = checklist;
+  const { history } = checklist;
   const { days, placeIds, trendClassId, detailed } = view;
   const spans = spansOf(history, days, placeIds);
   const versions = versionsIn(checklist, spans);
   const dimensions = partsAcross('dimensions', versions).map(({ id, name }) => ({ id, name }));
-
-  const cells: Figures['cells'] = [];
-  for (const span of spans) {
-    const { classId } = history.rows[span.first]!;
-    for (const { id: dimensionId } of dimensions) {
-      const column = history.dimensions.get(dimensionId);
-      const mean = meanIn(column, [span]);
-      if (mean.count === 0) continue;
-      const cell: Figures['cells'][number] = {
-        templateId,
-        classId,
-        dimensionId,
-        percent: mean.percent()!,
-        records: mean.count,
-      };
-      if (detailed) cell.latest = percentAt(column, span.end - 1);
-      cells.push(cell);
-    }
-  }
+  const columns = dimensions.map(({ id }) => history.dimensions.get(id));
   return {
-    cells,
     dimensions,
     average: meanIn(history.overall, spans).percent(),
     records: countOf(spans),
-    classScores: spans.map(span => classScoreOf(history, span, detailed)),
+    classScores: spans.map(span => {
+      const score = classScoreOf(history, span, detailed);
+      if (detailed) score.byDimension = dimensionScores(columns, span);
+      return score;
+    }),
     trend: trendOf(history, trendClassId ? spansOf(history, days, [trendClassId]) : spans),
     weakestItems: weakestItems(history, partsAcross('items', versions), spans),
   };
+}
+
+export function cellsOf(
+  { id: templateId, history }: Checklist,
+  dimensions: Figures['dimensions'],
+  { days, placeIds }: View
+): QualityDashboard['cells'] {
+  const cells: QualityDashboard['cells'] = [];
+  for (const span of spansOf(history, days, placeIds)) {
+    const { classId } = history.rows[span.first]!;
+    for (const { id: dimensionId } of dimensions) {
+      const mean = meanIn(history.dimensions.get(dimensionId), [span]);
+      const percent = mean.percent();
+      if (percent !== null)
+        cells.push({ templateId, classId, dimensionId, percent, records: mean.count });
+    }
+  }
+  return cells;
 }

@@ -9,7 +9,7 @@ export interface HeatRow {
   classId: string;
   name: string;
   overall: number | null;
-  /** By dimension id. A dimension with no score is absent. */
+  /** By dimension id. */
   cells: Map<string, number | null>;
 }
 
@@ -23,24 +23,24 @@ export const placeNames = ({ classes }: QualityDashboard): Map<string, string> =
 
 /** Lowest first, a class with no record comes last: it has no score, and not a low one. */
 export function heatRowsOf(
-  { classes, cells }: QualityDashboard,
-  { classScores, unvisitedClassIds }: TemplateFigures,
+  { classes }: QualityDashboard,
+  { dimensions, classScores, unvisitedClassIds }: TemplateFigures,
   figure: HeatFigure,
   order: HeatOrder
 ): HeatRow[] {
-  const overall = new Map(classScores.map(score => [score.classId, score[figure]]));
-  const rows = new Map<string, HeatRow>(
-    classes
-      .filter(({ id }) => overall.has(id) || unvisitedClassIds.includes(id))
-      .map(({ id, name }) => [
-        id,
-        { classId: id, name, overall: overall.get(id) ?? null, cells: new Map() },
-      ])
-  );
-  for (const cell of cells)
-    rows.get(cell.classId)?.cells.set(cell.dimensionId, cell[figure] ?? null);
+  const scores = new Map(classScores.map(score => [score.classId, score]));
+  const rows = classes
+    .filter(({ id }) => scores.has(id) || unvisitedClassIds.includes(id))
+    .map(({ id, name }): HeatRow => {
+      const score = scores.get(id);
+      const percents = score?.byDimension?.[figure] ?? [];
+      const cells = new Map(
+        dimensions.map((dimension, at) => [dimension.id, percents[at] ?? null])
+      );
+      return { classId: id, name, overall: score?.[figure] ?? null, cells };
+    });
   const rank = (row: HeatRow): number => (order === 'name' ? 0 : (row.overall ?? 101));
-  return [...rows.values()].sort((a, b) => rank(a) - rank(b) || compareNames(a.name, b.name));
+  return rows.sort((a, b) => rank(a) - rank(b) || compareNames(a.name, b.name));
 }
 
 /** Every month from the first with a record to the last; one without any is a gap. */

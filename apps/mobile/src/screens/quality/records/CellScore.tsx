@@ -16,26 +16,25 @@ interface CellScoreProps extends DateRange {
 /** One cell of the heat map, from the dashboard's own answer. */
 export const CellScore = ({ name, from, to, ...place }: CellScoreProps) => {
   const { kindergartenId } = useMembership();
-  const cell = useApiQuery('getQualityDashboard', {
+  const figures = useApiQuery('getQualityDashboard', {
     kindergartenId,
     from,
     to,
     templateId: place.templateId,
     brief: true,
-  }).data?.cells.find(
-    ({ templateId, classId, dimensionId }) =>
-      templateId === place.templateId &&
-      classId === place.classId &&
-      dimensionId === place.dimensionId
-  );
-  if (!cell) return null;
+  }).data?.templates.find(({ id }) => id === place.templateId);
+  if (!figures) return null;
+  const at = figures.dimensions.findIndex(({ id }) => id === place.dimensionId);
+  const cells = figures.classScores.find(({ classId }) => classId === place.classId)?.byDimension;
+  const [percent, records] = [cells?.percent[at] ?? null, cells?.records[at] ?? 0];
+  if (percent === null) return null;
 
   return (
     <Card>
       <PercentBar
         name={name}
-        percent={cell.percent}
-        note={`The mean of ${countOf(cell.records, 'record')}`}
+        percent={percent}
+        note={`The mean of ${countOf(records, 'record')}`}
       />
     </Card>
   );
