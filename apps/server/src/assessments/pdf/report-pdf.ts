@@ -20,7 +20,7 @@ import { CHART_HEIGHT, drawTermChart } from './term-chart';
 import { drawFacts, drawTable, ink, PdfWriter, textStyles } from '../../files/pdf';
 
 /** Of a one-line indicator. A domain's first few stay with its heading. */
-const ROW_HEIGHT = 25;
+const ROW_HEIGHT = 23;
 
 const counted = (count: number, unit: string): string =>
   `${count} ${unit}${count === 1 ? '' : 's'}`;

@@ -16,7 +16,7 @@ export type StyledText = string | ({ text: string } & Partial<TextStyle>);
 export type TableCell = StyledText | StyledText[];
 
 const PADDING_X = 6;
-const PADDING_Y = 5;
+const PADDING_Y = 4;
 /** A taller row, such as one with a long note, is split between pages instead of being moved. */
 const TALLEST_WHOLE_ROW = 160;
 
