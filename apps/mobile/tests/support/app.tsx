@@ -18,7 +18,7 @@ import { changeSession } from '@/store/session';
 import type { Role } from '@sprout/core';
 import { type Backend, createBackend, createSchool, type Person } from '@sprout/server/testing';
 
-import { connectAppTo } from './in-memory-api';
+import { connectAppTo, PHONE_ADDRESS } from './in-memory-api';
 
 let running: Backend | undefined;
 
@@ -73,7 +73,7 @@ export async function renderApp(
 /** Cuts or restores the connection, and tells the app as a phone would. Restoring clears all faults. */
 export async function setOnline(isConnected: boolean) {
   if (isConnected) running?.clearFaults();
-  else running?.addFault({ fail: 'unreachable' });
+  else running?.addFault({ from: PHONE_ADDRESS, fail: 'unreachable' });
   const listener = jest.mocked(addNetworkStateListener).mock.lastCall?.[0];
   await act(async () => listener?.({ isConnected }));
 }

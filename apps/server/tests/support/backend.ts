@@ -24,6 +24,8 @@ import { startServices } from '../../src/wiring/services';
 export interface Fault {
   /** Which calls it hits; all of them if absent. */
   on?: OperationName;
+  /** Whose calls it hits, by their address; everybody's if absent. */
+  from?: string;
   /** How many times; until `clearFaults` if absent. */
   times?: number;
   fail?: ErrorCode;
@@ -78,7 +80,10 @@ export async function createBackend({
   /** `credentials` may be a function, which is asked at each call. */
   const connect = (credentials: Credentials | (() => Credentials) = {}, address = 'test'): Api =>
     apiOver(async (name, input, { idempotencyKey }) => {
-      const fault = faults.find(each => (each.on ?? name) === name && (each.times ?? 1) > 0);
+      const fault = faults.find(
+        each =>
+          (each.on ?? name) === name && (each.from ?? address) === address && (each.times ?? 1) > 0
+      );
       if (fault?.times) fault.times -= 1;
       if (fault?.delayMs) await sleep(fault.delayMs);
       const failure =

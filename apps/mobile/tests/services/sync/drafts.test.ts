@@ -104,7 +104,6 @@ test('an old draft leaves a finished assessment alone, is kept, and holds back n
   phone.loseSignal();
   editEntry(phone.target, 'a', { mark: 1, note: 'Typed with no signal' });
   await queueObservation(phone.childId);
-  phone.backend.clearFaults();
   const scores = ['a', 'b'].map(indicatorId => ({ indicatorId, value: 5 }));
   const { id } = await phone.principal.api.createAssessment({ ...phone.place, scores });
   const report = await phone.principal.api.submitAssessment({ id });
@@ -118,6 +117,26 @@ test('an old draft leaves a finished assessment alone, is kept, and holds back n
       refusal: { code: 'wrong_state' },
       pending: { edits: [{ to: { mark: 1, note: 'Typed with no signal' } }] },
     },
+  ]);
+});
+
+test('an old draft that arrives just before a colleague’s Submit loses neither score nor note', async () => {
+  const phone = await teachersPhone();
+  phone.loseSignal();
+  editEntry(phone.target, 'a', { mark: 1, note: 'Typed with no signal' });
+  const scores = ['a', 'b'].map(indicatorId => ({ indicatorId, value: 5 }));
+  const { id } = await phone.principal.api.createAssessment({ ...phone.place, scores });
+  phone.regainSignal();
+  await held();
+
+  await phone.principal.api.submitAssessment({ id });
+  await restartApp();
+  await held();
+
+  expect(ownDrafts()).toMatchObject([{ conflicts: [{ id: 'a', stored: 5, sent: 1 }] }]);
+  expect((await phone.assessment()).scores).toMatchObject([
+    { value: 5, note: 'Typed with no signal' },
+    { value: 5 },
   ]);
 });
 

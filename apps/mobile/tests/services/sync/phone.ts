@@ -10,7 +10,7 @@ import { setOffline } from '@/store/connection';
 import { newId } from '@/utils/ids';
 import { createBackend, createSchool, PASSWORD } from '@sprout/server/testing';
 
-import { connectAppTo } from '../../support/in-memory-api';
+import { connectAppTo, PHONE_ADDRESS } from '../../support/in-memory-api';
 import { addShortFramework } from '../../support/short-framework';
 
 let stop = () => {};
@@ -51,7 +51,7 @@ export async function teachersPhone() {
     ...assessing,
     assessment: async () => (await principal.api.listAssessments({ childId })).items[0],
     loseSignal() {
-      backend.addFault({ fail: 'unreachable' });
+      backend.addFault({ from: PHONE_ADDRESS, fail: 'unreachable' });
       setOffline(true);
     },
     regainSignal() {
