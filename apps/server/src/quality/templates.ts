@@ -23,7 +23,7 @@ export async function openTemplate(
 export const itemsOf = (dimensions: readonly Dimension[]): QualityItem[] =>
   dimensions.flatMap(dimension => dimension.items);
 
-export interface TemplateVersion {
+interface TemplateVersion {
   templateId: string;
   version: number;
   dimensions: Dimension[];

@@ -1,9 +1,10 @@
 import type { QualityDashboard } from '@sprout/core';
 
 import type { Cell, LongWorksheet } from '../../files/export-table';
+import { partsAcross } from '../dashboard/figures';
 import type { Parts } from '../dashboard/history';
 import { KIND_NAMES } from '../kind-names';
-import { itemsOf, versionKey } from '../templates';
+import { versionKey } from '../templates';
 
 export interface ExportedRecord {
   templateId: string;
@@ -60,15 +61,13 @@ interface Columns {
 function addColumns(header: string[], prefix: string, newestFirst: ExportedVersion[]): Columns {
   const add = (title: string): number => header.push(prefix + title) - 1;
   const columns: Columns = { percent: new Map(), item: new Map() };
-  const dimensions = newestFirst.flatMap(version => version.dimensions);
-  for (const { id, name } of dimensions)
-    if (!columns.percent.has(id)) columns.percent.set(id, add(`${name} %`));
+  for (const { id, name } of partsAcross('dimensions', newestFirst))
+    columns.percent.set(id, add(`${name} %`));
 
-  const items = itemsOf(dimensions);
   const maxima = new Map<string, Set<number>>();
-  for (const { id, maxScore } of items) maxima.set(id, (maxima.get(id) ?? new Set()).add(maxScore));
-  for (const { id, text, maxScore } of items) {
-    if (columns.item.has(id)) continue;
+  for (const { id, maxScore } of newestFirst.flatMap(({ items }) => items))
+    maxima.set(id, (maxima.get(id) ?? new Set()).add(maxScore));
+  for (const { id, text, maxScore } of partsAcross('items', newestFirst)) {
     const rescaled = maxima.get(id)?.size !== 1;
     columns.item.set(id, {
       score: add(rescaled ? text : `${text} (out of ${maxScore})`),
