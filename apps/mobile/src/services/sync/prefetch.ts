@@ -48,7 +48,8 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
 
   const here = { kindergartenId: membership.kindergartenId };
   const [home, classes] = await Promise.all([one('getHome', here), all('listClasses', here)]);
-  if (!extentOf('assessment.write', membership.role)) return void (await all('listChildren', here));
+  const assesses = extentOf('assessment.write', membership.role);
+  if (!assesses) return void (await all('listChildren', here));
 
   const [terms, frameworks, templates, drafts, areas] = await Promise.all([
     all('listTerms', here),
@@ -70,7 +71,7 @@ export async function prefetchForOffline(session: SessionState): Promise<void> {
     await one('getLastVisits', { id });
 
   const term = currentTerm(terms, todayOf(session))?.id;
-  const fewClasses = extentOf('assessment.write', membership.role) === 'class';
+  const fewClasses = assesses === 'class';
   for (const group of classes.filter(({ archived }) => !archived)) {
     await Promise.all([
       all('listChildren', { classId: group.id }),
